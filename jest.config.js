@@ -1,0 +1,27 @@
+// A zone with daylight saving, so that date assertions agree on every machine.
+process.env.TZ = "Europe/London"
+
+const UNTRANSPILED_PACKAGE_PREFIXES = [
+  "@react-native",
+  "@react-navigation",
+  "@shopify/flash-list",
+  "crypto-es",
+  "mobx",
+  "nanoid",
+  "p-timeout",
+  "phosphor-react-native",
+  "react-native",
+  "reanimated-color-picker",
+]
+
+module.exports = {
+  preset: "@react-native/jest-preset",
+  haste: { defaultPlatform: "android", platforms: ["android", "native"] },
+  resolver: "react-native-reanimated/jest/resolver",
+  roots: ["<rootDir>/app", "<rootDir>/core", "<rootDir>/test"],
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+  testTimeout: 60_000,
+  transform: { "\\.mjs$": "babel-jest" },
+  transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join("|")})`],
+}

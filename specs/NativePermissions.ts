@@ -1,0 +1,16 @@
+import { type TurboModule, TurboModuleRegistry } from "react-native"
+
+export interface Spec extends TurboModule {
+  isOverlayGranted(): Promise<boolean>
+  isAccessibilityGranted(): Promise<boolean>
+  areNotificationsEnabled(): Promise<boolean>
+  /** `page` is "overlay", "accessibility", "notifications" or "appInfo". */
+  openSettingsPage(page: string): Promise<void>
+  /**
+   * Resolves once with "overlay" or "accessibility" after the owner taps the permission-loss
+   * notification, and with null otherwise.
+   */
+  consumeRequestedPermission(): Promise<string | null>
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>("ParaphPermissions")
