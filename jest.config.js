@@ -8,7 +8,6 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   "crypto-es",
   "mobx",
   "nanoid",
-  "p-timeout",
   "phosphor-react-native",
   "react-native",
   "reanimated-color-picker",

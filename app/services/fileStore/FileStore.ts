@@ -1,0 +1,14 @@
+export type StorageDirectory = "photos" | "sounds" | "wallpapers"
+
+/** Files in app-private storage. Paths are absolute and have no URI scheme. */
+export interface FileStore {
+  /** Moves a temporary file into `directory` under a unique name. Resolves with the new path. */
+  importFile(temporaryPath: string, directory: StorageDirectory): Promise<string>
+  /** Resolves with a temporary path. `onProgress` receives 0 to 1. A failure leaves no file. */
+  downloadFile(url: string, onProgress: (progress: number) => void): Promise<string>
+  hasFile(path: string): Promise<boolean>
+  /** Also resolves when `path` does not exist. */
+  removeFile(path: string): Promise<void>
+  /** Returns the URI from which an Image loads `path`. */
+  getUri(path: string): string
+}
