@@ -1,0 +1,12 @@
+import type { Drawing } from "./drawing"
+import { createTemplate, findBestMatch } from "./matcher"
+
+export const SAMPLE_COUNT = 3
+
+/** Returns true when each sample matches a template of the other samples. */
+export function areSamplesConsistent(samples: Drawing[]): boolean {
+  return samples.every((sample, sampleIndex) => {
+    const otherSamples = samples.filter((_, index) => index !== sampleIndex)
+    return findBestMatch(sample, [createTemplate(otherSamples)]) !== null
+  })
+}
