@@ -1,0 +1,51 @@
+import { Dimensions } from "react-native"
+import ImageResizer from "@bam.tech/react-native-image-resizer"
+import { type Asset, launchImageLibrary } from "react-native-image-picker"
+
+import { removeCacheFiles } from "@/services/fileStore/fileRemoval"
+
+import { computeCoverSize } from "./computeCoverSize"
+
+const JPEG_QUALITY = 90
+
+/** The picker copies each image into the cache twice, and returns the URI of only one copy. */
+const PICKER_COPY_PREFIX = "rn_image_picker_lib_temp_"
+
+export async function pickImage(): Promise<string | null> {
+  try {
+    // The picker's own resizing and HEIC conversion decode the image at full size, so both are off.
+    const { assets, didCancel, errorCode, errorMessage } = await launchImageLibrary({
+      mediaType: "photo",
+      assetRepresentationMode: "current",
+    })
+    if (didCancel) return null
+    if (!assets)
+      throw new Error(`The image picker failed with errorCode ${errorCode}: ${errorMessage}`)
+    return await scaleToScreen(assets[0])
+  } finally {
+    await removeCacheFiles(PICKER_COPY_PREFIX)
+  }
+}
+
+/** The resizer subsamples while it decodes, and applies the EXIF orientation before it scales. */
+async function scaleToScreen({ uri, width = 0, height = 0 }: Asset): Promise<string> {
+  if (!uri || width <= 0 || height <= 0) {
+    throw new Error(`The image at uri ${uri} cannot be decoded: width ${width}, height ${height}`)
+  }
+  const screen = Dimensions.get("screen")
+  const screenSize = { width: screen.width * screen.scale, height: screen.height * screen.scale }
+  const coverSize = computeCoverSize(screenSize, width / height)
+
+  const { path } = await ImageResizer.createResizedImage(
+    uri,
+    coverSize.width,
+    coverSize.height,
+    "JPEG",
+    JPEG_QUALITY,
+    0, // rotation
+    null, // outputPath
+    false, // keepMeta
+    { mode: "cover", onlyScaleDown: true }
+  )
+  return path
+}
