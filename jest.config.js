@@ -8,9 +8,11 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   "crypto-es",
   "mobx",
   "nanoid",
+  "p-limit",
   "phosphor-react-native",
   "react-native",
   "reanimated-color-picker",
+  "yocto-queue",
 ]
 
 module.exports = {

@@ -1,0 +1,43 @@
+import { getDomain } from "./address"
+
+export const SMTP_SECURITIES = ["tls", "starttls"] as const
+export type SmtpSecurity = (typeof SMTP_SECURITIES)[number]
+export type SmtpServer = { host: string; port: number; security: SmtpSecurity }
+
+export const DEFAULT_PORTS: Record<SmtpSecurity, number> = { tls: 465, starttls: 587 }
+
+const PRESET_PROVIDERS = ["gmail", "yahoo", "icloud", "fastmail", "zoho", "gmx"] as const
+export const MAIL_PROVIDERS = [...PRESET_PROVIDERS, "other"] as const
+export type MailProvider = (typeof MAIL_PROVIDERS)[number]
+type PresetProvider = (typeof PRESET_PROVIDERS)[number]
+
+export const PRESET_SERVERS: Record<PresetProvider, SmtpServer> = {
+  gmail: { host: "smtp.gmail.com", port: 465, security: "tls" },
+  yahoo: { host: "smtp.mail.yahoo.com", port: 465, security: "tls" },
+  icloud: { host: "smtp.mail.me.com", port: 587, security: "starttls" },
+  fastmail: { host: "smtp.fastmail.com", port: 465, security: "tls" },
+  zoho: { host: "smtp.zoho.com", port: 465, security: "tls" },
+  gmx: { host: "mail.gmx.com", port: 587, security: "starttls" },
+}
+
+const DOMAIN_PATTERNS: Record<PresetProvider, RegExp> = {
+  gmail: /^(gmail|googlemail)\.com$/,
+  yahoo:
+    /^(yahoo\.(com|co\.uk|com\.au|com\.br|co\.in|ca|de|es|fr|ie|in|it)|(ymail|rocketmail)\.com)$/,
+  icloud: /^(icloud|me|mac)\.com$/,
+  fastmail: /^fastmail\.(com|fm)$/,
+  zoho: /^(zoho|zohomail)\.com$/,
+  gmx: /^gmx\.(com|co\.uk|us|fr|es|net|de|at|ch)$/,
+}
+
+const MICROSOFT_DOMAIN_PATTERN = /^(outlook|hotmail|live|msn)\.(com|(com?\.)?[a-z]{2})$/
+
+export function detectProvider(address: string): MailProvider {
+  const domain = getDomain(address)
+  return PRESET_PROVIDERS.find((provider) => DOMAIN_PATTERNS[provider].test(domain)) ?? "other"
+}
+
+/** Microsoft's consumer accounts accept only OAuth, so they can receive alerts but not send them. */
+export function isOAuthOnlyAddress(address: string): boolean {
+  return MICROSOFT_DOMAIN_PATTERN.test(getDomain(address))
+}

@@ -1,0 +1,16 @@
+export const MIN_PIN_LENGTH = 4
+export const MAX_PIN_LENGTH = 8
+
+/** The digits in the order of a phone keypad. */
+export const KEYPAD_DIGITS = ["1", "2", "3", "4", "5", "6", "7", "8", "9", "0"]
+
+export function isPinValid(pin: string): boolean {
+  return /^\d+$/.test(pin) && pin.length >= MIN_PIN_LENGTH && pin.length <= MAX_PIN_LENGTH
+}
+
+export function shuffleKeypadDigits(): string[] {
+  const sortKeys = crypto.getRandomValues(new Uint32Array(KEYPAD_DIGITS.length))
+  return [...KEYPAD_DIGITS].sort(
+    (first, second) => sortKeys[Number(first)] - sortKeys[Number(second)]
+  )
+}

@@ -1,0 +1,86 @@
+export const FIXED_PRESETS = ["normal", "swap", "revHour", "revMinute", "revAll", "h24"] as const
+export type FixedPreset = (typeof FIXED_PRESETS)[number]
+
+/** Hour, minute and filler. */
+export const TIME_PIN_PARTS = ["H", "M", "F"] as const
+export type TimePinPart = (typeof TIME_PIN_PARTS)[number]
+
+/** `parts`, `fillerDigit`, `padding` and `length` apply to the "custom" preset only. */
+export type TimePasswordConfig = {
+  preset: FixedPreset | "custom"
+  use24h: boolean
+  parts: TimePinPart[]
+  fillerDigit: string
+  padding: boolean
+  length: number
+}
+
+export const INITIAL_TIME_PASSWORD_CONFIG: TimePasswordConfig = {
+  preset: "normal",
+  use24h: false,
+  parts: ["H", "M"],
+  fillerDigit: "0",
+  padding: true,
+  length: 4,
+}
+
+const MINUTE_MS = 60_000
+
+/** Returns the PIN for `date` in the device's time zone. */
+export function computeTimePin(config: TimePasswordConfig, date: Date): string {
+  const hour = padDigits(getHour(config, date))
+  const minute = padDigits(date.getMinutes())
+  switch (config.preset) {
+    case "normal":
+    case "h24":
+      return hour + minute
+    case "swap":
+      return minute + hour
+    case "revHour":
+      return reverseDigits(hour) + minute
+    case "revMinute":
+      return hour + reverseDigits(minute)
+    case "revAll":
+      return reverseDigits(hour + minute)
+    case "custom":
+      return config.parts.map((part) => computePartDigits(part, config, date)).join("")
+  }
+}
+
+export function computePartDigits(
+  part: TimePinPart,
+  config: TimePasswordConfig,
+  date: Date
+): string {
+  if (part === "F") return config.fillerDigit.repeat(config.padding ? 2 : 1)
+  const value = part === "H" ? getHour(config, date) : date.getMinutes()
+  return config.padding ? padDigits(value) : String(value)
+}
+
+export function isTimePinAccepted(config: TimePasswordConfig, pin: string, date: Date): boolean {
+  return computeAcceptedPins(config, date).includes(pin)
+}
+
+/** Returns the digit count at which the keypad submits: that of the longer accepted PIN. */
+export function computeSubmitLength(config: TimePasswordConfig, date: Date): number {
+  return Math.max(...computeAcceptedPins(config, date).map((pin) => pin.length))
+}
+
+/** The previous minute is an instant, so it is correct across midnight and daylight saving. */
+function computeAcceptedPins(config: TimePasswordConfig, date: Date): string[] {
+  const previousMinute = new Date(date.getTime() - MINUTE_MS)
+  return [computeTimePin(config, date), computeTimePin(config, previousMinute)]
+}
+
+function getHour(config: TimePasswordConfig, date: Date): number {
+  const is24Hour = config.use24h || config.preset === "h24"
+  return is24Hour ? date.getHours() : date.getHours() % 12 || 12
+}
+
+function padDigits(value: number): string {
+  return String(value).padStart(2, "0")
+}
+
+function reverseDigits(digits: string): string {
+  return digits.split("").reverse().join("")
+}
