@@ -1,0 +1,73 @@
+export const gestures = {
+  title: "Gestures",
+  canvas: "Drawing area",
+  emptyTitle: "No gestures yet – draw your first one.",
+  emptyMessage: "A letter, a symbol, your signature: anything you can draw again.",
+  add: "Add gesture",
+  full: "You can keep {{max}} gestures. Delete one to add another.",
+  strokeMode: { single: "One stroke", multi: "Several strokes" },
+  options: "Options for {{name}}",
+  rename: "Rename",
+  renameTitle: "Rename gesture",
+  reRecord: "Re-record",
+  name: "Name",
+  nameHint: "Up to {{max}} characters. It never appears on the lock screen.",
+  nameEmpty: "Enter a name.",
+  deleteTitle: "Delete “{{name}}”?",
+  deleteEffect: {
+    none: "It will no longer unlock your phone.",
+    switchToTimePin: "This is your last gesture. Time PIN remains your way to unlock.",
+    disableLock: "This is your last gesture. Without it, the lock will be off.",
+  },
+  deleteFailed: "The lock couldn’t be turned off, so the gesture was kept.",
+  lockOffTitle: "The lock is off",
+  lockOffMessage: "Add a gesture or choose Time PIN, then turn the lock on again.",
+  addAnother: "Add a gesture",
+  chooseTimePin: "Choose Time PIN",
+}
+
+export const recorder = {
+  title: "New gesture",
+  reRecordTitle: "Re-record",
+  strokeMode: "Strokes",
+  step: { first: "Draw it", second: "Draw it again", third: "Once more", complete: "They match" },
+  progress: "Drawing {{number}} of {{total}}",
+  placeholder: {
+    single: "Draw without lifting your finger, then tap Done.",
+    multi: "Draw your strokes in any order, then tap Done.",
+    complete: "Tap Save to name your gesture.",
+  },
+  done: "Done",
+  undo: "Undo",
+  error: {
+    inconsistent: "Drawings differ, try again.",
+    tap: "That was too small or too quick. Draw it larger.",
+    strokeCount: "Use {{maxStrokeCount}} strokes or fewer.",
+    pointCount: "That drawing is too long. Draw something shorter.",
+  },
+  strength: {
+    label: "Strength",
+    about: "About strength",
+    level: { weak: "Weak", fair: "Fair", strong: "Strong" },
+    secret: "The shape is the secret: anyone who draws the same shape gets in.",
+    advice:
+      "Strangers try letters, digits and simple shapes first. Loops, turns and crossings make a gesture harder to guess. You can still save a weak one.",
+    trail: "An invisible trail hides the shape from onlookers. You can choose one in Appearance.",
+  },
+  nameTitle: "Name your gesture",
+  defaultName: "Gesture {{number}}",
+  saved: "Gesture saved",
+}
+
+export const gestureTest = {
+  title: "Test a gesture",
+  shortTitle: "Test",
+  description: "Check a drawing against these",
+  placeholder: "Draw as you would on the lock screen.",
+  idleTitle: "Ready when you are",
+  idleMessage: "Tests don’t count as attempts.",
+  matchTitle: "Matches “{{name}}”",
+  matchMessage: "{{percent}}% alike. This would unlock.",
+  mismatchTitle: "No match",
+  mismatchMessage: "This wouldn’t unlock.",
+}

@@ -1,0 +1,38 @@
+import { appearance, clock, color, sounds, unsplash, wallpaper } from "./appearance"
+import { ads, common, storage } from "./common"
+import { gestures, gestureTest, recorder } from "./gestures"
+import { home } from "./home"
+import { intruder, intruderLog } from "./intruder"
+import { keypad, lock, recoveryPin } from "./lock"
+import { mail, mailAccount } from "./mail"
+import { onboarding, permissions } from "./onboarding"
+import { privacy } from "./privacy"
+import { builder, timePassword } from "./timePassword"
+
+export const en = {
+  ads,
+  appearance,
+  builder,
+  clock,
+  color,
+  common,
+  gestures,
+  gestureTest,
+  home,
+  intruder,
+  intruderLog,
+  keypad,
+  lock,
+  mail,
+  mailAccount,
+  onboarding,
+  permissions,
+  privacy,
+  recorder,
+  recoveryPin,
+  sounds,
+  storage,
+  timePassword,
+  unsplash,
+  wallpaper,
+}

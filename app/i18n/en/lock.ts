@@ -1,0 +1,31 @@
+export const lock = {
+  drawPrompt: "Draw to unlock",
+  wrongGesture: "Not recognised. Try again.",
+  enterPin: "Enter PIN",
+  enterRecoveryPin: "Enter recovery PIN",
+  wrongPin: "Wrong PIN. Try again.",
+  useRecoveryPin: "Use recovery PIN",
+  drawInstead: "Draw instead",
+  lockoutTitle: "Too many attempts",
+  lockoutMessage: "Calls and alarms still work.",
+  shortcut: { call: "Call", alarm: "Alarm" },
+}
+
+export const keypad = {
+  delete: "Delete digit",
+  submit: "Submit",
+  digitCount_one: "1 digit entered",
+  digitCount_other: "{{count}} digits entered",
+}
+
+export const recoveryPin = {
+  title: "Recovery PIN",
+  current: { headline: "Enter your current PIN", hint: "You need it to choose a new one." },
+  new: { headline: "Choose a recovery PIN", hint: "Use 4 to 8 digits. It always unlocks." },
+  confirm: { headline: "Enter it again", hint: "It can’t be reset if you forget it." },
+  invalidLength: "4–8 digits",
+  mismatch: "The PINs didn’t match. Start again.",
+  saveFailed: "The PIN couldn’t be saved. Try again.",
+  saved: "Recovery PIN saved",
+  lockoutMessage: "You can try again when the time is up.",
+}

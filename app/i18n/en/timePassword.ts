@@ -1,0 +1,48 @@
+export const timePassword = {
+  title: "Time password",
+  previewCaption: "At {{time}} your PIN is",
+  previewLabel: "PIN {{pin}}",
+  countdown: "Changes in {{seconds}} s",
+  pattern: "Pattern",
+  preset: {
+    normal: "Normal",
+    swap: "Swap",
+    revHour: "Reverse hour",
+    revMinute: "Reverse minute",
+    revAll: "Reverse all",
+    h24: "24-hour",
+    custom: "Custom",
+  },
+  options: "Options",
+  use24h: "Use 24-hour time",
+  shuffle: "Shuffle keypad",
+  shuffleDescription: "Against onlookers and smudges",
+  note: "The previous minute’s PIN works too.",
+  saved: "Time password saved",
+  savedUnused: "Saved. Choose Time PIN or Both to unlock with it.",
+}
+
+export const builder = {
+  title: "Custom pattern",
+  parts: "Parts, in order",
+  part: { H: "Hour", M: "Minute", F: "Filler" },
+  shortPart: { H: "Hr", M: "Min", F: "Fill" },
+  partLabel: "{{name}}, part {{number}}",
+  noParts: "Add a part to begin.",
+  add: "Add {{name}}",
+  moveUp: "Move up {{label}}",
+  moveDown: "Move down {{label}}",
+  remove: "Remove {{label}}",
+  fillerDigit: "Filler digit",
+  padding: "Pad to two digits",
+  paddingDescription: "9 becomes 09, and a filler is doubled",
+  length: "Length",
+  error: {
+    noTimePart: "This PIN would never change. Add the hour or the minute.",
+    tooShort: "At {{time}} this PIN has only {{digitCount}} of the 4 digits it needs. Add a part.",
+    tooLong: "At {{time}} this PIN has {{digitCount}} digits, and 8 is the most. Remove a part.",
+    lengthMismatch:
+      "At {{time}} this PIN has {{digitCount}} digits, not {{length}}. Change the length or the parts.",
+  },
+  useLength: "Use {{digitCount}}",
+}
