@@ -2,7 +2,10 @@ export type StorageDirectory = "photos" | "sounds" | "wallpapers"
 
 /** Files in app-private storage. Paths are absolute and have no URI scheme. */
 export interface FileStore {
-  /** Moves a temporary file into `directory` under a unique name. Resolves with the new path. */
+  /**
+   * Moves a temporary file into `directory` under a unique name, and resolves with the new path.
+   * A failure removes the temporary file too.
+   */
   importFile(temporaryPath: string, directory: StorageDirectory): Promise<string>
   /** Resolves with a temporary path. `onProgress` receives 0 to 1. A failure leaves no file. */
   downloadFile(url: string, onProgress: (progress: number) => void): Promise<string>

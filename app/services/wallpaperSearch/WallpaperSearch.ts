@@ -15,8 +15,7 @@ export type SearchFailure = {
 }
 
 export type SearchResult =
-  | { kind: "ok"; photos: WallpaperPhoto[]; pageCount: number }
-  | SearchFailure
+  { kind: "ok"; photos: WallpaperPhoto[]; pageCount: number } | SearchFailure
 
 export interface WallpaperSearch {
   /** `page` starts at 1. */

@@ -1,0 +1,105 @@
+import { type Instance, types } from "mobx-state-tree"
+
+import type { IntruderEvent } from "@core/attempts/intruderEvent"
+import type { MailAlert } from "@core/mail/mailAlert"
+
+import { getEnvironment } from "./helpers/environment"
+import { INTRUDER_EVENTS } from "./persistence/collections"
+
+export const IntruderLogStoreModel = types
+  .model("IntruderLogStore")
+  .volatile(() => ({
+    /** Newest first. They are immutable plain objects, because thousands of tree nodes load slowly. */
+    events: [] as IntruderEvent[],
+    isLoaded: false,
+  }))
+  .views((self) => ({
+    get unseenEvents(): IntruderEvent[] {
+      return self.events.filter((event) => !event.seen)
+    },
+    findEvent(id: string | null): IntruderEvent | undefined {
+      return self.events.find((event) => event.id === id)
+    },
+  }))
+  .actions((self) => {
+    const { persistence } = getEnvironment(self)
+
+    /** An event that is already in memory is newer than its stored copy, so it is kept. */
+    function mergeEvents(events: IntruderEvent[]): void {
+      const eventsById = new Map([...events, ...self.events].map((event) => [event.id, event]))
+      self.events = [...eventsById.values()].sort(
+        (first, second) => second.occurredAt - first.occurredAt
+      )
+    }
+
+    /** Does nothing when the event has been deleted. */
+    function updateEvent(
+      id: string,
+      getChanges: (event: IntruderEvent) => Partial<IntruderEvent>
+    ): void {
+      const previousEvent = self.findEvent(id)
+      if (!previousEvent) return
+      const updatedEvent = { ...previousEvent, ...getChanges(previousEvent) }
+      self.events = self.events.map((event) => (event === previousEvent ? updatedEvent : event))
+      persistence.writeEntry(INTRUDER_EVENTS, updatedEvent)
+    }
+
+    return {
+      mergeEvents,
+      updateEvent,
+      completeLoading(events: IntruderEvent[]): void {
+        mergeEvents(events)
+        self.isLoaded = true
+      },
+      addEvent(event: IntruderEvent): void {
+        mergeEvents([event])
+        persistence.writeEntry(INTRUDER_EVENTS, event)
+      },
+      updateAlert(eventId: string, alertId: string, update: (alert: MailAlert) => MailAlert): void {
+        updateEvent(eventId, ({ alerts }) => ({
+          alerts: alerts.map((alert) => (alert.id === alertId ? update(alert) : alert)),
+        }))
+      },
+      markEventsSeen(events: IntruderEvent[]): void {
+        const seenEvents = new Map(events.map((event) => [event.id, { ...event, seen: true }]))
+        self.events = self.events.map((event) => seenEvents.get(event.id) ?? event)
+        seenEvents.forEach((event) => persistence.writeEntry(INTRUDER_EVENTS, event))
+      },
+      removeEvents(ids: Set<string>): void {
+        self.events = self.events.filter((event) => !ids.has(event.id))
+        ids.forEach((id) => persistence.removeEntry(INTRUDER_EVENTS, id))
+      },
+    }
+  })
+  .actions((self) => {
+    const { fileStore, persistence } = getEnvironment(self)
+
+    function getPhotoPaths(ids: Set<string>): string[] {
+      return self.events.flatMap((event) => (ids.has(event.id) ? event.photoPaths : []))
+    }
+
+    async function removePhotos(paths: Iterable<string>): Promise<void> {
+      await Promise.all(Array.from(paths, (path) => fileStore.removeFile(path)))
+    }
+
+    return {
+      async loadEvent(id: string): Promise<void> {
+        self.mergeEvents(await persistence.readEntries(INTRUDER_EVENTS, id))
+      },
+      async loadEvents(): Promise<void> {
+        self.completeLoading(await persistence.readEntries(INTRUDER_EVENTS))
+      },
+      /** Rejects, and keeps the events, when a photo cannot be removed: no photo is left unlisted. */
+      async deleteEvents(events: IntruderEvent[]): Promise<void> {
+        const ids = new Set(events.map((event) => event.id))
+        const removedPaths = new Set(getPhotoPaths(ids))
+        await removePhotos(removedPaths)
+        // A capture in progress can add a photo during the removal.
+        const addedPaths = getPhotoPaths(ids).filter((path) => !removedPaths.has(path))
+        self.removeEvents(ids)
+        await removePhotos(addedPaths)
+      },
+    }
+  })
+
+export type IntruderLogStore = Instance<typeof IntruderLogStoreModel>

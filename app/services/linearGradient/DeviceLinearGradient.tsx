@@ -1,0 +1,9 @@
+import type { ReactNode } from "react"
+import { StyleSheet } from "react-native"
+import NativeLinearGradient from "react-native-linear-gradient"
+
+import type { LinearGradientProps } from "./LinearGradient"
+
+export function DeviceLinearGradient(props: LinearGradientProps): ReactNode {
+  return <NativeLinearGradient {...props} useAngle style={StyleSheet.absoluteFill} />
+}

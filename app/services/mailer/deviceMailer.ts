@@ -1,0 +1,20 @@
+import { MAIL_FAILURE_KINDS, MailError } from "@core/mail/mailFailure"
+import NativeMail from "@specs/NativeMail"
+
+import type { SecretStore } from "../secretStore/SecretStore"
+import type { Mailer } from "./Mailer"
+import { readAccount } from "./storedAccount"
+
+export function createDeviceMailer(secretStore: SecretStore): Mailer {
+  return {
+    async send(to, subject, body, attachmentPath) {
+      const account = await readAccount(secretStore).catch(() => null)
+      if (!account) throw new MailError("noAccount")
+      await NativeMail.send(account, { to, subject, body, attachmentPath }).catch(throwMailError)
+    },
+  }
+}
+
+function throwMailError(nativeError: { code?: string }): never {
+  throw new MailError(MAIL_FAILURE_KINDS.find((kind) => kind === nativeError.code) ?? "unknown")
+}
