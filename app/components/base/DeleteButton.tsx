@@ -1,0 +1,41 @@
+import { type ReactNode, useState } from "react"
+import { useTranslation } from "react-i18next"
+
+import { ConfirmSheet } from "./ConfirmSheet"
+import { IconButton } from "./IconButton"
+import { showToast } from "./Toast"
+
+type DeleteButtonProps = {
+  label: string
+  confirmTitle: string
+  confirmMessage: string
+  /** Shown when `onDelete` rejects. */
+  failureMessage: string
+  onDelete: () => Promise<void>
+}
+
+/** A header action that asks before it deletes. */
+export function DeleteButton({
+  label,
+  confirmTitle,
+  confirmMessage,
+  failureMessage,
+  onDelete,
+}: DeleteButtonProps): ReactNode {
+  const { t } = useTranslation()
+  const [isConfirming, setIsConfirming] = useState(false)
+  return (
+    <>
+      <IconButton icon="trash" label={label} onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <ConfirmSheet
+          title={confirmTitle}
+          message={confirmMessage}
+          confirmLabel={t("common.delete")}
+          onConfirm={() => onDelete().catch(() => showToast("error", failureMessage))}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from "react"
+import { View } from "react-native"
+
+import { createThemedStyles, radius, sizes, spacing } from "@/theme"
+
+import { Text } from "./Text"
+import { Touchable } from "./Touchable"
+
+export type SegmentedControlProps<T extends string> = {
+  label: string
+  options: readonly T[]
+  value: T
+  getOptionLabel: (option: T) => string
+  /** Also called for the option that is already selected. */
+  onSelect: (option: T) => void
+}
+
+export function SegmentedControl<T extends string>({
+  label,
+  options,
+  value,
+  getOptionLabel,
+  onSelect,
+}: SegmentedControlProps<T>): ReactNode {
+  const styles = useStyles()
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.control}>
+      {options.map((option) => {
+        const isSelected = option === value
+        return (
+          <Touchable
+            key={option}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onSelect(option)}
+            style={styles.touchTarget}
+          >
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              <Text
+                variant="secondary"
+                weight={isSelected ? "semiBold" : "medium"}
+                color={isSelected ? "text" : "textSecondary"}
+                isCentered
+              >
+                {getOptionLabel(option)}
+              </Text>
+            </View>
+          </Touchable>
+        )
+      })}
+    </View>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  control: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    borderRadius: radius.card,
+    backgroundColor: colors.controlBackground,
+  },
+  touchTarget: { flexGrow: 1, minHeight: sizes.touchTarget, padding: spacing.xxs },
+  segment: {
+    flexGrow: 1,
+    justifyContent: "center",
+    padding: spacing.xxs,
+    borderRadius: radius.button,
+  },
+  selectedSegment: {
+    backgroundColor: colors.controlSelected,
+    boxShadow: "0 1px 3px rgba(0, 0, 0, 0.14)",
+  },
+}))

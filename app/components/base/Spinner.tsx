@@ -1,0 +1,13 @@
+import type { ReactNode } from "react"
+import { ActivityIndicator } from "react-native"
+import { useTranslation } from "react-i18next"
+
+import { type ColorName, useColors } from "@/theme"
+
+type SpinnerProps = { size?: "small" | "large"; color?: ColorName }
+
+export function Spinner({ size = "small", color = "primary" }: SpinnerProps): ReactNode {
+  const { t } = useTranslation()
+  const colors = useColors()
+  return <ActivityIndicator size={size} color={colors[color]} aria-label={t("common.loading")} />
+}

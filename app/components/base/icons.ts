@@ -1,0 +1,138 @@
+// Each icon has its own import, because Metro would bundle the whole set from the package root.
+import { AlarmIcon } from "phosphor-react-native/src/icons/Alarm"
+import { ArrowClockwiseIcon } from "phosphor-react-native/src/icons/ArrowClockwise"
+import { ArrowDownIcon } from "phosphor-react-native/src/icons/ArrowDown"
+import { ArrowLeftIcon } from "phosphor-react-native/src/icons/ArrowLeft"
+import { ArrowRightIcon } from "phosphor-react-native/src/icons/ArrowRight"
+import { ArrowUpIcon } from "phosphor-react-native/src/icons/ArrowUp"
+import { AtIcon } from "phosphor-react-native/src/icons/At"
+import { BackspaceIcon } from "phosphor-react-native/src/icons/Backspace"
+import { BellIcon } from "phosphor-react-native/src/icons/Bell"
+import { BuildingsIcon } from "phosphor-react-native/src/icons/Buildings"
+import { CactusIcon } from "phosphor-react-native/src/icons/Cactus"
+import { CameraIcon } from "phosphor-react-native/src/icons/Camera"
+import { CameraSlashIcon } from "phosphor-react-native/src/icons/CameraSlash"
+import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight"
+import { ChatTextIcon } from "phosphor-react-native/src/icons/ChatText"
+import { CheckIcon } from "phosphor-react-native/src/icons/Check"
+import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle"
+import { ClockIcon } from "phosphor-react-native/src/icons/Clock"
+import { ClockCountdownIcon } from "phosphor-react-native/src/icons/ClockCountdown"
+import { DeviceMobileIcon } from "phosphor-react-native/src/icons/DeviceMobile"
+import { DeviceRotateIcon } from "phosphor-react-native/src/icons/DeviceRotate"
+import { DotsNineIcon } from "phosphor-react-native/src/icons/DotsNine"
+import { DotsThreeVerticalIcon } from "phosphor-react-native/src/icons/DotsThreeVertical"
+import { EnvelopeSimpleIcon } from "phosphor-react-native/src/icons/EnvelopeSimple"
+import { EyeIcon } from "phosphor-react-native/src/icons/Eye"
+import { EyeSlashIcon } from "phosphor-react-native/src/icons/EyeSlash"
+import { FileAudioIcon } from "phosphor-react-native/src/icons/FileAudio"
+import { HandTapIcon } from "phosphor-react-native/src/icons/HandTap"
+import { ImageIcon } from "phosphor-react-native/src/icons/Image"
+import { ImagesIcon } from "phosphor-react-native/src/icons/Images"
+import { InfoIcon } from "phosphor-react-native/src/icons/Info"
+import { KeyIcon } from "phosphor-react-native/src/icons/Key"
+import { ListBulletsIcon } from "phosphor-react-native/src/icons/ListBullets"
+import { LockKeyIcon } from "phosphor-react-native/src/icons/LockKey"
+import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple"
+import { LockSimpleOpenIcon } from "phosphor-react-native/src/icons/LockSimpleOpen"
+import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass"
+import { MinusIcon } from "phosphor-react-native/src/icons/Minus"
+import { MoonStarsIcon } from "phosphor-react-native/src/icons/MoonStars"
+import { MountainsIcon } from "phosphor-react-native/src/icons/Mountains"
+import { PaletteIcon } from "phosphor-react-native/src/icons/Palette"
+import { PaperPlaneTiltIcon } from "phosphor-react-native/src/icons/PaperPlaneTilt"
+import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple"
+import { PersonArmsSpreadIcon } from "phosphor-react-native/src/icons/PersonArmsSpread"
+import { PhoneIcon } from "phosphor-react-native/src/icons/Phone"
+import { PlayIcon } from "phosphor-react-native/src/icons/Play"
+import { PlusIcon } from "phosphor-react-native/src/icons/Plus"
+import { QuestionIcon } from "phosphor-react-native/src/icons/Question"
+import { ScribbleLoopIcon } from "phosphor-react-native/src/icons/ScribbleLoop"
+import { ShieldCheckIcon } from "phosphor-react-native/src/icons/ShieldCheck"
+import { ShieldSlashIcon } from "phosphor-react-native/src/icons/ShieldSlash"
+import { ShieldWarningIcon } from "phosphor-react-native/src/icons/ShieldWarning"
+import { ShuffleIcon } from "phosphor-react-native/src/icons/Shuffle"
+import { SpeakerHighIcon } from "phosphor-react-native/src/icons/SpeakerHigh"
+import { StackIcon } from "phosphor-react-native/src/icons/Stack"
+import { TrashIcon } from "phosphor-react-native/src/icons/Trash"
+import { TrayIcon } from "phosphor-react-native/src/icons/Tray"
+import { TreeEvergreenIcon } from "phosphor-react-native/src/icons/TreeEvergreen"
+import { UserFocusIcon } from "phosphor-react-native/src/icons/UserFocus"
+import { VibrateIcon } from "phosphor-react-native/src/icons/Vibrate"
+import { WarningIcon } from "phosphor-react-native/src/icons/Warning"
+import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle"
+import { WavesIcon } from "phosphor-react-native/src/icons/Waves"
+import { WifiSlashIcon } from "phosphor-react-native/src/icons/WifiSlash"
+import { XIcon } from "phosphor-react-native/src/icons/X"
+import { XCircleIcon } from "phosphor-react-native/src/icons/XCircle"
+
+export const ICONS = {
+  alarm: AlarmIcon,
+  arrowClockwise: ArrowClockwiseIcon,
+  arrowDown: ArrowDownIcon,
+  arrowLeft: ArrowLeftIcon,
+  arrowRight: ArrowRightIcon,
+  arrowUp: ArrowUpIcon,
+  at: AtIcon,
+  backspace: BackspaceIcon,
+  bell: BellIcon,
+  buildings: BuildingsIcon,
+  cactus: CactusIcon,
+  camera: CameraIcon,
+  cameraSlash: CameraSlashIcon,
+  caretRight: CaretRightIcon,
+  chatText: ChatTextIcon,
+  check: CheckIcon,
+  checkCircle: CheckCircleIcon,
+  clock: ClockIcon,
+  clockCountdown: ClockCountdownIcon,
+  deviceMobile: DeviceMobileIcon,
+  deviceRotate: DeviceRotateIcon,
+  dotsNine: DotsNineIcon,
+  dotsThreeVertical: DotsThreeVerticalIcon,
+  envelopeSimple: EnvelopeSimpleIcon,
+  eye: EyeIcon,
+  eyeSlash: EyeSlashIcon,
+  fileAudio: FileAudioIcon,
+  handTap: HandTapIcon,
+  image: ImageIcon,
+  images: ImagesIcon,
+  info: InfoIcon,
+  key: KeyIcon,
+  listBullets: ListBulletsIcon,
+  lockKey: LockKeyIcon,
+  lockSimple: LockSimpleIcon,
+  lockSimpleOpen: LockSimpleOpenIcon,
+  magnifyingGlass: MagnifyingGlassIcon,
+  minus: MinusIcon,
+  moonStars: MoonStarsIcon,
+  mountains: MountainsIcon,
+  palette: PaletteIcon,
+  paperPlaneTilt: PaperPlaneTiltIcon,
+  pencilSimple: PencilSimpleIcon,
+  personArmsSpread: PersonArmsSpreadIcon,
+  phone: PhoneIcon,
+  play: PlayIcon,
+  plus: PlusIcon,
+  question: QuestionIcon,
+  scribbleLoop: ScribbleLoopIcon,
+  shieldCheck: ShieldCheckIcon,
+  shieldSlash: ShieldSlashIcon,
+  shieldWarning: ShieldWarningIcon,
+  shuffle: ShuffleIcon,
+  speakerHigh: SpeakerHighIcon,
+  stack: StackIcon,
+  trash: TrashIcon,
+  tray: TrayIcon,
+  treeEvergreen: TreeEvergreenIcon,
+  userFocus: UserFocusIcon,
+  vibrate: VibrateIcon,
+  warning: WarningIcon,
+  warningCircle: WarningCircleIcon,
+  waves: WavesIcon,
+  wifiSlash: WifiSlashIcon,
+  x: XIcon,
+  xCircle: XCircleIcon,
+}
+
+export type IconName = keyof typeof ICONS

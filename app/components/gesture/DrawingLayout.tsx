@@ -1,0 +1,33 @@
+import type { ReactNode } from "react"
+import { ScrollView, StyleSheet, View } from "react-native"
+
+import { spacing } from "@/theme"
+import { useContentSize } from "@/utils/useContentSize"
+
+type DrawingLayoutProps = { top?: ReactNode; pad: ReactNode; bottom: ReactNode }
+
+/** Keeps `pad` outside any scrolling view: between the controls, or beside them in landscape. */
+export function DrawingLayout({ top, pad, bottom }: DrawingLayoutProps): ReactNode {
+  const { isLandscape } = useContentSize()
+  return (
+    <View style={[styles.layout, isLandscape && styles.landscapeLayout]}>
+      {!isLandscape && top}
+      {pad}
+      {isLandscape ? (
+        <ScrollView style={styles.sidePanel} contentContainerStyle={styles.sidePanelContent}>
+          {top}
+          {bottom}
+        </ScrollView>
+      ) : (
+        bottom
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  layout: { flex: 1, gap: spacing.sm, marginBottom: -spacing.xs },
+  landscapeLayout: { flexDirection: "row", gap: spacing.md },
+  sidePanel: { flex: 1 },
+  sidePanelContent: { flexGrow: 1, justifyContent: "space-between", gap: spacing.xxs },
+})

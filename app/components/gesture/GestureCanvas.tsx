@@ -1,0 +1,93 @@
+import { type ReactNode, useRef } from "react"
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native"
+import { useTranslation } from "react-i18next"
+import { GestureDetector, usePanGesture } from "react-native-gesture-handler"
+
+import type { Drawing } from "@core/gesture/drawing"
+import { useServices } from "@/services/useServices"
+
+import type { DrawingBuffer } from "./DrawingBuffer"
+import { Trail } from "./Trail"
+
+export type CanvasInput = {
+  buffer: DrawingBuffer
+  onStrokeStart: () => void
+  onStrokeEnd: (drawing: Drawing) => void
+  /** The system cancelled the touch, or the screen rotated during it. The buffer is cleared. */
+  onCancel: (completedStrokes: Drawing) => void
+}
+
+type GestureCanvasProps = CanvasInput & {
+  testID: string
+  /** null hides the trail. */
+  trailColor: string | null
+  trailWidth: number
+}
+
+/** Fills its parent and writes touches to `buffer`. A touch move re-renders only the trail. */
+export function GestureCanvas({
+  buffer,
+  onStrokeStart,
+  onStrokeEnd,
+  onCancel,
+  testID,
+  trailColor,
+  trailWidth,
+}: GestureCanvasProps): ReactNode {
+  const { t } = useTranslation()
+  const { clock } = useServices()
+  const canvasWidth = useRef(0)
+  const hasActivated = useRef(false)
+
+  function cancelDrawing(): void {
+    const completedStrokes = buffer.getCompletedStrokes()
+    buffer.clearDrawing()
+    onCancel(completedStrokes)
+  }
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width !== canvasWidth.current && buffer.isStrokeActive) cancelDrawing()
+    canvasWidth.current = layout.width
+  }
+
+  const panGesture = usePanGesture({
+    testID,
+    disableReanimated: true,
+    minDistance: 0,
+    onBegin: (event) => {
+      hasActivated.current = false
+      onStrokeStart()
+      buffer.beginStroke(event, clock.getTime())
+    },
+    onActivate: (event) => {
+      hasActivated.current = true
+      buffer.addPoint(event, clock.getTime())
+    },
+    onUpdate: (event) => buffer.addPoint(event, clock.getTime()),
+    onFinalize: ({ canceled }) => {
+      if (!buffer.isStrokeActive) return
+      // A dot never activates the pan and is reported as cancelled, but it is a valid stroke.
+      if (canceled && hasActivated.current) {
+        cancelDrawing()
+        return
+      }
+      buffer.endStroke()
+      onStrokeEnd(buffer.getCompletedStrokes())
+    },
+  })
+
+  return (
+    <GestureDetector gesture={panGesture}>
+      <View
+        accessible
+        role="img"
+        aria-label={t("gestures.canvas")}
+        testID={testID}
+        onLayout={handleLayout}
+        style={StyleSheet.absoluteFill}
+      >
+        {trailColor !== null && <Trail buffer={buffer} color={trailColor} width={trailWidth} />}
+      </View>
+    </GestureDetector>
+  )
+}

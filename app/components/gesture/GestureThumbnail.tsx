@@ -1,0 +1,32 @@
+import { memo } from "react"
+import Svg, { Path } from "react-native-svg"
+
+import { computeBounds, type Drawing } from "@core/gesture/drawing"
+import { buildDrawingPath } from "@core/gesture/trailPath"
+import { useColors } from "@/theme"
+
+import { ROUND_STROKE } from "./trailStyle"
+
+type GestureThumbnailProps = { drawing: Drawing; size: number; lineWidth: number }
+
+export const GestureThumbnail = memo(function GestureThumbnail({
+  drawing,
+  size,
+  lineWidth,
+}: GestureThumbnailProps) {
+  const colors = useColors()
+  const { left, top, width, height } = computeBounds(drawing)
+  const scale = Math.max(width, height) / (size - 2 * lineWidth)
+  const side = size * scale
+  const viewBox = `${left + (width - side) / 2} ${top + (height - side) / 2} ${side} ${side}`
+  return (
+    <Svg width={size} height={size} viewBox={viewBox}>
+      <Path
+        {...ROUND_STROKE}
+        d={buildDrawingPath(drawing)}
+        stroke={colors.primary}
+        strokeWidth={lineWidth * scale}
+      />
+    </Svg>
+  )
+})

@@ -1,0 +1,58 @@
+import { type ReactNode, useState } from "react"
+import { Image, StyleSheet, type StyleProp, View, type ViewStyle } from "react-native"
+import { useTranslation } from "react-i18next"
+
+import { useServices } from "@/services/useServices"
+import { createThemedStyles, radius } from "@/theme"
+
+import { Icon } from "../base"
+
+type IntruderPhotoProps = {
+  path: string | undefined
+  /** Gives the photo its size. */
+  style: StyleProp<ViewStyle>
+  resizeMode?: "cover" | "contain"
+}
+
+/** Shows a crossed-out camera when there is no photo or its file cannot be read. */
+export function IntruderPhoto({
+  path,
+  style,
+  resizeMode = "cover",
+}: IntruderPhotoProps): ReactNode {
+  const { t } = useTranslation()
+  const { fileStore } = useServices()
+  const styles = useStyles()
+  const [unreadablePath, setUnreadablePath] = useState<string>()
+  const hasPhoto = path !== undefined && path !== unreadablePath
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t(hasPhoto ? "intruder.photo" : "intruder.noPhoto")}
+      style={[styles.frame, style]}
+    >
+      {hasPhoto ? (
+        <Image
+          source={{ uri: fileStore.getUri(path) }}
+          resizeMode={resizeMode}
+          resizeMethod="resize"
+          onError={() => setUnreadablePath(path)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon name="cameraSlash" color="textSecondary" />
+      )}
+    </View>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: {
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    borderRadius: radius.button,
+    backgroundColor: colors.controlBackground,
+  },
+}))

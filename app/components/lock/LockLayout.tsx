@@ -1,0 +1,70 @@
+import type { ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import { observer } from "mobx-react-lite"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import { useRootStore } from "@/models/helpers/useRootStore"
+import { spacing } from "@/theme"
+import { useContentSize } from "@/utils/useContentSize"
+
+import { Icon } from "../base"
+import { type ClockSize, LockClock } from "./LockClock"
+
+/** The height of the padlock and the small clock above a keypad. */
+export const COMPACT_HEADER_HEIGHT = 120
+
+type LockLayoutProps = {
+  /** A keypad, countdown or notice: under the clock in portrait, and beside it in landscape. */
+  panel?: ReactNode
+  /** Sits just above `footer`. */
+  prompt?: ReactNode
+  footer?: ReactNode
+  hasKeypad?: boolean
+  isUnlocked?: boolean
+}
+
+/** Places the clock and the controls. Touches outside a control reach the canvas underneath. */
+export const LockLayout = observer(function LockLayout({
+  panel,
+  prompt,
+  footer,
+  hasKeypad,
+  isUnlocked,
+}: LockLayoutProps) {
+  const { appearanceStore } = useRootStore()
+  const insets = useSafeAreaInsets()
+  const { isLandscape, isTall } = useContentSize()
+  const isClockCentered = panel ? isLandscape : appearanceStore.clock.position === "center"
+  const isHeaderCompact = hasKeypad && !isLandscape
+
+  function getClockSize(): ClockSize {
+    if (isHeaderCompact) return "small"
+    return isTall || (isLandscape && panel) ? "large" : "medium"
+  }
+
+  return (
+    <View style={[styles.layout, insets, isLandscape && styles.landscapeLayout]}>
+      <View style={styles.column}>
+        <View style={[styles.header, isClockCentered && styles.centeredHeader]}>
+          {isTall && (
+            <Icon name={isUnlocked ? "lockSimpleOpen" : "lockSimple"} size={20} weight="fill" />
+          )}
+          <LockClock size={getClockSize()} />
+        </View>
+        {!isClockCentered && <View style={styles.panel}>{panel}</View>}
+        {prompt}
+        {footer}
+      </View>
+      {isLandscape && panel ? <View style={styles.panel}>{panel}</View> : null}
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  layout: { position: "absolute", pointerEvents: "box-none" },
+  landscapeLayout: { flexDirection: "row" },
+  column: { flex: 1, pointerEvents: "box-none" },
+  header: { alignItems: "center", gap: spacing.sm, paddingTop: spacing.sm, pointerEvents: "none" },
+  centeredHeader: { flex: 1, justifyContent: "center" },
+  panel: { flex: 1, justifyContent: "center", pointerEvents: "box-none" },
+})

@@ -1,0 +1,69 @@
+import { StyleSheet, View } from "react-native"
+import { observer } from "mobx-react-lite"
+import { useTranslation } from "react-i18next"
+import { SafeAreaFrameContext, SafeAreaInsetsContext } from "react-native-safe-area-context"
+
+import type { WallpaperSource } from "@/config/appearance"
+import { useRootStore } from "@/models/helpers/useRootStore"
+import { radius, wallpaperColors } from "@/theme"
+
+import { LockPreview } from "./LockPreview"
+import { UnlockTransition } from "./UnlockTransition"
+
+/** The miniature is the lock screen of a phone this size, scaled down. */
+const FRAME = { x: 0, y: 0, width: 320, height: 590 }
+const INSETS = { top: 24, right: 0, bottom: 24, left: 0 }
+
+export type MiniatureTransition = { isExiting: boolean; onExited: () => void }
+
+type LockMiniatureProps = {
+  width: number
+  wallpaper?: WallpaperSource
+  /** Plays the unlock animation. */
+  transition?: MiniatureTransition
+}
+
+export const LockMiniature = observer(function LockMiniature({
+  width,
+  wallpaper,
+  transition,
+}: LockMiniatureProps) {
+  const { t } = useTranslation()
+  const { animation } = useRootStore().appearanceStore
+  const scale = width / FRAME.width
+  const preview = <LockPreview wallpaper={wallpaper} />
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t("appearance.miniature")}
+      style={[styles.miniature, { width, height: Math.floor(FRAME.height * scale) }]}
+    >
+      <View aria-hidden style={[styles.phone, { transform: [{ scale }] }]}>
+        <SafeAreaFrameContext value={FRAME}>
+          <SafeAreaInsetsContext value={INSETS}>
+            {transition ? (
+              <UnlockTransition animation={animation} {...transition}>
+                {preview}
+              </UnlockTransition>
+            ) : (
+              preview
+            )}
+          </SafeAreaInsetsContext>
+        </SafeAreaFrameContext>
+      </View>
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  miniature: {
+    alignSelf: "center",
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    borderRadius: radius.card,
+    backgroundColor: wallpaperColors.background,
+  },
+  phone: { width: FRAME.width, height: FRAME.height },
+})

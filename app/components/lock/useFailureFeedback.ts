@@ -1,0 +1,35 @@
+import { AccessibilityInfo, Vibration, type ViewStyle } from "react-native"
+import {
+  type AnimatedStyle,
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from "react-native-reanimated"
+
+import { useRootStore } from "@/models/helpers/useRootStore"
+import { durationsMs } from "@/theme"
+
+const SHAKE_OFFSETS = [-12, 12, -8, 8, 0]
+const VIBRATION_MS = 60
+
+export type FailureFeedback = {
+  shakeStyle: AnimatedStyle<ViewStyle>
+  /** Shakes the views that use `shakeStyle`, vibrates, and has TalkBack speak `message`. */
+  signalFailure: (message: string) => void
+}
+
+export function useFailureFeedback(): FailureFeedback {
+  const { appearanceStore } = useRootStore()
+  const offset = useSharedValue(0)
+  const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }))
+
+  function signalFailure(message: string): void {
+    const duration = durationsMs.shake / SHAKE_OFFSETS.length
+    offset.set(withSequence(...SHAKE_OFFSETS.map((target) => withTiming(target, { duration }))))
+    if (appearanceStore.vibration) Vibration.vibrate(VIBRATION_MS)
+    AccessibilityInfo.announceForAccessibility(message)
+  }
+
+  return { shakeStyle, signalFailure }
+}

@@ -1,0 +1,44 @@
+import { observer } from "mobx-react-lite"
+import { useTranslation } from "react-i18next"
+
+import { useRootStore } from "@/models/helpers/useRootStore"
+import { type Permission, PERMISSIONS } from "@/services/permissions/PermissionService"
+import { useContentSize } from "@/utils/useContentSize"
+
+import { Badge, type BadgeProps } from "../base"
+import { Row, Section } from "../settings"
+import { PERMISSION_ICONS } from "./permissionIcons"
+
+type PermissionListProps = { currentPermission: Permission; laterPermissions: Permission[] }
+
+/** The live status of every permission, or only of the current one on a short screen. */
+export const PermissionList = observer(function PermissionList({
+  currentPermission,
+  laterPermissions,
+}: PermissionListProps) {
+  const { t } = useTranslation()
+  const { permissionStore } = useRootStore()
+  const { isTall } = useContentSize()
+
+  function getBadge(permission: Permission): BadgeProps {
+    if (permissionStore.isGranted(permission)) {
+      return { label: t("permissions.status.allowed"), tone: "primary", icon: "check" }
+    }
+    if (laterPermissions.includes(permission)) return { label: t("permissions.status.next") }
+    return { label: t("permissions.status.notYet"), tone: "warning" }
+  }
+
+  return (
+    <Section>
+      {(isTall ? PERMISSIONS : [currentPermission]).map((permission) => (
+        <Row
+          key={permission}
+          icon={PERMISSION_ICONS[permission]}
+          label={t(`permissions.${permission}.name`)}
+        >
+          <Badge {...getBadge(permission)} />
+        </Row>
+      ))}
+    </Section>
+  )
+})

@@ -1,0 +1,116 @@
+import { type ReactNode, useState } from "react"
+import { StyleSheet, View } from "react-native"
+import { observer } from "mobx-react-lite"
+import { useTranslation } from "react-i18next"
+
+import { useRootStore } from "@/models/helpers/useRootStore"
+import type { Permission } from "@/services/permissions/PermissionService"
+import { useServices } from "@/services/useServices"
+import { spacing } from "@/theme"
+import { useContentSize } from "@/utils/useContentSize"
+
+import {
+  Banner,
+  Button,
+  ButtonRow,
+  Illustration,
+  Screen,
+  showToast,
+  SplitLayout,
+  Text,
+} from "../base"
+import { AccessibilityDisclosureSheet } from "./AccessibilityDisclosureSheet"
+import { PERMISSION_ICONS } from "./permissionIcons"
+import { PermissionList } from "./PermissionList"
+import { RestrictedSettingsHelp } from "./RestrictedSettingsHelp"
+
+type PermissionStepProps = {
+  permission: Permission
+  /** The permissions that the following steps ask for. */
+  laterPermissions: Permission[]
+  header: ReactNode
+  /** Called by both Continue and Not now. */
+  onContinue: () => void
+}
+
+export const PermissionStep = observer(function PermissionStep({
+  permission,
+  laterPermissions,
+  header,
+  onContinue,
+}: PermissionStepProps) {
+  const { t } = useTranslation()
+  const { permissionStore } = useRootStore()
+  const { permissions } = useServices()
+  const { isLandscape, isTall } = useContentSize()
+  const [isDisclosureOpen, setIsDisclosureOpen] = useState(false)
+  const isGranted = permissionStore.isGranted(permission)
+  const isBlocked = permissionStore.blockedPermissions.includes(permission)
+  const canBeRestricted = permission === "overlay" || permission === "accessibility"
+
+  function reportOpenFailure(): void {
+    showToast("error", t("permissions.openFailed"))
+  }
+
+  function requestPermission(): void {
+    permissionStore.requestPermission(permission).catch(reportOpenFailure)
+  }
+
+  function openAppInfo(): void {
+    permissions.openAppInfo().catch(reportOpenFailure)
+  }
+
+  function handleAllow(): void {
+    if (isBlocked) openAppInfo()
+    else if (permission === "accessibility") setIsDisclosureOpen(true)
+    else requestPermission()
+  }
+
+  function renderFooter(): ReactNode {
+    if (isGranted) return <Button label={t("common.continue")} onPress={onContinue} />
+    const allowLabel = t(isBlocked ? "permissions.openAppInfo" : `permissions.${permission}.action`)
+    return (
+      <ButtonRow isStacked={!isLandscape}>
+        <Button variant="plain" label={t("common.notNow")} onPress={onContinue} />
+        <Button label={allowLabel} onPress={handleAllow} />
+      </ButtonRow>
+    )
+  }
+
+  const introduction = (
+    <View style={styles.introduction}>
+      {isTall && !isBlocked && <Illustration icon={PERMISSION_ICONS[permission]} size={144} />}
+      <Text role="heading" variant="headline" style={isTall && styles.spacedHeadline}>
+        {t(`permissions.${permission}.headline`)}
+      </Text>
+      <Text color="textSecondary">{t(`permissions.${permission}.reason`)}</Text>
+      {canBeRestricted && !isGranted && <RestrictedSettingsHelp onOpenAppInfo={openAppInfo} />}
+      {isBlocked && (
+        <Banner
+          tone="warning"
+          title={t("permissions.blockedTitle")}
+          message={t("permissions.blockedMessage", { name: t(`permissions.${permission}.name`) })}
+        />
+      )}
+    </View>
+  )
+
+  return (
+    <Screen header={header} footer={renderFooter()}>
+      <SplitLayout leading={introduction}>
+        <PermissionList currentPermission={permission} laterPermissions={laterPermissions} />
+      </SplitLayout>
+      {isDisclosureOpen && (
+        <AccessibilityDisclosureSheet
+          onAgree={requestPermission}
+          onClose={() => setIsDisclosureOpen(false)}
+        />
+      )}
+    </Screen>
+  )
+})
+
+const styles = StyleSheet.create({
+  introduction: { gap: spacing.xs, paddingTop: spacing.xs },
+  spacedHeadline: { marginTop: spacing.sm },
+})

@@ -1,0 +1,26 @@
+import type { ReactNode } from "react"
+import { StyleSheet } from "react-native"
+
+import { spacing } from "@/theme"
+
+import { Icon, Spinner, Text } from "../base"
+import { Row, type RowLabelProps } from "./Row"
+
+type LinkRowProps = RowLabelProps & { value?: string; isBusy?: boolean; onPress: () => void }
+
+export function LinkRow({ value, isBusy, ...rowProps }: LinkRowProps): ReactNode {
+  return (
+    <Row {...rowProps} aria-busy={isBusy}>
+      {value !== undefined && (
+        <Text variant="secondary" color="textSecondary" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {isBusy ? <Spinner /> : <Icon name="caretRight" size={18} color="textSecondary" />}
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  value: { maxWidth: "38%", marginHorizontal: -spacing.xxs },
+})

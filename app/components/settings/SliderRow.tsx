@@ -1,0 +1,62 @@
+import type { ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import Slider from "@react-native-community/slider"
+
+import { sizes, spacing, useColors } from "@/theme"
+
+import { Text } from "../base"
+
+type SliderRowProps = {
+  label: string
+  value: number
+  valueLabel: string
+  min: number
+  max: number
+  step: number
+  onChange: (value: number) => void
+}
+
+export function SliderRow({
+  label,
+  value,
+  valueLabel,
+  min,
+  max,
+  step,
+  onChange,
+}: SliderRowProps): ReactNode {
+  const colors = useColors()
+  return (
+    <View style={styles.row}>
+      <Text>{label}</Text>
+      <Slider
+        aria-label={label}
+        aria-valuenow={value}
+        value={value}
+        minimumValue={min}
+        maximumValue={max}
+        step={step}
+        minimumTrackTintColor={colors.primaryFill}
+        maximumTrackTintColor={colors.outline}
+        thumbTintColor={colors.primaryFill}
+        onValueChange={(sliderValue) => onChange(Math.round(sliderValue))}
+        style={styles.slider}
+      />
+      <Text variant="secondary" color="textSecondary" isTabular style={styles.value}>
+        {valueLabel}
+      </Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    minHeight: sizes.row,
+    paddingHorizontal: spacing.md,
+  },
+  slider: { flex: 1, height: sizes.touchTarget },
+  value: { minWidth: 36, textAlign: "right" },
+})

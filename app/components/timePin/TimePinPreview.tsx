@@ -1,0 +1,93 @@
+import { View } from "react-native"
+import { observer } from "mobx-react-lite"
+import { useTranslation } from "react-i18next"
+
+import { computePartDigits, computeTimePin, type TimePasswordConfig } from "@core/timePin/timePin"
+import { useRootStore } from "@/models/helpers/useRootStore"
+import { createThemedStyles, radius, spacing } from "@/theme"
+import { formatTime } from "@/utils/formatDate"
+import { useCurrentTime } from "@/utils/useCurrentTime"
+
+import { Text } from "../base"
+
+type Tile = { digits: string; caption?: string; isFiller?: boolean }
+
+/** The current PIN: a tile for each digit of a preset, or for each part of a custom pattern. */
+export const TimePinPreview = observer(function TimePinPreview({
+  config,
+}: {
+  config: TimePasswordConfig
+}) {
+  const { t } = useTranslation()
+  const { clock } = useRootStore().appearanceStore
+  const styles = useStyles()
+  const now = useCurrentTime("second")
+  const pin = computeTimePin(config, now)
+  const tiles: Tile[] =
+    config.preset === "custom"
+      ? config.parts.map((part) => ({
+          digits: computePartDigits(part, config, now),
+          caption: t(`builder.shortPart.${part}`),
+          isFiller: part === "F",
+        }))
+      : pin.split("").map((digits) => ({ digits }))
+
+  return (
+    <View style={styles.card}>
+      <Text variant="secondary" color="textSecondary" isCentered>
+        {t("timePassword.previewCaption", { time: formatTime(now, clock.h24) })}
+      </Text>
+      <View
+        accessible
+        role="img"
+        aria-label={t("timePassword.previewLabel", { pin })}
+        style={styles.tiles}
+      >
+        {tiles.map(({ digits, caption, isFiller }, index) => (
+          <View key={index} style={styles.column}>
+            <View style={[styles.tile, isFiller && styles.fillerTile]}>
+              <Text
+                variant={tiles.length > 4 ? "header" : "title"}
+                weight="semiBold"
+                color={isFiller ? "textSecondary" : "primary"}
+                isTabular
+                allowFontScaling={false}
+              >
+                {digits}
+              </Text>
+            </View>
+            {caption !== undefined && (
+              <Text variant="caption" color="textSecondary" isCentered allowFontScaling={false}>
+                {caption}
+              </Text>
+            )}
+          </View>
+        ))}
+      </View>
+      <Text variant="caption" color="textSecondary" isCentered isTabular>
+        {tiles.length === 0
+          ? t("builder.noParts")
+          : t("timePassword.countdown", { seconds: 60 - now.getSeconds() })}
+      </Text>
+    </View>
+  )
+})
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  tiles: { flexDirection: "row", justifyContent: "center", gap: 6, minHeight: 62 },
+  column: { flexShrink: 1, gap: spacing.xxs, width: 56 },
+  tile: {
+    alignItems: "center",
+    justifyContent: "center",
+    height: 62,
+    borderRadius: radius.button,
+    backgroundColor: colors.primaryTint,
+  },
+  fillerTile: { backgroundColor: colors.controlBackground },
+}))
