@@ -1,0 +1,74 @@
+import { View } from "react-native"
+import { observer } from "mobx-react-lite"
+import { useTranslation } from "react-i18next"
+
+import { Button, ButtonRow, Text, useAnnouncement } from "@/components/base"
+import { IntruderPhoto } from "@/components/intruder/IntruderPhoto"
+import { useRootStore } from "@/models/helpers/useRootStore"
+import type { IntruderNotice } from "@/models/UnlockStore"
+import { createThemedStyles, radius, spacing } from "@/theme"
+import { formatDayAndTime } from "@/utils/formatDate"
+import { useContentSize } from "@/utils/useContentSize"
+import { useCurrentTime } from "@/utils/useCurrentTime"
+
+export const IntruderNoticeCard = observer(function IntruderNoticeCard({
+  notice,
+}: {
+  notice: IntruderNotice
+}) {
+  const { t } = useTranslation()
+  const { appearanceStore, intruderLogStore, unlockStore } = useRootStore()
+  const styles = useStyles()
+  const { isLandscape } = useContentSize()
+  const now = useCurrentTime("minute")
+  // The event is read from the log, because its photo can arrive while the notice is on screen.
+  const event = intruderLogStore.findEvent(notice.latestEventId)
+  const title = t("intruder.notice", { count: notice.attemptCount })
+  useAnnouncement(title)
+
+  return (
+    <View style={[styles.card, !isLandscape && styles.portraitCard]}>
+      <View style={styles.summary}>
+        <IntruderPhoto path={event?.photoPaths.at(-1)} style={styles.photo} />
+        <View style={styles.texts}>
+          <Text weight="semiBold" maxFontSizeMultiplier={1.3}>
+            {title}
+          </Text>
+          {event && (
+            <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.3}>
+              {t("intruder.noticeDetail", {
+                time: formatDayAndTime(event.occurredAt, now, appearanceStore.clock.h24),
+                method: t(`intruder.method.${event.method}`),
+              })}
+            </Text>
+          )}
+        </View>
+      </View>
+      <ButtonRow>
+        <Button
+          variant="outlined"
+          label={t("common.dismiss")}
+          onPress={() => unlockStore.setPhase({ name: "dismissing" })}
+        />
+        <Button
+          label={t("intruder.view")}
+          onPress={() => unlockStore.openEvent(notice.latestEventId)}
+        />
+      </ButtonRow>
+    </View>
+  )
+})
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    gap: spacing.md,
+    margin: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  portraitCard: { marginTop: "auto" },
+  summary: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  photo: { width: 72, height: 88 },
+  texts: { flex: 1, gap: spacing.xxs },
+}))

@@ -1,0 +1,34 @@
+import type { ReactNode } from "react"
+
+import { Icon, type IconName, Text, Touchable } from "@/components/base"
+import { createThemedStyles, radius, sizes, spacing } from "@/theme"
+
+type MethodButtonProps = { icon: IconName; label: string; onPress: () => void }
+
+/** Switches between the canvas and the keypad. */
+export function MethodButton({ icon, label, onPress }: MethodButtonProps): ReactNode {
+  const styles = useStyles()
+  return (
+    <Touchable onPress={onPress} style={styles.button}>
+      <Icon name={icon} size={18} weight="bold" />
+      <Text variant="secondary" weight="medium" maxFontSizeMultiplier={1.4}>
+        {label}
+      </Text>
+    </Touchable>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    flexDirection: "row",
+    alignItems: "center",
+    alignSelf: "center",
+    gap: spacing.xs,
+    height: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.track,
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+  },
+}))
