@@ -1,0 +1,52 @@
+import { useEffect } from "react"
+import { StatusBar } from "react-native"
+import { reaction } from "mobx"
+import { observer } from "mobx-react-lite"
+
+import { type AppProps, AppProviders } from "./AppProviders"
+import { ErrorBoundary, showToast, ToastHost } from "./components/base"
+import { i18n } from "./i18n"
+import { AppNavigator } from "./navigators/AppNavigator"
+import { ErrorScreen } from "./screens/error/ErrorScreen"
+import { darkColors, useColors } from "./theme"
+
+type SettingsAppProps = AppProps & {
+  /** Called once there is a screen to show. */
+  onReady?: () => void
+}
+
+/** The root of MainActivity. */
+export const SettingsApp = observer(function SettingsApp({
+  rootStore,
+  services,
+  onReady,
+}: SettingsAppProps) {
+  const { loadStatus, storageStatusStore } = rootStore
+  const isDark = useColors() === darkColors
+
+  useEffect(() => {
+    if (loadStatus !== "loading") onReady?.()
+  }, [loadStatus, onReady])
+
+  useEffect(
+    () => reaction(() => storageStatusStore.failedFlushCount, reportFailedFlush),
+    [storageStatusStore]
+  )
+
+  return (
+    <AppProviders rootStore={rootStore} services={services}>
+      <StatusBar barStyle={isDark ? "light-content" : "dark-content"} />
+      {loadStatus === "failed" && <ErrorScreen />}
+      {loadStatus === "ready" && (
+        <ErrorBoundary fallback={<ErrorScreen />}>
+          <AppNavigator />
+        </ErrorBoundary>
+      )}
+      <ToastHost />
+    </AppProviders>
+  )
+})
+
+function reportFailedFlush(failedFlushCount: number): void {
+  if (failedFlushCount > 0) showToast("error", i18n.t("storage.writeFailedToast"))
+}

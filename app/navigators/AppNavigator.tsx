@@ -1,0 +1,76 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native"
+import { createNativeStackNavigator } from "@react-navigation/native-stack"
+import { observer } from "mobx-react-lite"
+
+import { useRootStore } from "@/models/helpers/useRootStore"
+import { ClockSettingsScreen } from "@/screens/clockSettings/ClockSettingsScreen"
+import { GestureManagerScreen } from "@/screens/gestureManager/GestureManagerScreen"
+import { GestureRecorderScreen } from "@/screens/gestureRecorder/GestureRecorderScreen"
+import { GestureTestScreen } from "@/screens/gestureTest/GestureTestScreen"
+import { IntruderEventScreen } from "@/screens/intruderEvent/IntruderEventScreen"
+import { IntruderLogScreen } from "@/screens/intruderLog/IntruderLogScreen"
+import { LockPreviewScreen } from "@/screens/lockPreview/LockPreviewScreen"
+import { MailAccountScreen } from "@/screens/mailAccount/MailAccountScreen"
+import { OnboardingPermissionScreen } from "@/screens/onboarding/OnboardingPermissionScreen"
+import { OnboardingPinScreen } from "@/screens/onboarding/OnboardingPinScreen"
+import { WelcomeScreen } from "@/screens/onboarding/WelcomeScreen"
+import { PermissionScreen } from "@/screens/permission/PermissionScreen"
+import { PrivacyScreen } from "@/screens/privacy/PrivacyScreen"
+import { RecoveryPinScreen } from "@/screens/recoveryPin/RecoveryPinScreen"
+import { SoundPickerScreen } from "@/screens/soundPicker/SoundPickerScreen"
+import { TimePasswordScreen } from "@/screens/timePassword/TimePasswordScreen"
+import { TimePinBuilderScreen } from "@/screens/timePinBuilder/TimePinBuilderScreen"
+import { WallpaperPickerScreen } from "@/screens/wallpaperPicker/WallpaperPickerScreen"
+import { useColors } from "@/theme"
+
+import { HomeTabs } from "./HomeTabs"
+import type { StackRoutes } from "./routes"
+
+const Stack = createNativeStackNavigator<StackRoutes>()
+
+export const AppNavigator = observer(function AppNavigator() {
+  const { settingsStore } = useRootStore()
+  const { background } = useColors()
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }
+
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {settingsStore.isOnboardingComplete ? (
+          <>
+            <Stack.Screen name="Home" component={HomeTabs} />
+            <Stack.Screen name="Permission" component={PermissionScreen} />
+            <Stack.Screen name="RecoveryPin" component={RecoveryPinScreen} />
+            <Stack.Screen name="GestureManager" component={GestureManagerScreen} />
+            <Stack.Screen name="GestureRecorder" component={GestureRecorderScreen} />
+            <Stack.Screen name="GestureTest" component={GestureTestScreen} />
+            <Stack.Screen name="TimePassword" component={TimePasswordScreen} />
+            <Stack.Screen name="TimePinBuilder" component={TimePinBuilderScreen} />
+            <Stack.Screen name="IntruderLog" component={IntruderLogScreen} />
+            <Stack.Screen name="IntruderEvent" component={IntruderEventScreen} />
+            <Stack.Screen name="MailAccount" component={MailAccountScreen} />
+            <Stack.Screen name="WallpaperPicker" component={WallpaperPickerScreen} />
+            <Stack.Screen name="ClockSettings" component={ClockSettingsScreen} />
+            <Stack.Screen name="SoundPicker" component={SoundPickerScreen} />
+            <Stack.Screen
+              name="LockPreview"
+              component={LockPreviewScreen}
+              options={{ animation: "fade" }}
+            />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          </>
+        ) : (
+          <>
+            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+            <Stack.Screen
+              name="OnboardingPermission"
+              component={OnboardingPermissionScreen}
+              getId={({ params }) => params.permission}
+            />
+            <Stack.Screen name="OnboardingPin" component={OnboardingPinScreen} />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+})

@@ -1,0 +1,43 @@
+import { useEffect } from "react"
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
+import { observer } from "mobx-react-lite"
+
+import { useRootStore } from "@/models/helpers/useRootStore"
+import { AppearanceTabScreen } from "@/screens/appearanceTab/AppearanceTabScreen"
+import { IntruderTabScreen } from "@/screens/intruderTab/IntruderTabScreen"
+import { LockTabScreen } from "@/screens/lockTab/LockTabScreen"
+
+import type { ScreenProps, TabRoutes } from "./routes"
+import { TabBar } from "./TabBar"
+
+const Tabs = createBottomTabNavigator<TabRoutes>()
+
+/** Also opens the screens requested from outside: by a notification, or by the lock's notice. */
+export const HomeTabs = observer(function HomeTabs({ navigation }: ScreenProps<"Home">) {
+  const { permissionStore, unlockStore } = useRootStore()
+  const { requestedPermission } = permissionStore
+  const { requestedEventId } = unlockStore
+
+  useEffect(() => {
+    if (requestedPermission === null) return
+    permissionStore.setRequestedPermission(null)
+    navigation.navigate("Permission", { permission: requestedPermission })
+  }, [navigation, permissionStore, requestedPermission])
+
+  useEffect(() => {
+    if (requestedEventId === null) return
+    unlockStore.setRequestedEventId(null)
+    navigation.navigate("IntruderEvent", { eventId: requestedEventId })
+  }, [navigation, unlockStore, requestedEventId])
+
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="LockTab" component={LockTabScreen} />
+      <Tabs.Screen name="IntruderTab" component={IntruderTabScreen} />
+      <Tabs.Screen name="AppearanceTab" component={AppearanceTabScreen} />
+    </Tabs.Navigator>
+  )
+})

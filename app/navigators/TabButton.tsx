@@ -1,0 +1,74 @@
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { useTranslation } from "react-i18next"
+
+import { Icon, type IconName, Text, Touchable } from "@/components/base"
+import { createThemedStyles, radius, sizes, spacing } from "@/theme"
+
+const MAX_BADGE_COUNT = 99
+
+type TabButtonProps = {
+  icon: IconName
+  label: string
+  badgeCount: number
+  isSelected: boolean
+  onPress: () => void
+}
+
+export function TabButton({
+  icon,
+  label,
+  badgeCount,
+  isSelected,
+  onPress,
+}: TabButtonProps): ReactNode {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const color = isSelected ? "primary" : "textSecondary"
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={badgeCount > 0 ? t("home.tabWithBadge", { label, count: badgeCount }) : label}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <Icon name={icon} size={24} color={color} weight={isSelected ? "fill" : "regular"} />
+      <Text
+        variant="caption"
+        weight={isSelected ? "semiBold" : "regular"}
+        color={color}
+        maxFontSizeMultiplier={1.3}
+      >
+        {label}
+      </Text>
+      {badgeCount > 0 && (
+        <View style={styles.badge}>
+          <Text
+            variant="caption"
+            weight="semiBold"
+            color="onFill"
+            isCentered
+            allowFontScaling={false}
+          >
+            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tab: { flex: 1, alignItems: "center", justifyContent: "center", gap: 2, height: sizes.row },
+  badge: {
+    position: "absolute",
+    top: 2,
+    left: "50%",
+    minWidth: spacing.md,
+    marginLeft: spacing.xxs,
+    paddingHorizontal: spacing.xxs,
+    borderRadius: radius.round,
+    backgroundColor: colors.errorFill,
+  },
+}))

@@ -1,0 +1,39 @@
+import type { NavigatorScreenParams } from "@react-navigation/native"
+import type { NativeStackScreenProps } from "@react-navigation/native-stack"
+
+import type { UnlockMode } from "@core/attempts/unlockMode"
+import type { SoundEvent } from "@/config/sounds"
+import type { Permission } from "@/services/permissions/PermissionService"
+
+/** `targetMode` is the unlock mode to apply once all of its methods are set up. */
+type SetupParams = { targetMode?: UnlockMode }
+
+export type TabRoutes = {
+  LockTab: undefined
+  IntruderTab: undefined
+  AppearanceTab: undefined
+}
+
+export type StackRoutes = {
+  Welcome: undefined
+  OnboardingPermission: { permission: Permission }
+  OnboardingPin: undefined
+  Home: NavigatorScreenParams<TabRoutes> | undefined
+  Permission: { permission: Permission }
+  RecoveryPin: undefined
+  GestureManager: undefined
+  GestureRecorder: SetupParams & { gestureId?: string }
+  GestureTest: undefined
+  TimePassword: SetupParams | undefined
+  TimePinBuilder: SetupParams & { use24h: boolean }
+  IntruderLog: undefined
+  IntruderEvent: { eventId: string }
+  MailAccount: undefined
+  WallpaperPicker: undefined
+  ClockSettings: undefined
+  SoundPicker: { event: SoundEvent }
+  LockPreview: undefined
+  Privacy: undefined
+}
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>

@@ -1,0 +1,35 @@
+import { observer } from "mobx-react-lite"
+import { useTranslation } from "react-i18next"
+
+import { Banner } from "@/components/base"
+import { useRootStore } from "@/models/helpers/useRootStore"
+import { useStackNavigation } from "@/navigators/useStackNavigation"
+
+export const FileErrorBanners = observer(function FileErrorBanners() {
+  const { t } = useTranslation()
+  const { soundStore, wallpaperStore } = useRootStore()
+  const navigation = useStackNavigation()
+  const event = soundStore.unplayableEvent
+  const label = t("appearance.change")
+
+  return (
+    <>
+      {wallpaperStore.isImageUnreadable && (
+        <Banner
+          tone="warning"
+          title={t("wallpaper.unreadableTitle")}
+          message={t("wallpaper.unreadableMessage")}
+          action={{ label, onPress: () => navigation.navigate("WallpaperPicker") }}
+        />
+      )}
+      {event && (
+        <Banner
+          tone="warning"
+          title={t("sounds.unplayableTitle")}
+          message={t("sounds.unplayableMessage")}
+          action={{ label, onPress: () => navigation.navigate("SoundPicker", { event }) }}
+        />
+      )}
+    </>
+  )
+})

@@ -1,0 +1,58 @@
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { useTranslation } from "react-i18next"
+
+import { Icon, Text, Touchable } from "@/components/base"
+import { GestureThumbnail } from "@/components/gesture/GestureThumbnail"
+import type { Gesture } from "@/models/GestureStore"
+import { createThemedStyles, radius, spacing } from "@/theme"
+
+type GestureCardProps = { gesture: Gesture; onPress: () => void }
+
+export function GestureCard({ gesture, onPress }: GestureCardProps): ReactNode {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  return (
+    <Touchable
+      aria-label={t("gestures.options", { name: gesture.name })}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <View style={styles.thumbnail}>
+        <GestureThumbnail drawing={gesture.samples[0]} size={80} lineWidth={4} />
+      </View>
+      <View style={styles.caption}>
+        <View style={styles.texts}>
+          <Text weight="medium" numberOfLines={2}>
+            {gesture.name}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {t(`gestures.strokeMode.${gesture.strokeMode}`)}
+          </Text>
+        </View>
+        <Icon name="dotsThreeVertical" weight="bold" />
+      </View>
+    </Touchable>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    flexGrow: 1,
+    overflow: "hidden",
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  thumbnail: {
+    alignItems: "center",
+    paddingVertical: spacing.lg,
+    backgroundColor: colors.primaryTint,
+  },
+  caption: {
+    flexDirection: "row",
+    alignItems: "center",
+    padding: spacing.sm,
+    paddingRight: spacing.xxs,
+  },
+  texts: { flex: 1 },
+}))

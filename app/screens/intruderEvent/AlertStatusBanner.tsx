@@ -1,0 +1,48 @@
+import { observer } from "mobx-react-lite"
+import { useTranslation } from "react-i18next"
+
+import type { IntruderEvent } from "@core/attempts/intruderEvent"
+import { findWorstAlert } from "@core/mail/mailAlert"
+import { Banner } from "@/components/base"
+import { useRootStore } from "@/models/helpers/useRootStore"
+import { formatTime } from "@/utils/formatDate"
+
+/** Says why the event's e-mail has not been sent, and what happens next. */
+export const AlertStatusBanner = observer(function AlertStatusBanner({
+  event,
+}: {
+  event: IntruderEvent
+}) {
+  const { t } = useTranslation()
+  const { appearanceStore, intruderSettingsStore, mailQueueStore } = useRootStore()
+  const alert = findWorstAlert(event.alerts)
+  if (!alert || alert.status === "sent") return null
+
+  const reason = t(`mail.failure.${alert.lastFailure ?? "unknown"}`)
+  if (alert.status === "failed") {
+    return (
+      <Banner
+        tone="error"
+        title={t("mail.failedTitle")}
+        message={reason}
+        action={{
+          label: t("mail.sendAgain"),
+          onPress: () => mailQueueStore.requeueFailedAlerts(event.id),
+        }}
+      />
+    )
+  }
+
+  const time = formatTime(alert.dueAt, appearanceStore.clock.h24)
+  const nextStep = alert.lastFailure
+    ? t("mail.nextTry", { reason, time })
+    : t("mail.waitingForNetwork")
+  return (
+    <Banner
+      tone="warning"
+      icon="clock"
+      title={t("mail.queuedTitle")}
+      message={intruderSettingsStore.emailEnabled ? nextStep : t("mail.waitingForSwitch")}
+    />
+  )
+})

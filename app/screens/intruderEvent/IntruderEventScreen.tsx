@@ -1,0 +1,97 @@
+import { type ReactNode, useEffect } from "react"
+import { StyleSheet } from "react-native"
+import { observer } from "mobx-react-lite"
+import { useTranslation } from "react-i18next"
+
+import type { IntruderEvent } from "@core/attempts/intruderEvent"
+import { Banner, DeleteButton, Header, Screen, SplitLayout, Text } from "@/components/base"
+import { EmailStatusBadge } from "@/components/intruder/EmailStatusBadge"
+import { IntruderPhoto } from "@/components/intruder/IntruderPhoto"
+import { Row, Section } from "@/components/settings"
+import { useRootStore } from "@/models/helpers/useRootStore"
+import type { ScreenProps } from "@/navigators/routes"
+import { radius } from "@/theme"
+import { formatDay, formatTime } from "@/utils/formatDate"
+import { useCurrentTime } from "@/utils/useCurrentTime"
+
+import { AlertStatusBanner } from "./AlertStatusBanner"
+
+export const IntruderEventScreen = observer(function IntruderEventScreen({
+  navigation,
+  route,
+}: ScreenProps<"IntruderEvent">) {
+  const { t } = useTranslation()
+  const { appearanceStore, intruderLogStore } = useRootStore()
+  const now = useCurrentTime("minute")
+  const { eventId } = route.params
+  const event = intruderLogStore.findEvent(eventId)
+
+  useEffect(
+    () => intruderLogStore.updateEvent(eventId, () => ({ seen: true })),
+    [intruderLogStore, eventId]
+  )
+
+  async function deleteEvent(deletedEvent: IntruderEvent): Promise<void> {
+    await intruderLogStore.deleteEvents([deletedEvent])
+    if (navigation.isFocused()) navigation.goBack()
+  }
+
+  // A deleted event is absent while its screen animates out.
+  if (!event) return null
+
+  const header = (
+    <Header title={formatDay(event.occurredAt, now)}>
+      <DeleteButton
+        label={t("intruderLog.deleteOne")}
+        confirmTitle={t("intruderLog.deleteOneTitle")}
+        confirmMessage={t("intruderLog.deleteOneMessage")}
+        failureMessage={t("intruderLog.deleteFailed")}
+        onDelete={() => deleteEvent(event)}
+      />
+    </Header>
+  )
+
+  const [firstPhoto, ...laterPhotos] = event.photoPaths.map(renderPhoto)
+  const photoFailure = (event.photoFailure !== null || !firstPhoto) && (
+    <Banner
+      tone="warning"
+      icon="cameraSlash"
+      title={t(firstPhoto ? "intruderLog.photoMissing" : "intruder.noPhoto")}
+      message={t(`intruder.photoFailure.${event.photoFailure ?? "cameraError"}`)}
+    />
+  )
+
+  return (
+    <Screen header={header}>
+      <SplitLayout leading={firstPhoto ?? photoFailure}>
+        <AlertStatusBanner event={event} />
+        <Section>
+          <Row icon="clock" label={t("intruderLog.time")}>
+            <Text color="textSecondary">
+              {formatTime(event.occurredAt, appearanceStore.clock.h24)}
+            </Text>
+          </Row>
+          <Row icon="key" label={t("intruderLog.method")}>
+            <Text color="textSecondary">{t(`intruder.method.${event.method}`)}</Text>
+          </Row>
+          <Row icon="xCircle" label={t("intruderLog.attempts")}>
+            <Text color="textSecondary">{event.attempts}</Text>
+          </Row>
+          <Row icon="envelopeSimple" label={t("intruderLog.email")}>
+            <EmailStatusBadge alerts={event.alerts} />
+          </Row>
+        </Section>
+        {laterPhotos}
+        {firstPhoto && photoFailure}
+      </SplitLayout>
+    </Screen>
+  )
+})
+
+function renderPhoto(path: string): ReactNode {
+  return <IntruderPhoto key={path} path={path} resizeMode="contain" style={styles.photo} />
+}
+
+const styles = StyleSheet.create({
+  photo: { width: "100%", aspectRatio: 3 / 4, borderRadius: radius.hero },
+})

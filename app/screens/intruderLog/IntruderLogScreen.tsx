@@ -1,0 +1,86 @@
+import { type ReactNode, useEffect } from "react"
+import { StyleSheet, View } from "react-native"
+import { observer } from "mobx-react-lite"
+import { useTranslation } from "react-i18next"
+
+import { Button, DeleteButton, EmptyState, Header, Screen, Spinner } from "@/components/base"
+import { useRootStore } from "@/models/helpers/useRootStore"
+import type { ScreenProps } from "@/navigators/routes"
+
+import { EventList } from "./EventList"
+
+export const IntruderLogScreen = observer(function IntruderLogScreen({
+  navigation,
+}: ScreenProps<"IntruderLog">) {
+  const { t } = useTranslation()
+  const { intruderLogStore, intruderSettingsStore } = useRootStore()
+  const { events, isLoaded } = intruderLogStore
+  const hasEvents = isLoaded && events.length > 0
+
+  // The "New" badges stay for as long as the log is open.
+  useEffect(
+    () =>
+      navigation.addListener("beforeRemove", () =>
+        intruderLogStore.markEventsSeen(intruderLogStore.unseenEvents)
+      ),
+    [navigation, intruderLogStore]
+  )
+
+  function renderContent(): ReactNode {
+    if (hasEvents) {
+      return (
+        <EventList onOpenEvent={(eventId) => navigation.navigate("IntruderEvent", { eventId })} />
+      )
+    }
+    if (!isLoaded) {
+      return (
+        <View style={styles.loading}>
+          <Spinner size="large" />
+        </View>
+      )
+    }
+    const { enabled, threshold } = intruderSettingsStore
+    return (
+      <EmptyState
+        illustration={{ icon: "shieldCheck" }}
+        title={t("intruderLog.emptyTitle")}
+        message={
+          enabled
+            ? t("intruderLog.emptyMessage", { count: threshold })
+            : t("intruderLog.emptyMessageOff")
+        }
+        action={
+          <Button
+            variant="outlined"
+            label={t("intruderLog.openSettings")}
+            onPress={navigation.goBack}
+          />
+        }
+      />
+    )
+  }
+
+  const header = (
+    <Header title={t("intruderLog.title")}>
+      {hasEvents && (
+        <DeleteButton
+          label={t("intruderLog.deleteAll")}
+          confirmTitle={t("intruderLog.deleteAllTitle")}
+          confirmMessage={t("intruderLog.deleteAllMessage")}
+          failureMessage={t("intruderLog.deleteFailed")}
+          onDelete={() => intruderLogStore.deleteEvents(events)}
+        />
+      )}
+    </Header>
+  )
+
+  return (
+    <Screen header={header} isScrollable={!hasEvents}>
+      {renderContent()}
+    </Screen>
+  )
+})
+
+const styles = StyleSheet.create({
+  loading: { flexGrow: 1, justifyContent: "center" },
+})

@@ -1,0 +1,54 @@
+import { useState } from "react"
+import { observer } from "mobx-react-lite"
+import { useTranslation } from "react-i18next"
+
+import { MAX_CAPTURE_THRESHOLD, MIN_CAPTURE_THRESHOLD } from "@core/attempts/intruderEvent"
+import { LinkRow, Section, StepperRow, SwitchRow } from "@/components/settings"
+import { useRootStore } from "@/models/helpers/useRootStore"
+import { useStackNavigation } from "@/navigators/useStackNavigation"
+
+import { TestPhotoSheet } from "./TestPhotoSheet"
+
+export const CaptureSection = observer(function CaptureSection() {
+  const { t } = useTranslation()
+  const { intruderSettingsStore: settings, permissionStore } = useRootStore()
+  const navigation = useStackNavigation()
+  const [isTestPhotoOpen, setIsTestPhotoOpen] = useState(false)
+
+  function handleTestPhoto(): void {
+    if (permissionStore.isGranted("camera")) setIsTestPhotoOpen(true)
+    else navigation.navigate("Permission", { permission: "camera" })
+  }
+
+  return (
+    <>
+      <Section
+        title={t("intruder.capture")}
+        note={settings.enabled ? undefined : t("intruder.captureOffNote")}
+      >
+        <SwitchRow
+          icon="camera"
+          label={t("intruder.takePhoto")}
+          value={settings.enabled}
+          onChange={settings.setEnabled}
+        />
+        <StepperRow
+          icon="xCircle"
+          label={t("intruder.threshold")}
+          value={settings.threshold}
+          min={MIN_CAPTURE_THRESHOLD}
+          max={MAX_CAPTURE_THRESHOLD}
+          onChange={settings.setThreshold}
+        />
+        <SwitchRow
+          icon="bell"
+          label={t("intruder.notifyOnUnlock")}
+          value={settings.notifyOnUnlock}
+          onChange={settings.setNotifyOnUnlock}
+        />
+        <LinkRow icon="userFocus" label={t("intruder.testPhoto")} onPress={handleTestPhoto} />
+      </Section>
+      {isTestPhotoOpen && <TestPhotoSheet onClose={() => setIsTestPhotoOpen(false)} />}
+    </>
+  )
+})

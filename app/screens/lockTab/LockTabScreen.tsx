@@ -1,0 +1,52 @@
+import { observer } from "mobx-react-lite"
+import { useTranslation } from "react-i18next"
+
+import { Screen, showToast } from "@/components/base"
+import { PermissionBanner } from "@/components/permissions/PermissionBanner"
+import { LinkRow, Section } from "@/components/settings"
+import { useRootStore } from "@/models/helpers/useRootStore"
+import { useStackNavigation } from "@/navigators/useStackNavigation"
+import { useServices } from "@/services/useServices"
+
+import { MasterSwitch } from "./MasterSwitch"
+import { SetupChecklist } from "./SetupChecklist"
+import { StorageBanners } from "./StorageBanners"
+import { UnlockMethodSection } from "./UnlockMethodSection"
+
+export const LockTabScreen = observer(function LockTabScreen() {
+  const { t } = useTranslation()
+  const { intruderSettingsStore, lockStore, permissionStore } = useRootStore()
+  const { lock } = useServices()
+  const navigation = useStackNavigation()
+  const missingPermission = permissionStore.missingPermissions.find(
+    (permission) => permission !== "camera" || intruderSettingsStore.enabled
+  )
+
+  function handleLockNow(): void {
+    if (lockStore.isEnabled) lock.requestLock()
+    else showToast("error", t("home.enableFirst"))
+  }
+
+  return (
+    <Screen tabTitle={t("home.tabs.LockTab")}>
+      <StorageBanners />
+      {missingPermission && (
+        <PermissionBanner
+          permission={missingPermission}
+          onTurnOn={() => navigation.navigate("Permission", { permission: missingPermission })}
+        />
+      )}
+      <MasterSwitch />
+      <SetupChecklist />
+      <UnlockMethodSection />
+      <Section>
+        <LinkRow icon="deviceMobile" label={t("home.lockNow")} onPress={handleLockNow} />
+        <LinkRow
+          icon="shieldCheck"
+          label={t("privacy.title")}
+          onPress={() => navigation.navigate("Privacy")}
+        />
+      </Section>
+    </Screen>
+  )
+})

@@ -1,0 +1,57 @@
+import type { ReactNode } from "react"
+import { observer } from "mobx-react-lite"
+import { useTranslation } from "react-i18next"
+
+import { PERMISSION_ICONS } from "@/components/permissions/permissionIcons"
+import { LinkRow, Section } from "@/components/settings"
+import { useRootStore } from "@/models/helpers/useRootStore"
+import type { LockRequirement } from "@/models/LockStore"
+import { useStackNavigation } from "@/navigators/useStackNavigation"
+import { useUnlockModeSetup } from "@/navigators/useUnlockModeSetup"
+
+export const SetupChecklist = observer(function SetupChecklist() {
+  const { t } = useTranslation()
+  const { lockStore, settingsStore } = useRootStore()
+  const navigation = useStackNavigation()
+  const setUpUnlockMode = useUnlockModeSetup()
+  const isTimePinMode = settingsStore.unlockMode === "timePin"
+
+  function renderRequirement(requirement: LockRequirement): ReactNode {
+    switch (requirement) {
+      case "recoveryPin":
+        return (
+          <LinkRow
+            key={requirement}
+            icon="key"
+            label={t("home.setup.recoveryPin")}
+            onPress={() => navigation.navigate("RecoveryPin")}
+          />
+        )
+      case "unlockMethod":
+        return (
+          <LinkRow
+            key={requirement}
+            icon={isTimePinMode ? "clock" : "scribbleLoop"}
+            label={t(isTimePinMode ? "home.setup.timePin" : "home.setup.gesture")}
+            onPress={() => setUpUnlockMode(settingsStore.unlockMode)}
+          />
+        )
+      default:
+        return (
+          <LinkRow
+            key={requirement}
+            icon={PERMISSION_ICONS[requirement]}
+            label={t(`home.setup.${requirement}`)}
+            onPress={() => navigation.navigate("Permission", { permission: requirement })}
+          />
+        )
+    }
+  }
+
+  if (lockStore.missingRequirements.length === 0) return null
+  return (
+    <Section title={t("home.setupTitle")}>
+      {lockStore.missingRequirements.map(renderRequirement)}
+    </Section>
+  )
+})

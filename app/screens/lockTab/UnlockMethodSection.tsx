@@ -1,0 +1,45 @@
+import { observer } from "mobx-react-lite"
+import { useTranslation } from "react-i18next"
+
+import { UNLOCK_MODES } from "@core/attempts/unlockMode"
+import { LinkRow, SegmentedSection } from "@/components/settings"
+import { useRootStore } from "@/models/helpers/useRootStore"
+import { useStackNavigation } from "@/navigators/useStackNavigation"
+import { useUnlockModeSetup } from "@/navigators/useUnlockModeSetup"
+
+export const UnlockMethodSection = observer(function UnlockMethodSection() {
+  const { t } = useTranslation()
+  const { gestureStore, recoveryPinStore, settingsStore, timePasswordStore } = useRootStore()
+  const navigation = useStackNavigation()
+  const setUpUnlockMode = useUnlockModeSetup()
+  const { config } = timePasswordStore
+
+  return (
+    <SegmentedSection
+      label={t("home.unlockMethod")}
+      options={UNLOCK_MODES}
+      value={settingsStore.unlockMode}
+      getOptionLabel={(mode) => t(`home.mode.${mode}`)}
+      onSelect={setUpUnlockMode}
+    >
+      <LinkRow
+        icon="scribbleLoop"
+        label={t("gestures.title")}
+        value={t("home.gestureCount", { count: gestureStore.gestures.length })}
+        onPress={() => navigation.navigate("GestureManager")}
+      />
+      <LinkRow
+        icon="clock"
+        label={t("timePassword.title")}
+        value={t(config ? `timePassword.preset.${config.preset}` : "common.notSet")}
+        onPress={() => navigation.navigate("TimePassword")}
+      />
+      <LinkRow
+        icon="key"
+        label={t("recoveryPin.title")}
+        value={t(recoveryPinStore.isPinSet ? "home.pinSet" : "common.notSet")}
+        onPress={() => navigation.navigate("RecoveryPin")}
+      />
+    </SegmentedSection>
+  )
+})

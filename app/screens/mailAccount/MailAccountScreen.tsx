@@ -1,0 +1,122 @@
+import { useState } from "react"
+import { observer } from "mobx-react-lite"
+import { useTranslation } from "react-i18next"
+
+import { findAddressError } from "@core/mail/address"
+import {
+  Banner,
+  Button,
+  DeleteButton,
+  Header,
+  IconButton,
+  Screen,
+  showToast,
+  Text,
+  TextField,
+  VERBATIM_INPUT,
+} from "@/components/base"
+import { useRootStore } from "@/models/helpers/useRootStore"
+import type { ScreenProps } from "@/navigators/routes"
+import { useDiscardGuard } from "@/navigators/useDiscardGuard"
+import { useAsyncAction } from "@/utils/useAsyncAction"
+
+import { ProviderSelector } from "./ProviderSelector"
+import { ServerFields } from "./ServerFields"
+import { useAccountForm } from "./useAccountForm"
+
+export const MailAccountScreen = observer(function MailAccountScreen({
+  navigation,
+}: ScreenProps<"MailAccount">) {
+  const { t } = useTranslation()
+  const { mailAccountStore } = useRootStore()
+  const form = useAccountForm(mailAccountStore.account)
+  const { values, errors, updateValues } = form
+  const { discardSheet, allowExit } = useDiscardGuard(form.hasChanges)
+  const [isPasswordVisible, setIsPasswordVisible] = useState(false)
+  // Until the address is complete, "other" only means that the provider is not yet known.
+  const isCustomServer =
+    values.provider === "other" &&
+    (values.host !== "" || (!findAddressError(values.address) && !errors.address))
+
+  function exitScreen(): void {
+    allowExit()
+    navigation.goBack()
+  }
+
+  const [saveAccount, isSaving] = useAsyncAction(async () => {
+    const account = form.submitForm()
+    if (!account) {
+      showToast("error", t("mailAccount.invalid"))
+      return
+    }
+    try {
+      await mailAccountStore.saveAccount(account)
+      showToast("success", t("mailAccount.saved"))
+      exitScreen()
+    } catch {
+      showToast("error", t("mailAccount.saveFailed"))
+    }
+  })
+
+  const header = (
+    <Header title={t("mailAccount.title")}>
+      {mailAccountStore.account && (
+        <DeleteButton
+          label={t("mailAccount.delete")}
+          confirmTitle={t("mailAccount.deleteTitle")}
+          confirmMessage={t("mailAccount.deleteMessage")}
+          failureMessage={t("mailAccount.deleteFailed")}
+          onDelete={() => mailAccountStore.removeAccount().then(exitScreen)}
+        />
+      )}
+    </Header>
+  )
+
+  return (
+    <Screen
+      header={header}
+      footer={<Button label={t("common.save")} isBusy={isSaving} onPress={saveAccount} />}
+    >
+      <Text variant="secondary" color="textSecondary">
+        {t("mailAccount.introduction")}
+      </Text>
+      <TextField
+        {...VERBATIM_INPUT}
+        label={t("mail.address")}
+        inputMode="email"
+        autoComplete="email"
+        value={values.address}
+        error={errors.address && t(`mail.addressError.${errors.address}`)}
+        onChangeText={form.updateAddress}
+      />
+      <TextField
+        {...VERBATIM_INPUT}
+        label={t("mailAccount.password")}
+        hint={mailAccountStore.account ? t("mailAccount.passwordHint") : undefined}
+        secureTextEntry={!isPasswordVisible}
+        value={values.password}
+        error={errors.password && t(`mailAccount.error.${errors.password}`)}
+        onChangeText={(password) => updateValues({ password })}
+        accessory={
+          <IconButton
+            icon={isPasswordVisible ? "eyeSlash" : "eye"}
+            label={t(isPasswordVisible ? "mailAccount.hidePassword" : "mailAccount.showPassword")}
+            color="textSecondary"
+            onPress={() => setIsPasswordVisible(!isPasswordVisible)}
+          />
+        }
+      />
+      {(isCustomServer || values.provider !== "other") && (
+        <>
+          <ProviderSelector
+            provider={values.provider}
+            onSelect={(provider) => updateValues({ provider })}
+          />
+          <Banner tone="primary" message={t(`mailAccount.help.${values.provider}`)} />
+        </>
+      )}
+      {isCustomServer && <ServerFields form={form} />}
+      {discardSheet}
+    </Screen>
+  )
+})

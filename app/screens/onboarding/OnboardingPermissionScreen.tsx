@@ -1,0 +1,30 @@
+import type { ReactNode } from "react"
+
+import { PermissionStep } from "@/components/permissions/PermissionStep"
+import type { ScreenProps } from "@/navigators/routes"
+import { PERMISSIONS } from "@/services/permissions/PermissionService"
+
+import { OnboardingHeader } from "./OnboardingHeader"
+
+export function OnboardingPermissionScreen({
+  navigation,
+  route,
+}: ScreenProps<"OnboardingPermission">): ReactNode {
+  const { permission } = route.params
+  const stepNumber = PERMISSIONS.indexOf(permission) + 1
+  const laterPermissions = PERMISSIONS.slice(stepNumber)
+
+  function openNextStep(): void {
+    if (laterPermissions.length === 0) navigation.navigate("OnboardingPin")
+    else navigation.navigate("OnboardingPermission", { permission: laterPermissions[0] })
+  }
+
+  return (
+    <PermissionStep
+      permission={permission}
+      laterPermissions={laterPermissions}
+      header={<OnboardingHeader stepNumber={stepNumber} />}
+      onContinue={openNextStep}
+    />
+  )
+}

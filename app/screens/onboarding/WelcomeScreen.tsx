@@ -1,0 +1,65 @@
+import type { ReactNode } from "react"
+import { ScrollView, StatusBar, StyleSheet, View } from "react-native"
+import { useIsFocused } from "@react-navigation/native"
+import { useTranslation } from "react-i18next"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import { Button, Text } from "@/components/base"
+import { Flourish } from "@/components/gesture/Flourish"
+import { Dunes } from "@/components/wallpaper/Dunes"
+import type { ScreenProps } from "@/navigators/routes"
+import { PERMISSIONS } from "@/services/permissions/PermissionService"
+import { ColorsContext, spacing, wallpaperColors } from "@/theme"
+import { useContentSize } from "@/utils/useContentSize"
+
+export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode {
+  const { t } = useTranslation()
+  const insets = useSafeAreaInsets()
+  const { width, height, isLandscape } = useContentSize()
+  const isFocused = useIsFocused()
+
+  return (
+    <ColorsContext value={wallpaperColors}>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <Dunes name="forest" />
+      <ScrollView
+        style={[styles.screen, insets]}
+        contentContainerStyle={[styles.content, isLandscape && styles.landscapeContent]}
+      >
+        <View style={styles.logo}>
+          <Flourish
+            size={Math.min(width, height) * 0.7}
+            color={wallpaperColors.primary}
+            lineWidth={7}
+            hasHalo
+            isAnimated
+          />
+        </View>
+        <View style={isLandscape && styles.landscapeTexts}>
+          <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+            {t("common.appName")}
+          </Text>
+          <Text variant="header" weight="regular" style={styles.tagline}>
+            {t("onboarding.tagline")}
+          </Text>
+          <Button
+            variant="inverted"
+            label={t("onboarding.start")}
+            onPress={() =>
+              navigation.navigate("OnboardingPermission", { permission: PERMISSIONS[0] })
+            }
+          />
+        </View>
+      </ScrollView>
+    </ColorsContext>
+  )
+}
+
+const styles = StyleSheet.create({
+  screen: { position: "absolute" },
+  content: { flexGrow: 1, padding: spacing.lg },
+  landscapeContent: { flexDirection: "row", alignItems: "center" },
+  logo: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
+  landscapeTexts: { width: "50%" },
+  tagline: { marginTop: spacing.xxs, marginBottom: spacing.lg },
+})

@@ -1,0 +1,85 @@
+import { useState } from "react"
+import { observer } from "mobx-react-lite"
+import { useTranslation } from "react-i18next"
+
+import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from "@core/pin/pin"
+import { findCustomConfigError } from "@core/timePin/customConfig"
+import { INITIAL_TIME_PASSWORD_CONFIG } from "@core/timePin/timePin"
+import { Button, Header, Screen, SplitLayout } from "@/components/base"
+import { Section, StepperRow, SwitchRow } from "@/components/settings"
+import { TimePinPreview } from "@/components/timePin/TimePinPreview"
+import { useRootStore } from "@/models/helpers/useRootStore"
+import type { ScreenProps } from "@/navigators/routes"
+import { useCurrentTime } from "@/utils/useCurrentTime"
+
+import { useTimePasswordDraft } from "../timePassword/useTimePasswordDraft"
+import { ConfigErrorBanner } from "./ConfigErrorBanner"
+import { PartsEditor } from "./PartsEditor"
+
+export const TimePinBuilderScreen = observer(function TimePinBuilderScreen({
+  route,
+}: ScreenProps<"TimePinBuilder">) {
+  const { t } = useTranslation()
+  const savedConfig = useRootStore().timePasswordStore.config ?? INITIAL_TIME_PASSWORD_CONFIG
+  const now = useCurrentTime("minute")
+  const { draft, updateDraft, saveDraft, discardSheet } = useTimePasswordDraft(
+    { ...savedConfig, preset: "custom", use24h: route.params.use24h },
+    route.params.targetMode
+  )
+  const [wasRefused, setWasRefused] = useState(false)
+  const error = findCustomConfigError(draft, now)
+
+  function handleSave(): void {
+    if (error) setWasRefused(true)
+    else saveDraft()
+  }
+
+  const footer = (
+    <>
+      {wasRefused && error && (
+        <ConfigErrorBanner
+          error={error}
+          length={draft.length}
+          onChangeLength={(length) => updateDraft({ length })}
+        />
+      )}
+      <Button label={t("common.save")} onPress={handleSave} />
+    </>
+  )
+
+  return (
+    <Screen header={<Header title={t("builder.title")} />} footer={footer}>
+      <SplitLayout leading={<TimePinPreview config={draft} />}>
+        <PartsEditor parts={draft.parts} onChange={(parts) => updateDraft({ parts })} />
+        <Section title={t("timePassword.options")}>
+          <StepperRow
+            label={t("builder.length")}
+            value={draft.length}
+            min={MIN_PIN_LENGTH}
+            max={MAX_PIN_LENGTH}
+            onChange={(length) => updateDraft({ length })}
+          />
+          <StepperRow
+            label={t("builder.fillerDigit")}
+            value={Number(draft.fillerDigit)}
+            min={0}
+            max={9}
+            onChange={(digit) => updateDraft({ fillerDigit: String(digit) })}
+          />
+          <SwitchRow
+            label={t("builder.padding")}
+            description={t("builder.paddingDescription")}
+            value={draft.padding}
+            onChange={(padding) => updateDraft({ padding })}
+          />
+          <SwitchRow
+            label={t("timePassword.use24h")}
+            value={draft.use24h}
+            onChange={(use24h) => updateDraft({ use24h })}
+          />
+        </Section>
+      </SplitLayout>
+      {discardSheet}
+    </Screen>
+  )
+})

@@ -1,0 +1,80 @@
+import { type ReactNode, useState } from "react"
+import { StyleSheet, View } from "react-native"
+import { useTranslation } from "react-i18next"
+
+import { SplitLayout, Text } from "@/components/base"
+import { ColorDot } from "@/components/color/ColorDot"
+import { ColorSheet } from "@/components/color/ColorSheet"
+import { Swatch } from "@/components/color/Swatch"
+import { LockMiniature } from "@/components/lock/LockMiniature"
+import { Row, Section, SliderRow } from "@/components/settings"
+import { GradientFill } from "@/components/wallpaper/GradientFill"
+import { type Gradient, MAX_GRADIENT_ANGLE } from "@/config/appearance"
+import { GRADIENT_PRESETS } from "@/theme/wallpapers"
+import { useContentSize } from "@/utils/useContentSize"
+
+const COLOR_STOPS = ["from", "to"] as const
+
+type GradientEditorProps = { gradient: Gradient; onChange: (gradient: Gradient) => void }
+
+export function GradientEditor({ gradient, onChange }: GradientEditorProps): ReactNode {
+  const { t } = useTranslation()
+  const { isTall } = useContentSize()
+  const [editedStop, setEditedStop] = useState<(typeof COLOR_STOPS)[number] | null>(null)
+
+  return (
+    <SplitLayout
+      leading={
+        <LockMiniature width={isTall ? 136 : 104} wallpaper={{ kind: "gradient", gradient }} />
+      }
+    >
+      <View role="radiogroup" aria-label={t("wallpaper.presets")} style={styles.presets}>
+        {GRADIENT_PRESETS.map(({ name, gradient: preset }) => (
+          <Swatch
+            key={name}
+            label={t(`wallpaper.preset.${name}`)}
+            isSelected={preset.from === gradient.from && preset.to === gradient.to}
+            onPress={() => onChange({ ...preset, angle: gradient.angle })}
+          >
+            <GradientFill gradient={preset} />
+          </Swatch>
+        ))}
+      </View>
+      <Section>
+        {COLOR_STOPS.map((stop) => (
+          <Row
+            key={stop}
+            label={t(`wallpaper.colorStop.${stop}`)}
+            onPress={() => setEditedStop(stop)}
+          >
+            <Text variant="secondary" color="textSecondary" isTabular>
+              {gradient[stop]}
+            </Text>
+            <ColorDot color={gradient[stop]} />
+          </Row>
+        ))}
+        <SliderRow
+          label={t("wallpaper.angle")}
+          value={gradient.angle}
+          valueLabel={t("wallpaper.degrees", { angle: gradient.angle })}
+          min={0}
+          max={MAX_GRADIENT_ANGLE}
+          step={5}
+          onChange={(angle) => onChange({ ...gradient, angle })}
+        />
+      </Section>
+      {editedStop && (
+        <ColorSheet
+          title={t(`wallpaper.colorStopTitle.${editedStop}`)}
+          initialColor={gradient[editedStop]}
+          onSave={(color) => onChange({ ...gradient, [editedStop]: color })}
+          onClose={() => setEditedStop(null)}
+        />
+      )}
+    </SplitLayout>
+  )
+}
+
+const styles = StyleSheet.create({
+  presets: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
+})

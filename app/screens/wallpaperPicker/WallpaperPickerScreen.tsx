@@ -1,0 +1,69 @@
+import { useState } from "react"
+import { StyleSheet, View } from "react-native"
+import { compareShallow } from "mobx"
+import { observer } from "mobx-react-lite"
+import { useTranslation } from "react-i18next"
+
+import { Button, Header, Screen, SegmentedControl, showToast } from "@/components/base"
+import { useRootStore } from "@/models/helpers/useRootStore"
+import { useDiscardGuard } from "@/navigators/useDiscardGuard"
+import { spacing } from "@/theme"
+import { useContentSize } from "@/utils/useContentSize"
+
+import { GallerySection } from "./GallerySection"
+import { GradientEditor } from "./GradientEditor"
+import { UnsplashSection } from "./UnsplashSection"
+
+const SOURCES = ["gallery", "gradient", "unsplash"] as const
+
+export const WallpaperPickerScreen = observer(function WallpaperPickerScreen() {
+  const { t } = useTranslation()
+  const { appearanceStore, wallpaperStore } = useRootStore()
+  const { isLandscape } = useContentSize()
+  const [source, setSource] = useState<(typeof SOURCES)[number]>(
+    appearanceStore.wallpaperType === "gradient" ? "gradient" : "gallery"
+  )
+  const [gradient, setGradient] = useState(appearanceStore.gradient)
+  const isGradientEdited =
+    source === "gradient" && !compareShallow(gradient, appearanceStore.gradient)
+  const { discardSheet } = useDiscardGuard(isGradientEdited)
+
+  function applyGradient(): void {
+    wallpaperStore.selectGradient(gradient)
+    showToast("success", t("wallpaper.applied"))
+  }
+
+  const sourceControl = (
+    <SegmentedControl
+      label={t("wallpaper.sourceLabel")}
+      options={SOURCES}
+      value={source}
+      getOptionLabel={(option) => t(`wallpaper.source.${option}`)}
+      onSelect={setSource}
+    />
+  )
+
+  return (
+    <Screen
+      header={
+        <Header title={t("wallpaper.title")}>
+          {isLandscape && <View style={styles.headerControl}>{sourceControl}</View>}
+        </Header>
+      }
+      footer={
+        source === "gradient" && <Button label={t("wallpaper.apply")} onPress={applyGradient} />
+      }
+      isScrollable={source !== "unsplash"}
+    >
+      {!isLandscape && sourceControl}
+      {source === "gallery" && <GallerySection />}
+      {source === "gradient" && <GradientEditor gradient={gradient} onChange={setGradient} />}
+      {source === "unsplash" && <UnsplashSection />}
+      {discardSheet}
+    </Screen>
+  )
+})
+
+const styles = StyleSheet.create({
+  headerControl: { width: "55%", marginRight: spacing.sm },
+})
