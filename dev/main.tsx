@@ -1,0 +1,66 @@
+import type { ReactNode } from "react"
+import { autorun } from "mobx"
+import { createRoot } from "react-dom/client"
+
+import { BundledAdBanner } from "@/components/ads/BundledAdBanner"
+import { createRootStore, type RootStore } from "@/models/RootStore"
+import type { Services } from "@/services/Services"
+import { ServicesContext } from "@/services/useServices"
+
+import { type Device, updateDevice } from "./device"
+import {
+  createBrowserPickers,
+  createBrowserSoundPlayer,
+  CssLinearGradient,
+} from "./preview/browserServices"
+import { bootStoredDevice, saveDevice } from "./preview/deviceDatabase"
+import { DevicePanel } from "./preview/DevicePanel"
+import { Phone } from "./preview/Phone"
+import { loadSampleOwner } from "./samples/sampleOwner"
+import { createStandIns } from "./standIns/createStandIns"
+
+// "?reset" and "&sampleOwner" apply once, so that a reload keeps the data.
+const options = new URLSearchParams(location.search)
+history.replaceState(null, "", location.pathname)
+
+const device = await bootStoredDevice({ isReset: options.has("reset") })
+const services: Services = {
+  ...createStandIns(device, () => rootStore.mailQueueStore.processQueue()),
+  pickers: createBrowserPickers(device),
+  soundPlayer: createBrowserSoundPlayer(device),
+  AdBanner: BundledAdBanner,
+  LinearGradient: CssLinearGradient,
+}
+const rootStore: RootStore = createRootStore(services)
+await rootStore.loadStores()
+if (options.has("sampleOwner")) await loadSampleOwner(rootStore, device)
+
+renderInto(
+  document.getElementById("phone"),
+  <Phone device={device} rootStore={rootStore} services={services} />
+)
+renderInto(parent.document.getElementById("panel"), <DevicePanel device={device} />)
+autorun(updateFrame)
+
+// For the Playwright tests and the browser's console.
+Object.assign(window, {
+  preview: {
+    rootStore,
+    services,
+    saveDevice: () => saveDevice(device),
+    updateDevice: (changes: Partial<Device>) => updateDevice(device, changes),
+  },
+})
+
+/** The panel's element outlives this frame, so each root gets a new child of `parentElement`. */
+function renderInto(parentElement: HTMLElement | null, content: ReactNode): void {
+  if (!parentElement) return
+  const container = parentElement.ownerDocument.createElement("div")
+  parentElement.replaceChildren(container)
+  createRoot(container).render(<ServicesContext value={services}>{content}</ServicesContext>)
+}
+
+function updateFrame(): void {
+  const isLandscape = device.isLandscape && !(device.isLockVisible && device.isPortraitLocked)
+  frameElement?.classList.toggle("landscape", isLandscape)
+}

@@ -1,0 +1,126 @@
+import type { ReactNode } from "react"
+import { format } from "date-fns/format"
+import { parse } from "date-fns/parse"
+import { observer } from "mobx-react-lite"
+
+import { PERMISSIONS } from "@/services/permissions/PermissionService"
+import { useCurrentTime } from "@/utils/useCurrentTime"
+
+import {
+  BEHAVIORS,
+  CONFIGURABLE_SERVICES,
+  type Device,
+  pressPowerButton,
+  updateDevice,
+} from "../device"
+import { SAMPLE_RECOVERY_PIN } from "../samples/sampleOwner"
+
+type Flag = "isDarkMode" | "isAirplaneMode" | "arePromptsBlocked"
+
+export const DevicePanel = observer(function DevicePanel({ device }: { device: Device }) {
+  const now = useCurrentTime("minute")
+
+  function setClock(time: string): void {
+    const clockOffsetMs = time === "" ? 0 : parse(time, "HH:mm", now).getTime() - Date.now()
+    updateDevice(device, { clockOffsetMs })
+  }
+
+  function renderFlag(flag: Flag, label: string): ReactNode {
+    return (
+      <Checkbox
+        label={label}
+        isChecked={device[flag]}
+        onChange={(isOn) => updateDevice(device, { [flag]: isOn })}
+      />
+    )
+  }
+
+  return (
+    <>
+      <h1>Paraph preview</h1>
+      <p>The app’s own screens and stores, on a simulated phone.</p>
+      <fieldset>
+        <legend>Phone</legend>
+        <button onClick={() => pressPowerButton(device)}>Power</button>
+        <button onClick={() => location.reload()}>Reboot</button>
+        <button onClick={() => updateDevice(device, { isLandscape: !device.isLandscape })}>
+          Rotate
+        </button>
+        <label className="wide">
+          Clock
+          <input
+            type="time"
+            value={format(now, "HH:mm")}
+            onChange={(event) => setClock(event.target.value)}
+          />
+        </label>
+        {renderFlag("isDarkMode", "Dark mode")}
+        {renderFlag("isAirplaneMode", "Airplane mode")}
+      </fieldset>
+      <fieldset>
+        <legend>Data</legend>
+        <button onClick={() => (location.search = "reset&sampleOwner")}>Load sample owner</button>
+        <button onClick={() => (location.search = "reset")}>Reset</button>
+        <p>The sample owner unlocks with a Z, an X, the time reversed, or {SAMPLE_RECOVERY_PIN}.</p>
+      </fieldset>
+      <fieldset>
+        <legend>Permissions</legend>
+        {PERMISSIONS.map((permission) => (
+          <Checkbox
+            key={permission}
+            label={permission}
+            isChecked={device.grants[permission]}
+            onChange={(isGranted) =>
+              updateDevice(device, { grants: { ...device.grants, [permission]: isGranted } })
+            }
+          />
+        ))}
+        {renderFlag("arePromptsBlocked", "Deny requests for good")}
+      </fieldset>
+      <fieldset>
+        <legend>Faults</legend>
+        {CONFIGURABLE_SERVICES.map((service) => (
+          <label key={service} className="fault">
+            {service}
+            <select
+              value={device.behaviors[service] ?? "succeed"}
+              onChange={({ target }) =>
+                updateDevice(device, {
+                  behaviors: { ...device.behaviors, [service]: target.value },
+                })
+              }
+            >
+              {BEHAVIORS.map((behavior) => (
+                <option key={behavior}>{behavior}</option>
+              ))}
+            </select>
+          </label>
+        ))}
+      </fieldset>
+      <fieldset>
+        <legend>Outbox</legend>
+        {device.outbox.length === 0 && <p>No e-mail has been sent.</p>}
+        {device.outbox.map(({ to, subject, body, attachmentPath }, index) => (
+          <article key={index} title={body}>
+            {attachmentPath && <img alt="Attachment" src={device.files[attachmentPath]} />}
+            <div>
+              {subject}
+              <p>To {to}</p>
+            </div>
+          </article>
+        ))}
+      </fieldset>
+    </>
+  )
+})
+
+type CheckboxProps = { label: string; isChecked: boolean; onChange: (isChecked: boolean) => void }
+
+function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactNode {
+  return (
+    <label>
+      <input type="checkbox" checked={isChecked} onChange={() => onChange(!isChecked)} />
+      {label}
+    </label>
+  )
+}

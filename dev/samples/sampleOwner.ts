@@ -1,0 +1,99 @@
+import type { IntruderEvent } from "@core/attempts/intruderEvent"
+import { createAlert, type MailAlert } from "@core/mail/mailAlert"
+import { PRESET_SERVERS } from "@core/mail/providers"
+import type { SmtpAccount } from "@core/mail/smtpAccount"
+import { INITIAL_TIME_PASSWORD_CONFIG } from "@core/timePin/timePin"
+import type { RootStore } from "@/models/RootStore"
+
+import { type Device, updateDevice } from "../device"
+import { createFile } from "../standIns/fileStore"
+import { createSamples } from "./drawings"
+import { createPortraitUri } from "./pictures"
+
+export const SAMPLE_RECOVERY_PIN = "246810"
+
+export const SAMPLE_ACCOUNT: SmtpAccount = {
+  ...PRESET_SERVERS.gmail,
+  provider: "gmail",
+  address: "sender@example.com",
+  username: "sender@example.com",
+  password: "sample-app-password",
+}
+
+export const ALL_GRANTS = { overlay: true, accessibility: true, camera: true, notifications: true }
+
+const MINUTE_MS = 60_000
+
+type SampleEvent = Pick<IntruderEvent, "method" | "attempts"> & {
+  ageMinutes: number
+  photoCount: number
+  alert?: Partial<MailAlert>
+}
+
+const SAMPLE_EVENTS: SampleEvent[] = [
+  {
+    ageMinutes: 203,
+    method: "gesture",
+    attempts: 3,
+    photoCount: 1,
+    alert: { status: "sent", tryCount: 1 },
+  },
+  {
+    ageMinutes: 468,
+    method: "timePin",
+    attempts: 6,
+    photoCount: 2,
+    alert: { tryCount: 5, lastFailure: "serverBusy" },
+  },
+  {
+    ageMinutes: 4_232,
+    method: "recovery",
+    attempts: 3,
+    photoCount: 1,
+    alert: { status: "failed", tryCount: 6, lastFailure: "wrongCredentials" },
+  },
+  { ageMinutes: 5_115, method: "gesture", attempts: 4, photoCount: 0 },
+]
+
+/** Sets up a new installation the way an owner would have after a few days. */
+export async function loadSampleOwner(rootStore: RootStore, device: Device): Promise<void> {
+  const { gestureStore, intruderSettingsStore, settingsStore } = rootStore
+  updateDevice(device, { grants: ALL_GRANTS })
+  await rootStore.permissionStore.refreshGrants()
+  await rootStore.recoveryPinStore.savePin(SAMPLE_RECOVERY_PIN)
+  await rootStore.mailAccountStore.saveAccount(SAMPLE_ACCOUNT)
+
+  gestureStore.addGesture("Signature", { strokeMode: "single", samples: createSamples("loops") })
+  gestureStore.addGesture("Z", { strokeMode: "single", samples: createSamples("Z") })
+  gestureStore.addGesture("Cross", { strokeMode: "multi", samples: createSamples("X") })
+  rootStore.timePasswordStore.setConfig({ ...INITIAL_TIME_PASSWORD_CONFIG, preset: "revAll" })
+  settingsStore.setUnlockMode("both")
+  settingsStore.completeOnboarding()
+  intruderSettingsStore.setEmail("owner@example.com")
+  intruderSettingsStore.setEmailEnabled(true)
+  SAMPLE_EVENTS.forEach((sample, index) =>
+    rootStore.intruderLogStore.addEvent(createEvent(device, sample, index))
+  )
+
+  await rootStore.lockStore.setEnabled(true)
+  await rootStore.storageStatusStore.flushWrites()
+}
+
+function createEvent(device: Device, sample: SampleEvent, index: number): IntruderEvent {
+  const { ageMinutes, method, attempts, photoCount, alert } = sample
+  const now = Date.now() + device.clockOffsetMs
+  const photoPaths = Array.from({ length: photoCount }, () =>
+    createFile(device, createPortraitUri(index), "photos")
+  )
+  const queuedAlert = createAlert(`alert-${index}`, photoPaths[0], now + 90 * MINUTE_MS)
+  return {
+    id: `event-${index}`,
+    occurredAt: now - ageMinutes * MINUTE_MS,
+    method,
+    attempts,
+    photoPaths,
+    photoFailure: photoCount === 0 ? "noPermission" : null,
+    alerts: alert ? [{ ...queuedAlert, ...alert }] : [],
+    seen: index > 0,
+  }
+}

@@ -1,0 +1,67 @@
+import { reaction } from "mobx"
+
+import { MailError } from "@core/mail/mailFailure"
+import type { Services } from "@/services/Services"
+
+import { type Device, updateDevice } from "../device"
+import { createPortraitUri } from "../samples/pictures"
+import { createFile, createFileStore } from "./fileStore"
+import { createLockService } from "./lockService"
+import { createPermissionService } from "./permissionService"
+import { simulateBehavior } from "./simulateBehavior"
+import { createSecretStore, createStorage } from "./storage"
+import { createWallpaperSearch } from "./wallpaperSearch"
+
+/**
+ * Services that need neither a phone nor a browser, shared by the preview, the tests and the
+ * benchmark. `runMailTask` takes the place of the headless task.
+ */
+export function createStandIns(device: Device, runMailTask: () => void): Services {
+  const getTime = (): number => Date.now() + device.clockOffsetMs
+
+  return {
+    camera: {
+      async capturePhoto() {
+        await simulateBehavior(device, "camera")
+        return createFile(device, createPortraitUri(Object.keys(device.files).length))
+      },
+    },
+    clock: {
+      getTime,
+      waitFor: (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs)),
+    },
+    fileStore: createFileStore(device),
+    lock: createLockService(device),
+    mailer: {
+      async send(to, subject, body, attachmentPath) {
+        await simulateBehavior(device, "mailer", new MailError("wrongCredentials"))
+        updateDevice(device, { outbox: [...device.outbox, { to, subject, body, attachmentPath }] })
+      },
+    },
+    mailScheduler: {
+      async scheduleQueueRun(dueAtMs) {
+        setTimeout(runMailTask, dueAtMs - getTime())
+      },
+    },
+    network: {
+      isOnline: async () => !device.isAirplaneMode,
+      addReconnectListener: (listener) =>
+        reaction(
+          () => !device.isAirplaneMode,
+          (isOnline) => isOnline && listener()
+        ),
+    },
+    permissions: createPermissionService(device),
+    pickers: { pickImage: async () => null, pickAudio: async () => null },
+    secretStore: createSecretStore(device),
+    soundPlayer: {
+      playSound: async (source) =>
+        updateDevice(device, { playedSounds: [...device.playedSounds, source] }),
+      stopSound: () => undefined,
+    },
+    storage: createStorage(device),
+    wallpaperSearch: createWallpaperSearch(device),
+    AdBanner: () => null,
+    LinearGradient: () => null,
+  }
+}

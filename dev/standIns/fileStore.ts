@@ -1,0 +1,43 @@
+import { runInAction } from "mobx"
+import { nanoid } from "nanoid"
+
+import type { FileStore } from "@/services/fileStore/FileStore"
+
+import type { Device } from "../device"
+import { simulateBehavior } from "./simulateBehavior"
+
+/** A URI that no image or sound can be decoded from. */
+const MISSING_FILE_URI = "data:,"
+
+/** Returns the path of a new file in `directory` whose content is at `uri`. */
+export function createFile(device: Device, uri: string, directory = "cache"): string {
+  const path = `/${directory}/${nanoid()}`
+  runInAction(() => (device.files[path] = uri))
+  return path
+}
+
+export function createFileStore(device: Device): FileStore {
+  function deleteFile(path: string): void {
+    runInAction(() => Reflect.deleteProperty(device.files, path))
+  }
+
+  return {
+    async importFile(temporaryPath, directory) {
+      const uri = device.files[temporaryPath]
+      deleteFile(temporaryPath)
+      await simulateBehavior(device, "files")
+      return createFile(device, uri, directory)
+    },
+    async downloadFile(url, onProgress) {
+      onProgress(0.4)
+      await simulateBehavior(device, "files")
+      return createFile(device, url)
+    },
+    hasFile: async (path) => path in device.files,
+    async removeFile(path) {
+      await simulateBehavior(device, "files")
+      deleteFile(path)
+    },
+    getUri: (path) => device.files[path] ?? MISSING_FILE_URI,
+  }
+}

@@ -1,0 +1,32 @@
+import { expect, type Page } from "@playwright/test"
+
+import type { Device } from "@dev/device"
+
+import { Phone } from "../support/Phone"
+
+export type ScreenState = {
+  name: string
+  /** Starts from a new installation instead of the sample owner's phone. */
+  isFirstRun?: boolean
+  device?: Partial<Device>
+  /** Runs in the page, where `preview` is defined. */
+  prepare?: () => unknown
+  navigate?: (phone: Phone) => Promise<unknown>
+  /** Text that is on screen once the state is reached. */
+  expectedText: string | RegExp
+}
+
+export async function openState(page: Page, state: ScreenState, colorScheme: "light" | "dark") {
+  const phone = new Phone(page)
+  await page.clock.setSystemTime(new Date("2027-01-08T21:35:00Z"))
+  await page.goto(state.isFirstRun ? "/phone.html?reset" : "/phone.html?reset&sampleOwner")
+  await page.waitForFunction(() => "preview" in window)
+  await page.evaluate((changes) => preview.updateDevice(changes), {
+    ...state.device,
+    isDarkMode: colorScheme === "dark",
+  })
+  if (state.prepare) await page.evaluate(state.prepare)
+  await state.navigate?.(phone)
+  await expect(phone.getText(state.expectedText)).toBeVisible()
+  await phone.getText(state.expectedText).scrollIntoViewIfNeeded()
+}

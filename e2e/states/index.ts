@@ -1,0 +1,16 @@
+import { appearanceStates } from "./appearanceStates"
+import { gestureStates } from "./gestureStates"
+import { intruderStates } from "./intruderStates"
+import { lockStates } from "./lockStates"
+import { setupStates } from "./setupStates"
+import { wallpaperStates } from "./wallpaperStates"
+
+/** Every screen in every state. The screenshots and the accessibility tests both walk this list. */
+export const SCREEN_STATES = [
+  ...setupStates,
+  ...gestureStates,
+  ...intruderStates,
+  ...appearanceStates,
+  ...wallpaperStates,
+  ...lockStates,
+]

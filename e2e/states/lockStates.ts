@@ -1,0 +1,95 @@
+import type { ShapeName } from "@dev/samples/drawings"
+
+import type { Phone } from "../support/Phone"
+import type { ScreenState } from "./ScreenState"
+
+function lockPhone(...buttonNames: string[]) {
+  return (phone: Phone) => phone.tapButtons("Lock now", ...buttonNames)
+}
+
+function drawOnLock(shape: ShapeName, liftsFinger = true) {
+  return async (phone: Phone) => {
+    await phone.tapControl("Lock now")
+    await phone.drawShape(shape, { liftsFinger })
+  }
+}
+
+function setWhitePhoto() {
+  const svg = '<svg xmlns="http://www.w3.org/2000/svg" style="background: white"/>'
+  preview.updateDevice({ files: { "/wallpapers/white": `data:image/svg+xml;base64,${btoa(svg)}` } })
+  preview.rootStore.appearanceStore.updateAppearance({
+    wallpaperType: "gallery",
+    wallpaperPath: "/wallpapers/white",
+  })
+}
+
+export const lockStates: ScreenState[] = [
+  {
+    name: "lock-drawing",
+    prepare: () => preview.rootStore.settingsStore.setUnlockMode("gesture"),
+    navigate: drawOnLock("loops", false),
+    expectedText: "Draw to unlock",
+  },
+  {
+    name: "lock-wrong-gesture",
+    prepare: () => preview.rootStore.wallpaperStore.selectBundledWallpaper("dusk"),
+    navigate: drawOnLock("O"),
+    expectedText: "Not recognised. Try again.",
+  },
+  {
+    name: "lock-keypad",
+    prepare: () => preview.rootStore.wallpaperStore.selectBundledWallpaper("ocean"),
+    navigate: lockPhone("Enter PIN", ..."123"),
+    expectedText: "Draw instead",
+  },
+  {
+    name: "lock-shuffled-wrong-pin",
+    prepare() {
+      preview.rootStore.settingsStore.setUnlockMode("timePin")
+      preview.rootStore.settingsStore.setShuffleKeypad(true)
+      preview.rootStore.wallpaperStore.selectBundledWallpaper("ember")
+    },
+    navigate: lockPhone(..."1111"),
+    expectedText: "Wrong PIN. Try again.",
+  },
+  {
+    name: "lock-recovery",
+    prepare: () => preview.rootStore.wallpaperStore.selectBundledWallpaper("mist"),
+    navigate: lockPhone("Use recovery PIN"),
+    expectedText: "Enter recovery PIN",
+  },
+  {
+    name: "lock-lockout",
+    prepare() {
+      for (let count = 0; count < 10; count++)
+        preview.rootStore.attemptStore.submitAttempt("gesture", () => false)
+      preview.updateDevice({ clockOffsetMs: 5_000 })
+    },
+    navigate: lockPhone(),
+    expectedText: "Too many attempts",
+  },
+  { name: "lock-notice", navigate: drawOnLock("Z"), expectedText: "View" },
+  {
+    name: "lock-centered-clock",
+    prepare: () =>
+      preview.rootStore.appearanceStore.updateAppearance({
+        wallpaperType: "gradient",
+        clock: { h24: true, showSeconds: true, dateStyle: "short", position: "center" },
+        message: "If found, please call Wilhelmina on 020 7946 0018. There is a reward. Thank you!",
+      }),
+    navigate: lockPhone(),
+    expectedText: "Fri 8 Jan",
+  },
+  {
+    name: "lock-white-photo",
+    prepare: setWhitePhoto,
+    navigate: lockPhone(),
+    expectedText: "Draw to unlock",
+  },
+  {
+    name: "lock-white-photo-keypad",
+    prepare: setWhitePhoto,
+    navigate: lockPhone("Enter PIN"),
+    expectedText: "Draw instead",
+  },
+]

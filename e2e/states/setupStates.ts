@@ -1,0 +1,171 @@
+import { ALL_GRANTS } from "@dev/samples/sampleOwner"
+
+import type { Phone } from "../support/Phone"
+import type { ScreenState } from "./ScreenState"
+
+function skipSteps(phone: Phone, stepCount: number, ...buttonNames: string[]) {
+  return phone.tapButtons("Get started", ...Array(stepCount).fill("Not now"), ...buttonNames)
+}
+
+async function openBuilder(phone: Phone, ...buttonNames: string[]) {
+  await phone.tapControl("Time password")
+  await phone.tapControl("Custom", "radio")
+  await phone.tapButtons(...buttonNames)
+}
+
+export const setupStates: ScreenState[] = [
+  { name: "onboarding-welcome", isFirstRun: true, expectedText: "Get started" },
+  {
+    name: "onboarding-overlay",
+    isFirstRun: true,
+    navigate: (phone) => skipSteps(phone, 0),
+    expectedText: "1 of 5",
+  },
+  {
+    name: "onboarding-granted",
+    isFirstRun: true,
+    navigate: (phone) => skipSteps(phone, 0, "Allow display"),
+    expectedText: "Continue",
+  },
+  {
+    name: "onboarding-disclosure",
+    isFirstRun: true,
+    navigate: (phone) => skipSteps(phone, 1, "Turn on accessibility"),
+    expectedText: "Agree",
+  },
+  {
+    name: "onboarding-restricted-settings",
+    isFirstRun: true,
+    navigate: (phone) => skipSteps(phone, 1, "Is the setting"),
+    expectedText: "Open app info",
+  },
+  {
+    name: "onboarding-camera",
+    isFirstRun: true,
+    device: { grants: { ...ALL_GRANTS, camera: false, notifications: false } },
+    navigate: (phone) => skipSteps(phone, 0, "Continue", "Continue"),
+    expectedText: "Allow camera",
+  },
+  {
+    name: "onboarding-blocked",
+    isFirstRun: true,
+    device: { arePromptsBlocked: true },
+    navigate: (phone) => skipSteps(phone, 3, "Allow notifications"),
+    expectedText: "Android won’t ask again",
+  },
+  {
+    name: "onboarding-pin",
+    isFirstRun: true,
+    navigate: (phone) => skipSteps(phone, 4, ..."123"),
+    expectedText: "5 of 5",
+  },
+  {
+    name: "onboarding-pin-error",
+    isFirstRun: true,
+    navigate: (phone) => skipSteps(phone, 4, "1", "Submit"),
+    expectedText: "4–8 digits",
+  },
+  { name: "home-enabled", expectedText: "Locks when the screen turns off" },
+  {
+    name: "home-empty",
+    isFirstRun: true,
+    navigate: (phone) => skipSteps(phone, 5),
+    expectedText: "Display over apps is off",
+  },
+  {
+    name: "home-refusal",
+    isFirstRun: true,
+    device: { grants: ALL_GRANTS },
+    prepare: () => preview.rootStore.settingsStore.completeOnboarding(),
+    navigate: (phone) => phone.tapControl("Lock enabled", "switch"),
+    expectedText: "Set a recovery PIN first.",
+  },
+  {
+    name: "home-permission-missing",
+    device: { grants: { ...ALL_GRANTS, accessibility: false }, isLockEnabled: false },
+    expectedText: "Accessibility is off",
+  },
+  {
+    name: "home-write-failed",
+    device: { behaviors: { storage: "fail" } },
+    prepare: () => preview.rootStore.settingsStore.setUnlockMode("gesture"),
+    expectedText: "Changes not saved",
+  },
+  {
+    name: "home-unreadable-data",
+    device: { isLockEnabled: false },
+    async navigate({ page }) {
+      await page.evaluate(async () => {
+        await preview.services.storage.setItem("appearance", "{")
+        await preview.saveDevice()
+      })
+      await page.reload()
+    },
+    expectedText: "Some data couldn’t be read",
+  },
+  {
+    name: "permission",
+    device: { grants: { ...ALL_GRANTS, accessibility: false } },
+    navigate: (phone) => phone.tapControl("Turn on"),
+    expectedText: "Keep the lock in place",
+  },
+  {
+    name: "privacy",
+    navigate: (phone) => phone.tapControl("Privacy"),
+    expectedText: "Paraph collects and shares no data",
+  },
+  {
+    name: "privacy-limits",
+    navigate: (phone) => phone.tapControl("Privacy"),
+    expectedText: "What an intruder can see",
+  },
+  {
+    name: "recovery-pin",
+    navigate: (phone) => phone.tapControl("Recovery PIN"),
+    expectedText: "Enter your current PIN",
+  },
+  {
+    name: "recovery-pin-lockout",
+    prepare() {
+      for (let count = 0; count < 10; count++)
+        preview.rootStore.attemptStore.submitAttempt("recovery", () => false)
+    },
+    navigate: (phone) => phone.tapControl("Recovery PIN"),
+    expectedText: "Too many attempts",
+  },
+  {
+    name: "startup-error",
+    prepare: () => preview.rootStore.setLoadStatus("failed"),
+    expectedText: "Paraph couldn’t open",
+  },
+  {
+    name: "time-password",
+    navigate: (phone) => phone.tapControl("Time password"),
+    expectedText: /your PIN is/,
+  },
+  {
+    name: "time-password-options",
+    navigate: (phone) => phone.tapControl("Time password"),
+    expectedText: /previous minute/,
+  },
+  {
+    name: "time-builder",
+    navigate: (phone) => openBuilder(phone, "Add Filler", "Move up Filler"),
+    expectedText: /your PIN is/,
+  },
+  {
+    name: "time-builder-length-error",
+    navigate: (phone) => openBuilder(phone, "Add Filler", "Save"),
+    expectedText: "Use 6",
+  },
+  {
+    name: "time-builder-full",
+    navigate: (phone) => openBuilder(phone, ...Array(6).fill("Add Minute"), "Save"),
+    expectedText: /your PIN is/,
+  },
+  {
+    name: "time-builder-empty",
+    navigate: (phone) => openBuilder(phone, "Remove", "Remove"),
+    expectedText: "Add a part to begin.",
+  },
+]

@@ -1,0 +1,83 @@
+import type { FrameLocator, Page } from "@playwright/test"
+
+import type { RootStore } from "@/models/RootStore"
+import type { Services } from "@/services/Services"
+import type { Device } from "@dev/device"
+import { createDrawing, type ShapeName } from "@dev/samples/drawings"
+
+type Role = Parameters<Page["getByRole"]>[0]
+
+declare global {
+  /** Set by dev/main.tsx, and usable inside `evaluate`. */
+  const preview: {
+    rootStore: RootStore
+    services: Services
+    saveDevice: () => Promise<void>
+    updateDevice: (changes: Partial<Device>) => void
+  }
+}
+
+const SHAPE_SIZE = 200
+
+/** Operates the simulated phone with real touch events. */
+export class Phone {
+  constructor(
+    readonly page: Page,
+    readonly screen: Page | FrameLocator = page
+  ) {}
+
+  getText(text: string | RegExp) {
+    return this.screen.getByText(text, { exact: true }).filter({ visible: true }).last()
+  }
+
+  /** Finds the topmost control whose name is `name`, or else starts with it. */
+  getControl(name: string, role: Role = "button") {
+    const escapedName = name.replace(/[?()]/g, "\\$&")
+    return this.screen.getByRole(role, { name: new RegExp(`^${escapedName}($|[ ,])`) }).last()
+  }
+
+  async tapControl(name: string, role: Role = "button") {
+    await this.getControl(name, role).tap()
+  }
+
+  async tapButtons(...names: string[]) {
+    for (const name of names) await this.tapControl(name)
+  }
+
+  async openTab(name: string, ...buttonNames: string[]) {
+    await this.tapControl(name, "tab")
+    await this.tapButtons(...buttonNames)
+  }
+
+  async fillField(label: string, text: string) {
+    await this.getControl(label, "textbox").fill(text)
+  }
+
+  async submitPin(pin: string) {
+    await this.tapButtons(...pin, "Submit")
+  }
+
+  async drawShape(shape: ShapeName, { variant = 3, liftsFinger = true } = {}) {
+    const canvas = await this.getControl("Drawing area", "img").boundingBox()
+    if (!canvas) throw new Error("The drawing area is not visible")
+    const scale = Math.min(1, canvas.height / SHAPE_SIZE)
+    const session = await this.page.context().newCDPSession(this.page)
+    for (const stroke of createDrawing(shape, variant)) {
+      for (const [index, point] of stroke.entries()) {
+        const x = canvas.x + canvas.width / 2 + (point.x - SHAPE_SIZE / 2) * scale
+        const y = canvas.y + canvas.height / 2 + (point.y - SHAPE_SIZE / 2) * scale
+        const type = index === 0 ? "touchStart" : "touchMove"
+        await session.send("Input.dispatchTouchEvent", { type, touchPoints: [{ x, y }] })
+      }
+      if (liftsFinger)
+        await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] })
+    }
+  }
+
+  async recordSamples(...shapes: ShapeName[]) {
+    for (const [variant, shape] of shapes.entries()) {
+      await this.drawShape(shape, { variant })
+      await this.tapControl("Done")
+    }
+  }
+}
