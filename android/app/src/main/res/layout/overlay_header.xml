@@ -27,4 +27,11 @@
         android:id="@+id/overlay_clock_small"
         style="@style/OverlayText.Clock"
         android:textSize="48dp" />
+
+    <TextView
+        android:id="@+id/overlay_unpin_hint"
+        style="@style/OverlayText.Detail"
+        android:layout_marginHorizontal="16dp"
+        android:layout_marginVertical="4dp"
+        android:text="@string/overlay_unpin_hint" />
 </LinearLayout>

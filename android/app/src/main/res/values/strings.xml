@@ -16,6 +16,7 @@
     <string name="overlay_retry">Reload</string>
     <string name="overlay_call">Emergency call</string>
     <string name="overlay_alarm">Alarms</string>
+    <string name="overlay_unpin_hint">An app is pinned. Unpin it to make a call.</string>
     <string name="shortcut_unavailable">This phone has no app for that shortcut.</string>
 
     <string name="keypad_title">Enter recovery PIN</string>
