@@ -10,7 +10,15 @@ import { createFile } from "../standIns/fileStore"
 import { createSamples } from "./drawings"
 import { createPortraitUri } from "./pictures"
 
-export const SAMPLE_RECOVERY_PIN = "246810"
+export const SAMPLE_RECOVERY_PIN = "482916"
+
+/** Computed with Python's hashlib. RecoveryPinVerifier's Kotlin tests use the same vector. */
+export const SAMPLE_RECOVERY_PIN_RECORD = {
+  hash: "19e7c23c03d6d00793e4948c5290ffc01c3b6c09b5d7c5e226a6773291ef776d",
+  salt: "000102030405060708090a0b0c0d0e0f",
+  iterationCount: 1_000,
+  pinLength: 6,
+}
 
 export const SAMPLE_ACCOUNT: SmtpAccount = {
   ...PRESET_SERVERS.gmail,

@@ -1,0 +1,121 @@
+import { screen } from "@testing-library/react-native"
+
+import { createDrawing } from "@dev/samples/drawings"
+import {
+  doubleTap,
+  drawShape,
+  drawStroke,
+  drawStrokes,
+  pressButtons,
+  pressControl,
+  recordSamples,
+} from "@test/support/input"
+import { renderHome } from "@test/support/renderApp"
+
+const SHORT_STROKE = createDrawing("O")[0].slice(0, 3)
+
+async function openRecorder() {
+  const app = await renderHome({ shapes: [] })
+  await pressButtons("Gestures", "Add gesture")
+  return app
+}
+
+it("refuses samples that differ", async () => {
+  await openRecorder()
+
+  await recordSamples("Z", "Z", "O")
+
+  expect(screen.getByText("Drawings differ, try again.")).toBeOnTheScreen()
+})
+
+it("lets a wrong sample be undone", async () => {
+  await openRecorder()
+  await recordSamples("Z", "O")
+
+  await pressButtons("Undo")
+  await recordSamples("Z", "Z")
+
+  expect(screen.getByText("Name your gesture")).toBeOnTheScreen()
+})
+
+it("refuses a tap", async () => {
+  await openRecorder()
+
+  await drawStroke(SHORT_STROKE)
+  await pressButtons("Done")
+
+  expect(screen.getByText(/too small or too quick/)).toBeOnTheScreen()
+})
+
+it.each([
+  ["33 strokes", Array(33).fill(SHORT_STROKE), "Use 32 strokes or fewer."],
+  ["4,005 points", Array(5).fill(Array.from({ length: 801 }, (_, x) => ({ x, y: 0 }))), /too long/],
+])("refuses %s", async (_name, drawing, expectedMessage) => {
+  await openRecorder()
+  await pressControl("radio", "Several strokes")
+
+  await drawStrokes(drawing)
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen()
+})
+
+it.each([
+  ["Z", "Weak"],
+  ["loops", "Strong"],
+] as const)("rates %s as %s", async (shape, expectedRating) => {
+  await openRecorder()
+
+  await drawShape(shape)
+
+  expect(screen.getByText(expectedRating)).toBeOnTheScreen()
+})
+
+it("takes one sample for a double tap on Done", async () => {
+  await openRecorder()
+  await drawShape("Z")
+
+  await doubleTap("button", "Done")
+
+  expect(screen.getByText("Drawing 2 of 3")).toBeOnTheScreen()
+})
+
+it("saves one gesture for a double tap on Save", async () => {
+  const app = await openRecorder()
+  await recordSamples("Z", "Z", "Z")
+
+  await doubleTap("button", "Save")
+
+  expect(app.gestureStore.gestures).toHaveLength(1)
+})
+
+it("keeps the samples when the name sheet is closed", async () => {
+  const app = await openRecorder()
+  await recordSamples("Z", "Z", "Z")
+
+  await pressButtons("Close", "Save", "Save")
+
+  expect(app.gestureStore.gestures).toHaveLength(1)
+})
+
+it("asks before Back discards samples", async () => {
+  await openRecorder()
+  await recordSamples("Z")
+
+  await pressButtons("Back")
+
+  expect(screen.getByText("Discard changes?")).toBeOnTheScreen()
+})
+
+it.each([
+  [["O", "O", "O"], "O"],
+  [["O", "O", "loops"], "Z"],
+] as const)("after re-recording a Z with %j, matches %s", async (shapes, expectedShape) => {
+  await renderHome({ shapes: ["Z"] })
+  await pressButtons("Gestures", "Options for Z", "Re-record")
+
+  await recordSamples(...shapes)
+  await pressButtons(/^Test/)
+  await drawShape(expectedShape)
+
+  expect(screen.getByText("Matches “Z”")).toBeOnTheScreen()
+})

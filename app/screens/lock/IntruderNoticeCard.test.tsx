@@ -1,0 +1,58 @@
+import { screen } from "@testing-library/react-native"
+
+import { advanceTime, drawShape, pressButtons, turnScreenOffAndOn } from "@test/support/input"
+import { renderLockScreen } from "@test/support/renderApp"
+
+async function unlockWithEvents(events = [{ seen: false }], intruderSettings = {}) {
+  const app = await renderLockScreen({ events, intruderSettings })
+  await drawShape("Z")
+  return app
+}
+
+it("uses the singular for one attempt", async () => {
+  await unlockWithEvents([{ attempts: 1, seen: false }])
+
+  expect(screen.getByText("Someone tried to unlock your phone (1 attempt)")).toBeOnTheScreen()
+})
+
+it("totals the attempts of the unseen events only", async () => {
+  await unlockWithEvents([
+    { attempts: 3, seen: false },
+    { attempts: 4, seen: false },
+    { attempts: 9 },
+  ])
+
+  expect(screen.getByText("Someone tried to unlock your phone (7 attempts)")).toBeOnTheScreen()
+})
+
+it("stays until it is answered", async () => {
+  await unlockWithEvents()
+
+  await advanceTime(60_000)
+
+  expect(screen.getByRole("button", { name: "View" })).toBeOnTheScreen()
+})
+
+it("opens the event on View", async () => {
+  await unlockWithEvents()
+
+  await pressButtons("View")
+
+  expect(screen.getByText("8:35 pm")).toBeOnTheScreen()
+})
+
+it("gives way to the canvas when the phone locks again", async () => {
+  const app = await unlockWithEvents()
+
+  await turnScreenOffAndOn(app)
+
+  expect(screen.getByText("Draw to unlock")).toBeOnTheScreen()
+})
+
+it("leaves the event for the tab's badge when the notice is off", async () => {
+  await unlockWithEvents([{ seen: false }], { notifyOnUnlock: false })
+
+  await advanceTime(250)
+
+  expect(screen.getByRole("tab", { name: "Intruder, 1 new" })).toBeOnTheScreen()
+})

@@ -1,0 +1,146 @@
+import { screen } from "@testing-library/react-native"
+
+import { ALL_GRANTS } from "@dev/samples/sampleOwner"
+import {
+  changeDevice,
+  doubleTap,
+  openTab,
+  pressButtons,
+  pressControl,
+  recordSamples,
+} from "@test/support/input"
+import { renderHome } from "@test/support/renderApp"
+
+describe("the master switch", () => {
+  it.each([
+    [
+      { shapes: [], grants: { ...ALL_GRANTS, overlay: false } },
+      "Add a gesture or choose Time PIN first.",
+    ],
+    [{ grants: { ...ALL_GRANTS, overlay: false } }, "Allow Paraph to display over apps first."],
+    [
+      { grants: { ...ALL_GRANTS, accessibility: false } },
+      "Turn on accessibility for Paraph first.",
+    ],
+  ])("names the first missing requirement, case %#", async (options, expectedMessage) => {
+    await renderHome({ ...options, isLockEnabled: false })
+
+    await pressControl("switch", "Lock enabled")
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen()
+  })
+
+  it("follows the native state when the phone disables the lock", async () => {
+    const app = await renderHome()
+
+    await changeDevice(app, { isLockEnabled: false })
+
+    expect(screen.getByRole("switch", { name: "Lock enabled" })).not.toBeChecked()
+  })
+
+  it("switches once for a double tap", async () => {
+    const app = await renderHome({ isLockEnabled: false })
+    const setEnabled = jest.spyOn(app.services.lock, "setEnabled")
+
+    await doubleTap("switch", "Lock enabled")
+
+    expect(setEnabled.mock.calls).toEqual([[true]])
+  })
+})
+
+describe("the unlock method", () => {
+  it("is unchanged when the owner leaves the set-up of another", async () => {
+    await renderHome()
+
+    await pressControl("radio", "Time PIN")
+    await pressButtons("Back")
+
+    expect(screen.getByRole("radio", { name: "Gesture" })).toBeChecked()
+  })
+
+  it("becomes Both after the set-up of each method", async () => {
+    await renderHome({ shapes: [], isLockEnabled: false })
+
+    await pressControl("radio", "Both")
+    await recordSamples("Z", "Z", "Z")
+    await pressButtons("Save", "Save")
+
+    expect(screen.getByRole("radio", { name: "Both" })).toBeChecked()
+  })
+})
+
+it.each([
+  [true, "Draw to unlock"],
+  [false, "Turn the lock on first."],
+])("answers Lock now with isLockEnabled %s by showing %j", async (isLockEnabled, expectedText) => {
+  await renderHome({ isLockEnabled })
+
+  await pressButtons("Lock now")
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen()
+})
+
+describe("a lost permission", () => {
+  const grants = { ...ALL_GRANTS, accessibility: false }
+
+  it("has a banner that opens its step", async () => {
+    await renderHome({ grants })
+
+    await pressButtons("Turn on")
+
+    expect(screen.getByRole("heading", { name: "Keep the lock in place" })).toBeOnTheScreen()
+  })
+
+  it("has a notification that opens its step", async () => {
+    const app = await renderHome()
+    jest
+      .spyOn(app.services.permissions, "consumeRequestedPermission")
+      .mockResolvedValueOnce("accessibility")
+
+    await changeDevice(app, { grants })
+
+    expect(screen.getByRole("heading", { name: "Keep the lock in place" })).toBeOnTheScreen()
+  })
+})
+
+describe("storage faults", () => {
+  it("name the data that could not be read", async () => {
+    await renderHome({ storage: { appearance: "{", "gesture/damaged": "[]" } })
+
+    expect(screen.getByText(/check your appearance settings, gestures\./)).toBeOnTheScreen()
+  })
+
+  it("can be dismissed", async () => {
+    await renderHome({ storage: { appearance: "{" } })
+
+    await pressButtons("Dismiss")
+
+    expect(screen.queryByText("Some data couldn’t be read")).toBeNull()
+  })
+
+  it("are reported on the screen where a change fails to save", async () => {
+    await renderHome({ behaviors: { storage: "fail" } })
+
+    await openTab("Intruder", "Wrong attempts: increase")
+
+    expect(screen.getByText(/^That change couldn’t be saved/)).toBeOnTheScreen()
+  })
+})
+
+describe("the ad banner", () => {
+  it.each(["Lock", "Intruder", "Appearance"])("is on the %s tab", async (tabName) => {
+    await renderHome()
+
+    await openTab(tabName)
+
+    expect(screen.getByTestId("ad-banner")).toBeOnTheScreen()
+  })
+
+  it("is not on a screen above the tabs", async () => {
+    await renderHome()
+
+    await pressButtons("Privacy")
+
+    expect(screen.queryByTestId("ad-banner")).toBeNull()
+  })
+})

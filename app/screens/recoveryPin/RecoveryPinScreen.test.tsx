@@ -1,0 +1,45 @@
+import { screen } from "@testing-library/react-native"
+
+import { SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
+import { pressButtons, submitPin } from "@test/support/input"
+import { renderHome } from "@test/support/renderApp"
+
+async function submitPins(...pins: string[]) {
+  const app = await renderHome()
+  await pressButtons("Recovery PIN")
+  for (const pin of pins) await submitPin(pin)
+  return app
+}
+
+it("replaces the PIN after the current one is entered", async () => {
+  const { recoveryPinStore } = await submitPins(SAMPLE_RECOVERY_PIN, "2580", "2580")
+
+  expect([SAMPLE_RECOVERY_PIN, "2580"].map(recoveryPinStore.isPinAccepted)).toEqual([false, true])
+})
+
+it("keeps asking for the current PIN after a wrong one", async () => {
+  await submitPins("0000")
+
+  expect(screen.getByRole("heading", { name: "Enter your current PIN" })).toBeOnTheScreen()
+})
+
+it("shares the lock screen's lockout", async () => {
+  await submitPins(...Array(10).fill("0"))
+
+  expect(screen.getByText("Too many attempts")).toBeOnTheScreen()
+})
+
+it("starts again when the two entries differ", async () => {
+  await submitPins(SAMPLE_RECOVERY_PIN, "2580", "2581")
+
+  expect(screen.getByText("The PINs didn’t match. Start again.")).toBeOnTheScreen()
+})
+
+it("reports a PIN that cannot be saved", async () => {
+  const app = await submitPins(SAMPLE_RECOVERY_PIN, "2580")
+  jest.spyOn(app.services.lock, "setRecoveryPin").mockRejectedValue(new Error("disk full"))
+
+  await submitPin("2580")
+
+  expect(screen.getByText("The PIN couldn’t be saved. Try again.")).toBeOnTheScreen()
+})

@@ -1,0 +1,40 @@
+import { screen } from "@testing-library/react-native"
+
+import { pressButtons, pressControl } from "@test/support/input"
+import { renderHome } from "@test/support/renderApp"
+
+async function editPattern(...buttonNames: string[]) {
+  const app = await renderHome()
+  await pressButtons("Time password")
+  await pressControl("radio", "Custom")
+  await pressButtons(...buttonNames)
+  return app
+}
+
+it.each(["Move up Minute, part 2", "Move down Hour, part 1"])(
+  "reorders the parts on %j",
+  async (buttonName) => {
+    await editPattern(buttonName)
+
+    expect(screen.getByRole("img", { name: "PIN 3509" })).toBeOnTheScreen()
+  }
+)
+
+it.each([
+  [["Add Filler"], "At 9:35 pm this PIN has 6 digits, not 4. Change the length or the parts."],
+  [["Remove Hour, part 1"], "At 1:05 am this PIN has only 2 of the 4 digits it needs. Add a part."],
+  [
+    ["Remove Minute, part 2", "Remove Hour, part 1"],
+    "This PIN would never change. Add the hour or the minute.",
+  ],
+])("refuses to save after %j", async (buttonNames, expectedMessage) => {
+  await editPattern(...buttonNames, "Save")
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen()
+})
+
+it("offers the length that makes the pattern valid", async () => {
+  const app = await editPattern("Add Filler", "Save", "Use 6", "Save")
+
+  expect(app.timePasswordStore.config).toMatchObject({ parts: ["H", "M", "F"], length: 6 })
+})

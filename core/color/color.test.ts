@@ -1,0 +1,34 @@
+import { computeContrast, computeScrimOpacity, parseHexColor } from "./color"
+
+describe("parseHexColor", () => {
+  it.each(["fff", "#FFF", " #fff ", "# ff ff ff", "FFFFFF\u00A0"])("reads %j as white", (input) => {
+    expect(parseHexColor(input)).toBe("#FFFFFF")
+  })
+
+  it("doubles each digit of the short form", () => {
+    expect(parseHexColor("1a3")).toBe("#11AA33")
+  })
+
+  it.each(["", "#ff", "#ffff", "purple", "#12345g", "#11223344"])("rejects %j", (input) => {
+    expect(parseHexColor(input)).toBeNull()
+  })
+})
+
+describe("computeContrast", () => {
+  it.each([
+    ["#000000", 21],
+    ["#767676", 4.54],
+  ])("rates %s on white as %d", (color, expectedRatio) => {
+    expect(computeContrast(color, "#FFFFFF")).toBeCloseTo(expectedRatio)
+  })
+})
+
+describe("computeScrimOpacity", () => {
+  it("leaves a dark background uncovered", () => {
+    expect(computeScrimOpacity("#04141F")).toBe(0)
+  })
+
+  it("darkens white to the lightest grey that gives 4.5:1", () => {
+    expect(computeScrimOpacity("#FFFFFF")).toBe(0.54)
+  })
+})
