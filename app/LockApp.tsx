@@ -11,6 +11,11 @@ export const LockApp = observer(function LockApp({ rootStore, services }: AppPro
   const { latestLockId } = rootStore.lockStore
   const failureReporter = <FailureReporter lock={services.lock} />
 
+  // The overlay's Reload button mounts this root again.
+  useEffect(() => {
+    if (rootStore.loadStatus === "failed") void rootStore.loadStores()
+  }, [rootStore])
+
   if (rootStore.loadStatus === "failed") return failureReporter
   if (rootStore.loadStatus === "loading" || latestLockId === null) return null
   return (

@@ -1,5 +1,5 @@
-import type { ReactNode } from "react"
 import { useColorScheme } from "react-native"
+import type { ReactNode } from "react"
 import { SafeAreaProvider } from "react-native-safe-area-context"
 
 import { ColorsContext, darkColors, lightColors } from "./theme"

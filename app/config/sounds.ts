@@ -7,5 +7,3 @@ export const BUNDLED_SOUNDS = {
   unlock: ["unlock_chime", "unlock_sparkle", "unlock_bubble"],
   error: ["error_knock", "error_buzz", "error_drop"],
 } as const
-
-export type BundledSound = (typeof BUNDLED_SOUNDS)[SoundEvent][number]

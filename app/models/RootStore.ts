@@ -75,10 +75,16 @@ const RootModel = types
   .actions((self) => {
     const { lock, network, permissions, persistence } = getEnvironment(self)
 
-    async function loadLockData(): Promise<void> {
-      addDisposer(self, lock.addStateListener(self.handleLockStateChange))
+    async function loadNativeState(): Promise<void> {
       await Promise.all([
         lock.getLockState().then(self.lockStore.setLockState),
+        self.recoveryPinStore.loadRecord(),
+        self.permissionStore.refreshGrants(),
+      ])
+    }
+
+    async function loadLockData(): Promise<void> {
+      await Promise.all([
         persistence.bindStore("settings", self.settingsStore),
         persistence.bindStore("timePassword", self.timePasswordStore),
         persistence.bindStore("attempts", self.attemptStore),
@@ -86,8 +92,6 @@ const RootModel = types
         persistence.bindStore("intruderSettings", self.intruderSettingsStore),
         persistence.bindStore("capture", self.captureStore),
         self.gestureStore.loadGestures(),
-        self.recoveryPinStore.loadRecord(),
-        self.permissionStore.refreshGrants(),
       ])
       // The next failure may join this event, so it cannot wait for the rest of the log.
       const { openEventId } = self.captureStore
@@ -107,15 +111,17 @@ const RootModel = types
       disposers.forEach((disposer) => addDisposer(self, disposer))
     }
 
-    /** Loads what the lock needs first, then the rest. It never rejects. */
+    /** Loads what the lock needs first, then the rest. It can be called again after "failed". */
     async function loadStores(): Promise<void> {
+      self.setLoadStatus("loading")
       try {
-        await loadLockData()
+        await loadNativeState()
       } catch (error) {
         console.error(error)
         self.setLoadStatus("failed")
         return
       }
+      await loadLockData()
       addListeners()
       self.setLoadStatus("ready")
       await Promise.all([
@@ -126,7 +132,11 @@ const RootModel = types
       void self.mailQueueStore.processQueue()
     }
 
-    return { loadStores }
+    function afterCreate(): void {
+      addDisposer(self, lock.addStateListener(self.handleLockStateChange))
+    }
+
+    return { afterCreate, loadStores }
   })
 
 export type RootStore = Instance<typeof RootModel>

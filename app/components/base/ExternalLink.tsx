@@ -1,5 +1,5 @@
-import type { ReactNode } from "react"
 import { Linking, StyleSheet } from "react-native"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import { sizes } from "@/theme"

@@ -1,6 +1,6 @@
-import type { ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { useNavigation } from "@react-navigation/native"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import { sizes, spacing } from "@/theme"

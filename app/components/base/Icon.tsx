@@ -1,6 +1,6 @@
-import type { ReactNode } from "react"
 import { View } from "react-native"
 import type { IconWeight } from "phosphor-react-native"
+import type { ReactNode } from "react"
 
 import { type ColorName, useColors } from "@/theme"
 

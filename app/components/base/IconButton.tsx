@@ -1,5 +1,5 @@
-import type { ReactNode } from "react"
 import { StyleSheet } from "react-native"
+import type { ReactNode } from "react"
 
 import { type ColorName, radius, sizes } from "@/theme"
 

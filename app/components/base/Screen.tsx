@@ -1,5 +1,5 @@
-import type { ReactNode } from "react"
 import { KeyboardAvoidingView, ScrollView, View } from "react-native"
+import type { ReactNode } from "react"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { createThemedStyles, sizes, spacing } from "@/theme"
@@ -70,5 +70,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: spacing.md,
   },
   tabTitle: { marginTop: spacing.md, marginBottom: -spacing.xs, marginHorizontal: spacing.xxs },
-  footer: { gap: spacing.xxs, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  footer: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
 }))

@@ -23,7 +23,10 @@ type SheetProps = {
   isPadded?: boolean
 }
 
-/** A bottom sheet that is open for as long as it is mounted. */
+/**
+ * A bottom sheet that is open for as long as it is mounted. Mount it in response to a press, not
+ * after slow work: a Modal opens in the Activity that is in front, which could by then be the lock.
+ */
 export function Sheet({
   title,
   onClose,

@@ -1,5 +1,5 @@
-import type { ReactNode } from "react"
 import { View } from "react-native"
+import type { ReactNode } from "react"
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated"
 
 import { createThemedStyles, durationsMs, radius } from "@/theme"

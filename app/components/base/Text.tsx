@@ -1,5 +1,5 @@
-import type { ReactNode } from "react"
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native"
+import type { ReactNode } from "react"
 
 import { type ColorName, fonts, typography, useColors } from "@/theme"
 

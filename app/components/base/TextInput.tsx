@@ -1,5 +1,5 @@
-import type { ReactNode } from "react"
 import { TextInput as NativeTextInput, type TextInputProps as NativeProps } from "react-native"
+import type { ReactNode } from "react"
 
 import { createThemedStyles, fonts, sizes, spacing, typography, useColors } from "@/theme"
 

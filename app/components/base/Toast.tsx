@@ -1,16 +1,20 @@
+import { AccessibilityInfo, StyleSheet, View } from "react-native"
 import type { ReactNode } from "react"
-import { AccessibilityInfo, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import ToastMessage, { type ToastConfig } from "react-native-toast-message"
 
-import { createThemedStyles, radius, sizes, spacing } from "@/theme"
+import { ColorsContext, darkColors, radius, sizes, spacing } from "@/theme"
+import { useContentSize } from "@/utils/useContentSize"
 
 import { Icon } from "./Icon"
 import { Text } from "./Text"
 
-type ToastType = "success" | "error"
+const TOAST_STYLES = {
+  success: { icon: "checkCircle", color: "primary", visibilityMs: 2_500 },
+  error: { icon: "warningCircle", color: "error", visibilityMs: 6_000 },
+} as const
 
-const VISIBILITY_MS: Record<ToastType, number> = { success: 2_500, error: 6_000 }
+type ToastType = keyof typeof TOAST_STYLES
 
 const TOAST_CONFIG: ToastConfig = {
   success: ({ text1, isVisible }) => isVisible && <Toast type="success" message={text1} />,
@@ -18,47 +22,50 @@ const TOAST_CONFIG: ToastConfig = {
 }
 
 export function showToast(type: ToastType, message: string): void {
-  ToastMessage.show({ type, text1: message, visibilityTime: VISIBILITY_MS[type] })
+  ToastMessage.show({ type, text1: message, visibilityTime: TOAST_STYLES[type].visibilityMs })
   AccessibilityInfo.announceForAccessibility(message)
 }
 
-/** Shows the messages passed to showToast. */
+/** Shows the messages passed to showToast, above the tab bar. Touches pass through it. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets()
-  return <ToastMessage config={TOAST_CONFIG} topOffset={insets.top + spacing.xxs} />
-}
-
-function Toast({ type, message }: { type: ToastType; message?: string }): ReactNode {
-  const styles = useStyles()
+  const tabBarHeight = sizes.row * (useContentSize().isLandscape ? 1 : 2)
   return (
-    <View style={styles.toast}>
-      {type === "success" ? (
-        <Icon name="checkCircle" color="primary" weight="fill" />
-      ) : (
-        <Icon name="warningCircle" color="error" weight="fill" />
-      )}
-      <Text variant="secondary" weight="medium" style={styles.message}>
-        {message}
-      </Text>
+    <View style={styles.host}>
+      <ToastMessage
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={insets.bottom + tabBarHeight + spacing.md}
+      />
     </View>
   )
 }
 
-const useStyles = createThemedStyles((colors) => ({
+function Toast({ type, message }: { type: ToastType; message?: string }): ReactNode {
+  const { icon, color } = TOAST_STYLES[type]
+  const width = Math.min(useContentSize().width, sizes.maxSheetWidth) - 2 * spacing.md
+  return (
+    <ColorsContext value={darkColors}>
+      <View style={[styles.toast, { width }]}>
+        <Icon name={icon} color={color} weight="fill" />
+        <Text variant="secondary" weight="medium" style={styles.message}>
+          {message}
+        </Text>
+      </View>
+    </ColorsContext>
+  )
+}
+
+const styles = StyleSheet.create({
+  host: { position: "absolute", inset: 0, overflow: "hidden", pointerEvents: "none" },
   toast: {
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.xs,
-    maxWidth: sizes.maxSheetWidth,
-    marginHorizontal: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderWidth: 1,
-    borderColor: colors.divider,
+    gap: spacing.sm,
+    padding: spacing.md,
     borderRadius: radius.card,
-    backgroundColor: colors.card,
-    boxShadow: "0 4px 16px rgba(0, 0, 0, 0.2)",
-    pointerEvents: "none",
+    backgroundColor: darkColors.divider,
+    boxShadow: "0 4px 16px rgba(0, 0, 0, 0.3)",
   },
-  message: { flexShrink: 1 },
-}))
+  message: { flex: 1 },
+})

@@ -1,5 +1,5 @@
-import type { ReactNode } from "react"
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native"
+import type { ReactNode } from "react"
 
 import { createThemedStyles } from "@/theme"
 

@@ -1,5 +1,5 @@
-import type { ReactNode } from "react"
 import { ScrollView, StyleSheet, View } from "react-native"
+import type { ReactNode } from "react"
 
 import { spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"

@@ -54,6 +54,8 @@ export function GestureCanvas({
     testID,
     disableReanimated: true,
     minDistance: 0,
+    // A finger that slips on a button above the canvas must still press it.
+    cancelsJSResponder: false,
     onBegin: (event) => {
       hasActivated.current = false
       onStrokeStart()

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react"
-import { Image, StyleSheet, type StyleProp, View, type ViewStyle } from "react-native"
+import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native"
 import { useTranslation } from "react-i18next"
 
 import { useServices } from "@/services/useServices"

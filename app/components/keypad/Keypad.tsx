@@ -1,5 +1,5 @@
-import type { ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import { KEYPAD_DIGITS } from "@core/pin/pin"

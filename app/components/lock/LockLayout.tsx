@@ -1,6 +1,6 @@
-import type { ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { observer } from "mobx-react-lite"
+import type { ReactNode } from "react"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { useRootStore } from "@/models/helpers/useRootStore"

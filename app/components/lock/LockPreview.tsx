@@ -1,6 +1,6 @@
-import type { ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { observer } from "mobx-react-lite"
+import type { ReactNode } from "react"
 
 import type { WallpaperSource } from "@/config/appearance"
 import { useRootStore } from "@/models/helpers/useRootStore"

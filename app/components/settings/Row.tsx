@@ -1,11 +1,16 @@
-import type { ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
+import type { ReactNode } from "react"
 
 import { type ColorName, sizes, spacing } from "@/theme"
 
 import { Icon, type IconName, Text, Touchable, type TouchableProps } from "../base"
 
-export type RowLabelProps = { label: string; description?: string; icon?: IconName }
+export type RowLabelProps = {
+  label: string
+  description?: string
+  descriptionLineCount?: number
+  icon?: IconName
+}
 
 type RowProps = RowLabelProps &
   Pick<TouchableProps, "role" | "aria-checked" | "aria-busy"> & {
@@ -19,6 +24,7 @@ type RowProps = RowLabelProps &
 export function Row({
   label,
   description,
+  descriptionLineCount,
   icon,
   color,
   leading,
@@ -33,7 +39,7 @@ export function Row({
       <View style={styles.texts}>
         <Text color={color}>{label}</Text>
         {description !== undefined && (
-          <Text variant="secondary" color="textSecondary">
+          <Text variant="secondary" color="textSecondary" numberOfLines={descriptionLineCount}>
             {description}
           </Text>
         )}

@@ -1,6 +1,6 @@
-import type { ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import Slider from "@react-native-community/slider"
+import type { ReactNode } from "react"
 
 import { sizes, spacing, useColors } from "@/theme"
 

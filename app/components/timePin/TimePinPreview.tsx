@@ -8,7 +8,7 @@ import { createThemedStyles, radius, spacing } from "@/theme"
 import { formatTime } from "@/utils/formatDate"
 import { useCurrentTime } from "@/utils/useCurrentTime"
 
-import { Text } from "../base"
+import { Icon, Text } from "../base"
 
 type Tile = { digits: string; caption?: string; isFiller?: boolean }
 
@@ -31,6 +31,15 @@ export const TimePinPreview = observer(function TimePinPreview({
           isFiller: part === "F",
         }))
       : pin.split("").map((digits) => ({ digits }))
+
+  if (tiles.length === 0) {
+    return (
+      <View style={[styles.card, styles.emptyCard]}>
+        <Icon name="clockCountdown" size={40} color="primary" weight="duotone" />
+        <Text color="textSecondary">{t("builder.noParts")}</Text>
+      </View>
+    )
+  }
 
   return (
     <View style={styles.card}>
@@ -65,9 +74,7 @@ export const TimePinPreview = observer(function TimePinPreview({
         ))}
       </View>
       <Text variant="caption" color="textSecondary" isCentered isTabular>
-        {tiles.length === 0
-          ? t("builder.noParts")
-          : t("timePassword.countdown", { seconds: 60 - now.getSeconds() })}
+        {t("timePassword.countdown", { seconds: 60 - now.getSeconds() })}
       </Text>
     </View>
   )
@@ -80,7 +87,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
-  tiles: { flexDirection: "row", justifyContent: "center", gap: 6, minHeight: 62 },
+  emptyCard: { alignItems: "center", justifyContent: "center", minHeight: 166 },
+  tiles: { flexDirection: "row", justifyContent: "center", gap: 6 },
   column: { flexShrink: 1, gap: spacing.xxs, width: 56 },
   tile: {
     alignItems: "center",

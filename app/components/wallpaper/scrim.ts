@@ -3,10 +3,10 @@ import type { WallpaperSource } from "@/config/appearance"
 import { BUNDLED_WALLPAPERS } from "@/theme/wallpapers"
 
 /** The clock is above the first location, and the prompt and the shortcuts are below the last. */
-export const SCRIM_LOCATIONS = [0.3, 0.46, 0.58, 0.72]
+export const SCRIM_LOCATIONS = [0.24, 0.48, 0.52, 0.76]
 
 /** The share of the scrim that remains over the middle of a photo when no text is there. */
-const PHOTO_CENTER_FACTOR = 0.45
+const PHOTO_CENTER_FACTOR = 0.55
 
 /** Returns the opacity of black at each of SCRIM_LOCATIONS that keeps white text at 4.5:1. */
 export function computeScrimOpacities(source: WallpaperSource, hasCenterText: boolean): number[] {

@@ -117,7 +117,7 @@ export const unsplash = {
   creditSource: "on Unsplash",
   progress: "{{percent}}%",
   noResultsTitle: "No photos found",
-  noResultsMessage: "Check the spelling, or try a broader word.",
+  noResultsMessage: "Try another spelling or word.",
   showTopics: "Show topics",
   lastPage: "That’s every photo Unsplash has for this search.",
   offline: "Offline – choose from gallery or gradients.",

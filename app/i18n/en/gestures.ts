@@ -63,7 +63,7 @@ export const gestureTest = {
   title: "Test a gesture",
   shortTitle: "Test",
   description: "Check a drawing against these",
-  placeholder: "Draw as you would on the lock screen.",
+  placeholder: "Draw one of your gestures.",
   idleTitle: "Ready when you are",
   idleMessage: "Tests don’t count as attempts.",
   matchTitle: "Matches “{{name}}”",

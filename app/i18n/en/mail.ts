@@ -10,7 +10,7 @@ export const mail = {
   addAccount: "Add",
   sendTest: "Send test",
   testPending: "Sending…",
-  testSent: "Test sent to {{address}}",
+  testSent: "Test sent. Check your inbox.",
   sendAgain: "Send again",
   status: { notSent: "Not sent", queued: "Queued", sent: "Sent", failed: "Failed" },
   failedTitle: "The e-mail wasn’t sent",

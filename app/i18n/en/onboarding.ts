@@ -14,7 +14,7 @@ export const permissions = {
   overlay: {
     name: "Display over apps",
     headline: "Cover your screen",
-    reason: "Paraph shows the lock above every other app.",
+    reason: "Paraph needs this to show the lock above every other app.",
     action: "Allow display over apps",
     missingTitle: "Display over apps is off",
     missingMessage: "The lock needs it.",
@@ -48,7 +48,7 @@ export const permissions = {
     usage:
       "Paraph uses Android’s accessibility service to see which app is in front, and whether a notification is a call or an alarm. That lets it cover the screen, close the notification shade and let calls and alarms through.",
     promise: "It doesn’t read your messages or what you type. Nothing it sees is stored or shared.",
-    directions: "In Settings, choose Paraph and switch it on.",
+    directions: "Next, switch Paraph on in Settings.",
     agree: "Agree",
     decline: "No thanks",
   },

@@ -1,6 +1,6 @@
 export const privacy = {
   title: "Privacy",
-  headline: "Paraph collects and shares no data",
+  headline: "Paraph collects no data and shares no data",
   summary:
     "There is no account, no analytics and no ad network. Your gestures, PINs and photos are stored only on this phone.",
   transfersTitle: "What leaves your phone",

@@ -10,7 +10,7 @@ import type { Environment } from "./environment"
 type MailMessage = { subject: string; body: string; attachmentPath: string | null }
 
 /** Longer than the native sender's deadline, so it ends only a call that never settles. */
-export const SEND_TIMEOUT_MS = 150_000
+export const SEND_TIMEOUT_MS = 90_000
 
 export function composeTestMessage(): MailMessage {
   return {

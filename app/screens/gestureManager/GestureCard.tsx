@@ -1,5 +1,5 @@
-import type { ReactNode } from "react"
 import { View } from "react-native"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import { Icon, Text, Touchable } from "@/components/base"
@@ -23,9 +23,7 @@ export function GestureCard({ gesture, onPress }: GestureCardProps): ReactNode {
       </View>
       <View style={styles.caption}>
         <View style={styles.texts}>
-          <Text weight="medium" numberOfLines={2}>
-            {gesture.name}
-          </Text>
+          <Text weight="medium">{gesture.name}</Text>
           <Text variant="caption" color="textSecondary">
             {t(`gestures.strokeMode.${gesture.strokeMode}`)}
           </Text>
@@ -49,6 +47,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.primaryTint,
   },
   caption: {
+    flexGrow: 1,
     flexDirection: "row",
     alignItems: "center",
     padding: spacing.sm,

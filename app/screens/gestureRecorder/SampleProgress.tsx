@@ -1,5 +1,5 @@
-import type { ReactNode } from "react"
 import { View } from "react-native"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import type { Drawing } from "@core/gesture/drawing"

@@ -1,8 +1,8 @@
-import type { ReactElement } from "react"
 import { View } from "react-native"
 import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list"
 import { isSameDay } from "date-fns/isSameDay"
 import { observer } from "mobx-react-lite"
+import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
 import type { IntruderEvent } from "@core/attempts/intruderEvent"

@@ -34,7 +34,7 @@ export const MailSection = observer(function MailSection() {
 
   const [sendTest, isSending] = useAsyncAction(async () => {
     const result = await mailAccountStore.sendTestMessage(settings.email)
-    if (result === "sent") showToast("success", t("mail.testSent", { address: settings.email }))
+    if (result === "sent") showToast("success", t("mail.testSent"))
     else showToast("error", t(`mail.failure.${result}`))
   })
 
@@ -53,6 +53,7 @@ export const MailSection = observer(function MailSection() {
           icon="tray"
           label={t("mail.recipient")}
           description={settings.email || undefined}
+          descriptionLineCount={1}
           value={settings.email ? undefined : t("common.notSet")}
           onPress={() => setRecipientRequest({})}
         />

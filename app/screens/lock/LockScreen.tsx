@@ -73,6 +73,7 @@ export const LockScreen = observer(function LockScreen({ lockId }: { lockId: num
             source={wallpaperStore.source}
             hasPanel={method !== "gesture" || attemptStore.isLockedOut}
           />
+          {(phase.name === "notice" || attemptStore.isLockedOut) && <View style={styles.dimmer} />}
           {renderContent()}
         </UnlockTransition>
       </View>
@@ -82,4 +83,5 @@ export const LockScreen = observer(function LockScreen({ lockId }: { lockId: num
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: "hidden", backgroundColor: wallpaperColors.background },
+  dimmer: { position: "absolute", inset: 0, backgroundColor: wallpaperColors.card },
 })

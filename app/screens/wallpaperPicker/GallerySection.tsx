@@ -1,6 +1,6 @@
-import type { ReactNode } from "react"
 import { Image, StyleSheet, View } from "react-native"
 import { observer } from "mobx-react-lite"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import { Grid, Icon, showToast, Spinner, Text, Touchable } from "@/components/base"

@@ -1,10 +1,10 @@
-import type { ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { FlashList } from "@shopify/flash-list"
 import { observer } from "mobx-react-lite"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import { Banner, Grid, Spinner, Text } from "@/components/base"
+import { Banner, Grid, Icon, Spinner, Text } from "@/components/base"
 import { useRootStore } from "@/models/helpers/useRootStore"
 import { spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
@@ -43,15 +43,13 @@ export const PhotoGrid = observer(function PhotoGrid() {
 
   if (photos.length === 0) {
     return (
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t("common.loading")}
-        style={styles.placeholders}
-      >
+      <View style={styles.placeholders}>
+        <Spinner />
         <Grid columnCount={columnCount}>
           {Array.from({ length: PLACEHOLDER_COUNT }, (_, index) => (
-            <WallpaperTile key={index}>{index === 0 && <Spinner />}</WallpaperTile>
+            <WallpaperTile key={index}>
+              <Icon name="image" size={32} color="track" weight="fill" />
+            </WallpaperTile>
           ))}
         </Grid>
       </View>
@@ -78,7 +76,7 @@ export const PhotoGrid = observer(function PhotoGrid() {
 })
 
 const styles = StyleSheet.create({
-  placeholders: { flex: 1, overflow: "hidden", marginBottom: -spacing.md },
+  placeholders: { flex: 1, gap: spacing.md, overflow: "hidden", marginBottom: -spacing.md },
   list: { flex: 1, marginHorizontal: -CELL_PADDING, marginBottom: -spacing.md },
   cell: { paddingHorizontal: CELL_PADDING },
   footer: { paddingHorizontal: CELL_PADDING, paddingTop: spacing.xs, paddingBottom: spacing.lg },

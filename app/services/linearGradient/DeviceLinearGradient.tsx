@@ -1,5 +1,5 @@
-import type { ReactNode } from "react"
 import { StyleSheet } from "react-native"
+import type { ReactNode } from "react"
 import NativeLinearGradient from "react-native-linear-gradient"
 
 import type { LinearGradientProps } from "./LinearGradient"
