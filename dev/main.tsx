@@ -1,5 +1,5 @@
-import type { ReactNode } from "react"
 import { autorun } from "mobx"
+import type { ReactNode } from "react"
 import { createRoot } from "react-dom/client"
 
 import { BundledAdBanner } from "@/components/ads/BundledAdBanner"
@@ -16,6 +16,7 @@ import {
 import { bootStoredDevice, saveDevice } from "./preview/deviceDatabase"
 import { DevicePanel } from "./preview/DevicePanel"
 import { Phone } from "./preview/Phone"
+import { suppressRetargetedClicks } from "./preview/suppressRetargetedClicks"
 import { loadSampleOwner } from "./samples/sampleOwner"
 import { createStandIns } from "./standIns/createStandIns"
 
@@ -41,6 +42,7 @@ renderInto(
 )
 renderInto(parent.document.getElementById("panel"), <DevicePanel device={device} />)
 autorun(updateFrame)
+suppressRetargetedClicks()
 
 // For the Playwright tests and the browser's console.
 Object.assign(window, {

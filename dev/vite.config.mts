@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs"
 import { fileURLToPath } from "node:url"
 import { transformAsync } from "@babel/core"
 import react from "@vitejs/plugin-react"
@@ -31,16 +32,31 @@ const workletsPlugin: Plugin = {
   },
 }
 
+/** As in Metro, require("image.png") gives an image source and not a module namespace. */
+const requiredImagesPlugin: Plugin = {
+  name: "required-images",
+  enforce: "pre",
+  load: {
+    filter: { id: /node_modules.*\.png$/ },
+    handler: (path) => ({
+      code: `module.exports = "data:image/png;base64,${readFileSync(path, "base64")}"`,
+      moduleType: "js",
+    }),
+  },
+}
+
 export default defineConfig(({ mode }) => ({
   root,
-  plugins: [workletsPlugin, react()],
+  plugins: [requiredImagesPlugin, workletsPlugin, react()],
   define: { __DEV__: mode === "development", global: "globalThis" },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: "react-native-web" }],
     extensions,
     tsconfigPaths: true,
   },
-  optimizeDeps: { rolldownOptions: { moduleTypes, resolve: { extensions } } },
+  optimizeDeps: {
+    rolldownOptions: { moduleTypes, plugins: [requiredImagesPlugin], resolve: { extensions } },
+  },
   build: {
     outDir: "../build/preview",
     emptyOutDir: true,

@@ -1,7 +1,7 @@
-import type { ReactNode } from "react"
 import { format } from "date-fns/format"
 import { parse } from "date-fns/parse"
 import { observer } from "mobx-react-lite"
+import type { ReactNode } from "react"
 
 import { PERMISSIONS } from "@/services/permissions/PermissionService"
 import { useCurrentTime } from "@/utils/useCurrentTime"

@@ -1,7 +1,7 @@
 import { test } from "@playwright/test"
 
 import { SCREEN_STATES } from "../states"
-import { openState } from "../states/ScreenState"
+import { openState, setTheme, THEMES } from "../states/ScreenState"
 
 const VIEWPORTS = [
   { width: 360, height: 780 },
@@ -9,27 +9,23 @@ const VIEWPORTS = [
   { width: 780, height: 360 },
 ]
 
+test.use({ deviceScaleFactor: 2, contextOptions: { reducedMotion: "reduce" } })
+
 for (const viewport of VIEWPORTS) {
-  for (const colorScheme of ["light", "dark"] as const) {
-    const variant = `${viewport.width}x${viewport.height}-${colorScheme}`
+  const size = `${viewport.width}x${viewport.height}`
 
-    test.describe(variant, () => {
-      test.use({
-        viewport,
-        deviceScaleFactor: 2,
-        contextOptions: { reducedMotion: "reduce" },
+  test.describe(size, () => {
+    test.use({ viewport })
+
+    for (const state of SCREEN_STATES) {
+      test(state.name, async ({ page }) => {
+        await openState(page, state)
+
+        for (const theme of THEMES) {
+          await setTheme(page, theme)
+          await page.screenshot({ path: `build/screenshots/${size}-${theme}/${state.name}.png` })
+        }
       })
-
-      for (const state of SCREEN_STATES) {
-        test(state.name, async ({ page }) => {
-          await openState(page, state, colorScheme)
-
-          await page.screenshot({
-            path: `build/screenshots/${variant}/${state.name}.png`,
-            animations: "disabled",
-          })
-        })
-      }
-    })
-  }
+    }
+  })
 }

@@ -16,17 +16,24 @@ export type ScreenState = {
   expectedText: string | RegExp
 }
 
-export async function openState(page: Page, state: ScreenState, colorScheme: "light" | "dark") {
+export async function openState(page: Page, state: ScreenState) {
   const phone = new Phone(page)
   await page.clock.setSystemTime(new Date("2027-01-08T21:35:00Z"))
   await page.goto(state.isFirstRun ? "/phone.html?reset" : "/phone.html?reset&sampleOwner")
   await page.waitForFunction(() => "preview" in window)
-  await page.evaluate((changes) => preview.updateDevice(changes), {
-    ...state.device,
-    isDarkMode: colorScheme === "dark",
-  })
+  await page.evaluate((changes) => preview.updateDevice(changes), state.device ?? {})
   if (state.prepare) await page.evaluate(state.prepare)
   await state.navigate?.(phone)
   await expect(phone.getText(state.expectedText)).toBeVisible()
   await phone.getText(state.expectedText).scrollIntoViewIfNeeded()
+  // Only a spinner's animation never finishes.
+  await page.waitForFunction(() =>
+    document.getAnimations().every(({ effect }) => effect?.getTiming().iterations === Infinity)
+  )
+}
+
+export const THEMES = ["light", "dark"] as const
+
+export function setTheme(page: Page, theme: (typeof THEMES)[number]) {
+  return page.evaluate((isDarkMode) => preview.updateDevice({ isDarkMode }), theme === "dark")
 }

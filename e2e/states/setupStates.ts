@@ -112,7 +112,7 @@ export const setupStates: ScreenState[] = [
   {
     name: "privacy",
     navigate: (phone) => phone.tapControl("Privacy"),
-    expectedText: "Paraph collects and shares no data",
+    expectedText: "Paraph collects no data and shares no data",
   },
   {
     name: "privacy-limits",

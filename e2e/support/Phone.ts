@@ -18,6 +18,8 @@ declare global {
 }
 
 const SHAPE_SIZE = 200
+/** Chromium treats a finger that lifts sooner after moving as a fling, and ignores the next tap. */
+const FLING_WINDOW_MS = 120
 
 /** Operates the simulated phone with real touch events. */
 export class Phone {
@@ -44,6 +46,23 @@ export class Phone {
     for (const name of names) await this.tapControl(name)
   }
 
+  /** Puts one more finger on each button in turn, and lifts none. */
+  async holdButtons(...names: string[]) {
+    const session = await this.page.context().newCDPSession(this.page)
+    const touchPoints = []
+    for (const [id, name] of names.entries()) {
+      const { x, y, width, height } = await this.measureControl(name, "button")
+      touchPoints.push({ id, x: x + width / 2, y: y + height / 2 })
+      await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints })
+    }
+  }
+
+  private async measureControl(name: string, role: Role) {
+    const bounds = await this.getControl(name, role).boundingBox()
+    if (!bounds) throw new Error(`The ${role} "${name}" is not visible`)
+    return bounds
+  }
+
   async openTab(name: string, ...buttonNames: string[]) {
     await this.tapControl(name, "tab")
     await this.tapButtons(...buttonNames)
@@ -58,8 +77,7 @@ export class Phone {
   }
 
   async drawShape(shape: ShapeName, { variant = 3, liftsFinger = true } = {}) {
-    const canvas = await this.getControl("Drawing area", "img").boundingBox()
-    if (!canvas) throw new Error("The drawing area is not visible")
+    const canvas = await this.measureControl("Drawing area", "img")
     const scale = Math.min(1, canvas.height / SHAPE_SIZE)
     const session = await this.page.context().newCDPSession(this.page)
     for (const stroke of createDrawing(shape, variant)) {
@@ -69,8 +87,9 @@ export class Phone {
         const type = index === 0 ? "touchStart" : "touchMove"
         await session.send("Input.dispatchTouchEvent", { type, touchPoints: [{ x, y }] })
       }
-      if (liftsFinger)
-        await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] })
+      if (!liftsFinger) return
+      await this.page.waitForTimeout(FLING_WINDOW_MS)
+      await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] })
     }
   }
 

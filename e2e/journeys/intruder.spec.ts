@@ -1,0 +1,24 @@
+import { expect } from "@playwright/test"
+
+import { SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
+
+import { test } from "../support/fixtures"
+
+test("failed attempts reach the notice, the log and the outbox", async ({ page, panel, phone }) => {
+  const summary = "Someone tried to unlock your phone (3 attempts)"
+  await panel.loadSampleOwner()
+  await phone.openTab("Intruder", "Intruder log", "Delete all", "Delete")
+  await page.getByLabel("Airplane mode").check()
+  await panel.turnScreenOffAndOn()
+
+  await phone.tapControl("Use recovery PIN")
+  for (const pin of ["1111", "2222", "3333", SAMPLE_RECOVERY_PIN]) await phone.submitPin(pin)
+  await expect(phone.getText(summary)).toBeVisible()
+
+  await phone.tapControl("Dismiss")
+  await expect(phone.getControl("Front-camera photo")).toContainText("Queued")
+
+  await page.getByLabel("Airplane mode").uncheck()
+  await expect(phone.getText("Sent")).toBeVisible()
+  await expect(page.getByRole("group", { name: "Outbox" })).toContainText(summary)
+})
