@@ -54,6 +54,17 @@ export default defineConfig(
     },
   },
   {
+    // dependency-cruiser keeps the navigators out of LockApp, and with them the only ad slot.
+    files: ["app/**/*.{ts,tsx}"],
+    ignores: ["app/navigators/TabBar.tsx"],
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        { property: "AdBanner", message: "Ads belong in the Home tab bar only." },
+      ],
+    },
+  },
+  {
     files: ["{app,core,test}/**/*.test.{ts,tsx}"],
     extends: [jest.configs["flat/recommended"]],
   },
