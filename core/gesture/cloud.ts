@@ -1,57 +1,54 @@
 import type { Drawing } from "./drawing"
-import { createPaths, getPosition, type Path } from "./path"
+import { createPaths } from "./path"
+import { type CloudPoint, getInkLength, resamplePaths } from "./resampling"
+import { computeSum } from "./sum"
 
-export const CLOUD_POINT_COUNT = 64
-const DOT_LENGTH = 0.1
-const ORIENTATION_WEIGHT = 0.17
-const CURVATURE_SPAN = 0.15
+/** A shorter path counts as part of a stroke, because writers add and omit short strokes. */
+const FULL_STROKE_LENGTH = 0.6
 
-export type CloudPoint = {
-  x: number
-  y: number
-  orientationX: number
-  orientationY: number
-  curvatureX: number
-  curvatureY: number
+/** Removes all the slant at a letter's proportions, where y has 2/3 of the variance. */
+const SLANT_GAIN = 1.5
+
+export type Cloud = {
+  /** Centred on the centroid and sorted by x. */
+  points: CloudPoint[]
+  /** The total length of the strokes in the unit box. */
+  inkLength: number
+  /** At least 1, and fractional when a stroke is shorter than FULL_STROKE_LENGTH. */
+  strokeCount: number
 }
-export type Cloud = { points: CloudPoint[]; length: number }
 
+/** `drawing` must contain at least one point. */
 export function createCloud(drawing: Drawing): Cloud {
   const paths = createPaths(drawing)
-  const lengths = paths.map((path) => Math.max(path.length, DOT_LENGTH))
-  const counts = paths.map(() => 1)
-  for (let total = paths.length; total < CLOUD_POINT_COUNT; total++) {
-    const priorities = lengths.map((length, index) => length / (counts[index] + 0.5))
-    counts[priorities.indexOf(Math.max(...priorities))]++
+  const points = resamplePaths(paths)
+  subtractCentroid(points)
+  reduceSlant(points)
+  const strokeCount = computeSum(paths, ({ length }) => Math.min(length / FULL_STROKE_LENGTH, 1))
+  return {
+    points: points.sort((first, second) => first.x - second.x),
+    inkLength: computeSum(paths, getInkLength),
+    strokeCount: Math.max(strokeCount, 1),
   }
-  const points = paths.flatMap((path, index) => samplePath(path, counts[index]))
-  const centroidX = points.reduce((sum, { x }) => sum + x, 0) / points.length
-  const centroidY = points.reduce((sum, { y }) => sum + y, 0) / points.length
+}
+
+function subtractCentroid(points: CloudPoint[]): void {
+  const centroidX = computeSum(points, ({ x }) => x) / points.length
+  const centroidY = computeSum(points, ({ y }) => y) / points.length
   for (const point of points) {
     point.x -= centroidX
     point.y -= centroidY
   }
-  return { points, length: lengths.reduce((sum, length) => sum + length, 0) }
 }
 
-function samplePath(path: Path, pointCount: number): CloudPoint[] {
-  const spacing = path.length / pointCount
-  const weight = path.length < DOT_LENGTH ? 0 : ORIENTATION_WEIGHT
-  return Array.from({ length: pointCount }, (_, index) => {
-    const offset = (index + 0.5) * spacing
-    const { x, y } = getPosition(path, offset)
-    const previous = getPosition(path, offset - spacing)
-    const next = getPosition(path, offset + spacing)
-    const before = getPosition(path, offset - CURVATURE_SPAN)
-    const after = getPosition(path, offset + CURVATURE_SPAN)
-    const angle = Math.atan2(next.y - previous.y, next.x - previous.x)
-    return {
-      x,
-      y,
-      orientationX: weight * Math.cos(2 * angle),
-      orientationY: weight * Math.sin(2 * angle),
-      curvatureX: (before.x + after.x) / 2 - x,
-      curvatureY: (before.y + after.y) / 2 - y,
-    }
-  })
+/**
+ * Shears centred positions towards upright, because a writer's slant varies between drawings.
+ * Orientations are not sheared, so "/" still differs from "|". The divisor is the variance of both
+ * axes, which keeps the shear small for a flat drawing.
+ */
+function reduceSlant(points: CloudPoint[]): void {
+  const variance = computeSum(points, ({ x, y }) => x * x + y * y)
+  if (variance === 0) return
+  const slant = (SLANT_GAIN * computeSum(points, ({ x, y }) => x * y)) / variance
+  for (const point of points) point.x -= slant * point.y
 }

@@ -1,7 +1,7 @@
 import type { Drawing } from "./drawing"
-import { createTemplate, findBestMatch } from "./matcher"
+import { createTemplate, findBestMatch, MAX_SAMPLE_COUNT } from "./matcher"
 
-export const SAMPLE_COUNT = 3
+export const SAMPLE_COUNT = MAX_SAMPLE_COUNT
 
 /** Returns true when each sample matches a template of the other samples. */
 export function areSamplesConsistent(samples: Drawing[]): boolean {

@@ -1,0 +1,31 @@
+import type { Drawing } from "./drawing"
+import { createPaths, getPosition, type Path } from "./path"
+import { computeSum } from "./sum"
+
+/** Turning is measured between chords of this length, which is longer than finger jitter. */
+const CHORD_LENGTH = 0.1
+
+/** Bounds the work on a dense scribble. A path that needs more chords is complex by length. */
+const MAX_CHORD_COUNT = 100
+
+/** Counts 1 for each box length of ink, for each half turn and for each stroke after the first. */
+export function computeComplexity(drawing: Drawing): number {
+  const paths = createPaths(drawing)
+  return (
+    computeSum(paths, (path) => path.length + computeTurning(path) / Math.PI) + paths.length - 1
+  )
+}
+
+/** Returns the total absolute change of direction in radians. */
+function computeTurning(path: Path): number {
+  const chordCount = Math.min(Math.round(path.length / CHORD_LENGTH), MAX_CHORD_COUNT)
+  const angles = Array.from({ length: chordCount }, (_, index) => {
+    const start = getPosition(path, (path.length * index) / chordCount)
+    const end = getPosition(path, (path.length * (index + 1)) / chordCount)
+    return Math.atan2(end.y - start.y, end.x - start.x)
+  })
+  return computeSum(angles.slice(1), (angle, previousIndex) => {
+    const difference = Math.abs(angle - angles[previousIndex])
+    return Math.min(difference, 2 * Math.PI - difference)
+  })
+}
