@@ -66,7 +66,9 @@ export function findNearestNeighbours(
   return { indices, cost: costSum / sources.length }
 }
 
-/** Keeps rounding error from deciding a tie. The irrational slope ranks any two positions. */
-function computeTieRank({ x, y }: CloudPoint): number {
-  return x + Math.PI * y
+/** Keeps rounding error from deciding a tie. Irrational weights give each point its own rank. */
+function computeTieRank(point: CloudPoint): number {
+  const rankX = point.x + Math.SQRT2 * point.orientationX + Math.E * point.curvatureX
+  const rankY = point.y + Math.SQRT2 * point.orientationY + Math.E * point.curvatureY
+  return rankX + Math.PI * rankY
 }

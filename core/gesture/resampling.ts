@@ -57,11 +57,14 @@ function sortByGeometry(paths: Path[]): Path[] {
     .map(({ path }) => path)
 }
 
-/** Sums the distances from chord midpoints to an irrational point, on no axis of symmetry. */
+/** Combines distances to a point with irrational coordinates, which is on no axis of symmetry. */
 function computeSortKey(path: Path): number {
   return computeSum(SORT_KEY_CHORDS, (fractions) => {
-    const [start, end] = fractions.map((fraction) => getPosition(path, fraction * path.length))
-    return Math.hypot((start.x + end.x) / 2 + Math.SQRT2, (start.y + end.y) / 2 + Math.PI)
+    const [startDistance, endDistance] = fractions.map((fraction) => {
+      const { x, y } = getPosition(path, fraction * path.length)
+      return Math.hypot(x + Math.SQRT2, y + Math.PI)
+    })
+    return startDistance * endDistance
   })
 }
 
