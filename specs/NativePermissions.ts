@@ -4,7 +4,7 @@ export interface Spec extends TurboModule {
   isOverlayGranted(): Promise<boolean>
   isAccessibilityGranted(): Promise<boolean>
   areNotificationsEnabled(): Promise<boolean>
-  /** `page` is "overlay", "accessibility", "notifications" or "appInfo". */
+  /** `page` is "overlay", "accessibility" or "appInfo". */
   openSettingsPage(page: string): Promise<void>
   /**
    * Resolves once with "overlay" or "accessibility" after the owner taps the permission-loss
