@@ -1,14 +1,12 @@
 import { useEffect } from "react"
-import { StatusBar } from "react-native"
 import { reaction } from "mobx"
 import { observer } from "mobx-react-lite"
 
 import { type AppProps, AppProviders } from "./AppProviders"
-import { ErrorBoundary, showToast, ToastHost } from "./components/base"
+import { ErrorBoundary, showToast, ThemedStatusBar, ToastHost } from "./components/base"
 import { i18n } from "./i18n"
 import { AppNavigator } from "./navigators/AppNavigator"
 import { ErrorScreen } from "./screens/error/ErrorScreen"
-import { darkColors, useColors } from "./theme"
 
 type SettingsAppProps = AppProps & {
   /** Called once there is a screen to show. */
@@ -22,7 +20,6 @@ export const SettingsApp = observer(function SettingsApp({
   onReady,
 }: SettingsAppProps) {
   const { loadStatus, storageStatusStore } = rootStore
-  const isDark = useColors() === darkColors
 
   useEffect(() => {
     if (loadStatus !== "loading") onReady?.()
@@ -35,7 +32,7 @@ export const SettingsApp = observer(function SettingsApp({
 
   return (
     <AppProviders rootStore={rootStore} services={services}>
-      <StatusBar barStyle={isDark ? "light-content" : "dark-content"} />
+      <ThemedStatusBar />
       {loadStatus === "failed" && <ErrorScreen />}
       {loadStatus === "ready" && (
         <ErrorBoundary fallback={<ErrorScreen />}>

@@ -46,6 +46,8 @@ export const LockStoreModel = types
       },
       /** The methods that unlock now, apart from the recovery PIN. */
       get activeMethods(): UnlockMethod[] {
+        // Unreadable settings start from defaults, whose mode may be one that the owner retired.
+        if (!root.settingsStore.isOnboardingComplete) return []
         return getUnlockMethods(root.settingsStore.unlockMode).filter(isMethodConfigured)
       },
       get missingRequirements(): LockRequirement[] {

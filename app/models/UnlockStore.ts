@@ -87,6 +87,8 @@ export const UnlockStoreModel = types
         if (result.kind === "ignored" || !lockStore.activeMethods.includes("gesture")) {
           return "ignored"
         }
+        // A multi-stroke attempt can end just after the owner has pressed the power button.
+        if (result.kind === "match" && !lockStore.isScreenOn) return "ignored"
         return submitAttempt("gesture", () => result.kind === "match")
       },
       submitTimePin(pin: string): AttemptOutcome {

@@ -17,8 +17,9 @@ export function evaluateStrokeEnd(
   gestures: EnrolledGesture[]
 ): AttemptResult | null {
   if (findExceededLimit(drawing)) return { kind: "mismatch" }
-  if (drawing.length > 1) return null
-  const result = compareDrawing(drawing, filterGestures(gestures, "single"))
+  // Stray taps before it do not stop a stroke from being the first.
+  if (!hasOnlyTaps(drawing.slice(0, -1))) return null
+  const result = compareDrawing(drawing.slice(-1), filterGestures(gestures, "single"))
   const canContinue = filterGestures(gestures, "multi").length > 0
   return result.kind !== "match" && canContinue ? null : result
 }
@@ -37,8 +38,12 @@ export function evaluateCancellation(
   gestures: EnrolledGesture[]
 ): AttemptResult {
   const wasFirstStrokeRejected =
-    filterGestures(gestures, "single").length > 0 && !isTap(completedStrokes.slice(0, 1))
+    filterGestures(gestures, "single").length > 0 && !hasOnlyTaps(completedStrokes)
   return { kind: wasFirstStrokeRejected ? "mismatch" : "ignored" }
+}
+
+function hasOnlyTaps(strokes: Drawing): boolean {
+  return strokes.every((stroke) => isTap([stroke]))
 }
 
 function filterGestures(gestures: EnrolledGesture[], strokeMode: StrokeMode): EnrolledGesture[] {

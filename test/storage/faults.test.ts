@@ -167,3 +167,13 @@ describe("storage that cannot be read at all", () => {
     expect({ ...app.device.storage }).toEqual(formatV1.storage)
   })
 })
+
+it("accepts no gesture when the unlock mode is unreadable", async () => {
+  const app = await loadTestApp(
+    createTestApp({ ...formatV1, storage: { ...formatV1.storage, settings: "{" } })
+  )
+
+  app.unlockStore.submitGesture({ kind: "match", gesture: app.gestureStore.gestures[0], score: 1 })
+
+  expect(app.device.isLocked).toBe(true)
+})

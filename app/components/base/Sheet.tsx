@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from "react"
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native"
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native"
 import { useTranslation } from "react-i18next"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated"
@@ -42,6 +42,11 @@ export function Sheet({
 
   useEffect(() => offset.set(withTiming(0, { duration: durationsMs.transition })), [offset])
 
+  function handleBackdropPress(): void {
+    if (Keyboard.isVisible()) Keyboard.dismiss()
+    else onClose()
+  }
+
   return (
     <Modal
       aria-label={title}
@@ -53,7 +58,7 @@ export function Sheet({
     >
       <GestureHandlerRootView style={[styles.backdrop, { paddingTop: insets.top }]}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.fill} />
+          <Pressable aria-hidden tabIndex={-1} onPress={handleBackdropPress} style={styles.fill} />
           <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, entryStyle]}>
             <View style={styles.header}>
               <Text role="heading" variant="header" style={styles.fill}>

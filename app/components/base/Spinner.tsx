@@ -9,5 +9,7 @@ type SpinnerProps = { size?: "small" | "large"; color?: ColorName }
 export function Spinner({ size = "small", color = "primary" }: SpinnerProps): ReactNode {
   const { t } = useTranslation()
   const colors = useColors()
-  return <ActivityIndicator size={size} color={colors[color]} aria-label={t("common.loading")} />
+  return (
+    <ActivityIndicator size={size} color={colors[color]} accessibilityLabel={t("common.loading")} />
+  )
 }

@@ -1,17 +1,29 @@
 import { TextInput as NativeTextInput, type TextInputProps as NativeProps } from "react-native"
-import type { ReactNode } from "react"
+import { type ReactNode, useEffect, useRef } from "react"
 
 import { createThemedStyles, fonts, sizes, spacing, typography, useColors } from "@/theme"
+
+/** Android opens no keyboard for an input that is focused before its sheet's window is. */
+const AUTO_FOCUS_DELAY_MS = 250
 
 export type TextInputProps = Omit<NativeProps, "style">
 
 /** The borderless input inside TextField and SearchField. */
-export function TextInput(props: TextInputProps): ReactNode {
+export function TextInput({ autoFocus, ...props }: TextInputProps): ReactNode {
   const styles = useStyles()
   const colors = useColors()
+  const input = useRef<NativeTextInput>(null)
+
+  useEffect(() => {
+    if (!autoFocus) return undefined
+    const timer = setTimeout(() => input.current?.focus(), AUTO_FOCUS_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [autoFocus])
+
   return (
     <NativeTextInput
       {...props}
+      ref={input}
       cursorColor={colors.primary}
       placeholderTextColor={colors.textSecondary}
       style={styles.input}

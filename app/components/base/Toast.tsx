@@ -1,4 +1,4 @@
-import { AccessibilityInfo, StyleSheet, View } from "react-native"
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from "react-native"
 import type { ReactNode } from "react"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import ToastMessage, { type ToastConfig } from "react-native-toast-message"
@@ -22,6 +22,8 @@ const TOAST_CONFIG: ToastConfig = {
 }
 
 export function showToast(type: ToastType, message: string): void {
+  // The keyboard would cover the toast.
+  Keyboard.dismiss()
   ToastMessage.show({ type, text1: message, visibilityTime: TOAST_STYLES[type].visibilityMs })
   AccessibilityInfo.announceForAccessibility(message)
 }

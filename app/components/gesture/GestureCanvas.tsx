@@ -1,7 +1,8 @@
 import { type ReactNode, useRef } from "react"
-import { type LayoutChangeEvent, StyleSheet, View } from "react-native"
+import { type LayoutChangeEvent, StyleSheet, View, type ViewStyle } from "react-native"
 import { useTranslation } from "react-i18next"
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler"
+import Animated, { type AnimatedStyle } from "react-native-reanimated"
 
 import type { Drawing } from "@core/gesture/drawing"
 import { useServices } from "@/services/useServices"
@@ -22,6 +23,8 @@ type GestureCanvasProps = CanvasInput & {
   /** null hides the trail. */
   trailColor: string | null
   trailWidth: number
+  /** Animates the trail alone. Moving the canvas would shift the touches too. */
+  trailStyle?: AnimatedStyle<ViewStyle>
 }
 
 /** Fills its parent and writes touches to `buffer`. A touch move re-renders only the trail. */
@@ -33,6 +36,7 @@ export function GestureCanvas({
   testID,
   trailColor,
   trailWidth,
+  trailStyle,
 }: GestureCanvasProps): ReactNode {
   const { t } = useTranslation()
   const { clock } = useServices()
@@ -54,6 +58,8 @@ export function GestureCanvas({
     testID,
     disableReanimated: true,
     minDistance: 0,
+    // A pan reports the mean position of its pointers, so a second contact cancels the stroke.
+    maxPointers: 1,
     // A finger that slips on a button above the canvas must still press it.
     cancelsJSResponder: false,
     onBegin: (event) => {
@@ -88,7 +94,11 @@ export function GestureCanvas({
         onLayout={handleLayout}
         style={StyleSheet.absoluteFill}
       >
-        {trailColor !== null && <Trail buffer={buffer} color={trailColor} width={trailWidth} />}
+        {trailColor !== null && (
+          <Animated.View style={[StyleSheet.absoluteFill, trailStyle]}>
+            <Trail buffer={buffer} color={trailColor} width={trailWidth} />
+          </Animated.View>
+        )}
       </View>
     </GestureDetector>
   )

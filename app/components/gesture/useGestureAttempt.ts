@@ -8,6 +8,7 @@ import {
   evaluateTimeout,
   STROKE_TIMEOUT_MS,
 } from "@core/gesture/attempt"
+import { useServices } from "@/services/useServices"
 
 import { DrawingBuffer } from "./DrawingBuffer"
 import type { CanvasInput } from "./GestureCanvas"
@@ -22,17 +23,25 @@ type GestureAttempt = {
 }
 
 /**
- * Splits canvas input into attempts, and calls `onResult` once for each. The timer outlives the
- * component, so that leaving the canvas within STROKE_TIMEOUT_MS does not avoid a failure.
+ * Splits canvas input into attempts, and calls `onResult` once for each. An attempt also ends
+ * after the canvas unmounts or the screen turns off, so that neither avoids a failure.
  */
 export function useGestureAttempt(
   gestures: EnrolledGesture[],
   onResult: (result: AttemptResult) => void
 ): GestureAttempt {
+  const { clock } = useServices()
   const [buffer] = useState(() => new DrawingBuffer())
   const [isMismatchShown, setIsMismatchShown] = useState(false)
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined)
+  const startedStrokeCount = useRef(0)
   const isFinished = useRef(false)
+
+  /** Runs `action` after `delayMs`, unless another stroke has started by then. */
+  async function runWhenIdle(action: () => void, delayMs: number): Promise<void> {
+    const strokeCount = startedStrokeCount.current
+    await clock.waitFor(delayMs)
+    if (strokeCount === startedStrokeCount.current) action()
+  }
 
   function resetAttempt(): void {
     isFinished.current = false
@@ -48,13 +57,13 @@ export function useGestureAttempt(
       return
     }
     setIsMismatchShown(result.kind === "mismatch")
-    timer.current = setTimeout(resetAttempt, RESULT_VISIBILITY_MS)
+    void runWhenIdle(resetAttempt, RESULT_VISIBILITY_MS)
   }
 
   const canvasInput: CanvasInput = {
     buffer,
     onStrokeStart() {
-      clearTimeout(timer.current)
+      startedStrokeCount.current += 1
       if (isFinished.current) resetAttempt()
     },
     onStrokeEnd(drawing) {
@@ -63,10 +72,7 @@ export function useGestureAttempt(
         finishAttempt(result)
         return
       }
-      timer.current = setTimeout(
-        () => finishAttempt(evaluateTimeout(drawing, gestures)),
-        STROKE_TIMEOUT_MS
-      )
+      void runWhenIdle(() => finishAttempt(evaluateTimeout(drawing, gestures)), STROKE_TIMEOUT_MS)
     },
     onCancel: (completedStrokes) => finishAttempt(evaluateCancellation(completedStrokes, gestures)),
   }

@@ -30,7 +30,7 @@ export function SliderRow({
     <View style={styles.row}>
       <Text>{label}</Text>
       <Slider
-        aria-label={label}
+        accessibilityLabel={label}
         aria-valuenow={value}
         value={value}
         minimumValue={min}

@@ -34,7 +34,13 @@ export function StepperRow({
           isDisabled={value <= min}
           onPress={() => onChange(value - 1)}
         />
-        <Text aria-live="polite" weight="semiBold" isCentered isTabular style={styles.value}>
+        <Text
+          accessibilityLiveRegion="polite"
+          weight="semiBold"
+          isCentered
+          isTabular
+          style={styles.value}
+        >
           {value}
         </Text>
         <IconButton

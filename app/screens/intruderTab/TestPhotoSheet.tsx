@@ -41,7 +41,7 @@ export function TestPhotoSheet({ onClose }: { onClose: () => void }): ReactNode 
               <Spinner size="large" />
             </View>
           )}
-          <Text aria-live="polite" color="textSecondary" isCentered>
+          <Text accessibilityLiveRegion="polite" color="textSecondary" isCentered>
             {t(photo ? "intruder.testPhotoSuccess" : "intruder.testPhotoPending")}
           </Text>
         </>

@@ -4,7 +4,14 @@ import { State } from "react-native-gesture-handler"
 
 import { STROKE_TIMEOUT_MS } from "@core/gesture/attempt"
 import { createDrawing } from "@dev/samples/drawings"
-import { advanceTime, drawShape, drawStroke, drawStrokes, pressButtons } from "@test/support/input"
+import {
+  advanceTime,
+  changeDevice,
+  drawShape,
+  drawStroke,
+  drawStrokes,
+  pressButtons,
+} from "@test/support/input"
 import { renderLockScreen } from "@test/support/renderApp"
 
 const [CIRCLE] = createDrawing("O")
@@ -30,6 +37,25 @@ describe("with both single-stroke and multi-stroke gestures", () => {
     await drawShape("Z")
 
     expect(app.device.isLocked).toBe(false)
+  })
+
+  it("unlocks with the single-stroke one after a stray tap", async () => {
+    const app = await renderLockScreen(options)
+
+    await drawStroke(CIRCLE.slice(0, 2))
+    await drawShape("Z")
+
+    expect(app.device.isLocked).toBe(false)
+  })
+
+  it("stays locked when the screen turns off before the attempt ends", async () => {
+    const app = await renderLockScreen(options)
+
+    await drawShape("X")
+    await changeDevice(app, { isScreenOn: false })
+    await advanceTime(STROKE_TIMEOUT_MS)
+
+    expect(app.device.isLocked).toBe(true)
   })
 
   it("joins strokes that are less than 800 ms apart", async () => {

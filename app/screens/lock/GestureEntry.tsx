@@ -56,14 +56,13 @@ export const GestureEntry = observer(function GestureEntry({ onSelectMethod }: G
 
   return (
     <>
-      <Animated.View style={[StyleSheet.absoluteFill, shakeStyle]}>
-        <GestureCanvas
-          {...canvasInput}
-          testID="lock-canvas"
-          trailColor={trailColor !== null && isMismatchShown ? wallpaperColors.error : trailColor}
-          trailWidth={trailWidth}
-        />
-      </Animated.View>
+      <GestureCanvas
+        {...canvasInput}
+        testID="lock-canvas"
+        trailColor={trailColor !== null && isMismatchShown ? wallpaperColors.error : trailColor}
+        trailWidth={trailWidth}
+        trailStyle={shakeStyle}
+      />
       <LockLayout
         prompt={prompt}
         footer={
