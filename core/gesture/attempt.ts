@@ -7,9 +7,7 @@ export const STROKE_TIMEOUT_MS = 800
 export type EnrolledGesture = { name: string; strokeMode: StrokeMode; template: Template }
 
 export type AttemptResult =
-  | { kind: "match"; gesture: EnrolledGesture; score: number }
-  | { kind: "mismatch" }
-  | { kind: "ignored" }
+  { kind: "match"; gesture: EnrolledGesture } | { kind: "mismatch" } | { kind: "ignored" }
 
 /** Evaluates the drawing when a finger lifts. Returns null while more strokes may follow. */
 export function evaluateStrokeEnd(
@@ -55,5 +53,5 @@ function compareDrawing(drawing: Drawing, gestures: EnrolledGesture[]): AttemptR
   const templates = gestures.map((gesture) => gesture.template)
   const match = findBestMatch(drawing, templates)
   if (!match) return { kind: "mismatch" }
-  return { kind: "match", gesture: gestures[match.index], score: match.score }
+  return { kind: "match", gesture: gestures[match.index] }
 }

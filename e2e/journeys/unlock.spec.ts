@@ -17,7 +17,7 @@ test("a new owner sets Paraph up and unlocks by drawing", async ({ page, panel, 
 
   await phone.drawShape("Z")
 
-  await expect(phone.getText("Locks when the screen turns off")).toBeVisible()
+  await expect(phone.getText("Locks when the screen is off")).toBeVisible()
 })
 
 test("the time PIN unlocks in landscape", async ({ page, panel, phone }) => {

@@ -65,7 +65,7 @@ export const setupStates: ScreenState[] = [
     navigate: (phone) => skipSteps(phone, 4, "1", "Submit"),
     expectedText: "4–8 digits",
   },
-  { name: "home-enabled", expectedText: "Locks when the screen turns off" },
+  { name: "home-enabled", expectedText: "Locks when the screen is off" },
   {
     name: "home-empty",
     isFirstRun: true,

@@ -78,11 +78,13 @@ export class Phone {
 
   async drawShape(shape: ShapeName, { variant = 3, liftsFinger = true } = {}) {
     const canvas = await this.measureControl("Drawing area", "img")
+    // In landscape, the lock screen keeps its right half free for drawing.
+    const centerX = canvas.x + canvas.width * (canvas.width > 2 * canvas.height ? 0.75 : 0.5)
     const scale = Math.min(1, canvas.height / SHAPE_SIZE)
     const session = await this.page.context().newCDPSession(this.page)
     for (const stroke of createDrawing(shape, variant)) {
       for (const [index, point] of stroke.entries()) {
-        const x = canvas.x + canvas.width / 2 + (point.x - SHAPE_SIZE / 2) * scale
+        const x = centerX + (point.x - SHAPE_SIZE / 2) * scale
         const y = canvas.y + canvas.height / 2 + (point.y - SHAPE_SIZE / 2) * scale
         const type = index === 0 ? "touchStart" : "touchMove"
         await session.send("Input.dispatchTouchEvent", { type, touchPoints: [{ x, y }] })

@@ -173,7 +173,7 @@ it("accepts no gesture when the unlock mode is unreadable", async () => {
     createTestApp({ ...formatV1, storage: { ...formatV1.storage, settings: "{" } })
   )
 
-  app.unlockStore.submitGesture({ kind: "match", gesture: app.gestureStore.gestures[0], score: 1 })
+  app.unlockStore.submitGesture({ kind: "match", gesture: app.gestureStore.gestures[0] })
 
   expect(app.device.isLocked).toBe(true)
 })

@@ -3,16 +3,8 @@ import { StyleSheet, View } from "react-native"
 
 import { spacing } from "@/theme"
 
-type ButtonRowProps = {
-  /** The main action comes last. */
-  children: ReactNode
-  /** Stacks the buttons, with the main action on top. */
-  isStacked?: boolean
-}
-
-/** Lays out buttons side by side, at equal widths. */
-export function ButtonRow({ children, isStacked }: ButtonRowProps): ReactNode {
-  if (isStacked) return <View style={styles.stack}>{children}</View>
+/** Lays out buttons side by side, at equal widths. The main action comes last. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
   return (
     <View style={styles.row}>
       {Children.map(children, (button) => (
@@ -23,7 +15,6 @@ export function ButtonRow({ children, isStacked }: ButtonRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  stack: { flexDirection: "column-reverse", gap: spacing.xxs },
   row: { flexDirection: "row", gap: spacing.sm },
   cell: { flex: 1 },
 })

@@ -41,6 +41,6 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.lg },
   landscapeContainer: { flexDirection: "row" },
   texts: { alignItems: "center", gap: spacing.xs, maxWidth: 272 },
-  landscapeTexts: { alignItems: "flex-start", maxWidth: 360 },
+  landscapeTexts: { alignItems: "flex-start" },
   action: { minWidth: 160, marginTop: spacing.xs },
 })

@@ -3,6 +3,7 @@ import type { ReactNode } from "react"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { createThemedStyles, sizes, spacing } from "@/theme"
+import { useContentSize } from "@/utils/useContentSize"
 
 import { Text } from "./Text"
 
@@ -11,6 +12,8 @@ type ScreenProps = {
   header?: ReactNode
   /** The large title of a Home tab. The tab bar below the screen takes the bottom inset. */
   tabTitle?: string
+  /** Comes before `children` in portrait. In landscape it stays beside them, with `footer`. */
+  leading?: ReactNode
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode
   /** False for content that scrolls itself or takes drawing input. */
@@ -21,11 +24,13 @@ export function Screen({
   children,
   header,
   tabTitle,
+  leading,
   footer,
   isScrollable = true,
 }: ScreenProps): ReactNode {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
+  const isSplit = useContentSize().isLandscape && Boolean(leading)
   const insetPadding = {
     paddingTop: insets.top,
     paddingRight: insets.right,
@@ -33,27 +38,38 @@ export function Screen({
     paddingLeft: insets.left,
   }
 
+  const footerView = footer ? <View style={styles.footer}>{footer}</View> : null
+  const body = isScrollable ? (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {tabTitle !== undefined && (
+        <Text role="heading" variant="title" maxFontSizeMultiplier={1.5} style={styles.tabTitle}>
+          {tabTitle}
+        </Text>
+      )}
+      {!isSplit && leading}
+      {children}
+    </ScrollView>
+  ) : (
+    <View style={[styles.content, styles.fill]}>{children}</View>
+  )
+
   return (
     <View style={[styles.screen, insetPadding]}>
       {/* An edge-to-edge window is not resized for the keyboard. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={styles.column}>{header}</View>
-        {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.column, styles.content]}
-          >
-            {tabTitle !== undefined && (
-              <Text role="heading" variant="title" style={styles.tabTitle}>
-                {tabTitle}
-              </Text>
-            )}
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.column, styles.content, styles.fill]}>{children}</View>
-        )}
-        {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+        {header}
+        <View style={styles.panes}>
+          {isSplit && (
+            <View style={styles.leadingPane}>
+              <ScrollView contentContainerStyle={styles.content}>{leading}</ScrollView>
+              {footerView}
+            </View>
+          )}
+          <View style={styles.fill}>
+            {body}
+            {!isSplit && footerView}
+          </View>
+        </View>
       </KeyboardAvoidingView>
     </View>
   )
@@ -62,7 +78,9 @@ export function Screen({
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
-  column: { alignSelf: "center", width: "100%", maxWidth: sizes.maxContentWidth },
+  column: { flex: 1, alignSelf: "center", width: "100%", maxWidth: sizes.maxContentWidth },
+  panes: { flex: 1, flexDirection: "row" },
+  leadingPane: { flex: 1, marginRight: -spacing.md },
   content: {
     flexGrow: 1,
     gap: spacing.md,

@@ -1,5 +1,5 @@
-import { TextInput as NativeTextInput, type TextInputProps as NativeProps } from "react-native"
 import { type ReactNode, useEffect, useRef } from "react"
+import { TextInput as NativeTextInput, type TextInputProps as NativeProps } from "react-native"
 
 import { createThemedStyles, fonts, sizes, spacing, typography, useColors } from "@/theme"
 

@@ -7,6 +7,8 @@ import { createThemedStyles, radius } from "@/theme"
 
 import { Icon } from "../base"
 
+export const PHOTO_ASPECT_RATIO = 3 / 4
+
 type IntruderPhotoProps = {
   path: string | undefined
   /** Gives the photo its size. */

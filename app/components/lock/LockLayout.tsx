@@ -16,7 +16,7 @@ export const COMPACT_HEADER_HEIGHT = 120
 type LockLayoutProps = {
   /** A keypad, countdown or notice: under the clock in portrait, and beside it in landscape. */
   panel?: ReactNode
-  /** Sits just above `footer`. */
+  /** Sits at the bottom of the space for `panel`, which is otherwise free for drawing. */
   prompt?: ReactNode
   footer?: ReactNode
   hasKeypad?: boolean
@@ -34,12 +34,12 @@ export const LockLayout = observer(function LockLayout({
   const { appearanceStore } = useRootStore()
   const insets = useSafeAreaInsets()
   const { isLandscape, isTall } = useContentSize()
-  const isClockCentered = panel ? isLandscape : appearanceStore.clock.position === "center"
+  const isClockCentered = appearanceStore.clock.position === "center" && (isLandscape || !panel)
   const isHeaderCompact = hasKeypad && !isLandscape
 
   function getClockSize(): ClockSize {
     if (isHeaderCompact) return "small"
-    return isTall || (isLandscape && panel) ? "large" : "medium"
+    return isTall || (isLandscape && appearanceStore.message === "") ? "large" : "medium"
   }
 
   return (
@@ -51,11 +51,16 @@ export const LockLayout = observer(function LockLayout({
           )}
           <LockClock size={getClockSize()} />
         </View>
-        {!isClockCentered && <View style={styles.panel}>{panel}</View>}
-        {prompt}
+        {!isClockCentered && <View style={styles.panel}>{!isLandscape && panel}</View>}
+        {!isLandscape && prompt}
         {footer}
       </View>
-      {isLandscape && panel ? <View style={styles.panel}>{panel}</View> : null}
+      {isLandscape && (
+        <View style={styles.column}>
+          <View style={styles.panel}>{panel}</View>
+          {prompt}
+        </View>
+      )}
     </View>
   )
 })

@@ -23,7 +23,7 @@ export const LockPreview = observer(function LockPreview({ wallpaper, footer }: 
   const { width, height, isLandscape } = useContentSize()
   const { trailColor, trailWidth, clock } = appearanceStore
   const isClockCentered = clock.position === "center"
-  const flourishSize = Math.min(width, height) * (isClockCentered || isLandscape ? 0.45 : 0.75)
+  const flourishSize = Math.min(width, height) * (isClockCentered && !isLandscape ? 0.45 : 0.75)
 
   return (
     <ColorsContext value={wallpaperColors}>
@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
   },
   trailUnderCenteredClock: { top: "66%" },
-  trailBesideClock: { top: 0, left: "68%" },
+  trailBesideClock: { top: 0, bottom: 0, left: "50%" },
 })

@@ -11,14 +11,14 @@ import { PERMISSION_ICONS } from "./permissionIcons"
 
 type PermissionListProps = { currentPermission: Permission; laterPermissions: Permission[] }
 
-/** The live status of every permission, or only of the current one on a short screen. */
+/** The live status of every permission, or only of the current one on a small screen. */
 export const PermissionList = observer(function PermissionList({
   currentPermission,
   laterPermissions,
 }: PermissionListProps) {
   const { t } = useTranslation()
   const { permissionStore } = useRootStore()
-  const { isTall } = useContentSize()
+  const { isLandscape, isTall } = useContentSize()
 
   function getBadge(permission: Permission): BadgeProps {
     if (permissionStore.isGranted(permission)) {
@@ -30,7 +30,7 @@ export const PermissionList = observer(function PermissionList({
 
   return (
     <Section>
-      {(isTall ? PERMISSIONS : [currentPermission]).map((permission) => (
+      {(isTall || isLandscape ? PERMISSIONS : [currentPermission]).map((permission) => (
         <Row
           key={permission}
           icon={PERMISSION_ICONS[permission]}

@@ -9,16 +9,7 @@ import { useServices } from "@/services/useServices"
 import { spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 
-import {
-  Banner,
-  Button,
-  ButtonRow,
-  Illustration,
-  Screen,
-  showToast,
-  SplitLayout,
-  Text,
-} from "../base"
+import { Banner, Button, Illustration, Screen, showToast, Text } from "../base"
 import { AccessibilityDisclosureSheet } from "./AccessibilityDisclosureSheet"
 import { PERMISSION_ICONS } from "./permissionIcons"
 import { PermissionList } from "./PermissionList"
@@ -70,21 +61,28 @@ export const PermissionStep = observer(function PermissionStep({
     if (isGranted) return <Button label={t("common.continue")} onPress={onContinue} />
     const allowLabel = t(isBlocked ? "permissions.openAppInfo" : `permissions.${permission}.action`)
     return (
-      <ButtonRow isStacked={!isLandscape}>
-        <Button variant="plain" label={t("common.notNow")} onPress={onContinue} />
+      <View>
         <Button label={allowLabel} onPress={handleAllow} />
-      </ButtonRow>
+        <Button variant="plain" label={t("common.notNow")} onPress={onContinue} />
+      </View>
     )
   }
 
   const introduction = (
     <View style={styles.introduction}>
-      {isTall && !isBlocked && <Illustration icon={PERMISSION_ICONS[permission]} size={144} />}
-      <Text role="heading" variant="headline" style={isTall && styles.spacedHeadline}>
+      {!isLandscape && !isBlocked && (
+        <Illustration icon={PERMISSION_ICONS[permission]} size={isTall ? 144 : 96} />
+      )}
+      <Text role="heading" variant="headline" style={!isLandscape && styles.spacedHeadline}>
         {t(`permissions.${permission}.headline`)}
       </Text>
       <Text color="textSecondary">{t(`permissions.${permission}.reason`)}</Text>
       {canBeRestricted && !isGranted && <RestrictedSettingsHelp onOpenAppInfo={openAppInfo} />}
+    </View>
+  )
+
+  return (
+    <Screen leading={introduction} header={header} footer={renderFooter()}>
       {isBlocked && (
         <Banner
           tone="warning"
@@ -92,14 +90,8 @@ export const PermissionStep = observer(function PermissionStep({
           message={t("permissions.blockedMessage", { name: t(`permissions.${permission}.name`) })}
         />
       )}
-    </View>
-  )
+      <PermissionList currentPermission={permission} laterPermissions={laterPermissions} />
 
-  return (
-    <Screen header={header} footer={renderFooter()}>
-      <SplitLayout leading={introduction}>
-        <PermissionList currentPermission={permission} laterPermissions={laterPermissions} />
-      </SplitLayout>
       {isDisclosureOpen && (
         <AccessibilityDisclosureSheet
           onAgree={requestPermission}

@@ -67,7 +67,7 @@ export const gestureTest = {
   idleTitle: "Ready when you are",
   idleMessage: "Tests don’t count as attempts.",
   matchTitle: "Matches “{{name}}”",
-  matchMessage: "{{percent}}% alike. This would unlock.",
+  matchMessage: "This would unlock.",
   mismatchTitle: "No match",
   mismatchMessage: "This wouldn’t unlock.",
 }

@@ -3,7 +3,7 @@ export const home = {
   tabWithBadge: "{{label}}, {{count}} new",
   lockEnabled: "Lock enabled",
   status: {
-    on: "Locks when the screen turns off",
+    on: "Locks when the screen is off",
     off: "Off · ready when you are",
     incomplete: "Off · finish setting up",
     permissionMissing: "Off · a permission is missing",

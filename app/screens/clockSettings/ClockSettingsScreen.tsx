@@ -1,7 +1,7 @@
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import { Header, Screen, SplitLayout } from "@/components/base"
+import { Header, Screen } from "@/components/base"
 import { LockMiniature } from "@/components/lock/LockMiniature"
 import { Section, SegmentedSection, SwitchRow } from "@/components/settings"
 import { CLOCK_POSITIONS, type ClockSettings, DATE_STYLES } from "@/config/appearance"
@@ -16,35 +16,33 @@ export const ClockSettingsScreen = observer(function ClockSettingsScreen() {
   }
 
   return (
-    <Screen header={<Header title={t("clock.title")} />}>
-      <SplitLayout leading={<LockMiniature width={136} />}>
-        <Section note={t("clock.note")}>
-          <SwitchRow
-            label={t("clock.h24")}
-            value={clock.h24}
-            onChange={(h24) => updateClock({ h24 })}
-          />
-          <SwitchRow
-            label={t("clock.showSeconds")}
-            value={clock.showSeconds}
-            onChange={(showSeconds) => updateClock({ showSeconds })}
-          />
-        </Section>
-        <SegmentedSection
-          label={t("clock.dateStyleLabel")}
-          options={DATE_STYLES}
-          value={clock.dateStyle}
-          getOptionLabel={(dateStyle) => t(`clock.dateStyle.${dateStyle}`)}
-          onSelect={(dateStyle) => updateClock({ dateStyle })}
+    <Screen leading={<LockMiniature width={136} />} header={<Header title={t("clock.title")} />}>
+      <Section note={t("clock.note")}>
+        <SwitchRow
+          label={t("clock.h24")}
+          value={clock.h24}
+          onChange={(h24) => updateClock({ h24 })}
         />
-        <SegmentedSection
-          label={t("clock.positionLabel")}
-          options={CLOCK_POSITIONS}
-          value={clock.position}
-          getOptionLabel={(position) => t(`clock.position.${position}`)}
-          onSelect={(position) => updateClock({ position })}
+        <SwitchRow
+          label={t("clock.showSeconds")}
+          value={clock.showSeconds}
+          onChange={(showSeconds) => updateClock({ showSeconds })}
         />
-      </SplitLayout>
+      </Section>
+      <SegmentedSection
+        label={t("clock.dateStyleLabel")}
+        options={DATE_STYLES}
+        value={clock.dateStyle}
+        getOptionLabel={(dateStyle) => t(`clock.dateStyle.${dateStyle}`)}
+        onSelect={(dateStyle) => updateClock({ dateStyle })}
+      />
+      <SegmentedSection
+        label={t("clock.positionLabel")}
+        options={CLOCK_POSITIONS}
+        value={clock.position}
+        getOptionLabel={(position) => t(`clock.position.${position}`)}
+        onSelect={(position) => updateClock({ position })}
+      />
     </Screen>
   )
 })

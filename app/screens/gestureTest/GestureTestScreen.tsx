@@ -57,7 +57,7 @@ function ResultBanner({ result }: { result: AttemptResult }): ReactNode {
           tone="primary"
           icon="checkCircle"
           title={t("gestureTest.matchTitle", { name: result.gesture.name })}
-          message={t("gestureTest.matchMessage", { percent: Math.round(result.score * 100) })}
+          message={t("gestureTest.matchMessage")}
         />
       )
   }

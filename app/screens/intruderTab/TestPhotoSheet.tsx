@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native"
 import { useTranslation } from "react-i18next"
 
 import { Banner, Sheet, Spinner, Text } from "@/components/base"
-import { IntruderPhoto } from "@/components/intruder/IntruderPhoto"
+import { IntruderPhoto, PHOTO_ASPECT_RATIO } from "@/components/intruder/IntruderPhoto"
 import type { PhotoResult } from "@/models/CameraStore"
 import { useRootStore } from "@/models/helpers/useRootStore"
 import { useContentSize } from "@/utils/useContentSize"
@@ -51,5 +51,5 @@ export function TestPhotoSheet({ onClose }: { onClose: () => void }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: "center", justifyContent: "center", aspectRatio: 3 / 4 },
+  frame: { alignSelf: "center", justifyContent: "center", aspectRatio: PHOTO_ASPECT_RATIO },
 })

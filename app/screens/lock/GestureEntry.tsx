@@ -1,5 +1,5 @@
 import { useState } from "react"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 import Animated from "react-native-reanimated"
@@ -38,20 +38,11 @@ export const GestureEntry = observer(function GestureEntry({ onSelectMethod }: G
   const { trailColor, trailWidth } = appearanceStore
 
   const prompt = (
-    <View style={styles.prompt}>
-      <Animated.View style={[styles.message, shakeStyle]}>
-        <Text weight="medium" isCentered maxFontSizeMultiplier={1.4}>
-          {t(wasRejected ? "lock.wrongGesture" : "lock.drawPrompt")}
-        </Text>
-      </Animated.View>
-      {lockStore.activeMethods.includes("timePin") && (
-        <MethodButton
-          icon="dotsNine"
-          label={t("lock.enterPin")}
-          onPress={() => onSelectMethod("timePin")}
-        />
-      )}
-    </View>
+    <Animated.View style={[styles.prompt, shakeStyle]}>
+      <Text weight="medium" isCentered maxFontSizeMultiplier={1.4}>
+        {t(wasRejected ? "lock.wrongGesture" : "lock.drawPrompt")}
+      </Text>
+    </Animated.View>
   )
 
   return (
@@ -66,10 +57,20 @@ export const GestureEntry = observer(function GestureEntry({ onSelectMethod }: G
       <LockLayout
         prompt={prompt}
         footer={
-          <LockFooter
-            link={{ label: t("lock.useRecoveryPin"), onPress: () => onSelectMethod("recovery") }}
-            onOpenShortcut={lock.openShortcut}
-          />
+          <>
+            {" "}
+            {lockStore.activeMethods.includes("timePin") && (
+              <MethodButton
+                icon="dotsNine"
+                label={t("lock.enterPin")}
+                onPress={() => onSelectMethod("timePin")}
+              />
+            )}
+            <LockFooter
+              link={{ label: t("lock.useRecoveryPin"), onPress: () => onSelectMethod("recovery") }}
+              onOpenShortcut={lock.openShortcut}
+            />
+          </>
         }
       />
     </>
@@ -77,6 +78,5 @@ export const GestureEntry = observer(function GestureEntry({ onSelectMethod }: G
 })
 
 const styles = StyleSheet.create({
-  prompt: { gap: spacing.sm, pointerEvents: "box-none" },
-  message: { pointerEvents: "none" },
+  prompt: { marginBottom: spacing.sm, pointerEvents: "none" },
 })

@@ -19,7 +19,7 @@ export const IntruderNoticeCard = observer(function IntruderNoticeCard({
   const { t } = useTranslation()
   const { appearanceStore, intruderLogStore, unlockStore } = useRootStore()
   const styles = useStyles()
-  const { isLandscape } = useContentSize()
+  const { isLandscape, isTall } = useContentSize()
   const now = useCurrentTime("minute")
   // The event is read from the log, because its photo can arrive while the notice is on screen.
   const event = intruderLogStore.findEvent(notice.latestEventId)
@@ -29,7 +29,10 @@ export const IntruderNoticeCard = observer(function IntruderNoticeCard({
   return (
     <View style={[styles.card, !isLandscape && styles.portraitCard]}>
       <View style={styles.summary}>
-        <IntruderPhoto path={event?.photoPaths.at(-1)} style={styles.photo} />
+        <IntruderPhoto
+          path={event?.photoPaths.at(-1)}
+          style={isTall ? styles.photo : styles.smallPhoto}
+        />
         <View style={styles.texts}>
           <Text weight="semiBold" maxFontSizeMultiplier={1.3}>
             {title}
@@ -70,5 +73,6 @@ const useStyles = createThemedStyles((colors) => ({
   portraitCard: { marginTop: "auto" },
   summary: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   photo: { width: 72, height: 88 },
+  smallPhoto: { width: 56, height: 68 },
   texts: { flex: 1, gap: spacing.xxs },
 }))

@@ -79,16 +79,18 @@ export const KeypadEntry = observer(function KeypadEntry({
     <LockLayout
       hasKeypad
       panel={panel}
-      prompt={
-        canDraw && (
-          <MethodButton
-            icon="scribbleLoop"
-            label={t("lock.drawInstead")}
-            onPress={() => onSelectMethod("gesture")}
-          />
-        )
+      footer={
+        <>
+          {canDraw && (
+            <MethodButton
+              icon="scribbleLoop"
+              label={t("lock.drawInstead")}
+              onPress={() => onSelectMethod("gesture")}
+            />
+          )}
+          <LockFooter link={getFooterLink()} onOpenShortcut={lock.openShortcut} />
+        </>
       }
-      footer={<LockFooter link={getFooterLink()} onOpenShortcut={lock.openShortcut} />}
     />
   )
 })

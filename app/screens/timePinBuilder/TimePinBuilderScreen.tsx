@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next"
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from "@core/pin/pin"
 import { findCustomConfigError } from "@core/timePin/customConfig"
 import { INITIAL_TIME_PASSWORD_CONFIG } from "@core/timePin/timePin"
-import { Button, Header, Screen, SplitLayout } from "@/components/base"
+import { Button, Header, Screen } from "@/components/base"
 import { Section, StepperRow, SwitchRow } from "@/components/settings"
 import { TimePinPreview } from "@/components/timePin/TimePinPreview"
 import { useRootStore } from "@/models/helpers/useRootStore"
@@ -48,37 +48,40 @@ export const TimePinBuilderScreen = observer(function TimePinBuilderScreen({
   )
 
   return (
-    <Screen header={<Header title={t("builder.title")} />} footer={footer}>
-      <SplitLayout leading={<TimePinPreview config={draft} />}>
-        <PartsEditor parts={draft.parts} onChange={(parts) => updateDraft({ parts })} />
-        <Section title={t("timePassword.options")}>
-          <StepperRow
-            label={t("builder.length")}
-            value={draft.length}
-            min={MIN_PIN_LENGTH}
-            max={MAX_PIN_LENGTH}
-            onChange={(length) => updateDraft({ length })}
-          />
-          <StepperRow
-            label={t("builder.fillerDigit")}
-            value={Number(draft.fillerDigit)}
-            min={0}
-            max={9}
-            onChange={(digit) => updateDraft({ fillerDigit: String(digit) })}
-          />
-          <SwitchRow
-            label={t("builder.padding")}
-            description={t("builder.paddingDescription")}
-            value={draft.padding}
-            onChange={(padding) => updateDraft({ padding })}
-          />
-          <SwitchRow
-            label={t("timePassword.use24h")}
-            value={draft.use24h}
-            onChange={(use24h) => updateDraft({ use24h })}
-          />
-        </Section>
-      </SplitLayout>
+    <Screen
+      leading={<TimePinPreview config={draft} />}
+      header={<Header title={t("builder.title")} />}
+      footer={footer}
+    >
+      <PartsEditor parts={draft.parts} onChange={(parts) => updateDraft({ parts })} />
+      <Section title={t("timePassword.options")}>
+        <StepperRow
+          label={t("builder.length")}
+          value={draft.length}
+          min={MIN_PIN_LENGTH}
+          max={MAX_PIN_LENGTH}
+          onChange={(length) => updateDraft({ length })}
+        />
+        <StepperRow
+          label={t("builder.fillerDigit")}
+          value={Number(draft.fillerDigit)}
+          min={0}
+          max={9}
+          onChange={(digit) => updateDraft({ fillerDigit: String(digit) })}
+        />
+        <SwitchRow
+          label={t("builder.padding")}
+          description={t("builder.paddingDescription")}
+          value={draft.padding}
+          onChange={(padding) => updateDraft({ padding })}
+        />
+        <SwitchRow
+          label={t("timePassword.use24h")}
+          value={draft.use24h}
+          onChange={(use24h) => updateDraft({ use24h })}
+        />
+      </Section>
+
       {discardSheet}
     </Screen>
   )

@@ -2,16 +2,14 @@ import { type ReactNode, useState } from "react"
 import { StyleSheet, View } from "react-native"
 import { useTranslation } from "react-i18next"
 
-import { SplitLayout, Text } from "@/components/base"
+import { Text } from "@/components/base"
 import { ColorDot } from "@/components/color/ColorDot"
 import { ColorSheet } from "@/components/color/ColorSheet"
 import { Swatch } from "@/components/color/Swatch"
-import { LockMiniature } from "@/components/lock/LockMiniature"
 import { Row, Section, SliderRow } from "@/components/settings"
 import { GradientFill } from "@/components/wallpaper/GradientFill"
 import { type Gradient, MAX_GRADIENT_ANGLE } from "@/config/appearance"
 import { GRADIENT_PRESETS } from "@/theme/wallpapers"
-import { useContentSize } from "@/utils/useContentSize"
 
 const COLOR_STOPS = ["from", "to"] as const
 
@@ -19,15 +17,10 @@ type GradientEditorProps = { gradient: Gradient; onChange: (gradient: Gradient) 
 
 export function GradientEditor({ gradient, onChange }: GradientEditorProps): ReactNode {
   const { t } = useTranslation()
-  const { isTall } = useContentSize()
   const [editedStop, setEditedStop] = useState<(typeof COLOR_STOPS)[number] | null>(null)
 
   return (
-    <SplitLayout
-      leading={
-        <LockMiniature width={isTall ? 136 : 104} wallpaper={{ kind: "gradient", gradient }} />
-      }
-    >
+    <>
       <View role="radiogroup" aria-label={t("wallpaper.presets")} style={styles.presets}>
         {GRADIENT_PRESETS.map(({ name, gradient: preset }) => (
           <Swatch
@@ -71,7 +64,7 @@ export function GradientEditor({ gradient, onChange }: GradientEditorProps): Rea
           onClose={() => setEditedStop(null)}
         />
       )}
-    </SplitLayout>
+    </>
   )
 }
 

@@ -5,6 +5,7 @@ import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { Button, Header, Screen, SegmentedControl, showToast } from "@/components/base"
+import { LockMiniature } from "@/components/lock/LockMiniature"
 import { useRootStore } from "@/models/helpers/useRootStore"
 import { useDiscardGuard } from "@/navigators/useDiscardGuard"
 import { spacing } from "@/theme"
@@ -19,7 +20,7 @@ const SOURCES = ["gallery", "gradient", "unsplash"] as const
 export const WallpaperPickerScreen = observer(function WallpaperPickerScreen() {
   const { t } = useTranslation()
   const { appearanceStore, wallpaperStore } = useRootStore()
-  const { isLandscape } = useContentSize()
+  const { isLandscape, isTall } = useContentSize()
   const [source, setSource] = useState<(typeof SOURCES)[number]>(
     appearanceStore.wallpaperType === "gradient" ? "gradient" : "gallery"
   )
@@ -49,6 +50,11 @@ export const WallpaperPickerScreen = observer(function WallpaperPickerScreen() {
         <Header title={t("wallpaper.title")}>
           {isLandscape && <View style={styles.headerControl}>{sourceControl}</View>}
         </Header>
+      }
+      leading={
+        source === "gradient" && (
+          <LockMiniature width={isTall ? 136 : 100} wallpaper={{ kind: "gradient", gradient }} />
+        )
       }
       footer={
         source === "gradient" && <Button label={t("wallpaper.apply")} onPress={applyGradient} />
