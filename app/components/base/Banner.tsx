@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native"
 import type { ReactNode } from "react"
 
 import { radius, sizes, spacing, type Tone, useColors } from "@/theme"
+import { useIsTextLarge } from "@/utils/useIsTextLarge"
 
 import { Icon } from "./Icon"
 import type { IconName } from "./icons"
@@ -31,7 +32,17 @@ export function Banner({
   action,
 }: BannerProps): ReactNode {
   const colors = useColors()
+  const isTextLarge = useIsTextLarge()
   useAnnouncement(tone === "error" ? (title ?? message) : null)
+
+  const actionButton = action && (
+    <Touchable onPress={action.onPress} style={styles.action}>
+      <Text variant="secondary" weight="semiBold" color={tone}>
+        {action.label}
+      </Text>
+    </Touchable>
+  )
+
   return (
     <View style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Icon name={icon} color={tone} weight="fill" />
@@ -44,14 +55,9 @@ export function Banner({
         <Text variant="secondary" color={tone}>
           {message}
         </Text>
+        {isTextLarge && actionButton}
       </View>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="secondary" weight="semiBold" color={tone} maxFontSizeMultiplier={1.4}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {!isTextLarge && actionButton}{" "}
     </View>
   )
 }

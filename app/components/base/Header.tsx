@@ -21,7 +21,7 @@ export function Header({ title, children }: HeaderProps): ReactNode {
     <View style={styles.header}>
       <IconButton icon="arrowLeft" label={t("common.back")} onPress={() => navigation.goBack()} />
       {title !== undefined && (
-        <Text role="heading" variant="header" numberOfLines={1} style={styles.title}>
+        <Text role="heading" variant="header" numberOfLines={2} style={styles.title}>
           {title}
         </Text>
       )}

@@ -41,6 +41,7 @@ export function SegmentedControl<T extends string>({
                 weight={isSelected ? "semiBold" : "medium"}
                 color={isSelected ? "text" : "textSecondary"}
                 isCentered
+                maxFontSizeMultiplier={1.5}
               >
                 {getOptionLabel(option)}
               </Text>

@@ -9,6 +9,7 @@ import { useRootStore } from "@/models/helpers/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 import { spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
+import { useIsTextLarge } from "@/utils/useIsTextLarge"
 
 /** Below this width, the rows beside the miniature have no room for icons. */
 const MIN_WIDTH_FOR_ICONS = 360
@@ -27,7 +28,8 @@ export const MiniatureSection = observer(function MiniatureSection({
   const { t } = useTranslation()
   const { unsplashCredit } = useRootStore().appearanceStore
   const navigation = useStackNavigation()
-  const hasIcons = useContentSize().width >= MIN_WIDTH_FOR_ICONS
+  const isTextLarge = useIsTextLarge()
+  const hasIcons = useContentSize().width >= MIN_WIDTH_FOR_ICONS && !isTextLarge
 
   return (
     <Section>

@@ -10,6 +10,7 @@ import { useRootStore } from "@/models/helpers/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
 import { useColors } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
+import { useIsTextLarge } from "@/utils/useIsTextLarge"
 
 import { GestureActions } from "./GestureActions"
 import { GestureCard } from "./GestureCard"
@@ -22,6 +23,7 @@ export const GestureManagerScreen = observer(function GestureManagerScreen({
   const { gestures, isFull } = useRootStore().gestureStore
   const colors = useColors()
   const { isLandscape } = useContentSize()
+  const portraitColumnCount = useIsTextLarge() ? 1 : 2
   const [selectedGesture, setSelectedGesture] = useState<Gesture | null>(null)
   const [wasLockDisabled, setWasLockDisabled] = useState(false)
 
@@ -43,7 +45,7 @@ export const GestureManagerScreen = observer(function GestureManagerScreen({
         />
       ) : (
         <>
-          <Grid columnCount={isLandscape ? 4 : 2}>
+          <Grid columnCount={portraitColumnCount * (isLandscape ? 2 : 1)}>
             {gestures.map((gesture) => (
               <GestureCard
                 key={gesture.id}

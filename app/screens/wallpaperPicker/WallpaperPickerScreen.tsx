@@ -47,9 +47,12 @@ export const WallpaperPickerScreen = observer(function WallpaperPickerScreen() {
   return (
     <Screen
       header={
-        <Header title={t("wallpaper.title")}>
-          {isLandscape && <View style={styles.headerControl}>{sourceControl}</View>}
-        </Header>
+        <>
+          <Header title={t("wallpaper.title")}>
+            {isLandscape && <View style={styles.landscapeControl}>{sourceControl}</View>}
+          </Header>
+          {!isLandscape && <View style={styles.portraitControl}>{sourceControl}</View>}
+        </>
       }
       leading={
         source === "gradient" && (
@@ -61,7 +64,6 @@ export const WallpaperPickerScreen = observer(function WallpaperPickerScreen() {
       }
       isScrollable={source !== "unsplash"}
     >
-      {!isLandscape && sourceControl}
       {source === "gallery" && <GallerySection />}
       {source === "gradient" && <GradientEditor gradient={gradient} onChange={setGradient} />}
       {source === "unsplash" && <UnsplashSection />}
@@ -71,5 +73,6 @@ export const WallpaperPickerScreen = observer(function WallpaperPickerScreen() {
 })
 
 const styles = StyleSheet.create({
-  headerControl: { width: "55%", marginRight: spacing.sm },
+  portraitControl: { marginHorizontal: spacing.md, marginBottom: spacing.sm },
+  landscapeControl: { width: "55%", marginRight: spacing.sm },
 })
