@@ -41,6 +41,20 @@ export default defineConfig(
   },
   {
     files: ["app/**/*.tsx"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "JSXText[value=/\\S/], :matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal",
+          message:
+            "Take text from i18n. React Native rejects a string, even a space, outside Text.",
+        },
+      ],
+    },
+  },
+  {
+    files: ["app/**/*.tsx"],
     ignores: ["app/components/base/**"],
     rules: {
       "no-restricted-imports": [

@@ -36,3 +36,13 @@ it.each([
 
   expect(reportJavaScriptFailure).toHaveBeenCalledTimes(1)
 })
+
+it("retries a failed start when it is mounted again", async () => {
+  jest.mocked(console.error).mockImplementation()
+  const app = createTestApp(createOwnerState())
+  jest.spyOn(app.services.lock, "getRecoveryPin").mockImplementationOnce(throwError)
+
+  await renderApp(await loadTestApp(app))
+
+  expect(screen.getByText("Draw to unlock")).toBeOnTheScreen()
+})

@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect } from "react"
+import { when } from "mobx"
 import { observer } from "mobx-react-lite"
 
 import { type AppProps, AppProviders } from "./AppProviders"
@@ -9,17 +10,19 @@ import type { LockService } from "./services/lock/LockService"
 /** The root of LockActivity. */
 export const LockApp = observer(function LockApp({ rootStore, services }: AppProps) {
   const { latestLockId } = rootStore.lockStore
-  const failureReporter = <FailureReporter lock={services.lock} />
 
-  // The overlay's Reload button mounts this root again.
+  // The overlay's Reload button mounts this root again, which retries a failed start.
   useEffect(() => {
     if (rootStore.loadStatus === "failed") void rootStore.loadStores()
-  }, [rootStore])
+    return when(
+      () => rootStore.loadStatus === "failed",
+      () => services.lock.reportJavaScriptFailure()
+    )
+  }, [rootStore, services])
 
-  if (rootStore.loadStatus === "failed") return failureReporter
-  if (rootStore.loadStatus === "loading" || latestLockId === null) return null
+  if (rootStore.loadStatus !== "ready" || latestLockId === null) return null
   return (
-    <ErrorBoundary key={latestLockId} fallback={failureReporter}>
+    <ErrorBoundary key={latestLockId} fallback={<FailureReporter lock={services.lock} />}>
       <AppProviders rootStore={rootStore} services={services}>
         <LockScreen lockId={latestLockId} />
       </AppProviders>

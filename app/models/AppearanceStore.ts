@@ -12,7 +12,8 @@ import {
   UNLOCK_ANIMATIONS,
 } from "@/config/appearance"
 import { BUNDLED_SOUNDS, type SoundEvent } from "@/config/sounds"
-import { GRADIENT_PRESETS, TRAIL_COLORS } from "@/theme/wallpapers"
+import { TRAIL_COLORS } from "@/theme/trailColors"
+import { GRADIENT_PRESETS } from "@/theme/wallpapers"
 
 import { createFrozenType, createIntegerRange, HexColor } from "./helpers/propertyTypes"
 
@@ -36,14 +37,17 @@ const ClockType = createFrozenType<ClockSettings>(
   })
 )
 
-const Sound = types.union(types.null, types.string)
+const SoundSourceType = types.union(types.null, types.string)
 const SoundsType = createFrozenType<Record<SoundEvent, string | null>>(
-  types.model({ lock: Sound, unlock: Sound, error: Sound })
+  types.model({ lock: SoundSourceType, unlock: SoundSourceType, error: SoundSourceType })
 )
 
-const File = types.union(types.null, types.model({ name: types.string, path: types.string }))
+const SoundFileType = types.union(
+  types.null,
+  types.model({ name: types.string, path: types.string })
+)
 const SoundFilesType = createFrozenType<Record<SoundEvent, SoundFile | null>>(
-  types.model({ lock: File, unlock: File, error: File })
+  types.model({ lock: SoundFileType, unlock: SoundFileType, error: SoundFileType })
 )
 
 export const AppearanceStoreModel = types

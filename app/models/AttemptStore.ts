@@ -21,7 +21,7 @@ export const AttemptStoreModel = types
     lockoutUntil: types.maybeNull(Timestamp),
   })
   .volatile(() => ({
-    /** The time left at the last refreshLockout. */
+    /** The time left at the last refreshLockout. Before the first, it sets no upper bound. */
     lockoutRemainingMs: Infinity,
   }))
   .views((self) => ({
@@ -51,9 +51,11 @@ export const AttemptStoreModel = types
     function recordFailure(attempt: FailedAttempt): void {
       self.failedCount += 1
       self.lastFailAt = attempt.occurredAt
-      self.lockoutUntil = attempt.occurredAt + self.lockoutDurationMs
-      self.lockoutRemainingMs = self.lockoutDurationMs
-      refreshLockout()
+      if (self.lockoutDurationMs > 0) {
+        self.lockoutUntil = attempt.occurredAt + self.lockoutDurationMs
+        self.lockoutRemainingMs = self.lockoutDurationMs
+        refreshLockout()
+      }
       captureStore.recordFailure(attempt, self.failedCount)
     }
 

@@ -9,7 +9,7 @@ import { getEnvironment } from "./helpers/environment"
 export type PhotoResult = { path: string } | { path: null; failure: PhotoFailure }
 
 /** Longer than the camera's own 6 s timeout, to leave time for resizing. */
-export const CAPTURE_TIMEOUT_MS = 15_000
+export const PHOTO_TIMEOUT_MS = 15_000
 
 /** Takes photos one at a time. No action rejects. */
 export const CameraStoreModel = types.model("CameraStore").actions((self) => {
@@ -23,7 +23,7 @@ export const CameraStoreModel = types.model("CameraStore").actions((self) => {
   async function captureWithinTimeout(): Promise<string> {
     const capture = camera.capturePhoto()
     try {
-      return await applyTimeout(capture, CAPTURE_TIMEOUT_MS, clock)
+      return await applyTimeout(capture, PHOTO_TIMEOUT_MS, clock)
     } catch (error) {
       // A photo that arrives after the timeout belongs to no event.
       capture.then(discardPhoto, () => undefined)
@@ -32,7 +32,7 @@ export const CameraStoreModel = types.model("CameraStore").actions((self) => {
   }
 
   /** The photo is in the cache directory. The caller discards it. */
-  async function takeTemporaryPhoto(): Promise<PhotoResult> {
+  async function captureTemporaryPhoto(): Promise<PhotoResult> {
     try {
       if (!(await permissions.getGrants()).camera) return { path: null, failure: "noPermission" }
       return { path: await runExclusively(captureWithinTimeout) }
@@ -42,8 +42,8 @@ export const CameraStoreModel = types.model("CameraStore").actions((self) => {
   }
 
   /** The photo is in app storage. */
-  async function takePhoto(): Promise<PhotoResult> {
-    const photo = await takeTemporaryPhoto()
+  async function captureStoredPhoto(): Promise<PhotoResult> {
+    const photo = await captureTemporaryPhoto()
     if (photo.path === null) return photo
     try {
       return { path: await fileStore.importFile(photo.path, "photos") }
@@ -52,7 +52,7 @@ export const CameraStoreModel = types.model("CameraStore").actions((self) => {
     }
   }
 
-  return { takePhoto, takeTemporaryPhoto, discardPhoto }
+  return { captureStoredPhoto, captureTemporaryPhoto, discardPhoto }
 })
 
 export type CameraStore = Instance<typeof CameraStoreModel>

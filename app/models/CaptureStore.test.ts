@@ -2,7 +2,7 @@ import { ALL_GRANTS, SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
 import { EMAIL_SETTINGS, MINUTE_MS } from "@test/support/ownerState"
 import { failAttempts, flushPromises, restartStores, startStores } from "@test/support/stores"
 
-import { CAPTURE_TIMEOUT_MS } from "./CameraStore"
+import { PHOTO_TIMEOUT_MS } from "./CameraStore"
 
 const PHOTO_PATH = expect.stringMatching(/^\/photos\//)
 
@@ -37,7 +37,7 @@ it.each([
   }
 )
 
-it("starts a new event after 5 minutes, without counting a failure twice", async () => {
+it("puts the failures after 5 minutes in a new event", async () => {
   const app = await startStores()
   await failAttempts(app, 4)
   await jest.advanceTimersByTimeAsync(5 * MINUTE_MS + 1)
@@ -95,7 +95,7 @@ describe.each([
   async function reachThreshold() {
     const app = await startStores({ ...deviceState, intruderSettings: EMAIL_SETTINGS })
     await failAttempts(app, 3)
-    await jest.advanceTimersByTimeAsync(CAPTURE_TIMEOUT_MS)
+    await jest.advanceTimersByTimeAsync(PHOTO_TIMEOUT_MS)
     return app
   }
 
@@ -118,7 +118,7 @@ describe("a photo that arrives late", () => {
       "its event was deleted",
       (app) => app.intruderLogStore.deleteEvents(app.intruderLogStore.events),
     ],
-    ["the timeout", () => jest.advanceTimersByTimeAsync(CAPTURE_TIMEOUT_MS)],
+    ["the timeout", () => jest.advanceTimersByTimeAsync(PHOTO_TIMEOUT_MS)],
   ])("leaves no file after %s", async (_name, interruptCapture) => {
     const app = await startStores({ behaviors: { camera: "hang" } })
     await failAttempts(app, 3)

@@ -21,7 +21,7 @@ type Dependencies = {
 /** Turns consecutive failures into intruder events, photos and alerts. */
 export const CaptureStoreModel = types
   .model("CaptureStore", {
-    /** The latest event since the last unlock. Further failures may join it. */
+    /** The event of the latest failure. Later ones may join it until the count restarts. */
     openEventId: types.maybeNull(types.string),
     /** How many of the consecutive failures already belong to an event. */
     recordedFailureCount: types.optional(Count, 0),
@@ -82,7 +82,7 @@ export const CaptureStoreModel = types
 
       const photo: PhotoResult = attempt.isFromFallback
         ? { path: null, failure: "fallback" }
-        : await cameraStore.takePhoto()
+        : await cameraStore.captureStoredPhoto()
 
       intruderLogStore.updateEvent(eventId, ({ photoPaths }) =>
         photo.path === null

@@ -84,7 +84,8 @@ export const IntruderLogStoreModel = types
 
     return {
       async loadEvent(id: string): Promise<void> {
-        self.mergeEvents(await persistence.readEntries(INTRUDER_EVENTS, id))
+        const event = await persistence.readEntry(INTRUDER_EVENTS, id)
+        if (event) self.mergeEvents([event])
       },
       async loadEvents(): Promise<void> {
         self.completeLoading(await persistence.readEntries(INTRUDER_EVENTS))

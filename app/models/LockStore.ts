@@ -2,10 +2,11 @@ import { getRoot, type Instance, types } from "mobx-state-tree"
 
 import { getUnlockMethods, type UnlockMethod, type UnlockMode } from "@core/attempts/unlockMode"
 import type { LockState } from "@/services/lock/LockService"
+import { LOCK_PERMISSIONS } from "@/services/permissions/PermissionService"
 
 import type { GestureStore } from "./GestureStore"
 import { getEnvironment } from "./helpers/environment"
-import { LOCK_PERMISSIONS, type PermissionStore } from "./PermissionStore"
+import type { PermissionStore } from "./PermissionStore"
 import type { RecoveryPinStore } from "./RecoveryPinStore"
 import type { SettingsStore } from "./SettingsStore"
 import type { TimePasswordStore } from "./TimePasswordStore"

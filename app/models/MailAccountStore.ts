@@ -2,10 +2,11 @@ import { types } from "mobx-state-tree"
 
 import type { MailFailureKind } from "@core/mail/mailFailure"
 import type { SmtpAccount } from "@core/mail/smtpAccount"
-import { readAccount, writeAccount } from "@/services/mailer/storedAccount"
+import { readAccount, removeAccount, writeAccount } from "@/services/mailer/storedAccount"
 
 import { getEnvironment } from "./helpers/environment"
-import { composeTestMessage, sendMessage } from "./helpers/mailMessages"
+import { composeTestMessage } from "./helpers/mailMessages"
+import { sendMessage } from "./helpers/sendMessage"
 
 export type TestMessageResult = "sent" | "offline" | MailFailureKind
 
@@ -37,7 +38,7 @@ export const MailAccountStoreModel = types
         self.setAccount(account)
       },
       async removeAccount(): Promise<void> {
-        await secretStore.removeSecret("smtpAccount")
+        await removeAccount(secretStore)
         self.setAccount(null)
       },
       async sendTestMessage(to: string): Promise<TestMessageResult> {

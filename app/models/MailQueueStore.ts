@@ -12,7 +12,8 @@ import {
 } from "@core/mail/mailAlert"
 
 import { getEnvironment } from "./helpers/environment"
-import { composeAlertMessage, sendMessage } from "./helpers/mailMessages"
+import { composeAlertMessage } from "./helpers/mailMessages"
+import { sendMessage } from "./helpers/sendMessage"
 import type { IntruderLogStore } from "./IntruderLogStore"
 import type { IntruderSettingsStore } from "./IntruderSettingsStore"
 

@@ -4,9 +4,6 @@ import { type Permission, PERMISSIONS } from "@/services/permissions/PermissionS
 
 import { getEnvironment } from "./helpers/environment"
 
-/** The lock cannot be enabled without these. */
-export const LOCK_PERMISSIONS = ["overlay", "accessibility"] as const
-
 export const PermissionStoreModel = types
   .model("PermissionStore")
   .volatile(() => ({

@@ -2,7 +2,7 @@ import { when } from "mobx"
 import { getRoot, types } from "mobx-state-tree"
 
 import type { AttemptMethod } from "@core/attempts/attempt"
-import type { AttemptResult } from "@core/gesture/attempt"
+import type { GestureResult } from "@core/gesture/gestureAttempt"
 
 import type { AttemptOutcome, AttemptStore } from "./AttemptStore"
 import { getEnvironment } from "./helpers/environment"
@@ -83,7 +83,7 @@ export const UnlockStoreModel = types
     }
 
     return {
-      submitGesture(result: AttemptResult): AttemptOutcome {
+      submitGesture(result: GestureResult): AttemptOutcome {
         if (result.kind === "ignored" || !lockStore.activeMethods.includes("gesture")) {
           return "ignored"
         }

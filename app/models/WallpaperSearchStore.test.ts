@@ -1,6 +1,8 @@
 import { createPhoto } from "@test/fakes/FakeWallpaperSearch"
 import { createPendingPromise, flushPromises, startStores } from "@test/support/stores"
 
+import { SEARCH_TIMEOUT_MS } from "./WallpaperSearchStore"
+
 async function startSearchStore() {
   const app = await startStores()
   return {
@@ -11,7 +13,7 @@ async function startSearchStore() {
 
 it("requests no page after the last", async () => {
   const { store, searchPhotos } = await startSearchStore()
-  await store.searchPhotos("  night   sky ")
+  await store.searchPhotos("night sky")
 
   await store.loadNextPage()
   await store.loadNextPage()
@@ -20,6 +22,14 @@ it("requests no page after the last", async () => {
     ["night sky", 1],
     ["night sky", 2],
   ])
+})
+
+it("removes stray whitespace from the query", async () => {
+  const { store, searchPhotos } = await startSearchStore()
+
+  await store.searchPhotos("  night   sky ")
+
+  expect(searchPhotos).toHaveBeenCalledWith("night sky", 1)
 })
 
 it("lists a photo once when two pages contain it", async () => {
@@ -48,12 +58,12 @@ it("ignores a late reply to an earlier search", async () => {
 it.each([
   ["hangs", createPendingPromise, "timeout"],
   ["rejects", () => Promise.reject(new Error("search failed")), "badResponse"],
-])("reports a search that %s within 10 s", async (_name, implementation, expectedFailure) => {
+])("reports a search that %s", async (_name, implementation, expectedFailure) => {
   const { store, searchPhotos } = await startSearchStore()
   searchPhotos.mockImplementation(implementation)
 
   void store.searchPhotos("sea")
-  await jest.advanceTimersByTimeAsync(10_000)
+  await jest.advanceTimersByTimeAsync(SEARCH_TIMEOUT_MS)
 
   expect(store.failure).toBe(expectedFailure)
 })

@@ -10,7 +10,8 @@ import type {
 
 import { getEnvironment } from "./helpers/environment"
 
-export const SEARCH_TIMEOUT_MS = 10_000
+/** Longer than the client's own 10 s timeout, so it ends only a call that never settles. */
+export const SEARCH_TIMEOUT_MS = 11_000
 
 export const WallpaperSearchStoreModel = types
   .model("WallpaperSearchStore")

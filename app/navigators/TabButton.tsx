@@ -3,7 +3,7 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import { Icon, type IconName, Text, Touchable } from "@/components/base"
-import { createThemedStyles, radius, sizes, spacing } from "@/theme"
+import { createThemedStyles, maxFontScales, radius, sizes, spacing } from "@/theme"
 
 const MAX_BADGE_COUNT = 99
 
@@ -38,7 +38,7 @@ export function TabButton({
         variant="caption"
         weight={isSelected ? "semiBold" : "regular"}
         color={color}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={maxFontScales.small}
       >
         {label}
       </Text>

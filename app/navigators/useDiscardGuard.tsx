@@ -19,7 +19,7 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
   const isExitAllowed = useRef(false)
 
   usePreventRemove(hasChanges, ({ data }) => {
-    // A screen above this one has finished its work for it.
+    // An unfocused screen is removed by popTo from a screen that has saved.
     if (isExitAllowed.current || !navigation.isFocused()) navigation.dispatch(data.action)
     else setBlockedAction(data.action)
   })

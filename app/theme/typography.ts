@@ -24,3 +24,6 @@ export const typography = {
     textTransform: "uppercase",
   },
 } satisfies Record<string, TextStyle>
+
+/** Caps on the system font scale, for text in a layout that can neither grow nor scroll. */
+export const maxFontScales = { small: 1.25, medium: 1.4 } as const

@@ -33,19 +33,3 @@ export const GRADIENT_PRESETS = [
   { name: "slate", gradient: { from: "#1B2127", to: "#A9B8BF", angle: 160 } },
   { name: "violet", gradient: { from: "#160F2E", to: "#6D5BD0", angle: 160 } },
 ] as const satisfies { name: string; gradient: Gradient }[]
-
-export const TRAIL_COLORS = [
-  { name: "mint", color: "#8CF5B0" },
-  { name: "sky", color: "#7CC7FF" },
-  { name: "lilac", color: "#C9A7FF" },
-  { name: "pink", color: "#FF9EC7" },
-  { name: "gold", color: "#FFD479" },
-  { name: "white", color: "#FFFFFF" },
-] as const
-
-/** The fill of the swatch that opens the colour picker. */
-export const CUSTOM_COLOR_GRADIENT = {
-  colors: ["#FF6B6B", "#FFD479", "#6BE39A", "#5AB4FF", "#B583FF"],
-  locations: [0.15, 0.35, 0.5, 0.65, 0.85],
-  angle: 135,
-}

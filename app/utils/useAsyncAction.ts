@@ -1,19 +1,19 @@
 import { useRef, useState } from "react"
 
+type AsyncAction = () => Promise<void>
+
 /** Returns `action`, changed to ignore calls while one is pending, and whether one is pending. */
-export function useAsyncAction<Parameters extends unknown[]>(
-  action: (...parameters: Parameters) => Promise<void>
-): [runAction: (...parameters: Parameters) => Promise<void>, isPending: boolean] {
+export function useAsyncAction(action: AsyncAction): [runAction: AsyncAction, isPending: boolean] {
   const [isPending, setIsPending] = useState(false)
   // A second tap can arrive before the state above has rendered.
   const isPendingRef = useRef(false)
 
-  async function runAction(...parameters: Parameters): Promise<void> {
+  async function runAction(): Promise<void> {
     if (isPendingRef.current) return
     isPendingRef.current = true
     setIsPending(true)
     try {
-      await action(...parameters)
+      await action()
     } finally {
       isPendingRef.current = false
       setIsPending(false)

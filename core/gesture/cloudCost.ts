@@ -1,5 +1,5 @@
 import type { Cloud } from "./cloud"
-import { findNearestNeighbours, type Neighbours } from "./nearestNeighbours"
+import { findNearestNeighbors, type Neighbors } from "./nearestNeighbors"
 import { computeSum } from "./sum"
 
 /** A lower weight accepts more near shapes, and a higher one rejects long signatures. */
@@ -22,7 +22,7 @@ export function computeCloudCost(attempt: Cloud, sample: Cloud, maxCost: number)
     : Infinity
 }
 
-/** Compares the amount of ink and the stroke count, which nearest neighbours do not show. */
+/** Compares the amount of ink and the stroke count, which nearest neighbors do not show. */
 function computeInkCost(attempt: Cloud, sample: Cloud): number {
   const logInkRatio = Math.log(attempt.inkLength / sample.inkLength)
   const surplusStrokeFraction = Math.max(1 - sample.strokeCount / attempt.strokeCount, 0)
@@ -32,9 +32,9 @@ function computeInkCost(attempt: Cloud, sample: Cloud): number {
 
 /** Returns the cost of the worse direction, or Infinity if the search passes `maxCost`. */
 export function computeShapeCost(first: Cloud, second: Cloud, maxCost: number): number {
-  const forward = findNearestNeighbours(first.points, second.points, maxCost)
+  const forward = findNearestNeighbors(first.points, second.points, maxCost)
   if (!forward) return Infinity
-  const backward = findNearestNeighbours(second.points, first.points, maxCost)
+  const backward = findNearestNeighbors(second.points, first.points, maxCost)
   if (!backward) return Infinity
   return Math.max(
     forward.cost + computeRoundTripCost(first, forward, backward),
@@ -43,14 +43,10 @@ export function computeShapeCost(first: Cloud, second: Cloud, maxCost: number): 
 }
 
 /**
- * Follows each point to its nearest neighbour in the other cloud and back. In a distorted copy the
+ * Follows each point to its nearest neighbor in the other cloud and back. In a distorted copy the
  * trip ends near its start. From a part that the other cloud lacks, it ends far away.
  */
-function computeRoundTripCost(
-  { points }: Cloud,
-  outbound: Neighbours,
-  inbound: Neighbours
-): number {
+function computeRoundTripCost({ points }: Cloud, outbound: Neighbors, inbound: Neighbors): number {
   const costSum = computeSum(points, (start, index) => {
     const end = points[inbound.indices[outbound.indices[index]]]
     const dx = end.x - start.x

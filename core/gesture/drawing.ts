@@ -11,7 +11,7 @@ export type DrawingLimit = "strokeCount" | "pointCount"
 
 export const MAX_STROKE_COUNT = 32
 export const MAX_POINT_COUNT = 4_000
-const MIN_POINT_COUNT = 10
+export const MIN_POINT_COUNT = 10
 const MAX_TAP_SIZE_DP = 24
 
 export function countPoints(drawing: Drawing): number {

@@ -4,7 +4,7 @@ import { COMMON_SHAPES } from "./commonShapes"
 import { computeComplexity } from "./complexity"
 import type { Drawing } from "./drawing"
 import { MATCH_DISTANCE } from "./matcher"
-import { findNearestNeighbours } from "./nearestNeighbours"
+import { findNearestNeighbors } from "./nearestNeighbors"
 
 export type Strength = "weak" | "fair" | "strong"
 
@@ -44,7 +44,7 @@ function computeCommonShapeDistance(cloud: Cloud, maxDistance: number): number {
   const maxCost = maxDistance ** 2
   const probePoints = cloud.points.filter((_, index) => index % PROBE_STRIDE === PROBE_STRIDE / 2)
   const costs = commonClouds
-    .filter(({ points }) => findNearestNeighbours(probePoints, points, PROBE_COST_FACTOR * maxCost))
+    .filter(({ points }) => findNearestNeighbors(probePoints, points, PROBE_COST_FACTOR * maxCost))
     .map((commonCloud) => computeShapeCost(cloud, commonCloud, maxCost))
   return Math.sqrt(Math.min(...costs))
 }

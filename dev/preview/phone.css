@@ -10,6 +10,9 @@ body {
 * {
   scrollbar-width: none;
 }
+input {
+  outline: none;
+}
 
 .window {
   position: absolute;

@@ -113,4 +113,31 @@ export const gestureStates: ScreenState[] = [
     navigate: (phone) => testShape(phone, "O"),
     expectedText: "No match",
   },
+  {
+    name: "recorder-re-record",
+    async navigate(phone) {
+      await phone.tapButtons("Gestures", "Options for Cross", "Re-record")
+      await phone.recordSamples("X")
+    },
+    expectedText: "Undo",
+  },
+  {
+    name: "recorder-tap-error",
+    async navigate(phone) {
+      await openRecorder(phone)
+      await phone.tapControl("Drawing area", "img")
+      await phone.tapControl("Done")
+    },
+    expectedText: /too small/,
+  },
+  {
+    name: "gestures-limit",
+    prepare() {
+      const { gestureStore } = preview.rootStore
+      const { strokeMode, samples } = gestureStore.gestures[1]
+      while (!gestureStore.isFull) gestureStore.addGesture("Z", { strokeMode, samples })
+    },
+    navigate: (phone) => openRecorder(phone),
+    expectedText: /^You can keep 20/,
+  },
 ]

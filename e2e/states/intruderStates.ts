@@ -116,7 +116,7 @@ export const intruderStates: ScreenState[] = [
     name: "mail-account-custom-errors",
     ...NEW_OWNER,
     navigate: enterSender("owner@example.com", "Save"),
-    expectedText: /^Enter only the server/,
+    expectedText: /^Enter a name like/,
   },
   { name: "log", navigate: openIntruderTab("Intruder log"), expectedText: "Sent" },
   {
@@ -137,4 +137,27 @@ export const intruderStates: ScreenState[] = [
     expectedText: "Send again",
   },
   { name: "event-no-photo", navigate: openEvent("Gesture · 4 attempts"), expectedText: "No photo" },
+  { name: "event-sent", navigate: openEvent("Gesture · 3 attempts"), expectedText: "Method" },
+  {
+    name: "event-delete",
+    navigate: openIntruderTab("Front-camera photo", "Delete record"),
+    expectedText: "Delete this record?",
+  },
+  {
+    name: "intruder-capture-off",
+    prepare: () => preview.rootStore.intruderSettingsStore.setEnabled(false),
+    navigate: openIntruderTab(),
+    expectedText: /^While this is off/,
+  },
+  {
+    name: "mail-account-custom",
+    ...NEW_OWNER,
+    navigate: enterSender("owner@example.com"),
+    expectedText: /^Leave it empty/,
+  },
+  {
+    name: "mail-account-delete",
+    navigate: openIntruderTab("Sending account", "Delete account"),
+    expectedText: "Cancel",
+  },
 ]

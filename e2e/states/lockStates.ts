@@ -1,4 +1,5 @@
 import type { ShapeName } from "@dev/samples/drawings"
+import { createLandscapeUri } from "@dev/samples/pictures"
 
 import type { Phone } from "../support/Phone"
 import type { ScreenState } from "./ScreenState"
@@ -7,10 +8,10 @@ function lockPhone(...buttonNames: string[]) {
   return (phone: Phone) => phone.tapButtons("Lock now", ...buttonNames)
 }
 
-function drawOnLock(shape: ShapeName, liftsFinger = true) {
+function drawOnLock(shape: ShapeName, shouldEndTouch = true) {
   return async (phone: Phone) => {
     await phone.tapControl("Lock now")
-    await phone.drawShape(shape, { liftsFinger })
+    await phone.drawShape(shape, { shouldEndTouch })
   }
 }
 
@@ -47,6 +48,9 @@ export const lockStates: ScreenState[] = [
     prepare() {
       preview.rootStore.settingsStore.setUnlockMode("timePin")
       preview.rootStore.settingsStore.setShuffleKeypad(true)
+      preview.rootStore.appearanceStore.updateAppearance({
+        message: "Found this phone? Please hand it in at the front desk. Thank you!",
+      })
       preview.rootStore.wallpaperStore.selectBundledWallpaper("ember")
     },
     navigate: lockPhone(..."1111"),
@@ -63,6 +67,9 @@ export const lockStates: ScreenState[] = [
     prepare() {
       for (let count = 0; count < 10; count++)
         preview.rootStore.attemptStore.submitAttempt("gesture", () => false)
+      preview.rootStore.appearanceStore.updateAppearance({
+        message: "If found, please call Wilhelmina on 020 7946 0018. Thank you!",
+      })
       preview.updateDevice({ clockOffsetMs: 5_000 })
     },
     navigate: lockPhone(),
@@ -91,5 +98,23 @@ export const lockStates: ScreenState[] = [
     prepare: setWhitePhoto,
     navigate: lockPhone("Enter PIN"),
     expectedText: "Draw instead",
+  },
+  { name: "lock-idle", navigate: lockPhone(), expectedText: "Draw to unlock" },
+  {
+    name: "lock-photo-drawing",
+    device: { files: { "/wallpapers/photo": createLandscapeUri(4) } },
+    prepare: () =>
+      preview.rootStore.appearanceStore.updateAppearance({
+        wallpaperType: "gallery",
+        wallpaperPath: "/wallpapers/photo",
+      }),
+    navigate: drawOnLock("Z", false),
+    expectedText: "Draw to unlock",
+  },
+  {
+    name: "lock-notice-no-photo",
+    device: { files: {} },
+    navigate: drawOnLock("Z"),
+    expectedText: "View",
   },
 ]

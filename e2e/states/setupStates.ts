@@ -161,11 +161,34 @@ export const setupStates: ScreenState[] = [
   {
     name: "time-builder-full",
     navigate: (phone) => openBuilder(phone, ...Array(6).fill("Add Minute"), "Save"),
-    expectedText: /your PIN is/,
+    expectedText: /has 16 digits/,
   },
   {
     name: "time-builder-empty",
     navigate: (phone) => openBuilder(phone, "Remove", "Remove"),
     expectedText: "Add a part to begin.",
+  },
+  {
+    name: "onboarding-notifications",
+    isFirstRun: true,
+    navigate: (phone) => skipSteps(phone, 3),
+    expectedText: "Allow notifications",
+  },
+  {
+    name: "onboarding-pin-confirm",
+    isFirstRun: true,
+    navigate: (phone) => skipSteps(phone, 4, ..."1234", "Submit"),
+    expectedText: "Enter it again",
+  },
+  {
+    name: "onboarding-pin-mismatch",
+    isFirstRun: true,
+    navigate: (phone) => skipSteps(phone, 4, ..."1234", "Submit", "1", "Submit"),
+    expectedText: /didn’t match/,
+  },
+  {
+    name: "recovery-pin-wrong",
+    navigate: (phone) => phone.tapButtons("Recovery PIN", "1", "Submit"),
+    expectedText: "Wrong PIN. Try again.",
   },
 ]

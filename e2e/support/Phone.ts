@@ -1,4 +1,4 @@
-import type { FrameLocator, Page } from "@playwright/test"
+import type { CDPSession, FrameLocator, Page } from "@playwright/test"
 
 import type { RootStore } from "@/models/RootStore"
 import type { Services } from "@/services/Services"
@@ -23,6 +23,8 @@ const FLING_WINDOW_MS = 120
 
 /** Operates the simulated phone with real touch events. */
 export class Phone {
+  private session?: CDPSession
+
   constructor(
     readonly page: Page,
     readonly screen: Page | FrameLocator = page
@@ -48,12 +50,11 @@ export class Phone {
 
   /** Puts one more finger on each button in turn, and lifts none. */
   async holdButtons(...names: string[]) {
-    const session = await this.page.context().newCDPSession(this.page)
     const touchPoints = []
     for (const [id, name] of names.entries()) {
       const { x, y, width, height } = await this.measureControl(name, "button")
       touchPoints.push({ id, x: x + width / 2, y: y + height / 2 })
-      await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints })
+      await this.dispatchTouch("touchStart", touchPoints)
     }
   }
 
@@ -76,23 +77,34 @@ export class Phone {
     await this.tapButtons(...pin, "Submit")
   }
 
-  async drawShape(shape: ShapeName, { variant = 3, liftsFinger = true } = {}) {
+  async drawShape(shape: ShapeName, { variant = 3, shouldEndTouch = true } = {}) {
     const canvas = await this.measureControl("Drawing area", "img")
     // In landscape, the lock screen keeps its right half free for drawing.
     const centerX = canvas.x + canvas.width * (canvas.width > 2 * canvas.height ? 0.75 : 0.5)
     const scale = Math.min(1, canvas.height / SHAPE_SIZE)
-    const session = await this.page.context().newCDPSession(this.page)
     for (const stroke of createDrawing(shape, variant)) {
       for (const [index, point] of stroke.entries()) {
         const x = centerX + (point.x - SHAPE_SIZE / 2) * scale
         const y = canvas.y + canvas.height / 2 + (point.y - SHAPE_SIZE / 2) * scale
         const type = index === 0 ? "touchStart" : "touchMove"
-        await session.send("Input.dispatchTouchEvent", { type, touchPoints: [{ x, y }] })
+        await this.dispatchTouch(type, [{ x, y }])
       }
-      if (!liftsFinger) return
-      await this.page.waitForTimeout(FLING_WINDOW_MS)
-      await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] })
+      if (!shouldEndTouch) return
+      await this.endTouch()
     }
+  }
+
+  async endTouch() {
+    await this.page.waitForTimeout(FLING_WINDOW_MS)
+    await this.dispatchTouch("touchEnd", [])
+  }
+
+  private async dispatchTouch(
+    type: "touchStart" | "touchMove" | "touchEnd",
+    touchPoints: { x: number; y: number }[]
+  ) {
+    this.session ??= await this.page.context().newCDPSession(this.page)
+    await this.session.send("Input.dispatchTouchEvent", { type, touchPoints })
   }
 
   async recordSamples(...shapes: ShapeName[]) {

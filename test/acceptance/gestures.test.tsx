@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native"
 
-import { STROKE_TIMEOUT_MS } from "@core/gesture/attempt"
+import { STROKE_TIMEOUT_MS } from "@core/gesture/gestureAttempt"
 import { createDrawing, type ShapeName } from "@dev/samples/drawings"
 
 import {
@@ -15,7 +15,7 @@ import {
 import { renderHome, renderLockScreen } from "../support/renderApp"
 import type { TestApp } from "../support/stores"
 
-async function enrolGesture(shape: ShapeName, strokeModeLabel: string) {
+async function enrollGesture(shape: ShapeName, strokeModeLabel: string) {
   const app = await renderHome({ shapes: [], isLockEnabled: false })
   await pressButtons("Gestures", "Add gesture")
   await pressControl("radio", strokeModeLabel)
@@ -32,13 +32,13 @@ async function enableAndLock(app: TestApp) {
 
 describe("acceptance check 2: gesture enrolment", () => {
   it("lists a Z that was recorded three times", async () => {
-    await enrolGesture("Z", "One stroke")
+    await enrollGesture("Z", "One stroke")
 
     expect(screen.getByRole("button", { name: "Options for Gesture 1" })).toBeOnTheScreen()
   })
 
   it("unlocks when that Z is drawn", async () => {
-    const app = await enrolGesture("Z", "One stroke")
+    const app = await enrollGesture("Z", "One stroke")
     await enableAndLock(app)
 
     await drawShape("Z")
@@ -76,7 +76,7 @@ describe("acceptance check 3: wrong gesture", () => {
 
 describe("acceptance check 4: multi-stroke", () => {
   it("unlocks when the strokes of an X are drawn in reverse order", async () => {
-    const app = await enrolGesture("X", "Several strokes")
+    const app = await enrollGesture("X", "Several strokes")
     await enableAndLock(app)
 
     await drawStrokes(createDrawing("X").reverse())

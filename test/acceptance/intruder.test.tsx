@@ -1,5 +1,7 @@
 import { screen, within } from "@testing-library/react-native"
 
+import { durationsMs } from "@/theme"
+
 import {
   advanceTime,
   changeDevice,
@@ -14,7 +16,7 @@ import { renderHome, renderLockScreen } from "../support/renderApp"
 async function unlockAndOpenLog() {
   await drawShape("Z")
   await pressButtons("Dismiss")
-  await advanceTime(250)
+  await advanceTime(durationsMs.unlock)
   await openTab("Intruder", "Intruder log")
 }
 

@@ -42,16 +42,28 @@ describe.each(Object.entries(MUTATIONS))("the key %s", (key, mutateValue) => {
       )
     }
 
-    it("stays locked until the recovery PIN is entered", async () => {
-      const { unlockStore } = await startApp()
+    it("stays locked", async () => {
+      const app = await startApp()
 
-      const outcomes = ["0935", SAMPLE_RECOVERY_PIN].map(unlockStore.submitRecoveryPin)
-
-      expect(outcomes).toEqual(["rejected", "accepted"])
+      expect(app.device.isLocked).toBe(true)
     })
 
-    it("moves only that value, to a key that is reported after a restart too", async () => {
+    it("opens with the recovery PIN", async () => {
+      const app = await startApp()
+
+      app.unlockStore.submitRecoveryPin(SAMPLE_RECOVERY_PIN)
+
+      expect(app.device.isLocked).toBe(false)
+    })
+
+    it("is still reported after a restart", async () => {
       const app = await restartStores(await startApp())
+
+      expect(app.storageStatusStore.unacknowledgedKeys).toEqual([expect.stringContaining(key)])
+    })
+
+    it("quarantines only that value", async () => {
+      const app = await startApp()
 
       const [reportedKey] = app.storageStatusStore.unacknowledgedKeys
 

@@ -1,4 +1,4 @@
-import { evaluateStrokeEnd } from "@core/gesture/attempt"
+import { evaluateStrokeEnd } from "@core/gesture/gestureAttempt"
 import { createDrawing } from "@dev/samples/drawings"
 import formatV1 from "@dev/samples/formatV1.json"
 import { SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"

@@ -3,7 +3,7 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import type { AdBannerProps } from "@/services/ads/AdBanner"
-import { createThemedStyles, radius, sizes, spacing } from "@/theme"
+import { createThemedStyles, maxFontScales, radius, sizes, spacing } from "@/theme"
 
 import { Icon, Text, Touchable } from "../base"
 
@@ -13,14 +13,12 @@ const CREATIVES = [
   { name: "gestures", icon: "scribbleLoop", screen: "GestureManager" },
 ] as const
 
-const MAX_FONT_SCALE = 1.2
-
 /** Promotes Paraph's own features. The creatives ship with the app, so nothing is requested. */
 export function BundledAdBanner({ slotIndex, onOpenScreen }: AdBannerProps): ReactNode {
   const { t } = useTranslation()
   const styles = useStyles()
   const { name, icon, screen } = CREATIVES[slotIndex % CREATIVES.length]
-  const singleLine = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE }
+  const singleLine = { numberOfLines: 1, maxFontSizeMultiplier: maxFontScales.small }
   return (
     <Touchable feedback="highlight" onPress={() => onOpenScreen(screen)} style={styles.banner}>
       <View style={styles.icon}>

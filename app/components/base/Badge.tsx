@@ -1,22 +1,30 @@
 import { StyleSheet, View } from "react-native"
 import type { ReactNode } from "react"
 
-import { radius, spacing, type Tone, useColors } from "@/theme"
+import { maxFontScales, radius, spacing, type Tone, useColors } from "@/theme"
 
 import { Icon } from "./Icon"
 import type { IconName } from "./icons"
 import { Text } from "./Text"
 
-export type BadgeProps = { label: string; tone?: Tone; icon?: IconName }
+export type BadgeProps = { label: string; tone?: Tone; icon?: IconName; isFilled?: boolean }
 
-export function Badge({ label, tone, icon }: BadgeProps): ReactNode {
+export function Badge({ label, tone, icon, isFilled }: BadgeProps): ReactNode {
   const colors = useColors()
-  const color = tone ?? "textSecondary"
-  const backgroundColor = tone ? colors[`${tone}Tint`] : colors.controlBackground
+  const toneColor = tone ?? "textSecondary"
+  const tintColor = tone ? (`${tone}Tint` as const) : "controlBackground"
+  const color = isFilled ? "card" : toneColor
+  const backgroundColor = colors[isFilled ? toneColor : tintColor]
   return (
     <View style={[styles.badge, { backgroundColor }]}>
       {icon && <Icon name={icon} size={13} color={color} weight="bold" />}
-      <Text variant="caption" weight="semiBold" color={color} maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="caption"
+        weight="semiBold"
+        isTabular
+        color={color}
+        maxFontSizeMultiplier={maxFontScales.medium}
+      >
         {label}
       </Text>
     </View>

@@ -16,12 +16,15 @@ const TONE_ICONS: Record<Tone, IconName> = {
   error: "warningCircle",
 }
 
+/** A longer message needs the banner's full width, so the actions go under it. */
+const MAX_INLINE_MESSAGE_LENGTH = 24
+
 type BannerProps = {
   tone: Tone
   message: string
   title?: string
   icon?: IconName
-  action?: { label: string; onPress: () => void }
+  actions?: { label: string; onPress: () => void }[]
 }
 
 export function Banner({
@@ -29,48 +32,53 @@ export function Banner({
   message,
   title,
   icon = TONE_ICONS[tone],
-  action,
+  actions = [],
 }: BannerProps): ReactNode {
   const colors = useColors()
-  const isTextLarge = useIsTextLarge()
+  const isInline =
+    !useIsTextLarge() && message.length <= MAX_INLINE_MESSAGE_LENGTH && actions.length < 2
   useAnnouncement(tone === "error" ? (title ?? message) : null)
 
-  const actionButton = action && (
-    <Touchable onPress={action.onPress} style={styles.action}>
-      <Text variant="secondary" weight="semiBold" color={tone}>
-        {action.label}
+  const buttons = actions.map(({ label, onPress }) => (
+    <Touchable key={label} onPress={() => onPress()} style={styles.action}>
+      <Text variant="secondary" weight="bold" color={tone}>
+        {label}
       </Text>
     </Touchable>
-  )
+  ))
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>
-      <Icon name={icon} color={tone} weight="fill" />
-      <View accessible style={styles.texts}>
-        {title !== undefined && (
-          <Text variant="secondary" weight="semiBold" color={tone}>
-            {title}
+      <View style={styles.content}>
+        <Icon name={icon} color={tone} weight="fill" />
+        <View accessible style={styles.texts}>
+          {title !== undefined && (
+            <Text variant="secondary" weight="semiBold" color={tone}>
+              {title}
+            </Text>
+          )}
+          <Text variant="secondary" color={tone}>
+            {message}
           </Text>
-        )}
-        <Text variant="secondary" color={tone}>
-          {message}
-        </Text>
-        {isTextLarge && actionButton}
+        </View>
+        {isInline && buttons}
       </View>
-      {!isTextLarge && actionButton}{" "}
+      {!isInline && buttons.length > 0 && <View style={styles.actions}>{buttons}</View>}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderRadius: radius.card,
-  },
+  banner: { paddingHorizontal: spacing.md, borderRadius: radius.card },
+  content: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   texts: { flex: 1, paddingVertical: spacing.sm },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    columnGap: spacing.lg,
+    marginTop: -spacing.md,
+  },
   action: {
     alignItems: "flex-end",
     justifyContent: "center",

@@ -4,14 +4,13 @@ import type { ReactNode } from "react"
 import { spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 
-import type { IconName } from "./icons"
-import { Illustration } from "./Illustration"
+import { Illustration, type IllustrationContent } from "./Illustration"
 import { Text } from "./Text"
 
 const ILLUSTRATION_SIZE = 132
 
 type EmptyStateProps = {
-  illustration: { icon: IconName } | { children: ReactNode }
+  illustration: IllustrationContent
   title: string
   message?: string
   action?: ReactNode

@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native"
 
 import { spacing } from "@/theme"
 
-const CELL_PADDING = spacing.sm / 2
+export const GRID_CELL_PADDING = spacing.sm / 2
 
 type GridProps = { columnCount: number; children: ReactNode }
 
 export function Grid({ columnCount, children }: GridProps): ReactNode {
-  // Rounding down keeps the last cell of a row from wrapping.
-  const width = `${Math.floor(10_000 / columnCount - 1) / 100}%` as const
+  // Just under an equal share, so that a rounding error cannot wrap the last cell of a row.
+  const width = `${99.99 / columnCount}%` as const
   return (
     <View style={styles.grid}>
       {Children.map(
@@ -21,6 +21,6 @@ export function Grid({ columnCount, children }: GridProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", margin: -CELL_PADDING },
-  cell: { padding: CELL_PADDING },
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -GRID_CELL_PADDING },
+  cell: { padding: GRID_CELL_PADDING },
 })

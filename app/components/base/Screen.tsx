@@ -2,7 +2,7 @@ import { KeyboardAvoidingView, ScrollView, View } from "react-native"
 import type { ReactNode } from "react"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { createThemedStyles, sizes, spacing } from "@/theme"
+import { createThemedStyles, maxFontScales, sizes, spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 
 import { Text } from "./Text"
@@ -42,7 +42,12 @@ export function Screen({
   const body = isScrollable ? (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {tabTitle !== undefined && (
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.5} style={styles.tabTitle}>
+        <Text
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={maxFontScales.medium}
+          style={styles.tabTitle}
+        >
           {tabTitle}
         </Text>
       )}

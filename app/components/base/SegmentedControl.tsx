@@ -1,7 +1,8 @@
 import { View } from "react-native"
 import type { ReactNode } from "react"
 
-import { createThemedStyles, radius, sizes, spacing } from "@/theme"
+import { createThemedStyles, maxFontScales, radius, sizes, spacing } from "@/theme"
+import { useIsTextLarge } from "@/utils/useIsTextLarge"
 
 import { Text } from "./Text"
 import { Touchable } from "./Touchable"
@@ -23,6 +24,7 @@ export function SegmentedControl<T extends string>({
   onSelect,
 }: SegmentedControlProps<T>): ReactNode {
   const styles = useStyles()
+  const isTextLarge = useIsTextLarge()
   return (
     <View role="radiogroup" aria-label={label} style={styles.control}>
       {options.map((option) => {
@@ -33,7 +35,7 @@ export function SegmentedControl<T extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(option)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, !isTextLarge && styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
@@ -41,7 +43,7 @@ export function SegmentedControl<T extends string>({
                 weight={isSelected ? "semiBold" : "medium"}
                 color={isSelected ? "text" : "textSecondary"}
                 isCentered
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={maxFontScales.medium}
               >
                 {getOptionLabel(option)}
               </Text>
@@ -61,10 +63,10 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.controlBackground,
   },
   touchTarget: { flexGrow: 1, minHeight: sizes.touchTarget, padding: spacing.xxs },
+  equalWidth: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     justifyContent: "center",
-    padding: spacing.xxs,
     borderRadius: radius.button,
   },
   selectedSegment: {

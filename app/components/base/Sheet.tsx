@@ -10,7 +10,7 @@ import { createThemedStyles, durationsMs, radius, sizes, spacing } from "@/theme
 import { IconButton } from "./IconButton"
 import { Text } from "./Text"
 
-const ENTRY_OFFSET = 96
+const SLIDE_IN_OFFSET = 96
 
 type SheetProps = {
   title: string
@@ -37,8 +37,8 @@ export function Sheet({
   const { t } = useTranslation()
   const styles = useStyles()
   const insets = useSafeAreaInsets()
-  const offset = useSharedValue(ENTRY_OFFSET)
-  const entryStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }))
+  const offset = useSharedValue(SLIDE_IN_OFFSET)
+  const slideInStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }))
 
   useEffect(() => offset.set(withTiming(0, { duration: durationsMs.transition })), [offset])
 
@@ -59,9 +59,9 @@ export function Sheet({
       <GestureHandlerRootView style={[styles.backdrop, { paddingTop: insets.top }]}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <Pressable aria-hidden tabIndex={-1} onPress={handleBackdropPress} style={styles.fill} />
-          <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, entryStyle]}>
+          <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, slideInStyle]}>
             <View style={styles.header}>
-              <Text role="heading" variant="header" style={styles.fill}>
+              <Text role="heading" variant="header" style={styles.title}>
                 {title}
               </Text>
               <IconButton
@@ -99,11 +99,12 @@ const useStyles = createThemedStyles((colors) => ({
   },
   header: {
     flexDirection: "row",
-    alignItems: "center",
+    alignItems: "flex-start",
     paddingVertical: spacing.xs,
     paddingLeft: spacing.md,
     paddingRight: spacing.xxs,
   },
+  title: { flex: 1, paddingTop: spacing.sm },
   content: { paddingBottom: spacing.sm },
   paddedContent: { gap: spacing.md, paddingHorizontal: spacing.md },
   footer: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },

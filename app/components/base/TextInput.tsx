@@ -37,8 +37,6 @@ const useStyles = createThemedStyles((colors) => ({
     minWidth: 0,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
-    outlineWidth: 0,
-    outlineStyle: "solid",
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: typography.body.fontSize,

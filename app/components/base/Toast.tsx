@@ -3,7 +3,7 @@ import type { ReactNode } from "react"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import ToastMessage, { type ToastConfig } from "react-native-toast-message"
 
-import { ColorsContext, darkColors, radius, sizes, spacing } from "@/theme"
+import { ColorsContext, darkColors, lightColors, radius, sizes, spacing, useColors } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 
 import { Icon } from "./Icon"
@@ -46,9 +46,11 @@ export function ToastHost(): ReactNode {
 function Toast({ type, message }: { type: ToastType; message?: string }): ReactNode {
   const { icon, color } = TOAST_STYLES[type]
   const width = Math.min(useContentSize().width, sizes.maxSheetWidth) - 2 * spacing.md
+  // The opposite theme sets the toast apart from the cards under it.
+  const colors = useColors() === lightColors ? darkColors : lightColors
   return (
-    <ColorsContext value={darkColors}>
-      <View style={[styles.toast, { width }]}>
+    <ColorsContext value={colors}>
+      <View style={[styles.toast, { width, backgroundColor: colors.card }]}>
         <Icon name={icon} color={color} weight="fill" />
         <Text variant="secondary" weight="medium" style={styles.message}>
           {message}
@@ -66,7 +68,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radius.card,
-    backgroundColor: darkColors.divider,
     boxShadow: "0 4px 16px rgba(0, 0, 0, 0.3)",
   },
   message: { flex: 1 },

@@ -1,13 +1,13 @@
 import { useRef, useState } from "react"
 
 import {
-  type AttemptResult,
   type EnrolledGesture,
   evaluateCancellation,
   evaluateStrokeEnd,
   evaluateTimeout,
+  type GestureResult,
   STROKE_TIMEOUT_MS,
-} from "@core/gesture/attempt"
+} from "@core/gesture/gestureAttempt"
 import { useServices } from "@/services/useServices"
 
 import { DrawingBuffer } from "./DrawingBuffer"
@@ -28,7 +28,7 @@ type GestureAttempt = {
  */
 export function useGestureAttempt(
   gestures: EnrolledGesture[],
-  onResult: (result: AttemptResult) => void
+  onResult: (result: GestureResult) => void
 ): GestureAttempt {
   const { clock } = useServices()
   const [buffer] = useState(() => new DrawingBuffer())
@@ -49,7 +49,7 @@ export function useGestureAttempt(
     setIsMismatchShown(false)
   }
 
-  function finishAttempt(result: AttemptResult): void {
+  function finishAttempt(result: GestureResult): void {
     isFinished.current = true
     onResult(result)
     if (result.kind === "ignored") {

@@ -26,7 +26,7 @@ export function EventRow({ event, title, badge, onPress }: EventRowProps): React
           <Text weight="medium" style={styles.title}>
             {title}
           </Text>
-          {!event.seen && <Badge tone="error" label={t("intruder.new")} />}
+          {!event.seen && <Badge tone="error" isFilled label={t("intruder.new")} />}
           {badge}
         </View>
         <Text variant="secondary" color="textSecondary">

@@ -12,6 +12,9 @@ import type { PinEntry } from "./usePinEntry"
 const ROW_COUNT = 4
 const COLUMN_COUNT = 3
 const MAX_ROW_HEIGHT = 86
+const MIN_COLUMN_WIDTH = 76
+/** From this size a digit is large text, for which a contrast of 3:1 on its key is enough. */
+const MIN_DIGIT_SIZE = 24
 const COLUMN_EXTRA_WIDTH = 12
 
 type KeypadProps = {
@@ -27,9 +30,10 @@ export function Keypad({ entry, availableHeight, digits = KEYPAD_DIGITS }: Keypa
   const fittingRowHeight = Math.floor(availableHeight / ROW_COUNT)
   const rowHeight = Math.max(sizes.touchTarget, Math.min(fittingRowHeight, MAX_ROW_HEIGHT))
   const keySize = Math.round(rowHeight * 0.85)
-  const digitStyle = { fontSize: keySize * 0.42, lineHeight: keySize * 0.56 }
+  const fontSize = Math.max(keySize * 0.42, MIN_DIGIT_SIZE)
+  const digitStyle = { fontSize, lineHeight: fontSize * 1.3 }
   const keypadSize = {
-    width: (rowHeight + COLUMN_EXTRA_WIDTH) * COLUMN_COUNT,
+    width: Math.max(rowHeight + COLUMN_EXTRA_WIDTH, MIN_COLUMN_WIDTH) * COLUMN_COUNT,
     height: rowHeight * ROW_COUNT,
   }
 
@@ -53,11 +57,11 @@ export function Keypad({ entry, availableHeight, digits = KEYPAD_DIGITS }: Keypa
     <View style={[styles.keypad, keypadSize]}>
       {digits.slice(0, -1).map(renderDigit)}
       <KeypadKey label={t("keypad.delete")} size={keySize} onPress={entry.deleteDigit}>
-        <Icon name="backspace" size={26} />
+        <Icon name="backspace" size={MIN_DIGIT_SIZE} />
       </KeypadKey>
       {digits.slice(-1).map(renderDigit)}
       <KeypadKey label={t("keypad.submit")} size={keySize} onPress={entry.submitPin}>
-        <Icon name="arrowRight" size={26} />
+        <Icon name="arrowRight" size={MIN_DIGIT_SIZE} />
       </KeypadKey>
     </View>
   )

@@ -12,14 +12,16 @@ import { Illustration, Text } from "../base"
 import { LockoutCountdown } from "../lock/LockoutCountdown"
 import { useFailureFeedback } from "../lock/useFailureFeedback"
 import { Keypad } from "./Keypad"
-import { PinDots } from "./PinDots"
+import { PIN_DOTS_HEIGHT, PinDots } from "./PinDots"
 import { usePinEntry } from "./usePinEntry"
 import { useRecoveryPinSteps } from "./useRecoveryPinSteps"
 
 /** The screen's header and bottom margin. */
 const LANDSCAPE_RESERVED_HEIGHT = sizes.row + spacing.md
-/** The same, with the prompt, the dots and the skip button. */
-const PORTRAIT_RESERVED_HEIGHT = LANDSCAPE_RESERVED_HEIGHT + 168
+/** The headline and the hint, with their gaps. */
+const PROMPT_HEIGHT = 84
+const PORTRAIT_RESERVED_HEIGHT =
+  LANDSCAPE_RESERVED_HEIGHT + PROMPT_HEIGHT + PIN_DOTS_HEIGHT + sizes.touchTarget
 
 type RecoveryPinFormProps = { onSaved: () => void; skipButton?: ReactNode }
 

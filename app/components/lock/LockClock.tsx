@@ -3,19 +3,21 @@ import { format } from "date-fns/format"
 import { observer } from "mobx-react-lite"
 
 import { useRootStore } from "@/models/helpers/useRootStore"
-import { spacing } from "@/theme"
+import { maxFontScales, spacing } from "@/theme"
 import { useCurrentTime } from "@/utils/useCurrentTime"
 
 import { Text } from "../base"
 
 const DATE_PATTERNS = { long: "EEEE, d MMMM", short: "EEE d MMM" }
 
-/** The font size of the time. "small" leaves out the owner's message, to make room for a keypad. */
+/** The font size of the time. */
 const FONT_SIZES = { large: 92, medium: 64, small: 48 }
 
 export type ClockSize = keyof typeof FONT_SIZES
 
-export const LockClock = observer(function LockClock({ size }: { size: ClockSize }) {
+type LockClockProps = { size: ClockSize; isMessageHidden?: boolean }
+
+export const LockClock = observer(function LockClock({ size, isMessageHidden }: LockClockProps) {
   const { clock, message } = useRootStore().appearanceStore
   const now = useCurrentTime(clock.showSeconds ? "second" : "minute")
   // The seconds have to fit beside the time on a 320 dp screen.
@@ -25,7 +27,7 @@ export const LockClock = observer(function LockClock({ size }: { size: ClockSize
 
   return (
     <View accessible style={styles.clock}>
-      <Text weight="medium" isCentered maxFontSizeMultiplier={1.3}>
+      <Text weight="medium" isCentered maxFontSizeMultiplier={maxFontScales.small}>
         {format(now, DATE_PATTERNS[clock.dateStyle])}
       </Text>
       <Text weight="semiBold" isTabular allowFontScaling={false} style={timeStyle}>
@@ -41,8 +43,13 @@ export const LockClock = observer(function LockClock({ size }: { size: ClockSize
           </Text>
         )}
       </Text>
-      {message !== "" && size !== "small" && (
-        <Text variant="secondary" weight="medium" isCentered maxFontSizeMultiplier={1.3}>
+      {message !== "" && !isMessageHidden && (
+        <Text
+          variant="secondary"
+          weight="medium"
+          isCentered
+          maxFontSizeMultiplier={maxFontScales.small}
+        >
           {message}
         </Text>
       )}

@@ -3,7 +3,7 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import type { Shortcut } from "@/services/lock/LockService"
-import { createThemedStyles, radius, sizes, spacing } from "@/theme"
+import { createThemedStyles, maxFontScales, radius, sizes, spacing } from "@/theme"
 
 import { Icon, type IconName, Text, Touchable } from "../base"
 
@@ -36,7 +36,12 @@ export function LockFooter({ link, onOpenShortcut }: LockFooterProps): ReactNode
       {renderShortcut("call")}
       {link && (
         <Touchable onPress={link.onPress} style={styles.link}>
-          <Text variant="secondary" weight="medium" isCentered maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="secondary"
+            weight="medium"
+            isCentered
+            maxFontSizeMultiplier={maxFontScales.medium}
+          >
             {link.label}
           </Text>
         </Touchable>

@@ -20,6 +20,7 @@ type LockLayoutProps = {
   prompt?: ReactNode
   footer?: ReactNode
   hasKeypad?: boolean
+  isMessageHidden?: boolean
   isUnlocked?: boolean
 }
 
@@ -29,10 +30,11 @@ export const LockLayout = observer(function LockLayout({
   prompt,
   footer,
   hasKeypad,
+  isMessageHidden,
   isUnlocked,
 }: LockLayoutProps) {
   const { appearanceStore } = useRootStore()
-  const insets = useSafeAreaInsets()
+  const { top, right, bottom, left } = useSafeAreaInsets()
   const { isLandscape, isTall } = useContentSize()
   const isClockCentered = appearanceStore.clock.position === "center" && (isLandscape || !panel)
   const isHeaderCompact = hasKeypad && !isLandscape
@@ -43,13 +45,15 @@ export const LockLayout = observer(function LockLayout({
   }
 
   return (
-    <View style={[styles.layout, insets, isLandscape && styles.landscapeLayout]}>
+    <View
+      style={[styles.layout, { top, right, bottom, left }, isLandscape && styles.landscapeLayout]}
+    >
       <View style={styles.column}>
         <View style={[styles.header, isClockCentered && styles.centeredHeader]}>
           {isTall && (
             <Icon name={isUnlocked ? "lockSimpleOpen" : "lockSimple"} size={20} weight="fill" />
           )}
-          <LockClock size={getClockSize()} />
+          <LockClock size={getClockSize()} isMessageHidden={isMessageHidden} />
         </View>
         {!isClockCentered && <View style={styles.panel}>{!isLandscape && panel}</View>}
         {!isLandscape && prompt}

@@ -14,7 +14,7 @@ export function PermissionBanner({ permission, onTurnOn }: PermissionBannerProps
       tone="warning"
       title={t(`permissions.${permission}.missingTitle`)}
       message={t(`permissions.${permission}.missingMessage`)}
-      action={{ label: t("permissions.turnOn"), onPress: onTurnOn }}
+      actions={[{ label: t("permissions.turnOn"), onPress: onTurnOn }]}
     />
   )
 }

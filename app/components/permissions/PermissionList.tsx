@@ -24,7 +24,7 @@ export const PermissionList = observer(function PermissionList({
     if (permissionStore.isGranted(permission)) {
       return { label: t("permissions.status.allowed"), tone: "primary", icon: "check" }
     }
-    if (laterPermissions.includes(permission)) return { label: t("permissions.status.next") }
+    if (laterPermissions.includes(permission)) return { label: t("permissions.status.later") }
     return { label: t("permissions.status.notYet"), tone: "warning" }
   }
 

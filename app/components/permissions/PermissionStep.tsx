@@ -4,7 +4,7 @@ import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { useRootStore } from "@/models/helpers/useRootStore"
-import type { Permission } from "@/services/permissions/PermissionService"
+import { isLockPermission, type Permission } from "@/services/permissions/PermissionService"
 import { useServices } from "@/services/useServices"
 import { spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
@@ -37,7 +37,7 @@ export const PermissionStep = observer(function PermissionStep({
   const [isDisclosureOpen, setIsDisclosureOpen] = useState(false)
   const isGranted = permissionStore.isGranted(permission)
   const isBlocked = permissionStore.blockedPermissions.includes(permission)
-  const canBeRestricted = permission === "overlay" || permission === "accessibility"
+  const canBeRestricted = isLockPermission(permission)
 
   function reportOpenFailure(): void {
     showToast("error", t("permissions.openFailed"))

@@ -37,7 +37,7 @@ export function SliderRow({
         maximumValue={max}
         step={step}
         minimumTrackTintColor={colors.primaryFill}
-        maximumTrackTintColor={colors.outline}
+        maximumTrackTintColor={colors.track}
         thumbTintColor={colors.primaryFill}
         onValueChange={(sliderValue) => onChange(Math.round(sliderValue))}
         style={styles.slider}

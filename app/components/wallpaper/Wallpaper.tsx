@@ -20,8 +20,8 @@ type WallpaperProps = {
 export const Wallpaper = observer(function Wallpaper({ source, hasPanel = false }: WallpaperProps) {
   const { appearanceStore, wallpaperStore } = useRootStore()
   const { fileStore, LinearGradient } = useServices()
-  const { isLandscape } = useContentSize()
-  const hasCenterText = hasPanel || isLandscape || appearanceStore.clock.position === "center"
+  const { isTall } = useContentSize()
+  const hasCenterText = hasPanel || !isTall || appearanceStore.clock.position === "center"
   const scrimColors = computeScrimOpacities(source, hasCenterText).map(
     (opacity) => `rgba(0, 0, 0, ${opacity})`
   )

@@ -92,7 +92,7 @@ export const wallpaper = {
     violet: "Violet",
   },
   colorStop: { from: "From", to: "To" },
-  colorStopTitle: { from: "First colour", to: "Second colour" },
+  colorStopTitle: { from: "From colour", to: "To colour" },
   angle: "Angle",
   degrees: "{{angle}}°",
   apply: "Set wallpaper",

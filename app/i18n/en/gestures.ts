@@ -62,7 +62,7 @@ export const recorder = {
 export const gestureTest = {
   title: "Test a gesture",
   shortTitle: "Test",
-  description: "Check a drawing against these",
+  description: "See if a drawing would unlock",
   placeholder: "Draw one of your gestures.",
   idleTitle: "Ready when you are",
   idleMessage: "Tests don’t count as attempts.",

@@ -13,6 +13,8 @@ export const intruder = {
   recordCount_one: "1 record",
   recordCount_other: "{{count}} records",
   capture: "Capture",
+  captureNote_one: "A photo is taken after 1 wrong attempt.",
+  captureNote_other: "A photo is taken after {{count}} wrong attempts.",
   captureOffNote: "While this is off, wrong attempts aren’t photographed, logged or e-mailed.",
   takePhoto: "Take a photo",
   threshold: "Wrong attempts",
@@ -25,6 +27,7 @@ export const intruder = {
     noPermission: "Paraph didn’t have permission to use the camera.",
     cameraError: "The camera was busy or didn’t respond.",
     storageError: "The photo couldn’t be saved. Your phone’s storage may be full.",
+    unfinished: "The camera hasn’t delivered a photo.",
     fallback: "The attempts were made on the backup keypad, which can’t use the camera.",
   },
 }
@@ -49,5 +52,6 @@ export const intruderLog = {
   method: "Method",
   attempts: "Wrong attempts",
   email: "E-mail",
+  photoNumber: "Photo {{number}} of {{total}}",
   photoMissing: "A photo is missing",
 }

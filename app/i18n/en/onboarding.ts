@@ -5,7 +5,7 @@ export const onboarding = {
 }
 
 export const permissions = {
-  status: { allowed: "Allowed", notYet: "Not yet", next: "Next" },
+  status: { allowed: "Allowed", notYet: "Not yet", later: "Later" },
   turnOn: "Turn on",
   openFailed: "Settings couldn’t be opened. Open it yourself and look for Paraph under Apps.",
   openAppInfo: "Open app info",

@@ -15,6 +15,7 @@ export const timePassword = {
   },
   options: "Options",
   use24h: "Use 24-hour time",
+  use24hDescription: "Applies to every pattern",
   shuffle: "Shuffle keypad",
   shuffleDescription: "Against onlookers and smudges",
   note: "The previous minute’s PIN works too.",
@@ -37,10 +38,12 @@ export const builder = {
   padding: "Pad to two digits",
   paddingDescription: "9 becomes 09, and a filler is doubled",
   length: "Length",
+  lengthHint: "The parts make {{digitCount}}",
   error: {
     noTimePart: "This PIN would never change. Add the hour or the minute.",
     tooShort: "At {{time}} this PIN has only {{digitCount}} of the 4 digits it needs. Add a part.",
-    tooLong: "At {{time}} this PIN has {{digitCount}} digits, and 8 is the most. Remove a part.",
+    tooLong:
+      "At {{time}} this PIN has {{digitCount}} digits. Remove parts until it has 8 or fewer.",
     lengthMismatch:
       "At {{time}} this PIN has {{digitCount}} digits, not {{length}}. Change the length or the parts.",
   },

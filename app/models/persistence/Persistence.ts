@@ -39,9 +39,19 @@ export class Persistence {
     onSnapshot(store, (snapshot) => this.writer.enqueueWrite(key, snapshot))
   }
 
-  /** Reads the entries whose id starts with `idPrefix`; by default, all of them. */
-  async readEntries<T extends Entry>(collection: Collection<T>, idPrefix = ""): Promise<T[]> {
-    const keys = await this.reader.listKeys(getEntryKey(collection.name, idPrefix))
+  async readEntry<T extends Entry>(collection: Collection<T>, id: string): Promise<T | undefined> {
+    const [entry] = await this.readEntriesByKey(collection, [getEntryKey(collection.name, id)])
+    return entry
+  }
+
+  async readEntries<T extends Entry>(collection: Collection<T>): Promise<T[]> {
+    return this.readEntriesByKey(collection, await this.reader.listKeys(`${collection.name}/`))
+  }
+
+  private async readEntriesByKey<T extends Entry>(
+    collection: Collection<T>,
+    keys: string[]
+  ): Promise<T[]> {
     const entries: T[] = []
     for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
       const values = await this.reader.readValues(

@@ -10,7 +10,10 @@ import { QUARANTINE_PREFIX } from "./storageKeys"
 export class StorageReader {
   /** Keys of the copies of values that failed validation. */
   readonly quarantinedKeys = observable.set<string>()
-  /** Keys that could be neither read nor copied. They are not written until the next start. */
+  /**
+   * Keys that could be neither read nor copied, which are not written until the next start, and
+   * prefixes that could not be listed. A new entry has a new id, so it overwrites nothing there.
+   */
   readonly protectedKeys = observable.set<string>()
 
   private storedKeys: Promise<string[]> | null = null
@@ -23,7 +26,7 @@ export class StorageReader {
     try {
       return (await this.storedKeys).filter((key) => key.startsWith(prefix))
     } catch {
-      this.protectKeys([prefix])
+      this.protectKey(prefix)
       return []
     }
   }
@@ -52,8 +55,12 @@ export class StorageReader {
     try {
       return await this.storage.getMany(keys)
     } catch {
-      this.protectKeys(keys)
-      return {}
+      if (keys.length === 1) {
+        this.protectKey(keys[0])
+        return {}
+      }
+      // One unreadable row must not hide the rest of its batch.
+      return Object.assign({}, ...(await Promise.all(keys.map((key) => this.readJson([key])))))
     }
   }
 
@@ -64,11 +71,11 @@ export class StorageReader {
       await this.storage.removeItem(key)
       runInAction(() => this.quarantinedKeys.add(quarantinedKey))
     } catch {
-      this.protectKeys([key])
+      this.protectKey(key)
     }
   }
 
-  private protectKeys(keys: string[]): void {
-    runInAction(() => keys.forEach((key) => this.protectedKeys.add(key)))
+  private protectKey(key: string): void {
+    runInAction(() => this.protectedKeys.add(key))
   }
 }

@@ -3,7 +3,7 @@ import { types } from "mobx-state-tree"
 import { ATTEMPT_METHODS } from "@core/attempts/attempt"
 import { type IntruderEvent, PHOTO_FAILURES } from "@core/attempts/intruderEvent"
 import { type Drawing, isDrawing, STROKE_MODES, type StrokeMode } from "@core/gesture/drawing"
-import { SAMPLE_COUNT } from "@core/gesture/enrolment"
+import { SAMPLE_COUNT } from "@core/gesture/enrollment"
 import { ALERT_STATUSES } from "@core/mail/mailAlert"
 import { MAIL_FAILURE_KINDS } from "@core/mail/mailFailure"
 

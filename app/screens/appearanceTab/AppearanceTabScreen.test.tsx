@@ -1,6 +1,7 @@
 import { processColor } from "react-native"
 import { fireEvent, screen } from "@testing-library/react-native"
 
+import { durationsMs } from "@/theme"
 import {
   advanceTime,
   drawShape,
@@ -74,7 +75,7 @@ it("passes the portrait lock to the native side", async () => {
 it("returns from the full-screen preview", async () => {
   await openAppearanceTab("Preview", "Close preview")
 
-  await advanceTime(250)
+  await advanceTime(durationsMs.unlock)
 
   expect(screen.getByRole("heading", { name: "Appearance" })).toBeOnTheScreen()
 })

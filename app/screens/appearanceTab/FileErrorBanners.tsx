@@ -19,7 +19,7 @@ export const FileErrorBanners = observer(function FileErrorBanners() {
           tone="warning"
           title={t("wallpaper.unreadableTitle")}
           message={t("wallpaper.unreadableMessage")}
-          action={{ label, onPress: () => navigation.navigate("WallpaperPicker") }}
+          actions={[{ label, onPress: () => navigation.navigate("WallpaperPicker") }]}
         />
       )}
       {event && (
@@ -27,7 +27,7 @@ export const FileErrorBanners = observer(function FileErrorBanners() {
           tone="warning"
           title={t("sounds.unplayableTitle")}
           message={t("sounds.unplayableMessage")}
-          action={{ label, onPress: () => navigation.navigate("SoundPicker", { event }) }}
+          actions={[{ label, onPress: () => navigation.navigate("SoundPicker", { event }) }]}
         />
       )}
     </>

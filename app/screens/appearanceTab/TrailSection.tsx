@@ -12,7 +12,7 @@ import { MAX_TRAIL_WIDTH, MIN_TRAIL_WIDTH } from "@/config/appearance"
 import { useRootStore } from "@/models/helpers/useRootStore"
 import { useServices } from "@/services/useServices"
 import { spacing } from "@/theme"
-import { CUSTOM_COLOR_GRADIENT, TRAIL_COLORS } from "@/theme/wallpapers"
+import { CUSTOM_COLOR_GRADIENT, TRAIL_COLORS } from "@/theme/trailColors"
 import { useContentSize } from "@/utils/useContentSize"
 
 export const TrailSection = observer(function TrailSection() {
@@ -46,7 +46,11 @@ export const TrailSection = observer(function TrailSection() {
                 color={color}
                 isSelected={color === trailColor}
                 onPress={() => updateAppearance({ trailColor: color })}
-              />
+              >
+                {color === trailColor && (
+                  <Icon name="check" size={18} color="onLightFill" weight="bold" />
+                )}
+              </Swatch>
             ))}
             <Swatch
               label={t("appearance.trailSwatch.custom")}

@@ -8,7 +8,7 @@ export function ErrorScreen(): ReactNode {
   return (
     <Screen>
       <EmptyState
-        illustration={{ icon: "shieldWarning" }}
+        illustration={{ icon: "shieldWarning", tone: "warning" }}
         title={t("common.crashTitle")}
         message={t("common.crashMessage")}
       />

@@ -22,13 +22,13 @@ export function GestureCard({ gesture, onPress }: GestureCardProps): ReactNode {
         <GestureThumbnail drawing={gesture.samples[0]} size={80} lineWidth={4} />
       </View>
       <View style={styles.caption}>
-        <View style={styles.texts}>
-          <Text weight="medium">{gesture.name}</Text>
-          <Text variant="caption" color="textSecondary">
-            {t(`gestures.strokeMode.${gesture.strokeMode}`)}
-          </Text>
-        </View>
-        <Icon name="dotsThreeVertical" weight="bold" />
+        <Text weight="medium">{gesture.name}</Text>
+        <Text variant="caption" color="textSecondary">
+          {t(`gestures.strokeMode.${gesture.strokeMode}`)}
+        </Text>
+      </View>
+      <View style={styles.menuIcon}>
+        <Icon name="dotsThreeVertical" color="primary" weight="bold" />
       </View>
     </Touchable>
   )
@@ -46,12 +46,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.lg,
     backgroundColor: colors.primaryTint,
   },
-  caption: {
-    flexGrow: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    padding: spacing.sm,
-    paddingRight: spacing.xxs,
-  },
-  texts: { flex: 1 },
+  caption: { padding: spacing.sm },
+  menuIcon: { position: "absolute", top: spacing.xs, right: spacing.xxs },
 }))

@@ -29,7 +29,7 @@ it.each([
   ["😀".repeat(30), "😀".repeat(30)],
   ["x".repeat(31), "Use 30 characters or fewer."],
   ["   ", "Enter a name."],
-])("answers the new name %j with %j", async (name, expectedText) => {
+])("after renaming to %j, shows %j", async (name, expectedText) => {
   await openManager()
   await pressButtons("Options for Z", "Rename")
 

@@ -5,6 +5,7 @@ import type { UnlockMode } from "@core/attempts/unlockMode"
 import { Button, Sheet, Text } from "@/components/base"
 import { useUnlockModeSetup } from "@/navigators/useUnlockModeSetup"
 
+/** Opens only once the lock is off, so it cannot appear above the lock. */
 export function LockDisabledSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation()
   const setUpUnlockMode = useUnlockModeSetup()

@@ -3,10 +3,10 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import type { Drawing } from "@core/gesture/drawing"
-import { SAMPLE_COUNT } from "@core/gesture/enrolment"
+import { SAMPLE_COUNT } from "@core/gesture/enrollment"
 import { Text } from "@/components/base"
 import { GestureThumbnail } from "@/components/gesture/GestureThumbnail"
-import { createThemedStyles, radius, sizes, spacing } from "@/theme"
+import { createThemedStyles, maxFontScales, radius, sizes, spacing } from "@/theme"
 
 /** Indexed by the number of samples recorded so far. */
 const STEP_NAMES = ["first", "second", "third", "complete"] as const
@@ -44,10 +44,10 @@ export function SampleProgress({ samples }: { samples: Drawing[] }): ReactNode {
   return (
     <View style={styles.row}>
       <View accessible aria-live="polite" style={styles.texts}>
-        <Text variant="header" maxFontSizeMultiplier={1.3}>
+        <Text variant="header" maxFontSizeMultiplier={maxFontScales.small}>
           {t(`recorder.step.${STEP_NAMES[samples.length]}`)}
         </Text>
-        <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.3}>
+        <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={maxFontScales.small}>
           {t("recorder.progress", {
             number: Math.min(samples.length + 1, SAMPLE_COUNT),
             total: SAMPLE_COUNT,

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next"
 import { type Drawing, isTap } from "@core/gesture/drawing"
 import { rateStrength, type Strength } from "@core/gesture/strength"
 import { Icon, ProgressSteps, Sheet, Text, Touchable } from "@/components/base"
-import { sizes, spacing, type Tone } from "@/theme"
+import { maxFontScales, sizes, spacing, type Tone } from "@/theme"
 
 const LEVELS: Record<Strength, { filledCount: number; tone: Tone }> = {
   weak: { filledCount: 1, tone: "error" },
@@ -26,7 +26,11 @@ export function StrengthMeter({ drawing }: { drawing: Drawing | undefined }): Re
   return (
     <>
       <Touchable onPress={() => setIsHelpOpen(true)} style={styles.meter}>
-        <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="secondary"
+          color="textSecondary"
+          maxFontSizeMultiplier={maxFontScales.medium}
+        >
           {t("recorder.strength.label")}
         </Text>
         <Icon name="info" size={18} color="textSecondary" />
@@ -36,7 +40,12 @@ export function StrengthMeter({ drawing }: { drawing: Drawing | undefined }): Re
           tone={tone}
         />
         {strength && (
-          <Text variant="secondary" weight="semiBold" color={tone} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="secondary"
+            weight="semiBold"
+            color={tone}
+            maxFontSizeMultiplier={maxFontScales.medium}
+          >
             {t(`recorder.strength.level.${strength}`)}
           </Text>
         )}

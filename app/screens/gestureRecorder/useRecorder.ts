@@ -7,7 +7,7 @@ import {
   isTap,
   type StrokeMode,
 } from "@core/gesture/drawing"
-import { areSamplesConsistent, SAMPLE_COUNT } from "@core/gesture/enrolment"
+import { areSamplesConsistent, SAMPLE_COUNT } from "@core/gesture/enrollment"
 import { DrawingBuffer } from "@/components/gesture/DrawingBuffer"
 import type { CanvasInput } from "@/components/gesture/GestureCanvas"
 
@@ -51,7 +51,8 @@ export function useRecorder(initialStrokeMode: StrokeMode): Recorder {
   }
 
   function addSample(): Drawing[] | null {
-    if (drawing === null) return null
+    // On a double tap the buffer is already empty, while `drawing` has not been updated yet.
+    if (drawing === null || buffer.isEmpty.get()) return null
     if (isTap(drawing)) {
       resetCanvas("tap")
       return null

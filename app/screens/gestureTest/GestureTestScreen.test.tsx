@@ -13,7 +13,7 @@ async function testShape(shape) {
 it.each([
   ["loops", "Matches “loops”"],
   ["O", "No match"],
-])("answers the shape %s with %j", async (shape, expectedText) => {
+])("for the shape %s, shows %j", async (shape, expectedText) => {
   await testShape(shape)
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen()

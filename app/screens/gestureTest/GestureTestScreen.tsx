@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import type { AttemptResult } from "@core/gesture/attempt"
+import type { GestureResult } from "@core/gesture/gestureAttempt"
 import { Banner, Header, Screen } from "@/components/base"
 import { DrawingLayout } from "@/components/gesture/DrawingLayout"
 import { DrawingPad } from "@/components/gesture/DrawingPad"
@@ -12,7 +12,7 @@ import { useRootStore } from "@/models/helpers/useRootStore"
 export const GestureTestScreen = observer(function GestureTestScreen() {
   const { t } = useTranslation()
   const { gestureStore } = useRootStore()
-  const [result, setResult] = useState<AttemptResult>({ kind: "ignored" })
+  const [result, setResult] = useState<GestureResult>({ kind: "ignored" })
   const { canvasInput, isMismatchShown } = useGestureAttempt(gestureStore.gestures, setResult)
 
   return (
@@ -32,7 +32,7 @@ export const GestureTestScreen = observer(function GestureTestScreen() {
   )
 })
 
-function ResultBanner({ result }: { result: AttemptResult }): ReactNode {
+function ResultBanner({ result }: { result: GestureResult }): ReactNode {
   const { t } = useTranslation()
   switch (result.kind) {
     case "ignored":

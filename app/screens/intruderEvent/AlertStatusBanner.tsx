@@ -5,6 +5,7 @@ import type { IntruderEvent } from "@core/attempts/intruderEvent"
 import { findWorstAlert } from "@core/mail/mailAlert"
 import { Banner } from "@/components/base"
 import { useRootStore } from "@/models/helpers/useRootStore"
+import { useStackNavigation } from "@/navigators/useStackNavigation"
 import { formatTime } from "@/utils/formatDate"
 
 /** Says why the event's e-mail has not been sent, and what happens next. */
@@ -15,6 +16,7 @@ export const AlertStatusBanner = observer(function AlertStatusBanner({
 }) {
   const { t } = useTranslation()
   const { appearanceStore, intruderSettingsStore, mailQueueStore } = useRootStore()
+  const navigation = useStackNavigation()
   const alert = findWorstAlert(event.alerts)
   if (!alert || alert.status === "sent") return null
 
@@ -25,10 +27,13 @@ export const AlertStatusBanner = observer(function AlertStatusBanner({
         tone="error"
         title={t("mail.failedTitle")}
         message={reason}
-        action={{
-          label: t("mail.sendAgain"),
-          onPress: () => mailQueueStore.requeueFailedAlerts(event.id),
-        }}
+        actions={[
+          { label: t("mail.editAccount"), onPress: () => navigation.navigate("MailAccount") },
+          {
+            label: t("mail.sendAgain"),
+            onPress: () => mailQueueStore.requeueFailedAlerts(event.id),
+          },
+        ]}
       />
     )
   }

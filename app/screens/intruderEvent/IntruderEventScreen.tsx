@@ -1,21 +1,18 @@
-import { type ReactNode, useEffect } from "react"
-import { StyleSheet } from "react-native"
+import { useEffect } from "react"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import type { IntruderEvent } from "@core/attempts/intruderEvent"
 import { Banner, DeleteButton, Header, Screen, Text } from "@/components/base"
 import { EmailStatusBadge } from "@/components/intruder/EmailStatusBadge"
-import { IntruderPhoto, PHOTO_ASPECT_RATIO } from "@/components/intruder/IntruderPhoto"
 import { Row, Section } from "@/components/settings"
 import { useRootStore } from "@/models/helpers/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
-import { radius, sizes, spacing } from "@/theme"
 import { formatDay, formatTime } from "@/utils/formatDate"
-import { useContentSize } from "@/utils/useContentSize"
 import { useCurrentTime } from "@/utils/useCurrentTime"
 
 import { AlertStatusBanner } from "./AlertStatusBanner"
+import { PhotoViewer } from "./PhotoViewer"
 
 export const IntruderEventScreen = observer(function IntruderEventScreen({
   navigation,
@@ -23,7 +20,6 @@ export const IntruderEventScreen = observer(function IntruderEventScreen({
 }: ScreenProps<"IntruderEvent">) {
   const { t } = useTranslation()
   const { appearanceStore, intruderLogStore } = useRootStore()
-  const { height } = useContentSize()
   const now = useCurrentTime("minute")
   const { eventId } = route.params
   const event = intruderLogStore.findEvent(eventId)
@@ -36,18 +32,6 @@ export const IntruderEventScreen = observer(function IntruderEventScreen({
   async function deleteEvent(deletedEvent: IntruderEvent): Promise<void> {
     await intruderLogStore.deleteEvents([deletedEvent])
     if (navigation.isFocused()) navigation.goBack()
-  }
-
-  function renderPhoto(path: string): ReactNode {
-    const maxWidth = (height - sizes.row - spacing.md) * PHOTO_ASPECT_RATIO
-    return (
-      <IntruderPhoto
-        key={path}
-        path={path}
-        resizeMode="contain"
-        style={[styles.photo, { maxWidth }]}
-      />
-    )
   }
 
   // A deleted event is absent while its screen animates out.
@@ -65,18 +49,21 @@ export const IntruderEventScreen = observer(function IntruderEventScreen({
     </Header>
   )
 
-  const [firstPhoto, ...laterPhotos] = event.photoPaths.map(renderPhoto)
-  const photoFailure = (event.photoFailure !== null || !firstPhoto) && (
+  const hasPhotos = event.photoPaths.length > 0
+  const photoFailure = (event.photoFailure !== null || !hasPhotos) && (
     <Banner
       tone="warning"
       icon="cameraSlash"
-      title={t(firstPhoto ? "intruderLog.photoMissing" : "intruder.noPhoto")}
-      message={t(`intruder.photoFailure.${event.photoFailure ?? "cameraError"}`)}
+      title={t(hasPhotos ? "intruderLog.photoMissing" : "intruder.noPhoto")}
+      message={t(`intruder.photoFailure.${event.photoFailure ?? "unfinished"}`)}
     />
   )
 
   return (
-    <Screen leading={firstPhoto ?? photoFailure} header={header}>
+    <Screen
+      leading={hasPhotos ? <PhotoViewer key={eventId} paths={event.photoPaths} /> : photoFailure}
+      header={header}
+    >
       <AlertStatusBanner event={event} />
       <Section>
         <Row icon="clock" label={t("intruderLog.time")}>
@@ -94,17 +81,8 @@ export const IntruderEventScreen = observer(function IntruderEventScreen({
           <EmailStatusBadge alerts={event.alerts} />
         </Row>
       </Section>
-      {laterPhotos}
-      {firstPhoto && photoFailure}
+
+      {hasPhotos && photoFailure}
     </Screen>
   )
-})
-
-const styles = StyleSheet.create({
-  photo: {
-    alignSelf: "center",
-    width: "100%",
-    aspectRatio: PHOTO_ASPECT_RATIO,
-    borderRadius: radius.hero,
-  },
 })

@@ -17,7 +17,7 @@ import { useCurrentTime } from "@/utils/useCurrentTime"
 
 type EventListProps = { onOpenEvent: (eventId: string) => void }
 
-/** Each row finds the day boundaries from its neighbours, so a long log needs no grouping pass. */
+/** Each row finds the day boundaries from its neighbors, so a long log needs no grouping pass. */
 export const EventList = observer(function EventList({ onOpenEvent }: EventListProps) {
   const { t } = useTranslation()
   const { appearanceStore, intruderLogStore } = useRootStore()
@@ -64,8 +64,8 @@ export const EventList = observer(function EventList({ onOpenEvent }: EventListP
   )
 })
 
-function isOnSameDay(event: IntruderEvent, neighbour: IntruderEvent | undefined): boolean {
-  return neighbour !== undefined && isSameDay(event.occurredAt, neighbour.occurredAt)
+function isOnSameDay(event: IntruderEvent, neighbor: IntruderEvent | undefined): boolean {
+  return neighbor !== undefined && isSameDay(event.occurredAt, neighbor.occurredAt)
 }
 
 const useStyles = createThemedStyles((colors) => ({

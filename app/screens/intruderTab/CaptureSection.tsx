@@ -24,7 +24,11 @@ export const CaptureSection = observer(function CaptureSection() {
     <>
       <Section
         title={t("intruder.capture")}
-        note={settings.enabled ? undefined : t("intruder.captureOffNote")}
+        note={
+          settings.enabled
+            ? t("intruder.captureNote", { count: settings.threshold })
+            : t("intruder.captureOffNote")
+        }
       >
         <SwitchRow
           icon="camera"

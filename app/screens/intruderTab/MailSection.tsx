@@ -76,7 +76,7 @@ export const MailSection = observer(function MailSection() {
           tone="warning"
           title={t("mail.accountMissingTitle")}
           message={t(isUnreadable ? "mail.accountUnreadableMessage" : "mail.accountMissingMessage")}
-          action={{ label: t("mail.addAccount"), onPress: openAccount }}
+          actions={[{ label: t("mail.addAccount"), onPress: openAccount }]}
         />
       )}
       {recipientRequest && (

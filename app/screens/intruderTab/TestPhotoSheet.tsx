@@ -17,7 +17,7 @@ export function TestPhotoSheet({ onClose }: { onClose: () => void }): ReactNode 
   const frameStyle = [styles.frame, { height: height * 0.45 }]
 
   useEffect(() => {
-    const capture = cameraStore.takeTemporaryPhoto()
+    const capture = cameraStore.captureTemporaryPhoto()
     void capture.then(setPhoto)
     return () => {
       void capture.then(({ path }) => path && cameraStore.discardPhoto(path))

@@ -2,7 +2,7 @@ import { Vibration } from "react-native"
 import { screen } from "@testing-library/react-native"
 import { State } from "react-native-gesture-handler"
 
-import { STROKE_TIMEOUT_MS } from "@core/gesture/attempt"
+import { STROKE_TIMEOUT_MS } from "@core/gesture/gestureAttempt"
 import { createDrawing } from "@dev/samples/drawings"
 import {
   advanceTime,

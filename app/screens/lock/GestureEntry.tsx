@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next"
 import Animated from "react-native-reanimated"
 
 import type { AttemptMethod } from "@core/attempts/attempt"
-import type { AttemptResult } from "@core/gesture/attempt"
+import type { GestureResult } from "@core/gesture/gestureAttempt"
 import { Text } from "@/components/base"
 import { GestureCanvas } from "@/components/gesture/GestureCanvas"
 import { useGestureAttempt } from "@/components/gesture/useGestureAttempt"
@@ -14,7 +14,7 @@ import { LockLayout } from "@/components/lock/LockLayout"
 import { useFailureFeedback } from "@/components/lock/useFailureFeedback"
 import { useRootStore } from "@/models/helpers/useRootStore"
 import { useServices } from "@/services/useServices"
-import { spacing, wallpaperColors } from "@/theme"
+import { maxFontScales, spacing, wallpaperColors } from "@/theme"
 
 import { MethodButton } from "./MethodButton"
 
@@ -28,7 +28,7 @@ export const GestureEntry = observer(function GestureEntry({ onSelectMethod }: G
   const [wasRejected, setWasRejected] = useState(false)
   if (wasRejected && !lockStore.isScreenOn) setWasRejected(false)
 
-  function handleResult(result: AttemptResult): void {
+  function handleResult(result: GestureResult): void {
     const isRejected = unlockStore.submitGesture(result) === "rejected"
     setWasRejected(isRejected)
     if (isRejected) signalFailure(t("lock.wrongGesture"))
@@ -39,7 +39,7 @@ export const GestureEntry = observer(function GestureEntry({ onSelectMethod }: G
 
   const prompt = (
     <Animated.View style={[styles.prompt, shakeStyle]}>
-      <Text weight="medium" isCentered maxFontSizeMultiplier={1.4}>
+      <Text weight="medium" isCentered maxFontSizeMultiplier={maxFontScales.medium}>
         {t(wasRejected ? "lock.wrongGesture" : "lock.drawPrompt")}
       </Text>
     </Animated.View>
@@ -58,7 +58,6 @@ export const GestureEntry = observer(function GestureEntry({ onSelectMethod }: G
         prompt={prompt}
         footer={
           <>
-            {" "}
             {lockStore.activeMethods.includes("timePin") && (
               <MethodButton
                 icon="dotsNine"

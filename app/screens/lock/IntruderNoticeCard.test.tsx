@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native"
 
+import { durationsMs } from "@/theme"
 import { advanceTime, drawShape, pressButtons, turnScreenOffAndOn } from "@test/support/input"
 import { renderLockScreen } from "@test/support/renderApp"
 
@@ -25,7 +26,7 @@ it("totals the attempts of the unseen events only", async () => {
   expect(screen.getByText("Someone tried to unlock your phone (7 attempts)")).toBeOnTheScreen()
 })
 
-it("stays until it is answered", async () => {
+it("has no timeout", async () => {
   await unlockWithEvents()
 
   await advanceTime(60_000)
@@ -41,7 +42,7 @@ it("opens the event on View", async () => {
   expect(screen.getByText("8:35 pm")).toBeOnTheScreen()
 })
 
-it("gives way to the canvas when the phone locks again", async () => {
+it("is replaced by the canvas when the phone locks again", async () => {
   const app = await unlockWithEvents()
 
   await turnScreenOffAndOn(app)
@@ -52,7 +53,7 @@ it("gives way to the canvas when the phone locks again", async () => {
 it("leaves the event for the tab's badge when the notice is off", async () => {
   await unlockWithEvents([{ seen: false }], { notifyOnUnlock: false })
 
-  await advanceTime(250)
+  await advanceTime(durationsMs.unlock)
 
   expect(screen.getByRole("tab", { name: "Intruder, 1 new" })).toBeOnTheScreen()
 })

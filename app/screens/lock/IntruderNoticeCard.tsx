@@ -6,7 +6,7 @@ import { Button, ButtonRow, Text, useAnnouncement } from "@/components/base"
 import { IntruderPhoto } from "@/components/intruder/IntruderPhoto"
 import { useRootStore } from "@/models/helpers/useRootStore"
 import type { IntruderNotice } from "@/models/UnlockStore"
-import { createThemedStyles, radius, spacing } from "@/theme"
+import { createThemedStyles, maxFontScales, radius, spacing } from "@/theme"
 import { formatDayAndTime } from "@/utils/formatDate"
 import { useContentSize } from "@/utils/useContentSize"
 import { useCurrentTime } from "@/utils/useCurrentTime"
@@ -34,11 +34,15 @@ export const IntruderNoticeCard = observer(function IntruderNoticeCard({
           style={isTall ? styles.photo : styles.smallPhoto}
         />
         <View style={styles.texts}>
-          <Text weight="semiBold" maxFontSizeMultiplier={1.3}>
+          <Text weight="semiBold" maxFontSizeMultiplier={maxFontScales.small}>
             {title}
           </Text>
           {event && (
-            <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="secondary"
+              color="textSecondary"
+              maxFontSizeMultiplier={maxFontScales.small}
+            >
               {t("intruder.noticeDetail", {
                 time: formatDayAndTime(event.occurredAt, now, appearanceStore.clock.h24),
                 method: t(`intruder.method.${event.method}`),

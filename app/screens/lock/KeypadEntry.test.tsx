@@ -28,6 +28,16 @@ describe("the time keypad", () => {
     expect(app.device.isLocked).toBe(false)
   })
 
+  it("shows the owner's message", async () => {
+    await renderLockScreen({
+      timePassword: {},
+      settings: { unlockMode: "timePin" },
+      appearance: { message: "If found, call home" },
+    })
+
+    expect(screen.getByText("If found, call home")).toBeOnTheScreen()
+  })
+
   it("lets a digit be corrected", async () => {
     const app = await renderTimeKeypad()
 

@@ -14,13 +14,14 @@ import { COMPACT_HEADER_HEIGHT, LockLayout } from "@/components/lock/LockLayout"
 import { useFailureFeedback } from "@/components/lock/useFailureFeedback"
 import { useRootStore } from "@/models/helpers/useRootStore"
 import { useServices } from "@/services/useServices"
-import { sizes } from "@/theme"
+import { maxFontScales, sizes } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 
 import { MethodButton } from "./MethodButton"
 
 /** One line of text at its largest scale, and the dots. */
 const PROMPT_HEIGHT = 30 + PIN_DOTS_HEIGHT
+const MESSAGE_HEIGHT = 3 * typography.secondary.lineHeight
 
 type KeypadEntryProps = {
   method: "timePin" | "recovery"
@@ -32,7 +33,8 @@ export const KeypadEntry = observer(function KeypadEntry({
   onSelectMethod,
 }: KeypadEntryProps) {
   const { t } = useTranslation()
-  const { lockStore, settingsStore, timePasswordStore, unlockStore } = useRootStore()
+  const { appearanceStore, lockStore, settingsStore, timePasswordStore, unlockStore } =
+    useRootStore()
   const { lock } = useServices()
   const { height, isLandscape } = useContentSize()
   const { shakeStyle, signalFailure } = useFailureFeedback()
@@ -54,15 +56,21 @@ export const KeypadEntry = observer(function KeypadEntry({
   }
 
   const entry = usePinEntry(submitPin, isTimePin ? timePasswordStore.getSubmitLength : undefined)
-  const canDraw = isTimePin && lockStore.activeMethods.includes("gesture")
+  const hasCanvas = lockStore.activeMethods.includes("gesture")
+  const canDraw = isTimePin && hasCanvas
+  // The keypad makes room for the owner's message only when no canvas shows it.
+  const hasMessage = appearanceStore.message !== "" && !hasCanvas
   const portraitReservedHeight =
-    COMPACT_HEADER_HEIGHT + LOCK_FOOTER_HEIGHT + (canDraw ? sizes.touchTarget : 0)
+    COMPACT_HEADER_HEIGHT +
+    LOCK_FOOTER_HEIGHT +
+    (canDraw ? sizes.touchTarget : 0) +
+    (hasMessage ? MESSAGE_HEIGHT : 0)
   const instruction = t(isTimePin ? "lock.enterPin" : "lock.enterRecoveryPin")
 
   const panel = (
     <>
       <Animated.View style={shakeStyle}>
-        <Text weight="medium" isCentered maxFontSizeMultiplier={1.3}>
+        <Text weight="medium" isCentered maxFontSizeMultiplier={maxFontScales.small}>
           {wasRejected && entry.digitCount === 0 ? t("lock.wrongPin") : instruction}
         </Text>
         <PinDots digitCount={entry.digitCount} />
@@ -78,6 +86,7 @@ export const KeypadEntry = observer(function KeypadEntry({
   return (
     <LockLayout
       hasKeypad
+      isMessageHidden={!hasMessage}
       panel={panel}
       footer={
         <>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 
 import { Icon, type IconName, Text, Touchable } from "@/components/base"
-import { createThemedStyles, radius, sizes, spacing } from "@/theme"
+import { createThemedStyles, maxFontScales, radius, sizes, spacing } from "@/theme"
 
 type MethodButtonProps = { icon: IconName; label: string; onPress: () => void }
 
@@ -11,7 +11,7 @@ export function MethodButton({ icon, label, onPress }: MethodButtonProps): React
   return (
     <Touchable onPress={onPress} style={styles.button}>
       <Icon name={icon} size={18} weight="bold" />
-      <Text variant="secondary" weight="medium" maxFontSizeMultiplier={1.4}>
+      <Text variant="secondary" weight="medium" maxFontSizeMultiplier={maxFontScales.medium}>
         {label}
       </Text>
     </Touchable>

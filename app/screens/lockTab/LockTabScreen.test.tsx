@@ -72,7 +72,7 @@ describe("the unlock method", () => {
 it.each([
   [true, "Draw to unlock"],
   [false, "Turn the lock on first."],
-])("answers Lock now with isLockEnabled %s by showing %j", async (isLockEnabled, expectedText) => {
+])("on Lock now with isLockEnabled %s, shows %j", async (isLockEnabled, expectedText) => {
   await renderHome({ isLockEnabled })
 
   await pressButtons("Lock now")
@@ -108,6 +108,12 @@ describe("storage faults", () => {
     await renderHome({ storage: { appearance: "{", "gesture/damaged": "[]" } })
 
     expect(screen.getByText(/check your appearance settings, gestures\./)).toBeOnTheScreen()
+  })
+
+  it("are reported on the Welcome screen when the settings are lost", async () => {
+    await renderHome({ storage: { settings: "{" } })
+
+    expect(screen.getByText(/check your lock settings/)).toBeOnTheScreen()
   })
 
   it("can be dismissed", async () => {

@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next"
 import { Screen, showToast } from "@/components/base"
 import { PermissionBanner } from "@/components/permissions/PermissionBanner"
 import { LinkRow, Section } from "@/components/settings"
+import { StorageBanners } from "@/components/storage/StorageBanners"
 import { useRootStore } from "@/models/helpers/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 import { useServices } from "@/services/useServices"
 
 import { MasterSwitch } from "./MasterSwitch"
 import { SetupChecklist } from "./SetupChecklist"
-import { StorageBanners } from "./StorageBanners"
 import { UnlockMethodSection } from "./UnlockMethodSection"
 
 export const LockTabScreen = observer(function LockTabScreen() {

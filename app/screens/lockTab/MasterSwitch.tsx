@@ -39,6 +39,7 @@ export const MasterSwitch = observer(function MasterSwitch() {
         style={styles.card}
       >
         <Wallpaper source={{ kind: "bundled", name: isEnabled ? "forest" : "mist" }} hasPanel />
+        <View style={styles.outline} />
         <View style={styles.icon}>
           <Icon name={isEnabled ? "shieldCheck" : "shieldSlash"} weight="fill" />
         </View>
@@ -63,6 +64,13 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radius.hero,
     backgroundColor: wallpaperColors.background,
+  },
+  outline: {
+    position: "absolute",
+    inset: 0,
+    borderWidth: 1,
+    borderColor: wallpaperColors.controlBackground,
+    borderRadius: radius.hero,
   },
   icon: {
     alignSelf: "flex-start",

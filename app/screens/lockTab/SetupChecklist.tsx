@@ -11,7 +11,7 @@ import { useUnlockModeSetup } from "@/navigators/useUnlockModeSetup"
 
 export const SetupChecklist = observer(function SetupChecklist() {
   const { t } = useTranslation()
-  const { lockStore, settingsStore } = useRootStore()
+  const { lockStore, recoveryPinStore, settingsStore } = useRootStore()
   const navigation = useStackNavigation()
   const setUpUnlockMode = useUnlockModeSetup()
   const isTimePinMode = settingsStore.unlockMode === "timePin"
@@ -48,7 +48,8 @@ export const SetupChecklist = observer(function SetupChecklist() {
     }
   }
 
-  if (lockStore.missingRequirements.length === 0) return null
+  // When only permissions are missing, their banner is enough.
+  if (recoveryPinStore.isPinSet && lockStore.activeMethods.length > 0) return null
   return (
     <Section title={t("home.setupTitle")}>
       {lockStore.missingRequirements.map(renderRequirement)}

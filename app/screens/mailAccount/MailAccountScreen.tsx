@@ -1,4 +1,3 @@
-import { useState } from "react"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
@@ -8,7 +7,6 @@ import {
   Button,
   DeleteButton,
   Header,
-  IconButton,
   Screen,
   showToast,
   Text,
@@ -20,6 +18,7 @@ import type { ScreenProps } from "@/navigators/routes"
 import { useDiscardGuard } from "@/navigators/useDiscardGuard"
 import { useAsyncAction } from "@/utils/useAsyncAction"
 
+import { PasswordField } from "./PasswordField"
 import { ProviderSelector } from "./ProviderSelector"
 import { ServerFields } from "./ServerFields"
 import { useAccountForm } from "./useAccountForm"
@@ -32,7 +31,6 @@ export const MailAccountScreen = observer(function MailAccountScreen({
   const form = useAccountForm(mailAccountStore.account)
   const { values, errors, updateValues } = form
   const { discardSheet, allowExit } = useDiscardGuard(form.hasChanges)
-  const [isPasswordVisible, setIsPasswordVisible] = useState(false)
   // Until the address is complete, "other" only means that the provider is not yet known.
   const isCustomServer =
     values.provider === "other" &&
@@ -45,10 +43,7 @@ export const MailAccountScreen = observer(function MailAccountScreen({
 
   const [saveAccount, isSaving] = useAsyncAction(async () => {
     const account = form.submitForm()
-    if (!account) {
-      showToast("error", t("mailAccount.invalid"))
-      return
-    }
+    if (!account) return
     try {
       await mailAccountStore.saveAccount(account)
       showToast("success", t("mailAccount.saved"))
@@ -75,7 +70,16 @@ export const MailAccountScreen = observer(function MailAccountScreen({
   return (
     <Screen
       header={header}
-      footer={<Button label={t("common.save")} isBusy={isSaving} onPress={saveAccount} />}
+      footer={
+        <>
+          {form.isRefused && (
+            <Text variant="secondary" weight="medium" color="error" isCentered>
+              {t("mailAccount.invalid")}
+            </Text>
+          )}
+          <Button label={t("common.save")} isBusy={isSaving} onPress={saveAccount} />
+        </>
+      }
     >
       <Text variant="secondary" color="textSecondary">
         {t("mailAccount.introduction")}
@@ -89,23 +93,6 @@ export const MailAccountScreen = observer(function MailAccountScreen({
         error={errors.address && t(`mail.addressError.${errors.address}`)}
         onChangeText={form.updateAddress}
       />
-      <TextField
-        {...VERBATIM_INPUT}
-        label={t("mailAccount.password")}
-        hint={mailAccountStore.account ? t("mailAccount.passwordHint") : undefined}
-        secureTextEntry={!isPasswordVisible}
-        value={values.password}
-        error={errors.password && t(`mailAccount.error.${errors.password}`)}
-        onChangeText={(password) => updateValues({ password })}
-        accessory={
-          <IconButton
-            icon={isPasswordVisible ? "eyeSlash" : "eye"}
-            label={t(isPasswordVisible ? "mailAccount.hidePassword" : "mailAccount.showPassword")}
-            color="textSecondary"
-            onPress={() => setIsPasswordVisible(!isPasswordVisible)}
-          />
-        }
-      />
       {(isCustomServer || values.provider !== "other") && (
         <>
           <ProviderSelector
@@ -115,6 +102,7 @@ export const MailAccountScreen = observer(function MailAccountScreen({
           <Banner tone="primary" message={t(`mailAccount.help.${values.provider}`)} />
         </>
       )}
+      <PasswordField form={form} hasSavedPassword={mailAccountStore.account !== null} />
       {isCustomServer && <ServerFields form={form} />}
       {discardSheet}
     </Screen>

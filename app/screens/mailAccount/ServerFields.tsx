@@ -1,8 +1,10 @@
+import { StyleSheet, View } from "react-native"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import { DEFAULT_PORTS, SMTP_SECURITIES, type SmtpSecurity } from "@core/mail/providers"
-import { SegmentedControl, TextField, VERBATIM_INPUT } from "@/components/base"
+import { SegmentedControl, Text, TextField, VERBATIM_INPUT } from "@/components/base"
+import { spacing } from "@/theme"
 
 import type { AccountForm } from "./useAccountForm"
 
@@ -25,13 +27,18 @@ export function ServerFields({ form }: { form: AccountForm }): ReactNode {
         error={errors.host && t(`mailAccount.error.${errors.host}`)}
         onChangeText={(host) => updateValues({ host })}
       />
-      <SegmentedControl
-        label={t("mailAccount.securityLabel")}
-        options={SMTP_SECURITIES}
-        value={values.security}
-        getOptionLabel={(security) => t(`mailAccount.security.${security}`)}
-        onSelect={selectSecurity}
-      />
+      <View style={styles.field}>
+        <Text variant="secondary" weight="medium">
+          {t("mailAccount.securityLabel")}
+        </Text>
+        <SegmentedControl
+          label={t("mailAccount.securityLabel")}
+          options={SMTP_SECURITIES}
+          value={values.security}
+          getOptionLabel={(security) => t(`mailAccount.security.${security}`)}
+          onSelect={selectSecurity}
+        />
+      </View>
       <TextField
         label={t("mailAccount.port")}
         inputMode="numeric"
@@ -49,3 +56,7 @@ export function ServerFields({ form }: { form: AccountForm }): ReactNode {
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xxs },
+})

@@ -15,6 +15,8 @@ export type AccountForm = {
   /** Empty until the first submit, apart from an address that can never send. */
   errors: SmtpAccountErrors
   hasChanges: boolean
+  /** Whether the form was submitted and still has errors. */
+  isRefused: boolean
   updateValues: (changes: Partial<SmtpAccountForm>) => void
   /** Also follows the address with its provider, unless the owner chose another one. */
   updateAddress: (address: string) => void
@@ -38,6 +40,7 @@ export function useAccountForm(savedAccount: SmtpAccount | null): AccountForm {
   const [hasSubmitted, setHasSubmitted] = useState(false)
   const account = normalizeAccount(values)
   const errors = findAccountErrors(account)
+  const isValid = Object.keys(errors).length === 0
   const immediateErrors = errors.address === "oauthOnly" ? { address: errors.address } : {}
 
   function updateValues(changes: Partial<SmtpAccountForm>): void {
@@ -54,13 +57,14 @@ export function useAccountForm(savedAccount: SmtpAccount | null): AccountForm {
 
   function submitForm(): SmtpAccount | null {
     setHasSubmitted(true)
-    return Object.keys(errors).length === 0 ? account : null
+    return isValid ? account : null
   }
 
   return {
     values,
     errors: hasSubmitted ? errors : immediateErrors,
     hasChanges: !compareShallow(values, initialValues),
+    isRefused: hasSubmitted && !isValid,
     updateValues,
     updateAddress,
     submitForm,

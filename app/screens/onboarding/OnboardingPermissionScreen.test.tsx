@@ -25,7 +25,7 @@ it.each([
 
 it.each([
   ["a restricted setting", ["Is the setting greyed out?"]],
-  ["a permission that is denied for good", ["Not now", "Not now", "Allow camera"]],
+  ["a permission that is permanently denied", ["Not now", "Not now", "Allow camera"]],
 ])("leads to the app info for %s", async (_name, buttonNames) => {
   const app = await renderFirstRun({ arePromptsBlocked: true })
   const openAppInfo = jest.spyOn(app.services.permissions, "openAppInfo")

@@ -6,15 +6,16 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { Button, Text } from "@/components/base"
 import { Flourish } from "@/components/gesture/Flourish"
+import { StorageBanners } from "@/components/storage/StorageBanners"
 import { Dunes } from "@/components/wallpaper/Dunes"
 import type { ScreenProps } from "@/navigators/routes"
 import { PERMISSIONS } from "@/services/permissions/PermissionService"
-import { ColorsContext, spacing, wallpaperColors } from "@/theme"
+import { ColorsContext, maxFontScales, spacing, wallpaperColors } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 
 export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode {
   const { t } = useTranslation()
-  const insets = useSafeAreaInsets()
+  const { top, right, bottom, left } = useSafeAreaInsets()
   const { width, height, isLandscape } = useContentSize()
   const isFocused = useIsFocused()
 
@@ -23,7 +24,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode
       {isFocused && <StatusBar barStyle="light-content" />}
       <Dunes name="forest" />
       <ScrollView
-        style={[styles.screen, insets]}
+        style={[styles.screen, { top, right, bottom, left }]}
         contentContainerStyle={[styles.content, isLandscape && styles.landscapeContent]}
       >
         <View style={styles.logo}>
@@ -36,7 +37,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode
           />
         </View>
         <View style={isLandscape && styles.landscapeTexts}>
-          <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+          {/* An owner whose settings are unreadable starts here again. */}
+          <StorageBanners />
+          <Text role="heading" variant="display" maxFontSizeMultiplier={maxFontScales.medium}>
             {t("common.appName")}
           </Text>
           <Text variant="header" weight="regular" style={styles.tagline}>

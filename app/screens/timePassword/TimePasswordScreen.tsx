@@ -57,6 +57,7 @@ export const TimePasswordScreen = observer(function TimePasswordScreen({
         <SwitchRow
           icon="clock"
           label={t("timePassword.use24h")}
+          description={t("timePassword.use24hDescription")}
           value={draft.use24h}
           onChange={(use24h) => updateDraft({ use24h })}
         />

@@ -35,7 +35,7 @@ export const ConfigErrorBanner = observer(function ConfigErrorBanner({
         digitCount,
         length,
       })}
-      action={kind === "lengthMismatch" ? lengthAction : undefined}
+      actions={kind === "lengthMismatch" ? [lengthAction] : []}
     />
   )
 })

@@ -10,6 +10,7 @@ import { Section, StepperRow, SwitchRow } from "@/components/settings"
 import { TimePinPreview } from "@/components/timePin/TimePinPreview"
 import { useRootStore } from "@/models/helpers/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
+import { useContentSize } from "@/utils/useContentSize"
 import { useCurrentTime } from "@/utils/useCurrentTime"
 
 import { useTimePasswordDraft } from "../timePassword/useTimePasswordDraft"
@@ -21,6 +22,7 @@ export const TimePinBuilderScreen = observer(function TimePinBuilderScreen({
 }: ScreenProps<"TimePinBuilder">) {
   const { t } = useTranslation()
   const savedConfig = useRootStore().timePasswordStore.config ?? INITIAL_TIME_PASSWORD_CONFIG
+  const { isLandscape } = useContentSize()
   const now = useCurrentTime("minute")
   const { draft, updateDraft, saveDraft, discardSheet } = useTimePasswordDraft(
     { ...savedConfig, preset: "custom", use24h: route.params.use24h },
@@ -34,22 +36,24 @@ export const TimePinBuilderScreen = observer(function TimePinBuilderScreen({
     else saveDraft()
   }
 
+  const errorBanner = wasRefused && error && (
+    <ConfigErrorBanner
+      error={error}
+      length={draft.length}
+      onChangeLength={(length) => updateDraft({ length })}
+    />
+  )
+
   const footer = (
     <>
-      {wasRefused && error && (
-        <ConfigErrorBanner
-          error={error}
-          length={draft.length}
-          onChangeLength={(length) => updateDraft({ length })}
-        />
-      )}
+      {!isLandscape && errorBanner}
       <Button label={t("common.save")} onPress={handleSave} />
     </>
   )
 
   return (
     <Screen
-      leading={<TimePinPreview config={draft} />}
+      leading={isLandscape && errorBanner ? errorBanner : <TimePinPreview config={draft} />}
       header={<Header title={t("builder.title")} />}
       footer={footer}
     >
@@ -57,6 +61,11 @@ export const TimePinBuilderScreen = observer(function TimePinBuilderScreen({
       <Section title={t("timePassword.options")}>
         <StepperRow
           label={t("builder.length")}
+          description={
+            error?.kind === "lengthMismatch"
+              ? t("builder.lengthHint", { digitCount: error.digitCount })
+              : undefined
+          }
           value={draft.length}
           min={MIN_PIN_LENGTH}
           max={MAX_PIN_LENGTH}

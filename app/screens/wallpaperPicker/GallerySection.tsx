@@ -8,7 +8,7 @@ import { Dunes } from "@/components/wallpaper/Dunes"
 import { BUNDLED_WALLPAPER_NAMES } from "@/config/appearance"
 import { useRootStore } from "@/models/helpers/useRootStore"
 import { useServices } from "@/services/useServices"
-import { spacing, useColors } from "@/theme"
+import { maxFontScales, spacing, useColors } from "@/theme"
 import { useAsyncAction } from "@/utils/useAsyncAction"
 import { useContentSize } from "@/utils/useContentSize"
 
@@ -75,7 +75,12 @@ export const GallerySection = observer(function GallerySection() {
 
 function Caption({ text }: { text: string }): ReactNode {
   return (
-    <Text variant="secondary" isCentered maxFontSizeMultiplier={1.5} style={styles.caption}>
+    <Text
+      variant="secondary"
+      isCentered
+      maxFontSizeMultiplier={maxFontScales.medium}
+      style={styles.caption}
+    >
       {text}
     </Text>
   )

@@ -4,7 +4,7 @@ import { observer } from "mobx-react-lite"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import { Banner, Grid, Icon, Spinner, Text } from "@/components/base"
+import { Banner, Grid, GRID_CELL_PADDING, Icon, Spinner, Text } from "@/components/base"
 import { useRootStore } from "@/models/helpers/useRootStore"
 import { spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
@@ -13,7 +13,6 @@ import { PhotoCell } from "./PhotoCell"
 import { WallpaperTile } from "./WallpaperTile"
 
 const PLACEHOLDER_COUNT = 8
-const CELL_PADDING = spacing.sm / 2
 
 export const PhotoGrid = observer(function PhotoGrid() {
   const { t } = useTranslation()
@@ -29,7 +28,7 @@ export const PhotoGrid = observer(function PhotoGrid() {
           icon="wifiSlash"
           title={t("unsplash.offline")}
           message={t(failure === "offline" ? "unsplash.pageFailed" : `unsplash.cause.${failure}`)}
-          action={{ label: t("common.tryAgain"), onPress: () => retryPage() }}
+          actions={[{ label: t("common.tryAgain"), onPress: () => retryPage() }]}
         />
       )
     }
@@ -43,8 +42,12 @@ export const PhotoGrid = observer(function PhotoGrid() {
 
   if (photos.length === 0) {
     return (
-      <View style={styles.placeholders}>
-        <Spinner />
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t("common.loading")}
+        style={styles.placeholders}
+      >
         <Grid columnCount={columnCount}>
           {Array.from({ length: PLACEHOLDER_COUNT }, (_, index) => (
             <WallpaperTile key={index}>
@@ -76,8 +79,12 @@ export const PhotoGrid = observer(function PhotoGrid() {
 })
 
 const styles = StyleSheet.create({
-  placeholders: { flex: 1, gap: spacing.md, overflow: "hidden", marginBottom: -spacing.md },
-  list: { flex: 1, marginHorizontal: -CELL_PADDING, marginBottom: -spacing.md },
-  cell: { paddingHorizontal: CELL_PADDING },
-  footer: { paddingHorizontal: CELL_PADDING, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  placeholders: { flex: 1, overflow: "hidden", marginBottom: -spacing.md },
+  list: { flex: 1, marginHorizontal: -GRID_CELL_PADDING, marginBottom: -spacing.md },
+  cell: { paddingHorizontal: GRID_CELL_PADDING },
+  footer: {
+    paddingHorizontal: GRID_CELL_PADDING,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
 })

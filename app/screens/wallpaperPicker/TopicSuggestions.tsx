@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next"
 import { Grid, Icon, Text, Touchable } from "@/components/base"
 import { SectionTitle } from "@/components/settings"
 import { GradientFill } from "@/components/wallpaper/GradientFill"
-import { radius, spacing } from "@/theme"
+import { maxFontScales, radius, spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 
 const TOPICS = [
@@ -32,7 +32,7 @@ export function TopicSuggestions({ onSelect }: { onSelect: (query: string) => vo
           >
             <GradientFill gradient={{ from, to, angle: 135 }} />
             <Icon name={icon} size={28} color="onFill" weight="duotone" />
-            <Text weight="semiBold" color="onFill" maxFontSizeMultiplier={1.15}>
+            <Text weight="semiBold" color="onFill" maxFontSizeMultiplier={maxFontScales.small}>
               {t(`unsplash.topic.${name}`)}
             </Text>
           </Touchable>

@@ -58,7 +58,7 @@ describe("Unsplash", () => {
     ["timeout", "Unsplash took too long to answer."],
     ["forbidden", "Offline – choose from gallery or gradients."],
     ["forbidden", /^The search limit has been reached/],
-  ] as const)("answers the response %s with %s", async (response, expectedText) => {
+  ] as const)("for the response %s, shows %s", async (response, expectedText) => {
     const app = await openSource("Unsplash")
     app.services.wallpaperSearch.response = response
 

@@ -15,18 +15,18 @@ import { GallerySection } from "./GallerySection"
 import { GradientEditor } from "./GradientEditor"
 import { UnsplashSection } from "./UnsplashSection"
 
-const SOURCES = ["gallery", "gradient", "unsplash"] as const
+const TABS = ["gallery", "gradient", "unsplash"] as const
 
 export const WallpaperPickerScreen = observer(function WallpaperPickerScreen() {
   const { t } = useTranslation()
   const { appearanceStore, wallpaperStore } = useRootStore()
   const { isLandscape, isTall } = useContentSize()
-  const [source, setSource] = useState<(typeof SOURCES)[number]>(
+  const [selectedTab, setSelectedTab] = useState<(typeof TABS)[number]>(
     appearanceStore.wallpaperType === "gradient" ? "gradient" : "gallery"
   )
   const [gradient, setGradient] = useState(appearanceStore.gradient)
   const isGradientEdited =
-    source === "gradient" && !compareShallow(gradient, appearanceStore.gradient)
+    selectedTab === "gradient" && !compareShallow(gradient, appearanceStore.gradient)
   const { discardSheet } = useDiscardGuard(isGradientEdited)
 
   function applyGradient(): void {
@@ -34,13 +34,13 @@ export const WallpaperPickerScreen = observer(function WallpaperPickerScreen() {
     showToast("success", t("wallpaper.applied"))
   }
 
-  const sourceControl = (
+  const tabControl = (
     <SegmentedControl
       label={t("wallpaper.sourceLabel")}
-      options={SOURCES}
-      value={source}
+      options={TABS}
+      value={selectedTab}
       getOptionLabel={(option) => t(`wallpaper.source.${option}`)}
-      onSelect={setSource}
+      onSelect={setSelectedTab}
     />
   )
 
@@ -49,24 +49,26 @@ export const WallpaperPickerScreen = observer(function WallpaperPickerScreen() {
       header={
         <>
           <Header title={t("wallpaper.title")}>
-            {isLandscape && <View style={styles.landscapeControl}>{sourceControl}</View>}
+            {isLandscape && <View style={styles.landscapeControl}>{tabControl}</View>}
           </Header>
-          {!isLandscape && <View style={styles.portraitControl}>{sourceControl}</View>}
+          {!isLandscape && <View style={styles.portraitControl}>{tabControl}</View>}
         </>
       }
       leading={
-        source === "gradient" && (
+        selectedTab === "gradient" && (
           <LockMiniature width={isTall ? 136 : 100} wallpaper={{ kind: "gradient", gradient }} />
         )
       }
       footer={
-        source === "gradient" && <Button label={t("wallpaper.apply")} onPress={applyGradient} />
+        selectedTab === "gradient" && (
+          <Button label={t("wallpaper.apply")} onPress={applyGradient} />
+        )
       }
-      isScrollable={source !== "unsplash"}
+      isScrollable={selectedTab !== "unsplash"}
     >
-      {source === "gallery" && <GallerySection />}
-      {source === "gradient" && <GradientEditor gradient={gradient} onChange={setGradient} />}
-      {source === "unsplash" && <UnsplashSection />}
+      {selectedTab === "gallery" && <GallerySection />}
+      {selectedTab === "gradient" && <GradientEditor gradient={gradient} onChange={setGradient} />}
+      {selectedTab === "unsplash" && <UnsplashSection />}
       {discardSheet}
     </Screen>
   )
@@ -74,5 +76,5 @@ export const WallpaperPickerScreen = observer(function WallpaperPickerScreen() {
 
 const styles = StyleSheet.create({
   portraitControl: { marginHorizontal: spacing.md, marginBottom: spacing.sm },
-  landscapeControl: { width: "55%", marginRight: spacing.sm },
+  landscapeControl: { width: "55%", marginRight: spacing.sm, marginVertical: spacing.xs },
 })

@@ -28,3 +28,7 @@ export async function readAccount(secretStore: SecretStore): Promise<SmtpAccount
   if (!SmtpAccountSchema.is(account)) throw new TypeError('The secret "smtpAccount" is unreadable')
   return account
 }
+
+export function removeAccount(secretStore: SecretStore): Promise<void> {
+  return secretStore.removeSecret("smtpAccount")
+}

@@ -1,6 +1,14 @@
-export const PERMISSIONS = ["overlay", "accessibility", "camera", "notifications"] as const
+/** The lock cannot be enabled without these. They are granted in Settings, not in a prompt. */
+export const LOCK_PERMISSIONS = ["overlay", "accessibility"] as const
+type LockPermission = (typeof LOCK_PERMISSIONS)[number]
+
+export const PERMISSIONS = [...LOCK_PERMISSIONS, "camera", "notifications"] as const
 export type Permission = (typeof PERMISSIONS)[number]
 export type PermissionGrants = Record<Permission, boolean>
+
+export function isLockPermission(permission: Permission): permission is LockPermission {
+  return LOCK_PERMISSIONS.some((lockPermission) => lockPermission === permission)
+}
 
 export interface PermissionService {
   getGrants(): Promise<PermissionGrants>

@@ -2,7 +2,7 @@ import { AppState, PermissionsAndroid } from "react-native"
 
 import NativePermissions from "@specs/NativePermissions"
 
-import { PERMISSIONS, type PermissionService } from "./PermissionService"
+import { isLockPermission, PERMISSIONS, type PermissionService } from "./PermissionService"
 
 // Before Android 13 POST_NOTIFICATIONS has no prompt, and its request reports NEVER_ASK_AGAIN.
 const RUNTIME_PERMISSIONS = {
@@ -22,7 +22,7 @@ export const devicePermissionService: PermissionService = {
   },
 
   async requestPermission(permission) {
-    if (permission === "overlay" || permission === "accessibility") {
+    if (isLockPermission(permission)) {
       await NativePermissions.openSettingsPage(permission)
       return { isBlocked: false }
     }

@@ -6,14 +6,14 @@ export const STROKE_TIMEOUT_MS = 800
 
 export type EnrolledGesture = { name: string; strokeMode: StrokeMode; template: Template }
 
-export type AttemptResult =
+export type GestureResult =
   { kind: "match"; gesture: EnrolledGesture } | { kind: "mismatch" } | { kind: "ignored" }
 
 /** Evaluates the drawing when a finger lifts. Returns null while more strokes may follow. */
 export function evaluateStrokeEnd(
   drawing: Drawing,
   gestures: EnrolledGesture[]
-): AttemptResult | null {
+): GestureResult | null {
   if (findExceededLimit(drawing)) return { kind: "mismatch" }
   // Stray taps before it do not stop a stroke from being the first.
   if (!hasOnlyTaps(drawing.slice(0, -1))) return null
@@ -23,7 +23,7 @@ export function evaluateStrokeEnd(
 }
 
 /** Evaluates the drawing once STROKE_TIMEOUT_MS has passed with no touch. */
-export function evaluateTimeout(drawing: Drawing, gestures: EnrolledGesture[]): AttemptResult {
+export function evaluateTimeout(drawing: Drawing, gestures: EnrolledGesture[]): GestureResult {
   return compareDrawing(drawing, filterGestures(gestures, "multi"))
 }
 
@@ -34,7 +34,7 @@ export function evaluateTimeout(drawing: Drawing, gestures: EnrolledGesture[]): 
 export function evaluateCancellation(
   completedStrokes: Drawing,
   gestures: EnrolledGesture[]
-): AttemptResult {
+): GestureResult {
   const wasFirstStrokeRejected =
     filterGestures(gestures, "single").length > 0 && !hasOnlyTaps(completedStrokes)
   return { kind: wasFirstStrokeRejected ? "mismatch" : "ignored" }
@@ -48,7 +48,7 @@ function filterGestures(gestures: EnrolledGesture[], strokeMode: StrokeMode): En
   return gestures.filter((gesture) => gesture.strokeMode === strokeMode)
 }
 
-function compareDrawing(drawing: Drawing, gestures: EnrolledGesture[]): AttemptResult {
+function compareDrawing(drawing: Drawing, gestures: EnrolledGesture[]): GestureResult {
   if (isTap(drawing)) return { kind: "ignored" }
   const templates = gestures.map((gesture) => gesture.template)
   const match = findBestMatch(drawing, templates)

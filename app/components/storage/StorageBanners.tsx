@@ -22,7 +22,9 @@ export const StorageBanners = observer(function StorageBanners() {
           tone="error"
           title={t("storage.writeFailedTitle")}
           message={t("storage.writeFailedMessage")}
-          action={{ label: t("common.tryAgain"), onPress: () => storageStatusStore.flushWrites() }}
+          actions={[
+            { label: t("common.tryAgain"), onPress: () => storageStatusStore.flushWrites() },
+          ]}
         />
       )}
       {protectedKeys.length > 0 && (
@@ -37,10 +39,12 @@ export const StorageBanners = observer(function StorageBanners() {
           tone="error"
           title={t("storage.unreadableTitle")}
           message={t("storage.quarantined", { names: formatCategories(unacknowledgedKeys) })}
-          action={{
-            label: t("common.dismiss"),
-            onPress: () => storageStatusStore.acknowledgeQuarantinedKeys(),
-          }}
+          actions={[
+            {
+              label: t("common.dismiss"),
+              onPress: () => storageStatusStore.acknowledgeQuarantinedKeys(),
+            },
+          ]}
         />
       )}
     </>

@@ -1,5 +1,5 @@
 import { COMMON_SHAPES, createPolyline } from "./commonShapes"
-import { areSamplesConsistent } from "./enrolment"
+import { areSamplesConsistent } from "./enrollment"
 
 const { O, Z } = COMMON_SHAPES
 

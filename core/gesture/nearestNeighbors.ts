@@ -3,7 +3,7 @@ import type { CloudPoint } from "./resampling"
 /** Costs this close are a tie, as in a symmetric drawing. It is far above their rounding error. */
 const TIE_TOLERANCE = 1e-12
 
-export type Neighbours = {
+export type Neighbors = {
   /** For each source point, the index of the nearest target point. */
   indices: number[]
   /** The mean squared feature distance to those target points. */
@@ -14,11 +14,11 @@ export type Neighbours = {
  * Both lists must be sorted by x. Returns null as soon as the cost is known to reach `maxCost`.
  * This is the matcher's inner loop and Hermes inlines no calls, so the distance is written out.
  */
-export function findNearestNeighbours(
+export function findNearestNeighbors(
   sources: CloudPoint[],
   targets: CloudPoint[],
   maxCost: number
-): Neighbours | null {
+): Neighbors | null {
   const targetCount = targets.length
   const maxCostSum = maxCost * sources.length
   const indices: number[] = []

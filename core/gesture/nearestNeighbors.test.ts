@@ -1,6 +1,6 @@
 import { createCloud } from "./cloud"
 import { COMMON_SHAPES } from "./commonShapes"
-import { findNearestNeighbours } from "./nearestNeighbours"
+import { findNearestNeighbors } from "./nearestNeighbors"
 import { computeSum } from "./sum"
 
 function computeExhaustiveCost(sources, targets) {
@@ -16,19 +16,19 @@ describe.each([
   ["spiral", "star"],
   ["verticalLine", "smiley"],
   ["hash", "verticalLine"],
-])("findNearestNeighbours from %s to %s", (sourceName, targetName) => {
+])("findNearestNeighbors from %s to %s", (sourceName, targetName) => {
   const sources = createCloud(COMMON_SHAPES[sourceName]).points
   const targets = createCloud(COMMON_SHAPES[targetName]).points
   const expectedCost = computeExhaustiveCost(sources, targets)
 
   it("returns the cost of an exhaustive search when it is below maxCost", () => {
-    expect(findNearestNeighbours(sources, targets, expectedCost * 1.001).cost).toBeCloseTo(
+    expect(findNearestNeighbors(sources, targets, expectedCost * 1.001).cost).toBeCloseTo(
       expectedCost,
       10
     )
   })
 
   it("returns null when the cost is above maxCost", () => {
-    expect(findNearestNeighbours(sources, targets, expectedCost * 0.999)).toBeNull()
+    expect(findNearestNeighbors(sources, targets, expectedCost * 0.999)).toBeNull()
   })
 })

@@ -1,0 +1,49 @@
+import { TurboModuleRegistry } from "react-native"
+
+import { MailError } from "@core/mail/mailFailure"
+import { SAMPLE_ACCOUNT } from "@dev/samples/sampleOwner"
+
+import { encodeValue } from "../storage/storedFormat"
+
+const nativeMail = { send: jest.fn() }
+
+function sendMessage(storedAccount: string | null = encodeValue(SAMPLE_ACCOUNT)) {
+  // The spec looks its native module up when it is first loaded.
+  jest.spyOn(TurboModuleRegistry, "getEnforcing").mockReturnValue(nativeMail)
+  const { createDeviceMailer } = jest.requireActual("./deviceMailer")
+  return createDeviceMailer({ getSecret: async () => storedAccount }).send(
+    "jo@example.com",
+    "Subject",
+    "Body",
+    null
+  )
+}
+
+it("passes the saved account to the native module", async () => {
+  nativeMail.send.mockResolvedValue(undefined)
+
+  await sendMessage()
+
+  expect(nativeMail.send).toHaveBeenCalledWith(SAMPLE_ACCOUNT, {
+    to: "jo@example.com",
+    subject: "Subject",
+    body: "Body",
+    attachmentPath: null,
+  })
+})
+
+it.each([null, "{"])(
+  "rejects with noAccount when the stored account is %j",
+  async (storedAccount) => {
+    await expect(sendMessage(storedAccount)).rejects.toEqual(new MailError("noAccount"))
+  }
+)
+
+it.each([
+  ["hostNameMismatch", "hostNameMismatch"],
+  ["EUNSPECIFIED", "unknown"],
+] as const)("maps the native code %s to %s", async (code, expectedKind) => {
+  nativeMail.send.mockRejectedValue({ code })
+
+  await expect(sendMessage()).rejects.toEqual(new MailError(expectedKind))
+})

@@ -1,0 +1,31 @@
+import { expect } from "@playwright/test"
+
+import { STROKE_TIMEOUT_MS } from "@core/gesture/gestureAttempt"
+
+import { test } from "../support/fixtures"
+
+test("a dot is added to the drawing", async ({ panel, phone }) => {
+  await panel.loadSampleOwner()
+  await phone.tapButtons("Gestures", "Add gesture")
+  await phone.tapControl("Several strokes", "radio")
+  await phone.drawShape("Z")
+
+  await phone.tapControl("Drawing area", "img")
+
+  // Two strokes, each with its halo.
+  await expect(phone.screen.getByTestId("trail").locator("path")).toHaveCount(4)
+})
+
+test("a stroke that rotation cuts off is not a failure", async ({ page, panel, phone }) => {
+  await page.clock.install()
+  await panel.loadSampleOwner()
+  await phone.tapControl("Lock now")
+  await phone.drawShape("O", { shouldEndTouch: false })
+
+  await page.getByRole("button", { name: "Rotate" }).dispatchEvent("click")
+  await expect(phone.screen.getByTestId("trail").locator("path")).toHaveCount(0)
+  await phone.endTouch()
+  await page.clock.runFor(STROKE_TIMEOUT_MS)
+
+  await expect(phone.getText("Draw to unlock")).toBeVisible()
+})
