@@ -6,7 +6,7 @@ import importSort from "eslint-plugin-simple-import-sort"
 import typescript from "typescript-eslint"
 
 export default defineConfig(
-  globalIgnores(["android", "build", "coverage", "test-results"]),
+  globalIgnores(["android", "build", "coverage"]),
   js.configs.recommended,
   typescript.configs.strict,
   {

@@ -1,29 +1,38 @@
 import { defineConfig } from "@playwright/test"
 import which from "which"
 
-const PORT = Number(process.env.PREVIEW_PORT ?? 4173)
-const VITE_OPTIONS = `--config dev/vite.config.mts --logLevel warn --outDir ../build/preview-${PORT}`
+const DEV_PORT = 4173
+const BUILD_PORT = 4174
+const VITE_OPTIONS = "--config dev/vite.config.mts --logLevel warn"
 
 export default defineConfig({
   fullyParallel: true,
-  outputDir: `build/test-results-${PORT}`,
+  outputDir: "build/test-results",
   reporter: "dot",
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
-    actionTimeout: 20_000,
-    baseURL: `http://localhost:${PORT}`,
+    actionTimeout: 30_000,
+    baseURL: `http://localhost:${BUILD_PORT}`,
     hasTouch: true,
     timezoneId: "Europe/London",
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium") },
   },
+  // The journeys exercise `npm run dev`. The other projects open many pages, and a build is faster.
   projects: [
-    { name: "journeys", testDir: "e2e/journeys", use: { viewport: { width: 1280, height: 900 } } },
+    {
+      name: "journeys",
+      testDir: "e2e/journeys",
+      use: { baseURL: `http://localhost:${DEV_PORT}`, viewport: { width: 1280, height: 900 } },
+    },
+    { name: "accessibility", testDir: "e2e/accessibility" },
     { name: "screenshots", testDir: "e2e/screenshots" },
   ],
-  webServer: {
-    command: `vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS} --port ${PORT} --strictPort`,
-    port: PORT,
-    timeout: 180_000,
-  },
+  webServer: [
+    { command: `npm run dev -- --port ${DEV_PORT}`, port: DEV_PORT },
+    {
+      command: `vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS} --port ${BUILD_PORT}`,
+      port: BUILD_PORT,
+    },
+  ],
 })

@@ -32,9 +32,10 @@ const workletsPlugin: Plugin = {
   },
 }
 
-/** As in Metro, require("image.png") gives an image source and not a module namespace. */
+/** Makes require("image.png") give an image source, as Metro and Vite's dev server do. */
 const requiredImagesPlugin: Plugin = {
   name: "required-images",
+  apply: "build",
   enforce: "pre",
   load: {
     filter: { id: /node_modules.*\.png$/ },
@@ -55,7 +56,7 @@ export default defineConfig(({ mode }) => ({
     tsconfigPaths: true,
   },
   optimizeDeps: {
-    rolldownOptions: { moduleTypes, plugins: [requiredImagesPlugin], resolve: { extensions } },
+    rolldownOptions: { moduleTypes, resolve: { extensions } },
   },
   build: {
     outDir: "../build/preview",

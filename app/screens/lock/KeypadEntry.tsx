@@ -14,7 +14,7 @@ import { COMPACT_HEADER_HEIGHT, LockLayout } from "@/components/lock/LockLayout"
 import { useFailureFeedback } from "@/components/lock/useFailureFeedback"
 import { useRootStore } from "@/models/helpers/useRootStore"
 import { useServices } from "@/services/useServices"
-import { maxFontScales, sizes } from "@/theme"
+import { maxFontScales, sizes, typography } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 
 import { MethodButton } from "./MethodButton"
