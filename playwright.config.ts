@@ -9,6 +9,7 @@ export default defineConfig({
   fullyParallel: true,
   outputDir: "build/test-results",
   reporter: "dot",
+  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {

@@ -1,4 +1,5 @@
 import { readFileSync } from "node:fs"
+import { dirname, join } from "node:path"
 import { fileURLToPath } from "node:url"
 import { transformAsync } from "@babel/core"
 import react from "@vitejs/plugin-react"
@@ -32,17 +33,18 @@ const workletsPlugin: Plugin = {
   },
 }
 
-/** Makes require("image.png") give an image source, as Metro and Vite's dev server do. */
+const REQUIRED_IMAGE_PATTERN = /require\(["'](\.[^"']+\.png)["']\)/g
+
+/** Libraries expect require("image.png") to give an image source, as it does in Metro. */
 const requiredImagesPlugin: Plugin = {
   name: "required-images",
-  apply: "build",
-  enforce: "pre",
-  load: {
-    filter: { id: /node_modules.*\.png$/ },
-    handler: (path) => ({
-      code: `module.exports = "data:image/png;base64,${readFileSync(path, "base64")}"`,
-      moduleType: "js",
-    }),
+  transform: {
+    filter: { id: /node_modules.*\.js$/, code: ".png" },
+    handler: (code, modulePath) =>
+      code.replace(REQUIRED_IMAGE_PATTERN, (_call, imagePath: string) => {
+        const content = readFileSync(join(dirname(modulePath), imagePath), "base64")
+        return `"data:image/png;base64,${content}"`
+      }),
   },
 }
 
@@ -56,7 +58,7 @@ export default defineConfig(({ mode }) => ({
     tsconfigPaths: true,
   },
   optimizeDeps: {
-    rolldownOptions: { moduleTypes, resolve: { extensions } },
+    rolldownOptions: { moduleTypes, plugins: [requiredImagesPlugin], resolve: { extensions } },
   },
   build: {
     outDir: "../build/preview",
