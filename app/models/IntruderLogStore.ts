@@ -82,6 +82,17 @@ export const IntruderLogStoreModel = types
       await Promise.all(Array.from(paths, (path) => fileStore.removeFile(path)))
     }
 
+    /** Rejects, and keeps the events, when a photo cannot be removed: no photo is left unlisted. */
+    async function deleteEvents(events: IntruderEvent[]): Promise<void> {
+      const ids = new Set(events.map((event) => event.id))
+      const removedPaths = new Set(getPhotoPaths(ids))
+      await removePhotos(removedPaths)
+      // A capture in progress can add a photo during the removal.
+      const addedPaths = getPhotoPaths(ids).filter((path) => !removedPaths.has(path))
+      self.removeEvents(ids)
+      await removePhotos(addedPaths)
+    }
+
     return {
       async loadEvent(id: string): Promise<void> {
         const event = await persistence.readEntry(INTRUDER_EVENTS, id)
@@ -90,15 +101,11 @@ export const IntruderLogStoreModel = types
       async loadEvents(): Promise<void> {
         self.completeLoading(await persistence.readEntries(INTRUDER_EVENTS))
       },
-      /** Rejects, and keeps the events, when a photo cannot be removed: no photo is left unlisted. */
-      async deleteEvents(events: IntruderEvent[]): Promise<void> {
-        const ids = new Set(events.map((event) => event.id))
-        const removedPaths = new Set(getPhotoPaths(ids))
-        await removePhotos(removedPaths)
-        // A capture in progress can add a photo during the removal.
-        const addedPaths = getPhotoPaths(ids).filter((path) => !removedPaths.has(path))
-        self.removeEvents(ids)
-        await removePhotos(addedPaths)
+      deleteEvents,
+      async deleteAllEvents(): Promise<void> {
+        await deleteEvents(self.events)
+        // A photo belongs to no event if the process ended before its path was written.
+        await fileStore.removeDirectory("photos")
       },
     }
   })

@@ -38,6 +38,10 @@ export function createFileStore(device: Device): FileStore {
       await simulateBehavior(device, "files")
       deleteFile(path)
     },
+    async removeDirectory(directory) {
+      const paths = Object.keys(device.files).filter((path) => path.startsWith(`/${directory}/`))
+      paths.forEach(deleteFile)
+    },
     getUri: (path) => device.files[path] ?? MISSING_FILE_URI,
   }
 }

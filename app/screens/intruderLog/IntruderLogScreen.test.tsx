@@ -55,6 +55,14 @@ it("deletes every photo on Delete all", async () => {
   expect(Object.keys(app.device.files)).toEqual([])
 })
 
+it("deletes a photo that no event lists on Delete all", async () => {
+  const app = await openLog({ events: [{}], files: { "/photos/unlisted": "a" } })
+
+  await pressButtons("Delete all", "Delete")
+
+  expect(Object.keys(app.device.files)).toEqual([])
+})
+
 it("keeps the records whose photos cannot be deleted", async () => {
   const app = await openLog({ ...TWO_EVENTS, behaviors: { files: "fail" } })
 

@@ -68,7 +68,7 @@ export const IntruderLogScreen = observer(function IntruderLogScreen({
           confirmTitle={t("intruderLog.deleteAllTitle")}
           confirmMessage={t("intruderLog.deleteAllMessage")}
           failureMessage={t("intruderLog.deleteFailed")}
-          onDelete={() => intruderLogStore.deleteEvents(events)}
+          onDelete={intruderLogStore.deleteAllEvents}
         />
       )}
     </Header>

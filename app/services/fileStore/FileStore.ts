@@ -12,6 +12,8 @@ export interface FileStore {
   hasFile(path: string): Promise<boolean>
   /** Also resolves when `path` does not exist. */
   removeFile(path: string): Promise<void>
+  /** Removes every file in `directory`. */
+  removeDirectory(directory: StorageDirectory): Promise<void>
   /** Returns the URI from which an Image loads `path`. */
   getUri(path: string): string
 }

@@ -6,8 +6,12 @@ import { convertPathToUri, getExtension } from "./filePaths"
 import { removeFile } from "./fileRemoval"
 import type { FileStore, StorageDirectory } from "./FileStore"
 
+function getDirectoryPath(directory: StorageDirectory): string {
+  return `${RNFS.DocumentDirectoryPath}/${directory}`
+}
+
 async function importFile(temporaryPath: string, directory: StorageDirectory): Promise<string> {
-  const directoryPath = `${RNFS.DocumentDirectoryPath}/${directory}`
+  const directoryPath = getDirectoryPath(directory)
   const path = `${directoryPath}/${nanoid()}${getExtension(temporaryPath)}`
   try {
     await RNFS.mkdir(directoryPath)
@@ -25,5 +29,6 @@ export const deviceFileStore: FileStore = {
   downloadFile,
   hasFile: (path) => RNFS.exists(path),
   removeFile,
+  removeDirectory: (directory) => removeFile(getDirectoryPath(directory)),
   getUri: convertPathToUri,
 }
