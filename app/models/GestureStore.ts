@@ -13,49 +13,56 @@ export const MAX_GESTURE_NAME_LENGTH = 30
 export type Gesture = StoredGesture & { template: Template }
 
 export const GestureStoreModel = types
-  .model("GestureStore", { storedGestures: types.map(types.frozen<StoredGesture>()) })
+  .model("GestureStore")
   .volatile(() => ({
-    /** Oldest first. It is rebuilt on each change, so that no attempt waits for a template. */
+    /** Oldest first. Templates are built on loading and saving, so no attempt waits for one. */
     gestures: [] as Gesture[],
   }))
   .views((self) => ({
     get isFull(): boolean {
       return self.gestures.length >= MAX_GESTURE_COUNT
     },
+    findGesture(id: string | undefined): Gesture | undefined {
+      return self.gestures.find((gesture) => gesture.id === id)
+    },
   }))
   .actions((self) => {
     const { clock, persistence } = getEnvironment(self)
 
-    function rebuildGestures(): void {
-      self.gestures = [...self.storedGestures.values()]
-        .sort((first, second) => first.createdAt - second.createdAt)
-        .map((gesture) => ({ ...gesture, template: createTemplate(gesture.samples) }))
-    }
-
-    function saveGesture(gesture: StoredGesture): void {
-      self.storedGestures.set(gesture.id, gesture)
-      persistence.writeEntry(GESTURES, gesture)
-      rebuildGestures()
-    }
-
     return {
       restoreGestures(gestures: StoredGesture[]): void {
-        gestures.forEach((gesture) => self.storedGestures.set(gesture.id, gesture))
-        rebuildGestures()
+        self.gestures = gestures
+          .map(attachTemplate)
+          .sort((first, second) => first.createdAt - second.createdAt)
       },
       addGesture(name: string, recording: Recording): void {
         if (self.isFull) throw new RangeError(`gestures.length is limited to ${MAX_GESTURE_COUNT}`)
         const now = clock.getTime()
-        saveGesture({ id: nanoid(), name, ...recording, createdAt: now, updatedAt: now })
+        const gesture = { id: nanoid(), name, ...recording, createdAt: now, updatedAt: now }
+        self.gestures = [...self.gestures, attachTemplate(gesture)]
+        persistence.writeEntry(GESTURES, gesture)
       },
       updateGesture(id: string, changes: { name: string } | Recording): void {
-        const gesture = self.storedGestures.get(id)
-        if (gesture) saveGesture({ ...gesture, ...changes, updatedAt: clock.getTime() })
+        const previousGesture = self.findGesture(id)
+        if (!previousGesture) return
+        const { name, strokeMode, samples, createdAt } = previousGesture
+        const gesture = {
+          id,
+          name,
+          strokeMode,
+          samples,
+          createdAt,
+          updatedAt: clock.getTime(),
+          ...changes,
+        }
+        self.gestures = self.gestures.map((other) =>
+          other.id === id ? attachTemplate(gesture) : other
+        )
+        persistence.writeEntry(GESTURES, gesture)
       },
       removeGesture(id: string): void {
-        self.storedGestures.delete(id)
+        self.gestures = self.gestures.filter((gesture) => gesture.id !== id)
         persistence.removeEntry(GESTURES, id)
-        rebuildGestures()
       },
     }
   })
@@ -66,3 +73,7 @@ export const GestureStoreModel = types
   }))
 
 export type GestureStore = Instance<typeof GestureStoreModel>
+
+function attachTemplate(gesture: StoredGesture): Gesture {
+  return { ...gesture, template: createTemplate(gesture.samples) }
+}

@@ -91,7 +91,7 @@ export const LockStoreModel = types
     }
 
     async function deleteGesture(id: string): Promise<void> {
-      if (!gestureStore.storedGestures.has(id)) return
+      if (!gestureStore.findGesture(id)) return
       const effect = self.gestureDeletionEffect
       if (effect === "switchToTimePin") settingsStore.setUnlockMode("timePin")
       if (effect === "disableLock") await setEnabled(false)

@@ -24,7 +24,7 @@ export const GestureRecorderScreen = observer(function GestureRecorderScreen({
   const { t } = useTranslation()
   const { gestureStore } = useRootStore()
   const { gestureId, targetMode } = route.params
-  const existingGesture = gestureStore.gestures.find((gesture) => gesture.id === gestureId)
+  const existingGesture = gestureStore.findGesture(gestureId)
   const recorder = useRecorder(existingGesture?.strokeMode ?? "single")
   const { strokeMode, samples, drawing, error, isComplete } = recorder
   const { discardSheet, allowExit } = useDiscardGuard(samples.length > 0)
