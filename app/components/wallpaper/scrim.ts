@@ -13,8 +13,8 @@ export function computeScrimOpacities(source: WallpaperSource, hasCenterText: bo
   switch (source.kind) {
     case "bundled": {
       const { sky, dunes } = BUNDLED_WALLPAPERS[source.name]
-      const lightestColor = hasCenterText ? sky[sky.length - 1] : dunes[0]
-      return SCRIM_LOCATIONS.map(() => computeScrimOpacity(lightestColor))
+      const opacity = computeScrimOpacity(hasCenterText ? sky[sky.length - 1] : dunes[0])
+      return SCRIM_LOCATIONS.map(() => opacity)
     }
     case "gradient": {
       const { from, to } = source.gradient

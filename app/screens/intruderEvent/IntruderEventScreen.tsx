@@ -24,10 +24,10 @@ export const IntruderEventScreen = observer(function IntruderEventScreen({
   const { eventId } = route.params
   const event = intruderLogStore.findEvent(eventId)
 
-  useEffect(
-    () => intruderLogStore.updateEvent(eventId, () => ({ seen: true })),
-    [intruderLogStore, eventId]
-  )
+  useEffect(() => {
+    const openedEvent = intruderLogStore.findEvent(eventId)
+    if (openedEvent && !openedEvent.seen) intruderLogStore.markEventsSeen([openedEvent])
+  }, [intruderLogStore, eventId])
 
   async function deleteEvent(deletedEvent: IntruderEvent): Promise<void> {
     await intruderLogStore.deleteEvents([deletedEvent])
