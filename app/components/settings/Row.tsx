@@ -1,9 +1,11 @@
 import { StyleSheet, View } from "react-native"
 import type { ReactNode } from "react"
 
-import { type ColorName, sizes, spacing } from "@/theme"
+import { type ColorName, spacing } from "@/theme"
+import { useIsTextLarge } from "@/utils/useIsTextLarge"
 
 import { Icon, type IconName, Text, Touchable, type TouchableProps } from "../base"
+import { ROW_STYLE } from "./rowStyle"
 
 export type RowLabelProps = {
   label: string
@@ -14,6 +16,8 @@ export type RowLabelProps = {
 
 type RowProps = RowLabelProps &
   Pick<TouchableProps, "role" | "aria-checked" | "aria-busy"> & {
+    /** Follows the label, or moves under it when the text is large. */
+    value?: string
     color?: ColorName
     leading?: ReactNode
     /** Follows the label. */
@@ -26,35 +30,43 @@ export function Row({
   description,
   descriptionLineCount,
   icon,
+  value,
   color,
   leading,
   children,
   onPress,
   ...accessibilityProps
 }: RowProps): ReactNode {
+  const isTextLarge = useIsTextLarge()
+  const subtitle = description ?? (isTextLarge ? value : undefined)
   const content = (
     <>
       {leading}
       {icon && <Icon name={icon} color={color} />}
       <View style={styles.texts}>
         <Text color={color}>{label}</Text>
-        {description !== undefined && (
+        {subtitle !== undefined && (
           <Text variant="secondary" color="textSecondary" numberOfLines={descriptionLineCount}>
-            {description}
+            {subtitle}
           </Text>
         )}
       </View>
+      {value !== undefined && !isTextLarge && (
+        <Text variant="secondary" color="textSecondary" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      )}
       {children}
     </>
   )
 
-  if (!onPress) return <View style={styles.row}>{content}</View>
+  if (!onPress) return <View style={ROW_STYLE}>{content}</View>
   return (
     <Touchable
       {...accessibilityProps}
       feedback="highlight"
       onPress={() => onPress()}
-      style={styles.row}
+      style={ROW_STYLE}
     >
       {content}
     </Touchable>
@@ -62,12 +74,6 @@ export function Row({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
-    minHeight: sizes.row,
-    paddingHorizontal: spacing.md,
-  },
+  value: { maxWidth: "38%", marginLeft: -spacing.xs },
   texts: { flex: 1, paddingVertical: spacing.sm },
 })

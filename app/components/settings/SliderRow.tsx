@@ -2,9 +2,10 @@ import { StyleSheet, View } from "react-native"
 import Slider from "@react-native-community/slider"
 import type { ReactNode } from "react"
 
-import { sizes, spacing, useColors } from "@/theme"
+import { sizes, useColors } from "@/theme"
 
 import { Text } from "../base"
+import { ROW_STYLE } from "./rowStyle"
 
 type SliderRowProps = {
   label: string
@@ -27,7 +28,7 @@ export function SliderRow({
 }: SliderRowProps): ReactNode {
   const colors = useColors()
   return (
-    <View style={styles.row}>
+    <View style={ROW_STYLE}>
       <Text>{label}</Text>
       <Slider
         accessibilityLabel={label}
@@ -50,13 +51,6 @@ export function SliderRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
-    minHeight: sizes.row,
-    paddingHorizontal: spacing.md,
-  },
   slider: { flex: 1, height: sizes.touchTarget },
   value: { minWidth: 36, textAlign: "right" },
 })

@@ -3,7 +3,7 @@ import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import type { IntruderEvent } from "@core/attempts/intruderEvent"
-import { Banner, DeleteButton, Header, Screen, Text } from "@/components/base"
+import { Banner, DeleteButton, Header, Screen } from "@/components/base"
 import { EmailStatusBadge } from "@/components/intruder/EmailStatusBadge"
 import { Row, Section } from "@/components/settings"
 import { useRootStore } from "@/models/helpers/useRootStore"
@@ -66,17 +66,17 @@ export const IntruderEventScreen = observer(function IntruderEventScreen({
     >
       <AlertStatusBanner event={event} />
       <Section>
-        <Row icon="clock" label={t("intruderLog.time")}>
-          <Text color="textSecondary">
-            {formatTime(event.occurredAt, appearanceStore.clock.h24)}
-          </Text>
-        </Row>
-        <Row icon="key" label={t("intruderLog.method")}>
-          <Text color="textSecondary">{t(`intruder.method.${event.method}`)}</Text>
-        </Row>
-        <Row icon="xCircle" label={t("intruderLog.attempts")}>
-          <Text color="textSecondary">{event.attempts}</Text>
-        </Row>
+        <Row
+          icon="clock"
+          label={t("intruderLog.time")}
+          value={formatTime(event.occurredAt, appearanceStore.clock.h24)}
+        />
+        <Row
+          icon="key"
+          label={t("intruderLog.method")}
+          value={t(`intruder.method.${event.method}`)}
+        />
+        <Row icon="xCircle" label={t("intruderLog.attempts")} value={String(event.attempts)} />
         <Row icon="envelopeSimple" label={t("intruderLog.email")}>
           <EmailStatusBadge alerts={event.alerts} />
         </Row>
