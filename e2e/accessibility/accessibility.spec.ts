@@ -34,10 +34,16 @@ function findSmallTargets(page: Page) {
 }
 
 for (const state of SCREEN_STATES) {
-  test(`${state.name} is accessible`, async ({ page }) => {
+  test(`${state.name} has touch targets of 48 dp`, async ({ page }) => {
     await openState(page, state)
 
-    const findings = await findSmallTargets(page)
+    expect(await findSmallTargets(page)).toEqual([])
+  })
+
+  test(`${state.name} has no serious axe violation`, async ({ page }) => {
+    await openState(page, state)
+
+    const findings = []
     for (const theme of THEMES) {
       await setTheme(page, theme)
       findings.push(...(await findSeriousViolations(page)))
