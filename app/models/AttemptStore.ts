@@ -1,8 +1,8 @@
 import { getRoot, type Instance, types } from "mobx-state-tree"
 import pLimit from "p-limit"
 
-import type { AttemptMethod, FailedAttempt } from "@core/attempts/attempt"
-import { computeLockoutDurationMs } from "@core/attempts/lockout"
+import type { AttemptMethod, FailedAttempt } from "@core/unlock/attempt"
+import { computeLockoutDurationMs } from "@core/unlock/lockout"
 
 import type { CaptureStore } from "./CaptureStore"
 import { getEnvironment } from "./helpers/environment"

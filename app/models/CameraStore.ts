@@ -1,7 +1,7 @@
 import { type Instance, types } from "mobx-state-tree"
 import pLimit from "p-limit"
 
-import type { PhotoFailure } from "@core/attempts/intruderEvent"
+import type { PhotoFailure } from "@core/intruder/intruderEvent"
 import { applyTimeout } from "@/services/clock/applyTimeout"
 
 import { getEnvironment } from "./helpers/environment"

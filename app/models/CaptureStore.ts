@@ -1,8 +1,8 @@
 import { getRoot, type Instance, types } from "mobx-state-tree"
 import { nanoid } from "nanoid"
 
-import type { FailedAttempt } from "@core/attempts/attempt"
-import { isWithinEvent } from "@core/attempts/intruderEvent"
+import { isWithinEvent } from "@core/intruder/intruderEvent"
+import type { FailedAttempt } from "@core/unlock/attempt"
 
 import type { CameraStore, PhotoResult } from "./CameraStore"
 import { getEnvironment } from "./helpers/environment"

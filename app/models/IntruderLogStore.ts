@@ -1,6 +1,6 @@
 import { type Instance, types } from "mobx-state-tree"
 
-import type { IntruderEvent } from "@core/attempts/intruderEvent"
+import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import type { MailAlert } from "@core/mail/mailAlert"
 
 import { getEnvironment } from "./helpers/environment"

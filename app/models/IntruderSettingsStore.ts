@@ -1,6 +1,6 @@
 import { type Instance, types } from "mobx-state-tree"
 
-import { MAX_CAPTURE_THRESHOLD, MIN_CAPTURE_THRESHOLD } from "@core/attempts/intruderEvent"
+import { MAX_CAPTURE_THRESHOLD, MIN_CAPTURE_THRESHOLD } from "@core/intruder/intruderEvent"
 import { normalizeAddress } from "@core/mail/address"
 
 import { createIntegerRange } from "./helpers/propertyTypes"

@@ -1,6 +1,6 @@
 import { getRoot, type Instance, types } from "mobx-state-tree"
 
-import { getUnlockMethods, type UnlockMethod, type UnlockMode } from "@core/attempts/unlockMode"
+import { getUnlockMethods, type UnlockMethod, type UnlockMode } from "@core/unlock/unlockMode"
 import type { LockState } from "@/services/lock/LockService"
 import { LOCK_PERMISSIONS } from "@/services/permissions/PermissionService"
 
@@ -9,7 +9,7 @@ import { getEnvironment } from "./helpers/environment"
 import type { PermissionStore } from "./PermissionStore"
 import type { RecoveryPinStore } from "./RecoveryPinStore"
 import type { SettingsStore } from "./SettingsStore"
-import type { TimePasswordStore } from "./TimePasswordStore"
+import type { TimePinStore } from "./TimePinStore"
 
 /** What the lock needs before it can be enabled, in the order that the owner is asked for it. */
 export const LOCK_REQUIREMENTS = ["recoveryPin", "unlockMethod", ...LOCK_PERMISSIONS] as const
@@ -20,7 +20,7 @@ type Dependencies = {
   permissionStore: PermissionStore
   recoveryPinStore: RecoveryPinStore
   settingsStore: SettingsStore
-  timePasswordStore: TimePasswordStore
+  timePinStore: TimePinStore
 }
 
 /** Mirrors the native lock state, and keeps an enabled lock supplied with a working method. */
@@ -38,7 +38,7 @@ export const LockStoreModel = types
 
     function isMethodConfigured(method: UnlockMethod): boolean {
       if (method === "gesture") return root.gestureStore.gestures.length > 0
-      return root.timePasswordStore.config !== null
+      return root.timePinStore.config !== null
     }
 
     return {

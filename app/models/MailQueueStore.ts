@@ -2,7 +2,7 @@ import { getRoot, type Instance, types } from "mobx-state-tree"
 import { nanoid } from "nanoid"
 import pLimit from "p-limit"
 
-import type { IntruderEvent } from "@core/attempts/intruderEvent"
+import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import {
   createAlert,
   isAlertDue,

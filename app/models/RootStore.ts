@@ -21,7 +21,7 @@ import { RecoveryPinStoreModel } from "./RecoveryPinStore"
 import { SettingsStoreModel } from "./SettingsStore"
 import { SoundStoreModel } from "./SoundStore"
 import { StorageStatusStoreModel } from "./StorageStatusStore"
-import { TimePasswordStoreModel } from "./TimePasswordStore"
+import { TimePinStoreModel } from "./TimePinStore"
 import { UnlockStoreModel } from "./UnlockStore"
 import { WallpaperSearchStoreModel } from "./WallpaperSearchStore"
 import { WallpaperStoreModel } from "./WallpaperStore"
@@ -45,7 +45,7 @@ const RootModel = types
     settingsStore: types.optional(SettingsStoreModel, {}),
     soundStore: types.optional(SoundStoreModel, {}),
     storageStatusStore: types.optional(StorageStatusStoreModel, {}),
-    timePasswordStore: types.optional(TimePasswordStoreModel, {}),
+    timePinStore: types.optional(TimePinStoreModel, {}),
     unlockStore: types.optional(UnlockStoreModel, {}),
     wallpaperSearchStore: types.optional(WallpaperSearchStoreModel, {}),
     wallpaperStore: types.optional(WallpaperStoreModel, {}),
@@ -86,7 +86,7 @@ const RootModel = types
     async function loadLockData(): Promise<void> {
       await Promise.all([
         persistence.bindStore("settings", self.settingsStore),
-        persistence.bindStore("timePassword", self.timePasswordStore),
+        persistence.bindStore("timePassword", self.timePinStore),
         persistence.bindStore("attempts", self.attemptStore),
         persistence.bindStore("appearance", self.appearanceStore),
         persistence.bindStore("intruderSettings", self.intruderSettingsStore),

@@ -1,6 +1,6 @@
 import { type Instance, types } from "mobx-state-tree"
 
-import { UNLOCK_MODES, type UnlockMode } from "@core/attempts/unlockMode"
+import { UNLOCK_MODES, type UnlockMode } from "@core/unlock/unlockMode"
 
 export const SettingsStoreModel = types
   .model("SettingsStore", {

@@ -20,7 +20,7 @@ it("ignores input during the unlock animation", async () => {
 })
 
 it("ignores the time PIN in Gesture mode", async () => {
-  const app = await startStores({ timePassword: {} })
+  const app = await startStores({ timePin: {} })
 
   expect(app.unlockStore.submitTimePin("0935")).toBe("ignored")
 })

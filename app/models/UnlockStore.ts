@@ -1,8 +1,8 @@
 import { when } from "mobx"
 import { getRoot, types } from "mobx-state-tree"
 
-import type { AttemptMethod } from "@core/attempts/attempt"
 import type { GestureResult } from "@core/gesture/gestureAttempt"
+import type { AttemptMethod } from "@core/unlock/attempt"
 
 import type { AttemptOutcome, AttemptStore } from "./AttemptStore"
 import { getEnvironment } from "./helpers/environment"
@@ -11,7 +11,7 @@ import type { IntruderSettingsStore } from "./IntruderSettingsStore"
 import type { LockStore } from "./LockStore"
 import type { RecoveryPinStore } from "./RecoveryPinStore"
 import type { SoundStore } from "./SoundStore"
-import type { TimePasswordStore } from "./TimePasswordStore"
+import type { TimePinStore } from "./TimePinStore"
 
 export type IntruderNotice = { latestEventId: string; attemptCount: number }
 
@@ -29,7 +29,7 @@ type Dependencies = {
   lockStore: LockStore
   recoveryPinStore: RecoveryPinStore
   soundStore: SoundStore
-  timePasswordStore: TimePasswordStore
+  timePinStore: TimePinStore
 }
 
 /** Takes the lock screen from an attempt to its dismissal. */
@@ -95,7 +95,7 @@ export const UnlockStoreModel = types
         if (!lockStore.activeMethods.includes("timePin")) return "ignored"
         return submitAttempt(
           "timePin",
-          () => root.timePasswordStore.isPinAccepted(pin) || recoveryPinStore.isPinAccepted(pin)
+          () => root.timePinStore.isPinAccepted(pin) || recoveryPinStore.isPinAccepted(pin)
         )
       },
       submitRecoveryPin(pin: string): AttemptOutcome {

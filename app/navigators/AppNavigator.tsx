@@ -18,7 +18,7 @@ import { PermissionScreen } from "@/screens/permission/PermissionScreen"
 import { PrivacyScreen } from "@/screens/privacy/PrivacyScreen"
 import { RecoveryPinScreen } from "@/screens/recoveryPin/RecoveryPinScreen"
 import { SoundPickerScreen } from "@/screens/soundPicker/SoundPickerScreen"
-import { TimePasswordScreen } from "@/screens/timePassword/TimePasswordScreen"
+import { TimePinScreen } from "@/screens/timePin/TimePinScreen"
 import { TimePinBuilderScreen } from "@/screens/timePinBuilder/TimePinBuilderScreen"
 import { WallpaperPickerScreen } from "@/screens/wallpaperPicker/WallpaperPickerScreen"
 import { useColors } from "@/theme"
@@ -44,7 +44,7 @@ export const AppNavigator = observer(function AppNavigator() {
             <Stack.Screen name="GestureManager" component={GestureManagerScreen} />
             <Stack.Screen name="GestureRecorder" component={GestureRecorderScreen} />
             <Stack.Screen name="GestureTest" component={GestureTestScreen} />
-            <Stack.Screen name="TimePassword" component={TimePasswordScreen} />
+            <Stack.Screen name="TimePin" component={TimePinScreen} />
             <Stack.Screen name="TimePinBuilder" component={TimePinBuilderScreen} />
             <Stack.Screen name="IntruderLog" component={IntruderLogScreen} />
             <Stack.Screen name="IntruderEvent" component={IntruderEventScreen} />

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
-import type { UnlockMode } from "@core/attempts/unlockMode"
+import type { UnlockMode } from "@core/unlock/unlockMode"
 import type { SoundEvent } from "@/config/sounds"
 import type { Permission } from "@/services/permissions/PermissionService"
 
@@ -24,7 +24,7 @@ export type StackRoutes = {
   GestureManager: undefined
   GestureRecorder: SetupParams & { gestureId?: string }
   GestureTest: undefined
-  TimePassword: SetupParams | undefined
+  TimePin: SetupParams | undefined
   TimePinBuilder: SetupParams & { use24h: boolean }
   IntruderLog: undefined
   IntruderEvent: { eventId: string }

@@ -1,6 +1,6 @@
 import { useRoute } from "@react-navigation/native"
 
-import type { UnlockMode } from "@core/attempts/unlockMode"
+import type { UnlockMode } from "@core/unlock/unlockMode"
 import { useRootStore } from "@/models/helpers/useRootStore"
 
 import { useStackNavigation } from "./useStackNavigation"
@@ -21,7 +21,7 @@ export function useUnlockModeSetup(): (targetMode: UnlockMode) => void {
       navigation.popTo("Home", { screen: "LockTab" })
       return
     }
-    const screen = method === "gesture" ? "GestureRecorder" : "TimePassword"
+    const screen = method === "gesture" ? "GestureRecorder" : "TimePin"
     // Back must not return to a recorder that has already saved.
     if (isInRecorder) navigation.replace(screen, { targetMode })
     else navigation.navigate(screen, { targetMode })

@@ -7,7 +7,7 @@ import {
   computeTimePin,
   isTimePinAccepted,
   TIME_PIN_PARTS,
-  type TimePasswordConfig,
+  type TimePinConfig,
 } from "./timePin"
 
 const PREVIEW_DATE = new Date(2027, 0, 8, 21, 35)
@@ -25,7 +25,7 @@ function findError(parts: string, padding: boolean, length: number) {
   return findCustomConfigError(config, PREVIEW_DATE)
 }
 
-function canBeTyped(config: TimePasswordConfig, date: Date) {
+function canBeTyped(config: TimePinConfig, date: Date) {
   const pin = computeTimePin(config, date)
   const fitsKeypad = isPinValid(pin) && pin.length <= computeSubmitLength(config, date)
   return fitsKeypad && isTimePinAccepted(config, pin, date)

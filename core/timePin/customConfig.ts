@@ -1,5 +1,5 @@
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from "../pin/pin"
-import { computeTimePin, type TimePasswordConfig } from "./timePin"
+import { computeTimePin, type TimePinConfig } from "./timePin"
 
 type PinMeasurement = { date: Date; digitCount: number }
 
@@ -8,7 +8,7 @@ export type CustomConfigError =
 
 /** Returns the reason why the builder cannot save `config`, as previewed at `previewDate`. */
 export function findCustomConfigError(
-  config: TimePasswordConfig,
+  config: TimePinConfig,
   previewDate: Date
 ): CustomConfigError | null {
   if (config.parts.every((part) => part === "F")) return { kind: "noTimePart" }
@@ -24,6 +24,6 @@ export function findCustomConfigError(
   return null
 }
 
-function measurePin(config: TimePasswordConfig, date: Date): PinMeasurement {
+function measurePin(config: TimePinConfig, date: Date): PinMeasurement {
   return { date, digitCount: computeTimePin(config, date).length }
 }

@@ -1,13 +1,13 @@
 import {
   computeSubmitLength,
   computeTimePin,
-  INITIAL_TIME_PASSWORD_CONFIG,
+  INITIAL_TIME_PIN_CONFIG,
   isTimePinAccepted,
-  type TimePasswordConfig,
+  type TimePinConfig,
 } from "./timePin"
 
-function createConfig(overrides: Partial<TimePasswordConfig> = {}) {
-  return { ...INITIAL_TIME_PASSWORD_CONFIG, ...overrides }
+function createConfig(overrides: Partial<TimePinConfig> = {}) {
+  return { ...INITIAL_TIME_PIN_CONFIG, ...overrides }
 }
 
 function createDate(time: string) {

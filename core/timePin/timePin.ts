@@ -6,7 +6,7 @@ export const TIME_PIN_PARTS = ["H", "M", "F"] as const
 export type TimePinPart = (typeof TIME_PIN_PARTS)[number]
 
 /** `parts`, `fillerDigit`, `padding` and `length` apply to the "custom" preset only. */
-export type TimePasswordConfig = {
+export type TimePinConfig = {
   preset: FixedPreset | "custom"
   use24h: boolean
   parts: TimePinPart[]
@@ -15,7 +15,7 @@ export type TimePasswordConfig = {
   length: number
 }
 
-export const INITIAL_TIME_PASSWORD_CONFIG: TimePasswordConfig = {
+export const INITIAL_TIME_PIN_CONFIG: TimePinConfig = {
   preset: "normal",
   use24h: false,
   parts: ["H", "M"],
@@ -27,7 +27,7 @@ export const INITIAL_TIME_PASSWORD_CONFIG: TimePasswordConfig = {
 const MINUTE_MS = 60_000
 
 /** Returns the PIN for `date` in the device's time zone. */
-export function computeTimePin(config: TimePasswordConfig, date: Date): string {
+export function computeTimePin(config: TimePinConfig, date: Date): string {
   const hour = padDigits(getHour(config, date))
   const minute = padDigits(date.getMinutes())
   switch (config.preset) {
@@ -47,32 +47,28 @@ export function computeTimePin(config: TimePasswordConfig, date: Date): string {
   }
 }
 
-export function computePartDigits(
-  part: TimePinPart,
-  config: TimePasswordConfig,
-  date: Date
-): string {
+export function computePartDigits(part: TimePinPart, config: TimePinConfig, date: Date): string {
   if (part === "F") return config.fillerDigit.repeat(config.padding ? 2 : 1)
   const value = part === "H" ? getHour(config, date) : date.getMinutes()
   return config.padding ? padDigits(value) : String(value)
 }
 
-export function isTimePinAccepted(config: TimePasswordConfig, pin: string, date: Date): boolean {
+export function isTimePinAccepted(config: TimePinConfig, pin: string, date: Date): boolean {
   return computeAcceptedPins(config, date).includes(pin)
 }
 
 /** Returns the digit count at which the keypad submits: that of the longer accepted PIN. */
-export function computeSubmitLength(config: TimePasswordConfig, date: Date): number {
+export function computeSubmitLength(config: TimePinConfig, date: Date): number {
   return Math.max(...computeAcceptedPins(config, date).map((pin) => pin.length))
 }
 
 /** The previous minute is an instant, so it is correct across midnight and daylight saving. */
-function computeAcceptedPins(config: TimePasswordConfig, date: Date): string[] {
+function computeAcceptedPins(config: TimePinConfig, date: Date): string[] {
   const previousMinute = new Date(date.getTime() - MINUTE_MS)
   return [computeTimePin(config, date), computeTimePin(config, previousMinute)]
 }
 
-function getHour(config: TimePasswordConfig, date: Date): number {
+function getHour(config: TimePinConfig, date: Date): number {
   const is24Hour = config.use24h || config.preset === "h24"
   return is24Hour ? date.getHours() : date.getHours() % 12 || 12
 }

@@ -1,8 +1,8 @@
-import type { IntruderEvent } from "@core/attempts/intruderEvent"
+import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import { createAlert, type MailAlert } from "@core/mail/mailAlert"
 import { PRESET_SERVERS } from "@core/mail/providers"
 import type { SmtpAccount } from "@core/mail/smtpAccount"
-import { INITIAL_TIME_PASSWORD_CONFIG } from "@core/timePin/timePin"
+import { INITIAL_TIME_PIN_CONFIG } from "@core/timePin/timePin"
 import type { RootStore } from "@/models/RootStore"
 
 import { type Device, updateDevice } from "../device"
@@ -74,7 +74,7 @@ export async function loadSampleOwner(rootStore: RootStore, device: Device): Pro
   gestureStore.addGesture("Signature", { strokeMode: "single", samples: createSamples("loops") })
   gestureStore.addGesture("Z", { strokeMode: "single", samples: createSamples("Z") })
   gestureStore.addGesture("Cross", { strokeMode: "multi", samples: createSamples("X") })
-  rootStore.timePasswordStore.setConfig({ ...INITIAL_TIME_PASSWORD_CONFIG, preset: "revAll" })
+  rootStore.timePinStore.setConfig({ ...INITIAL_TIME_PIN_CONFIG, preset: "revAll" })
   settingsStore.setUnlockMode("both")
   settingsStore.completeOnboarding()
   intruderSettingsStore.setEmail("owner@example.com")

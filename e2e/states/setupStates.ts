@@ -8,7 +8,7 @@ function skipSteps(phone: Phone, stepCount: number, ...buttonNames: string[]) {
 }
 
 async function openBuilder(phone: Phone, ...buttonNames: string[]) {
-  await phone.tapControl("Time password")
+  await phone.tapControl("Time PIN")
   await phone.tapControl("Custom", "radio")
   await phone.tapButtons(...buttonNames)
 }
@@ -139,13 +139,13 @@ export const setupStates: ScreenState[] = [
     expectedText: "Paraph couldn’t open",
   },
   {
-    name: "time-password",
-    navigate: (phone) => phone.tapControl("Time password"),
+    name: "time-pin",
+    navigate: (phone) => phone.tapControl("Time PIN"),
     expectedText: /your PIN is/,
   },
   {
-    name: "time-password-options",
-    navigate: (phone) => phone.tapControl("Time password"),
+    name: "time-pin-options",
+    navigate: (phone) => phone.tapControl("Time PIN"),
     expectedText: /previous minute/,
   },
   {

@@ -13,8 +13,8 @@ import {
 /** A change to each kind of stored key. */
 const MUTATIONS = {
   settings: (app: TestApp) => app.settingsStore.setShuffleKeypad(false),
-  timePassword: ({ timePasswordStore }: TestApp) =>
-    timePasswordStore.setConfig({ ...timePasswordStore.config, preset: "swap" }),
+  timePassword: ({ timePinStore }: TestApp) =>
+    timePinStore.setConfig({ ...timePinStore.config, preset: "swap" }),
   attempts: (app: TestApp) => failAttempts(app, 1),
   appearance: (app: TestApp) => app.appearanceStore.updateAppearance({ trailWidth: 9 }),
   intruderSettings: (app: TestApp) => app.intruderSettingsStore.setThreshold(9),
@@ -120,7 +120,7 @@ describe.each(Object.entries(MUTATIONS))("the key %s", (key, mutateValue) => {
   })
 })
 
-it("does not fall back to the Normal preset when the time password is unreadable", async () => {
+it("does not fall back to the Normal preset when the time PIN is unreadable", async () => {
   const app = await loadTestApp(
     createTestApp({ ...formatV1, storage: { ...formatV1.storage, timePassword: "{" } })
   )

@@ -43,7 +43,7 @@ it("unlocks with the stored gesture", async () => {
 })
 
 it.each([
-  ["time password", "09888835"],
+  ["time PIN", "09888835"],
   ["recovery PIN", SAMPLE_RECOVERY_PIN],
 ])("unlocks with the stored %s", async (_name, pin) => {
   const { unlockStore } = await openFixture()

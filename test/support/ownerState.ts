@@ -1,5 +1,5 @@
-import type { IntruderEvent } from "@core/attempts/intruderEvent"
-import { INITIAL_TIME_PASSWORD_CONFIG, type TimePasswordConfig } from "@core/timePin/timePin"
+import type { IntruderEvent } from "@core/intruder/intruderEvent"
+import { INITIAL_TIME_PIN_CONFIG, type TimePinConfig } from "@core/timePin/timePin"
 import { type Appearance, AppearanceStoreModel } from "@/models/AppearanceStore"
 import { IntruderSettingsStoreModel } from "@/models/IntruderSettingsStore"
 import { SettingsStoreModel } from "@/models/SettingsStore"
@@ -16,7 +16,7 @@ export const EMAIL_SETTINGS = { emailEnabled: true, email: "owner@example.com" }
 export type OwnerOptions = Partial<PersistentState> & {
   shapes?: ShapeName[]
   settings?: Parameters<typeof SettingsStoreModel.create>[0]
-  timePassword?: Partial<TimePasswordConfig>
+  timePin?: Partial<TimePinConfig>
   intruderSettings?: Parameters<typeof IntruderSettingsStoreModel.create>[0]
   appearance?: Partial<Appearance>
   events?: Partial<IntruderEvent>[]
@@ -26,7 +26,7 @@ export type OwnerOptions = Partial<PersistentState> & {
 export function createOwnerState({
   shapes = ["Z"],
   settings,
-  timePassword,
+  timePin,
   intruderSettings,
   appearance,
   events = [],
@@ -35,10 +35,7 @@ export function createOwnerState({
 }: OwnerOptions = {}): Partial<PersistentState> {
   const values = [
     ["settings", SettingsStoreModel.create({ isOnboardingComplete: true, ...settings })],
-    [
-      "timePassword",
-      { config: timePassword ? { ...INITIAL_TIME_PASSWORD_CONFIG, ...timePassword } : null },
-    ],
+    ["timePassword", { config: timePin ? { ...INITIAL_TIME_PIN_CONFIG, ...timePin } : null }],
     ["intruderSettings", IntruderSettingsStoreModel.create(intruderSettings)],
     ["appearance", AppearanceStoreModel.create(appearance)],
     ...shapes.map(createGesture).map((gesture) => [`gesture/${gesture.id}`, gesture]),

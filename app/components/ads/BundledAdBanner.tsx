@@ -8,7 +8,7 @@ import { createThemedStyles, maxFontScales, radius, sizes, spacing } from "@/the
 import { Icon, Text, Touchable } from "../base"
 
 const CREATIVES = [
-  { name: "timePin", icon: "clockCountdown", screen: "TimePassword" },
+  { name: "timePin", icon: "clockCountdown", screen: "TimePin" },
   { name: "wallpaper", icon: "image", screen: "WallpaperPicker" },
   { name: "gestures", icon: "scribbleLoop", screen: "GestureManager" },
 ] as const

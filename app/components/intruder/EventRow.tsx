@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import type { IntruderEvent } from "@core/attempts/intruderEvent"
+import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import { spacing } from "@/theme"
 
 import { Badge, Text, Touchable } from "../base"

@@ -2,7 +2,7 @@ import { View } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import { computePartDigits, computeTimePin, type TimePasswordConfig } from "@core/timePin/timePin"
+import { computePartDigits, computeTimePin, type TimePinConfig } from "@core/timePin/timePin"
 import { useRootStore } from "@/models/helpers/useRootStore"
 import { createThemedStyles, radius, spacing } from "@/theme"
 import { formatTime } from "@/utils/formatDate"
@@ -16,7 +16,7 @@ type Tile = { digits: string; caption?: string; isFiller?: boolean }
 export const TimePinPreview = observer(function TimePinPreview({
   config,
 }: {
-  config: TimePasswordConfig
+  config: TimePinConfig
 }) {
   const { t } = useTranslation()
   const { clock } = useRootStore().appearanceStore
@@ -44,12 +44,12 @@ export const TimePinPreview = observer(function TimePinPreview({
   return (
     <View style={styles.card}>
       <Text variant="secondary" color="textSecondary" isCentered>
-        {t("timePassword.previewCaption", { time: formatTime(now, clock.h24) })}
+        {t("timePin.previewCaption", { time: formatTime(now, clock.h24) })}
       </Text>
       <View
         accessible
         role="img"
-        aria-label={t("timePassword.previewLabel", { pin })}
+        aria-label={t("timePin.previewLabel", { pin })}
         style={styles.tiles}
       >
         {tiles.map(({ digits, caption, isFiller }, index) => (
@@ -74,7 +74,7 @@ export const TimePinPreview = observer(function TimePinPreview({
         ))}
       </View>
       <Text variant="caption" color="textSecondary" isCentered isTabular>
-        {t("timePassword.countdown", { seconds: 60 - now.getSeconds() })}
+        {t("timePin.countdown", { seconds: 60 - now.getSeconds() })}
       </Text>
     </View>
   )

@@ -1,5 +1,5 @@
 export const appearance = {
-  miniature: "Miniature of your lock screen",
+  thumbnail: "Thumbnail of your lock screen",
   preview: "Preview",
   closePreview: "Close preview",
   trail: "Gesture trail",
@@ -36,7 +36,7 @@ export const clock = {
   dateStyle: { short: "Short", long: "Long" },
   positionLabel: "Position",
   position: { top: "Top", center: "Centre" },
-  note: "This doesn’t change your time password.",
+  note: "This doesn’t change your time PIN.",
 }
 
 export const color = {

@@ -36,7 +36,7 @@ export const storage = {
     "Paraph couldn’t open your {{names}}. Nothing is lost. Restart your phone to try again.",
   category: {
     settings: "lock settings",
-    timePassword: "time password",
+    timePassword: "time PIN",
     attempts: "count of wrong attempts",
     appearance: "appearance settings",
     intruderSettings: "intruder settings",

@@ -19,7 +19,7 @@ export const home = {
   setup: {
     recoveryPin: "Set a recovery PIN",
     gesture: "Draw your first gesture",
-    timePin: "Choose a time password",
+    timePin: "Choose a time PIN",
     overlay: "Allow display over apps",
     accessibility: "Turn on accessibility",
   },

@@ -7,7 +7,7 @@ import { keypad, lock, recoveryPin } from "./lock"
 import { mail, mailAccount } from "./mail"
 import { onboarding, permissions } from "./onboarding"
 import { privacy } from "./privacy"
-import { builder, timePassword } from "./timePassword"
+import { builder, timePin } from "./timePin"
 
 export const en = {
   ads,
@@ -32,7 +32,7 @@ export const en = {
   recoveryPin,
   sounds,
   storage,
-  timePassword,
+  timePin,
   unsplash,
   wallpaper,
 }

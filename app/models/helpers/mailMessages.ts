@@ -1,6 +1,6 @@
 import { format } from "date-fns/format"
 
-import type { IntruderEvent } from "@core/attempts/intruderEvent"
+import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import { i18n } from "@/i18n"
 
 export type MailMessage = { subject: string; body: string; attachmentPath: string | null }

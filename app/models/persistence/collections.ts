@@ -1,11 +1,11 @@
 import { types } from "mobx-state-tree"
 
-import { ATTEMPT_METHODS } from "@core/attempts/attempt"
-import { type IntruderEvent, PHOTO_FAILURES } from "@core/attempts/intruderEvent"
 import { type Drawing, isDrawing, STROKE_MODES, type StrokeMode } from "@core/gesture/drawing"
 import { SAMPLE_COUNT } from "@core/gesture/enrollment"
+import { type IntruderEvent, PHOTO_FAILURES } from "@core/intruder/intruderEvent"
 import { ALERT_STATUSES } from "@core/mail/mailAlert"
 import { MAIL_FAILURE_KINDS } from "@core/mail/mailFailure"
+import { ATTEMPT_METHODS } from "@core/unlock/attempt"
 
 import { Timestamp } from "../helpers/propertyTypes"
 import type { Collection } from "./Persistence"

@@ -12,7 +12,7 @@ import { useStackNavigation } from "@/navigators/useStackNavigation"
 import { getSoundOptions } from "../soundPicker/soundOptions"
 import { FileErrorBanners } from "./FileErrorBanners"
 import { LockOptionsSection } from "./LockOptionsSection"
-import { MiniatureSection } from "./MiniatureSection"
+import { ThumbnailSection } from "./ThumbnailSection"
 import { TrailSection } from "./TrailSection"
 
 export const AppearanceTabScreen = observer(function AppearanceTabScreen() {
@@ -29,7 +29,7 @@ export const AppearanceTabScreen = observer(function AppearanceTabScreen() {
   return (
     <Screen tabTitle={t("home.tabs.AppearanceTab")}>
       <FileErrorBanners />
-      <MiniatureSection
+      <ThumbnailSection
         transition={{ isExiting: isAnimating, onExited: () => setIsAnimating(false) }}
       />
       <SegmentedSection

@@ -2,7 +2,7 @@ import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { Header, Screen } from "@/components/base"
-import { LockMiniature } from "@/components/lock/LockMiniature"
+import { LockThumbnail } from "@/components/lock/LockThumbnail"
 import { Section, SegmentedSection, SwitchRow } from "@/components/settings"
 import { CLOCK_POSITIONS, type ClockSettings, DATE_STYLES } from "@/config/appearance"
 import { useRootStore } from "@/models/helpers/useRootStore"
@@ -16,7 +16,7 @@ export const ClockSettingsScreen = observer(function ClockSettingsScreen() {
   }
 
   return (
-    <Screen leading={<LockMiniature width={136} />} header={<Header title={t("clock.title")} />}>
+    <Screen leading={<LockThumbnail width={136} />} header={<Header title={t("clock.title")} />}>
       <Section note={t("clock.note")}>
         <SwitchRow
           label={t("clock.h24")}

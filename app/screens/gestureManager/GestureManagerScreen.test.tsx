@@ -49,7 +49,7 @@ it("keeps the lock on when another gesture remains", async () => {
 })
 
 describe("deleting the last gesture in Both", () => {
-  const options = { timePassword: {}, settings: { unlockMode: "both" } }
+  const options = { timePin: {}, settings: { unlockMode: "both" } }
 
   it("says that Time PIN remains", async () => {
     await openManager(options)

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import type { UnlockMode } from "@core/attempts/unlockMode"
+import type { UnlockMode } from "@core/unlock/unlockMode"
 import { Button, Sheet, Text } from "@/components/base"
 import { useUnlockModeSetup } from "@/navigators/useUnlockModeSetup"
 

@@ -59,10 +59,10 @@ export function useRecorder(initialStrokeMode: StrokeMode): Recorder {
     }
     const nextSamples = [...samples, drawing]
     const isLastSample = nextSamples.length === SAMPLE_COUNT
-    const isRefused = isLastSample && !areSamplesConsistent(nextSamples)
-    setSamples(isRefused ? [] : nextSamples)
-    resetCanvas(isRefused ? "inconsistent" : null)
-    return isLastSample && !isRefused ? nextSamples : null
+    const hasValidationErrors = isLastSample && !areSamplesConsistent(nextSamples)
+    setSamples(hasValidationErrors ? [] : nextSamples)
+    resetCanvas(hasValidationErrors ? "inconsistent" : null)
+    return isLastSample && !hasValidationErrors ? nextSamples : null
   }
 
   const canvasInput: CanvasInput = {

@@ -1,7 +1,7 @@
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import type { IntruderEvent } from "@core/attempts/intruderEvent"
+import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import { findWorstAlert } from "@core/mail/mailAlert"
 import { Banner } from "@/components/base"
 import { useRootStore } from "@/models/helpers/useRootStore"

@@ -2,7 +2,7 @@ import { useEffect } from "react"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import type { IntruderEvent } from "@core/attempts/intruderEvent"
+import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import { Banner, DeleteButton, Header, Screen } from "@/components/base"
 import { EmailStatusBadge } from "@/components/intruder/EmailStatusBadge"
 import { Row, Section } from "@/components/settings"

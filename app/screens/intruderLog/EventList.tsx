@@ -5,7 +5,7 @@ import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
-import type { IntruderEvent } from "@core/attempts/intruderEvent"
+import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import { Text } from "@/components/base"
 import { EmailStatusBadge } from "@/components/intruder/EmailStatusBadge"
 import { EventRow } from "@/components/intruder/EventRow"

@@ -2,7 +2,7 @@ import { useState } from "react"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import { MAX_CAPTURE_THRESHOLD, MIN_CAPTURE_THRESHOLD } from "@core/attempts/intruderEvent"
+import { MAX_CAPTURE_THRESHOLD, MIN_CAPTURE_THRESHOLD } from "@core/intruder/intruderEvent"
 import { LinkRow, Section, StepperRow, SwitchRow } from "@/components/settings"
 import { useRootStore } from "@/models/helpers/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"

@@ -13,8 +13,8 @@ import {
 } from "@test/support/input"
 import { renderLockScreen } from "@test/support/renderApp"
 
-function renderTimeKeypad(timePassword = {}, settings = {}) {
-  return renderLockScreen({ timePassword, settings: { unlockMode: "timePin", ...settings } })
+function renderTimeKeypad(timePin = {}, settings = {}) {
+  return renderLockScreen({ timePin, settings: { unlockMode: "timePin", ...settings } })
 }
 
 describe("the time keypad", () => {
@@ -30,7 +30,7 @@ describe("the time keypad", () => {
 
   it("shows the owner's message", async () => {
     await renderLockScreen({
-      timePassword: {},
+      timePin: {},
       settings: { unlockMode: "timePin" },
       appearance: { message: "If found, call home" },
     })
@@ -105,7 +105,7 @@ describe("in Both", () => {
 
 describe("the recovery keypad", () => {
   async function openRecoveryKeypad() {
-    const app = await renderLockScreen({ timePassword: {} })
+    const app = await renderLockScreen({ timePin: {} })
     await pressButtons("Use recovery PIN")
     return app
   }

@@ -3,8 +3,8 @@ import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 import Animated from "react-native-reanimated"
 
-import type { AttemptMethod } from "@core/attempts/attempt"
 import { shuffleKeypadDigits } from "@core/pin/pin"
+import type { AttemptMethod } from "@core/unlock/attempt"
 import { Text } from "@/components/base"
 import { Keypad } from "@/components/keypad/Keypad"
 import { PIN_DOTS_HEIGHT, PinDots } from "@/components/keypad/PinDots"
@@ -33,8 +33,7 @@ export const KeypadEntry = observer(function KeypadEntry({
   onSelectMethod,
 }: KeypadEntryProps) {
   const { t } = useTranslation()
-  const { appearanceStore, lockStore, settingsStore, timePasswordStore, unlockStore } =
-    useRootStore()
+  const { appearanceStore, lockStore, settingsStore, timePinStore, unlockStore } = useRootStore()
   const { lock } = useServices()
   const { height, isLandscape } = useContentSize()
   const { shakeStyle, signalFailure } = useFailureFeedback()
@@ -55,7 +54,7 @@ export const KeypadEntry = observer(function KeypadEntry({
     return firstMethod && { label: t("common.back"), onPress: () => onSelectMethod(firstMethod) }
   }
 
-  const entry = usePinEntry(submitPin, isTimePin ? timePasswordStore.getSubmitLength : undefined)
+  const entry = usePinEntry(submitPin, isTimePin ? timePinStore.getSubmitLength : undefined)
   const hasCanvas = lockStore.activeMethods.includes("gesture")
   const canDraw = isTimePin && hasCanvas
   // The keypad makes room for the owner's message only when no canvas shows it.

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import type { AttemptMethod } from "@core/attempts/attempt"
+import type { AttemptMethod } from "@core/unlock/attempt"
 import { LockFooter } from "@/components/lock/LockFooter"
 import { LockLayout } from "@/components/lock/LockLayout"
 import { LockoutCountdown } from "@/components/lock/LockoutCountdown"

@@ -1,7 +1,7 @@
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import { UNLOCK_MODES } from "@core/attempts/unlockMode"
+import { UNLOCK_MODES } from "@core/unlock/unlockMode"
 import { LinkRow, SegmentedSection } from "@/components/settings"
 import { useRootStore } from "@/models/helpers/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
@@ -9,10 +9,10 @@ import { useUnlockModeSetup } from "@/navigators/useUnlockModeSetup"
 
 export const UnlockMethodSection = observer(function UnlockMethodSection() {
   const { t } = useTranslation()
-  const { gestureStore, recoveryPinStore, settingsStore, timePasswordStore } = useRootStore()
+  const { gestureStore, recoveryPinStore, settingsStore, timePinStore } = useRootStore()
   const navigation = useStackNavigation()
   const setUpUnlockMode = useUnlockModeSetup()
-  const { config } = timePasswordStore
+  const { config } = timePinStore
 
   return (
     <SegmentedSection
@@ -30,9 +30,9 @@ export const UnlockMethodSection = observer(function UnlockMethodSection() {
       />
       <LinkRow
         icon="clock"
-        label={t("timePassword.title")}
-        value={t(config ? `timePassword.preset.${config.preset}` : "common.notSet")}
-        onPress={() => navigation.navigate("TimePassword")}
+        label={t("timePin.title")}
+        value={t(config ? `timePin.preset.${config.preset}` : "common.notSet")}
+        onPress={() => navigation.navigate("TimePin")}
       />
       <LinkRow
         icon="key"

@@ -72,7 +72,7 @@ export const MailAccountScreen = observer(function MailAccountScreen({
       header={header}
       footer={
         <>
-          {form.isRefused && (
+          {form.hasValidationErrors && (
             <Text variant="secondary" weight="medium" color="error" isCentered>
               {t("mailAccount.invalid")}
             </Text>

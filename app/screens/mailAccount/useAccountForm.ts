@@ -16,7 +16,7 @@ export type AccountForm = {
   errors: SmtpAccountErrors
   hasChanges: boolean
   /** Whether the form was submitted and still has errors. */
-  isRefused: boolean
+  hasValidationErrors: boolean
   updateValues: (changes: Partial<SmtpAccountForm>) => void
   /** Also follows the address with its provider, unless the owner chose another one. */
   updateAddress: (address: string) => void
@@ -64,7 +64,7 @@ export function useAccountForm(savedAccount: SmtpAccount | null): AccountForm {
     values,
     errors: hasSubmitted ? errors : immediateErrors,
     hasChanges: !compareShallow(values, initialValues),
-    isRefused: hasSubmitted && !isValid,
+    hasValidationErrors: hasSubmitted && !isValid,
     updateValues,
     updateAddress,
     submitForm,

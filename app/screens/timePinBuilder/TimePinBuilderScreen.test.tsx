@@ -5,7 +5,7 @@ import { renderHome } from "@test/support/renderApp"
 
 async function editPattern(...buttonNames: string[]) {
   const app = await renderHome()
-  await pressButtons("Time password")
+  await pressButtons("Time PIN")
   await pressControl("radio", "Custom")
   await pressButtons(...buttonNames)
   return app
@@ -36,5 +36,5 @@ it.each([
 it("offers the length that makes the pattern valid", async () => {
   const app = await editPattern("Add Filler", "Save", "Use 6", "Save")
 
-  expect(app.timePasswordStore.config).toMatchObject({ parts: ["H", "M", "F"], length: 6 })
+  expect(app.timePinStore.config).toMatchObject({ parts: ["H", "M", "F"], length: 6 })
 })

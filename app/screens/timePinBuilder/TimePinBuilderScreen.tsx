@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next"
 
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from "@core/pin/pin"
 import { findCustomConfigError } from "@core/timePin/customConfig"
-import { INITIAL_TIME_PASSWORD_CONFIG } from "@core/timePin/timePin"
+import { INITIAL_TIME_PIN_CONFIG } from "@core/timePin/timePin"
 import { Button, Header, Screen } from "@/components/base"
 import { Section, StepperRow, SwitchRow } from "@/components/settings"
 import { TimePinPreview } from "@/components/timePin/TimePinPreview"
@@ -13,7 +13,7 @@ import type { ScreenProps } from "@/navigators/routes"
 import { useContentSize } from "@/utils/useContentSize"
 import { useCurrentTime } from "@/utils/useCurrentTime"
 
-import { useTimePasswordDraft } from "../timePassword/useTimePasswordDraft"
+import { useTimePinDraft } from "../timePin/useTimePinDraft"
 import { ConfigErrorBanner } from "./ConfigErrorBanner"
 import { PartsEditor } from "./PartsEditor"
 
@@ -21,10 +21,10 @@ export const TimePinBuilderScreen = observer(function TimePinBuilderScreen({
   route,
 }: ScreenProps<"TimePinBuilder">) {
   const { t } = useTranslation()
-  const savedConfig = useRootStore().timePasswordStore.config ?? INITIAL_TIME_PASSWORD_CONFIG
+  const savedConfig = useRootStore().timePinStore.config ?? INITIAL_TIME_PIN_CONFIG
   const { isLandscape } = useContentSize()
   const now = useCurrentTime("minute")
-  const { draft, updateDraft, saveDraft, discardSheet } = useTimePasswordDraft(
+  const { draft, updateDraft, saveDraft, discardSheet } = useTimePinDraft(
     { ...savedConfig, preset: "custom", use24h: route.params.use24h },
     route.params.targetMode
   )
@@ -58,7 +58,7 @@ export const TimePinBuilderScreen = observer(function TimePinBuilderScreen({
       footer={footer}
     >
       <PartsEditor parts={draft.parts} onChange={(parts) => updateDraft({ parts })} />
-      <Section title={t("timePassword.options")}>
+      <Section title={t("timePin.options")}>
         <StepperRow
           label={t("builder.length")}
           description={
@@ -85,7 +85,7 @@ export const TimePinBuilderScreen = observer(function TimePinBuilderScreen({
           onChange={(padding) => updateDraft({ padding })}
         />
         <SwitchRow
-          label={t("timePassword.use24h")}
+          label={t("timePin.use24h")}
           value={draft.use24h}
           onChange={(use24h) => updateDraft({ use24h })}
         />

@@ -5,7 +5,7 @@ import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { Button, Header, Screen, SegmentedControl, showToast } from "@/components/base"
-import { LockMiniature } from "@/components/lock/LockMiniature"
+import { LockThumbnail } from "@/components/lock/LockThumbnail"
 import { useRootStore } from "@/models/helpers/useRootStore"
 import { useDiscardGuard } from "@/navigators/useDiscardGuard"
 import { spacing } from "@/theme"
@@ -56,7 +56,7 @@ export const WallpaperPickerScreen = observer(function WallpaperPickerScreen() {
       }
       leading={
         selectedTab === "gradient" && (
-          <LockMiniature width={isTall ? 136 : 100} wallpaper={{ kind: "gradient", gradient }} />
+          <LockThumbnail width={isTall ? 136 : 100} wallpaper={{ kind: "gradient", gradient }} />
         )
       }
       footer={

@@ -1,6 +1,6 @@
 import type { ComponentType } from "react"
 
-export type PromotedScreen = "TimePassword" | "WallpaperPicker" | "GestureManager"
+export type PromotedScreen = "TimePin" | "WallpaperPicker" | "GestureManager"
 
 export type AdBannerProps = {
   /** The index of the Home tab that shows the banner. */

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import { LockMiniature, type MiniatureTransition } from "@/components/lock/LockMiniature"
+import { LockThumbnail, type ThumbnailTransition } from "@/components/lock/LockThumbnail"
 import { LinkRow, Section } from "@/components/settings"
 import { UnsplashCreditLinks } from "@/components/wallpaper/UnsplashCreditLinks"
 import { useRootStore } from "@/models/helpers/useRootStore"
@@ -11,7 +11,7 @@ import { spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 import { useIsTextLarge } from "@/utils/useIsTextLarge"
 
-/** Below this width, the rows beside the miniature have no room for icons. */
+/** Below this width, the rows beside the thumbnail have no room for icons. */
 const MIN_WIDTH_FOR_ICONS = 360
 
 const LINKS = [
@@ -20,11 +20,11 @@ const LINKS = [
   { screen: "LockPreview", icon: "eye", labelKey: "appearance.preview" },
 ] as const
 
-type MiniatureSectionProps = { transition: MiniatureTransition }
+type ThumbnailSectionProps = { transition: ThumbnailTransition }
 
-export const MiniatureSection = observer(function MiniatureSection({
+export const ThumbnailSection = observer(function ThumbnailSection({
   transition,
-}: MiniatureSectionProps) {
+}: ThumbnailSectionProps) {
   const { t } = useTranslation()
   const { unsplashCredit } = useRootStore().appearanceStore
   const navigation = useStackNavigation()
@@ -34,7 +34,7 @@ export const MiniatureSection = observer(function MiniatureSection({
   return (
     <Section>
       <View style={styles.row}>
-        <LockMiniature width={96} transition={transition} />
+        <LockThumbnail width={96} transition={transition} />
         <View style={styles.links}>
           <Section>
             {LINKS.map(({ screen, icon, labelKey }) => (

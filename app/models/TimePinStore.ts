@@ -6,7 +6,7 @@ import {
   FIXED_PRESETS,
   isTimePinAccepted,
   TIME_PIN_PARTS,
-  type TimePasswordConfig,
+  type TimePinConfig,
 } from "@core/timePin/timePin"
 
 import { getEnvironment } from "./helpers/environment"
@@ -23,10 +23,10 @@ const ConfigSchema = types.model({
   length: createIntegerRange(MIN_PIN_LENGTH, MAX_PIN_LENGTH),
 })
 
-export const TimePasswordStoreModel = types
-  .model("TimePasswordStore", {
+export const TimePinStoreModel = types
+  .model("TimePinStore", {
     /** It has no default: a rule that the owner has not saved must never unlock. */
-    config: types.maybeNull(createFrozenType<TimePasswordConfig>(ConfigSchema)),
+    config: types.maybeNull(createFrozenType<TimePinConfig>(ConfigSchema)),
   })
   .views((self) => {
     const { clock } = getEnvironment(self)
@@ -43,9 +43,9 @@ export const TimePasswordStoreModel = types
     }
   })
   .actions((self) => ({
-    setConfig(config: TimePasswordConfig): void {
+    setConfig(config: TimePinConfig): void {
       self.config = config
     },
   }))
 
-export type TimePasswordStore = Instance<typeof TimePasswordStoreModel>
+export type TimePinStore = Instance<typeof TimePinStoreModel>

@@ -5,7 +5,7 @@ import { renderHome } from "@test/support/renderApp"
 
 async function openScreen() {
   const app = await renderHome()
-  await pressButtons("Time password")
+  await pressButtons("Time PIN")
   return app
 }
 
@@ -39,7 +39,7 @@ it("saves nothing when the owner discards a change", async () => {
 
   await pressButtons("Back", "Discard")
 
-  expect(screen.getByRole("button", { name: "Time password" })).toHaveTextContent(/Not set/)
+  expect(screen.getByRole("button", { name: "Time PIN" })).toHaveTextContent(/Not set/)
 })
 
 it("saves a custom pattern over an unsaved preset without asking", async () => {
@@ -49,5 +49,5 @@ it("saves a custom pattern over an unsaved preset without asking", async () => {
 
   await pressButtons("Save")
 
-  expect(screen.getByRole("button", { name: "Time password" })).toHaveTextContent(/Custom/)
+  expect(screen.getByRole("button", { name: "Time PIN" })).toHaveTextContent(/Custom/)
 })

@@ -1,5 +1,5 @@
 import type { MailAlert } from "../mail/mailAlert"
-import type { AttemptMethod } from "./attempt"
+import type { AttemptMethod } from "../unlock/attempt"
 
 export const MIN_CAPTURE_THRESHOLD = 1
 export const MAX_CAPTURE_THRESHOLD = 10

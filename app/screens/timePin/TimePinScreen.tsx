@@ -1,7 +1,7 @@
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import { computeTimePin, FIXED_PRESETS, INITIAL_TIME_PASSWORD_CONFIG } from "@core/timePin/timePin"
+import { computeTimePin, FIXED_PRESETS, INITIAL_TIME_PIN_CONFIG } from "@core/timePin/timePin"
 import { Button, Header, Icon, Screen, Text } from "@/components/base"
 import { RadioRow, Section, SwitchRow } from "@/components/settings"
 import { TimePinPreview } from "@/components/timePin/TimePinPreview"
@@ -9,32 +9,32 @@ import { useRootStore } from "@/models/helpers/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
 import { useCurrentTime } from "@/utils/useCurrentTime"
 
-import { useTimePasswordDraft } from "./useTimePasswordDraft"
+import { useTimePinDraft } from "./useTimePinDraft"
 
-export const TimePasswordScreen = observer(function TimePasswordScreen({
+export const TimePinScreen = observer(function TimePinScreen({
   navigation,
   route,
-}: ScreenProps<"TimePassword">) {
+}: ScreenProps<"TimePin">) {
   const { t } = useTranslation()
-  const { settingsStore, timePasswordStore } = useRootStore()
+  const { settingsStore, timePinStore } = useRootStore()
   const now = useCurrentTime("minute")
   const targetMode = route.params?.targetMode
-  const { draft, updateDraft, saveDraft, discardSheet } = useTimePasswordDraft(
-    timePasswordStore.config ?? INITIAL_TIME_PASSWORD_CONFIG,
+  const { draft, updateDraft, saveDraft, discardSheet } = useTimePinDraft(
+    timePinStore.config ?? INITIAL_TIME_PIN_CONFIG,
     targetMode
   )
 
   return (
     <Screen
       leading={<TimePinPreview config={draft} />}
-      header={<Header title={t("timePassword.title")} />}
+      header={<Header title={t("timePin.title")} />}
       footer={<Button label={t("common.save")} onPress={saveDraft} />}
     >
-      <Section title={t("timePassword.pattern")}>
+      <Section title={t("timePin.pattern")}>
         {FIXED_PRESETS.map((preset) => (
           <RadioRow
             key={preset}
-            label={t(`timePassword.preset.${preset}`)}
+            label={t(`timePin.preset.${preset}`)}
             isSelected={draft.preset === preset}
             onPress={() => updateDraft({ preset })}
           >
@@ -44,7 +44,7 @@ export const TimePasswordScreen = observer(function TimePasswordScreen({
           </RadioRow>
         ))}
         <RadioRow
-          label={t("timePassword.preset.custom")}
+          label={t("timePin.preset.custom")}
           isSelected={draft.preset === "custom"}
           onPress={() =>
             navigation.navigate("TimePinBuilder", { targetMode, use24h: draft.use24h })
@@ -53,18 +53,18 @@ export const TimePasswordScreen = observer(function TimePasswordScreen({
           <Icon name="caretRight" size={18} color="textSecondary" />
         </RadioRow>
       </Section>
-      <Section title={t("timePassword.options")} note={t("timePassword.note")}>
+      <Section title={t("timePin.options")} note={t("timePin.note")}>
         <SwitchRow
           icon="clock"
-          label={t("timePassword.use24h")}
-          description={t("timePassword.use24hDescription")}
+          label={t("timePin.use24h")}
+          description={t("timePin.use24hDescription")}
           value={draft.use24h}
           onChange={(use24h) => updateDraft({ use24h })}
         />
         <SwitchRow
           icon="shuffle"
-          label={t("timePassword.shuffle")}
-          description={t("timePassword.shuffleDescription")}
+          label={t("timePin.shuffle")}
+          description={t("timePin.shuffleDescription")}
           value={settingsStore.shuffleKeypad}
           onChange={settingsStore.setShuffleKeypad}
         />

@@ -1,5 +1,5 @@
-export const timePassword = {
-  title: "Time password",
+export const timePin = {
+  title: "Time PIN",
   previewCaption: "At {{time}} your PIN is",
   previewLabel: "PIN {{pin}}",
   countdown: "Changes in {{seconds}} s",
@@ -19,7 +19,7 @@ export const timePassword = {
   shuffle: "Shuffle keypad",
   shuffleDescription: "Against onlookers and smudges",
   note: "The previous minute’s PIN works too.",
-  saved: "Time password saved",
+  saved: "Time PIN saved",
   savedUnused: "Saved. Choose Time PIN or Both to unlock with it.",
 }
 

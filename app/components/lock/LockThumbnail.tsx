@@ -10,24 +10,24 @@ import { radius, wallpaperColors } from "@/theme"
 import { LockPreview } from "./LockPreview"
 import { UnlockTransition } from "./UnlockTransition"
 
-/** The miniature is the lock screen of a phone this size, scaled down. */
+/** The thumbnail is the lock screen of a phone this size, scaled down. */
 const FRAME = { x: 0, y: 0, width: 320, height: 590 }
 const INSETS = { top: 24, right: 0, bottom: 24, left: 0 }
 
-export type MiniatureTransition = { isExiting: boolean; onExited: () => void }
+export type ThumbnailTransition = { isExiting: boolean; onExited: () => void }
 
-type LockMiniatureProps = {
+type LockThumbnailProps = {
   width: number
   wallpaper?: WallpaperSource
   /** Plays the unlock animation. */
-  transition?: MiniatureTransition
+  transition?: ThumbnailTransition
 }
 
-export const LockMiniature = observer(function LockMiniature({
+export const LockThumbnail = observer(function LockThumbnail({
   width,
   wallpaper,
   transition,
-}: LockMiniatureProps) {
+}: LockThumbnailProps) {
   const { t } = useTranslation()
   const { animation } = useRootStore().appearanceStore
   const scale = width / FRAME.width
@@ -36,8 +36,8 @@ export const LockMiniature = observer(function LockMiniature({
     <View
       accessible
       role="img"
-      aria-label={t("appearance.miniature")}
-      style={[styles.miniature, { width, height: Math.floor(FRAME.height * scale) }]}
+      aria-label={t("appearance.thumbnail")}
+      style={[styles.thumbnail, { width, height: Math.floor(FRAME.height * scale) }]}
     >
       <View aria-hidden style={[styles.phone, { transform: [{ scale }] }]}>
         <SafeAreaFrameContext value={FRAME}>
@@ -57,7 +57,7 @@ export const LockMiniature = observer(function LockMiniature({
 })
 
 const styles = StyleSheet.create({
-  miniature: {
+  thumbnail: {
     alignSelf: "center",
     alignItems: "center",
     justifyContent: "center",
