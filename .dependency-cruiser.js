@@ -14,7 +14,7 @@ module.exports = {
     {
       name: "no-react-or-native-code-in-core",
       from: { path: "^core/", pathNot: TEST_FILE },
-      to: { pathNot: "^core/|node_modules/crypto-es/" },
+      to: { pathNot: "^core/|node_modules/(crypto-es|zod)/" },
     },
     {
       name: "no-stores-or-interface-in-services",
