@@ -22,6 +22,7 @@
     <string name="keypad_title">Enter recovery PIN</string>
     <string name="keypad_detail">Paraph couldn’t open your lock screen.</string>
     <string name="keypad_wrong_pin">Wrong PIN</string>
+    <string name="keypad_locked_out">Too many attempts</string>
     <string name="keypad_delete">Delete last digit</string>
     <string name="keypad_submit">Submit PIN</string>
     <plurals name="keypad_retry_delay">
