@@ -1,38 +1,32 @@
-import { removeWhitespace } from "../text/text"
+import { isDomainValid, normalizeHost } from "./host"
+import { normalizeInput } from "./inputText"
 
-export type AddressError = "empty" | "missingAt" | "multiple" | "invalidLocalPart" | "invalidDomain"
+export type AddressError =
+  "empty" | "missingAt" | "multiple" | "hasSpace" | "invalidLocalPart" | "invalidDomain"
 
-/** RFC 5321 limits. */
+/** The RFC 5321 limit. */
 const MAX_LOCAL_PART_LENGTH = 64
-const MAX_HOST_LENGTH = 253
 
 const LOCAL_PART_PATTERN = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*$/
-const HOST_LABEL_PATTERN = /^[a-z0-9]([a-z0-9-]*[a-z0-9])?$/
 
-/** Removes whitespace and lowercases the domain. The local part can be case-sensitive. */
+/** The local part keeps its case, because a server can treat it as significant. */
 export function normalizeAddress(input: string): string {
-  return removeWhitespace(input).replace(/@.*/, (domain) => domain.toLowerCase())
+  return normalizeInput(input).replace(/@([^@\s]+)$/, (_, domain) => `@${normalizeHost(domain)}`)
 }
 
 export function findAddressError(input: string): AddressError | null {
   const address = normalizeAddress(input)
   if (address === "") return "empty"
-  const [localPart, ...domains] = address.split("@")
+  const [localPart, ...domains] = address.split("@", 3)
   if (domains.length === 0) return "missingAt"
   if (domains.length > 1) return "multiple"
+  if (/\s/.test(address)) return "hasSpace"
   if (localPart.length > MAX_LOCAL_PART_LENGTH || !LOCAL_PART_PATTERN.test(localPart)) {
     return "invalidLocalPart"
   }
-  return isHostValid(domains[0]) ? null : "invalidDomain"
+  return isDomainValid(domains[0]) ? null : "invalidDomain"
 }
 
 export function getDomain(input: string): string {
-  return normalizeAddress(input).split("@")[1] ?? ""
-}
-
-/** `host` is lowercase and has no whitespace. */
-export function isHostValid(host: string): boolean {
-  if (host.length > MAX_HOST_LENGTH) return false
-  const labels = host.split(".")
-  return labels.length > 1 && labels.every((label) => HOST_LABEL_PATTERN.test(label))
+  return normalizeAddress(input).split("@", 2)[1] ?? ""
 }

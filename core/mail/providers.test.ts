@@ -6,6 +6,7 @@ it.each([
   ["jo@me.com", "icloud"],
   ["jo@fastmail.com", "fastmail"],
   ["jo@zohomail.com", "zoho"],
+  ["anna@zohomail.eu", "zoho"],
   ["jo@gmx.com", "gmx"],
   ["jo@gmail.com.example.org", "other"],
   ["jo", "other"],

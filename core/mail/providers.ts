@@ -1,4 +1,5 @@
 import { getDomain } from "./address"
+import { ZOHO_DOMAIN_PATTERN } from "./zoho"
 
 export const SMTP_SECURITIES = ["tls", "starttls"] as const
 export type SmtpSecurity = (typeof SMTP_SECURITIES)[number]
@@ -20,13 +21,22 @@ export const PRESET_SERVERS: Record<PresetProvider, SmtpServer> = {
   gmx: { host: "mail.gmx.com", port: 587, security: "starttls" },
 }
 
+/** Zoho's page depends on the account's region: see zoho.ts. */
+export const SETUP_PAGE_URLS: Record<Exclude<PresetProvider, "zoho">, string> = {
+  gmail: "https://myaccount.google.com/apppasswords",
+  yahoo: "https://login.yahoo.com/account/security",
+  icloud: "https://account.apple.com/account/manage",
+  fastmail: "https://app.fastmail.com/settings/security/apps",
+  gmx: "https://support.gmx.com/pop-imap/toggle.html",
+}
+
 const DOMAIN_PATTERNS: Record<PresetProvider, RegExp> = {
   gmail: /^(gmail|googlemail)\.com$/,
   yahoo:
     /^(yahoo\.(com|co\.uk|com\.au|com\.br|co\.in|ca|de|es|fr|ie|in|it)|(ymail|rocketmail)\.com)$/,
   icloud: /^(icloud|me|mac)\.com$/,
   fastmail: /^fastmail\.(com|fm)$/,
-  zoho: /^(zoho|zohomail)\.com$/,
+  zoho: ZOHO_DOMAIN_PATTERN,
   gmx: /^gmx\.(com|co\.uk|us|fr|es|net|de|at|ch)$/,
 }
 

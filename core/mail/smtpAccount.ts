@@ -1,6 +1,8 @@
-import { removeWhitespace } from "../text/text"
-import { type AddressError, findAddressError, isHostValid, normalizeAddress } from "./address"
+import { type AddressError, findAddressError, getDomain, normalizeAddress } from "./address"
+import { findHostError, type HostError, normalizeHost } from "./host"
+import { normalizeInput, removeInvisibleCharacters } from "./inputText"
 import { isOAuthOnlyAddress, type MailProvider, PRESET_SERVERS, type SmtpServer } from "./providers"
+import { findZohoServer } from "./zoho"
 
 export type SmtpAccount = SmtpServer & {
   provider: MailProvider
@@ -9,44 +11,63 @@ export type SmtpAccount = SmtpServer & {
   password: string
 }
 
-/** The account as typed. `host`, `port`, `security` and `username` apply to "other" only. */
+/**
+ * The account as typed. `port`, `security` and `username` apply only to the provider "other", and
+ * `host` also to "zoho".
+ */
 export type SmtpAccountForm = Omit<SmtpAccount, "port"> & { port: string }
 
 export type SmtpAccountErrors = {
   address?: AddressError | "oauthOnly"
-  password?: "emptyPassword"
-  host?: "invalidHost"
+  host?: HostError
   port?: "invalidPort"
+  username?: "tooLong"
+  password?: "emptyPassword" | "tooLong"
 }
 
 const MAX_PORT = 65_535
+/** Long enough for the API keys that relay services use as passwords. */
+const MAX_CREDENTIAL_LENGTH = 1_000
 
 export function normalizeAccount(form: SmtpAccountForm): SmtpAccount {
   const { provider } = form
   const address = normalizeAddress(form.address)
-  const server = provider === "other" ? normalizeServer(form) : PRESET_SERVERS[provider]
-  const customUsername = provider === "other" ? form.username.trim() : ""
-  // Google shows an app password as four groups. Other passwords can contain whitespace.
-  const isGmail = server.host === PRESET_SERVERS.gmail.host
-  const password = isGmail ? removeWhitespace(form.password) : form.password
+  const server = resolveServer(form)
+  const customUsername = provider === "other" ? removeInvisibleCharacters(form.username).trim() : ""
+  const password = normalizePassword(form, server)
   return { ...server, provider, address, username: customUsername || address, password }
 }
 
 export function findAccountErrors(account: SmtpAccount): SmtpAccountErrors {
-  const { address, password, host, port } = account
+  const { address, host, port, username, password } = account
   const errors: SmtpAccountErrors = {}
   const addressError = isOAuthOnlyAddress(address) ? "oauthOnly" : findAddressError(address)
+  const hostError = findHostError(host)
   if (addressError) errors.address = addressError
-  if (password === "") errors.password = "emptyPassword"
-  if (!isHostValid(host)) errors.host = "invalidHost"
+  if (hostError) errors.host = hostError
   if (!Number.isInteger(port) || port < 1 || port > MAX_PORT) errors.port = "invalidPort"
+  if (username.length > MAX_CREDENTIAL_LENGTH) errors.username = "tooLong"
+  if (password.length > MAX_CREDENTIAL_LENGTH) errors.password = "tooLong"
+  else if (normalizeInput(password) === "") errors.password = "emptyPassword"
   return errors
 }
 
-function normalizeServer({ host, port, security }: SmtpAccountForm): SmtpServer {
-  return {
-    host: removeWhitespace(host).toLowerCase(),
-    port: Number(removeWhitespace(port)),
-    security,
-  }
+function resolveServer({ provider, address, host, port, security }: SmtpAccountForm): SmtpServer {
+  if (provider === "other") return { host: normalizeHost(host), port: parsePort(port), security }
+  if (provider !== "zoho") return PRESET_SERVERS[provider]
+  return { ...PRESET_SERVERS.zoho, host: findZohoServer(getDomain(address), host).host }
+}
+
+/** Returns NaN unless `input` is decimal digits. Number() also accepts "1e3" and "0x1D1". */
+function parsePort(input: string): number {
+  const digits = normalizeInput(input)
+  return /^\d+$/.test(digits) ? Number(digits) : NaN
+}
+
+function normalizePassword({ provider, password }: SmtpAccountForm, server: SmtpServer): string {
+  // Google shows an app password as four groups.
+  if (server.host === PRESET_SERVERS.gmail.host) return normalizeInput(password).replace(/\s/g, "")
+  if (provider !== "other") return removeInvisibleCharacters(password).trim()
+  // A password that the owner chose can start or end with a space, but has no line break.
+  return password.replace(/[\r\n]/g, "")
 }

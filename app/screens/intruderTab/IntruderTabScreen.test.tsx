@@ -29,7 +29,7 @@ describe("turning e-mail on", () => {
   }
 
   it("saves the address in its normal form", async () => {
-    const app = await enterRecipient(" jo@Example. com ")
+    const app = await enterRecipient(" jo@Example.com ")
 
     expect(app.intruderSettingsStore).toMatchObject({ emailEnabled: true, email: "jo@example.com" })
   })
