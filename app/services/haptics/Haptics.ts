@@ -1,0 +1,5 @@
+export type Haptic = "key" | "longPress" | "success" | "failure"
+
+export interface Haptics {
+  playHaptic(haptic: Haptic): void
+}
