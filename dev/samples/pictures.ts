@@ -32,7 +32,7 @@ export function createLandscapeUri(seed: number): string {
   )
 }
 
-function createSvgUri(viewBox: string, content: string): string {
+export function createSvgUri(viewBox: string, content: string): string {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${content}</svg>`
   return `data:image/svg+xml;base64,${btoa(svg)}`
 }

@@ -7,6 +7,12 @@ import { ArrowRightIcon } from "phosphor-react-native/src/icons/ArrowRight"
 import { ArrowUpIcon } from "phosphor-react-native/src/icons/ArrowUp"
 import { AtIcon } from "phosphor-react-native/src/icons/At"
 import { BackspaceIcon } from "phosphor-react-native/src/icons/Backspace"
+import { BatteryChargingIcon } from "phosphor-react-native/src/icons/BatteryCharging"
+import { BatteryFullIcon } from "phosphor-react-native/src/icons/BatteryFull"
+import { BatteryHighIcon } from "phosphor-react-native/src/icons/BatteryHigh"
+import { BatteryLowIcon } from "phosphor-react-native/src/icons/BatteryLow"
+import { BatteryMediumIcon } from "phosphor-react-native/src/icons/BatteryMedium"
+import { BatteryWarningIcon } from "phosphor-react-native/src/icons/BatteryWarning"
 import { BellIcon } from "phosphor-react-native/src/icons/Bell"
 import { BuildingsIcon } from "phosphor-react-native/src/icons/Buildings"
 import { CactusIcon } from "phosphor-react-native/src/icons/Cactus"
@@ -26,6 +32,7 @@ import { EnvelopeSimpleIcon } from "phosphor-react-native/src/icons/EnvelopeSimp
 import { EyeIcon } from "phosphor-react-native/src/icons/Eye"
 import { EyeSlashIcon } from "phosphor-react-native/src/icons/EyeSlash"
 import { FileAudioIcon } from "phosphor-react-native/src/icons/FileAudio"
+import { FlashlightIcon } from "phosphor-react-native/src/icons/Flashlight"
 import { HandTapIcon } from "phosphor-react-native/src/icons/HandTap"
 import { ImageIcon } from "phosphor-react-native/src/icons/Image"
 import { ImagesIcon } from "phosphor-react-native/src/icons/Images"
@@ -39,8 +46,10 @@ import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingG
 import { MinusIcon } from "phosphor-react-native/src/icons/Minus"
 import { MoonStarsIcon } from "phosphor-react-native/src/icons/MoonStars"
 import { MountainsIcon } from "phosphor-react-native/src/icons/Mountains"
+import { MusicNotesIcon } from "phosphor-react-native/src/icons/MusicNotes"
 import { PaletteIcon } from "phosphor-react-native/src/icons/Palette"
 import { PaperPlaneTiltIcon } from "phosphor-react-native/src/icons/PaperPlaneTilt"
+import { PauseIcon } from "phosphor-react-native/src/icons/Pause"
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple"
 import { PersonArmsSpreadIcon } from "phosphor-react-native/src/icons/PersonArmsSpread"
 import { PhoneIcon } from "phosphor-react-native/src/icons/Phone"
@@ -52,6 +61,8 @@ import { ShieldCheckIcon } from "phosphor-react-native/src/icons/ShieldCheck"
 import { ShieldSlashIcon } from "phosphor-react-native/src/icons/ShieldSlash"
 import { ShieldWarningIcon } from "phosphor-react-native/src/icons/ShieldWarning"
 import { ShuffleIcon } from "phosphor-react-native/src/icons/Shuffle"
+import { SkipBackIcon } from "phosphor-react-native/src/icons/SkipBack"
+import { SkipForwardIcon } from "phosphor-react-native/src/icons/SkipForward"
 import { SpeakerHighIcon } from "phosphor-react-native/src/icons/SpeakerHigh"
 import { StackIcon } from "phosphor-react-native/src/icons/Stack"
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash"
@@ -75,6 +86,12 @@ export const ICONS = {
   arrowUp: ArrowUpIcon,
   at: AtIcon,
   backspace: BackspaceIcon,
+  batteryCharging: BatteryChargingIcon,
+  batteryFull: BatteryFullIcon,
+  batteryHigh: BatteryHighIcon,
+  batteryLow: BatteryLowIcon,
+  batteryMedium: BatteryMediumIcon,
+  batteryWarning: BatteryWarningIcon,
   bell: BellIcon,
   buildings: BuildingsIcon,
   cactus: CactusIcon,
@@ -94,6 +111,7 @@ export const ICONS = {
   eye: EyeIcon,
   eyeSlash: EyeSlashIcon,
   fileAudio: FileAudioIcon,
+  flashlight: FlashlightIcon,
   handTap: HandTapIcon,
   image: ImageIcon,
   images: ImagesIcon,
@@ -107,8 +125,10 @@ export const ICONS = {
   minus: MinusIcon,
   moonStars: MoonStarsIcon,
   mountains: MountainsIcon,
+  musicNotes: MusicNotesIcon,
   palette: PaletteIcon,
   paperPlaneTilt: PaperPlaneTiltIcon,
+  pause: PauseIcon,
   pencilSimple: PencilSimpleIcon,
   personArmsSpread: PersonArmsSpreadIcon,
   phone: PhoneIcon,
@@ -120,6 +140,8 @@ export const ICONS = {
   shieldSlash: ShieldSlashIcon,
   shieldWarning: ShieldWarningIcon,
   shuffle: ShuffleIcon,
+  skipBack: SkipBackIcon,
+  skipForward: SkipForwardIcon,
   speakerHigh: SpeakerHighIcon,
   stack: StackIcon,
   trash: TrashIcon,
