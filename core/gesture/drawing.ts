@@ -18,7 +18,7 @@ export function countPoints(drawing: Drawing): number {
   return drawing.reduce((pointCount, stroke) => pointCount + stroke.length, 0)
 }
 
-export function computeBounds(drawing: Drawing): Bounds {
+export function computeBounds(drawing: Pick<Point, "x" | "y">[][]): Bounds {
   let left = Infinity
   let top = Infinity
   let right = -Infinity
