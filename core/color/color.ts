@@ -1,5 +1,10 @@
 import { removeWhitespace } from "../text/text"
 
+/** sRGB channels from 0 to 255. */
+export type Rgb = [red: number, green: number, blue: number]
+
+export const LUMINANCE_WEIGHTS = { red: 0.2126, green: 0.7152, blue: 0.0722 }
+
 const MIN_TEXT_CONTRAST = 4.5
 
 /** Returns `input` as "#RRGGBB", or null. It accepts 3 or 6 digits, any case and an optional #. */
@@ -9,29 +14,46 @@ export function parseHexColor(input: string): string | null {
   return `#${digits.length === 3 ? digits.replace(/./g, "$&$&") : digits}`
 }
 
+export function convertHexToRgb(color: string): Rgb {
+  const value = parseInt(color.slice(1), 16)
+  return [value >> 16, (value >> 8) & 255, value & 255]
+}
+
 /** Returns the WCAG contrast ratio of two "#RRGGBB" colours, from 1 to 21. */
 export function computeContrast(firstColor: string, secondColor: string): number {
-  return computeLuminanceRatio(computeLuminance(firstColor), computeLuminance(secondColor))
+  return computeLuminanceRatio(
+    computeLuminance(convertHexToRgb(firstColor)),
+    computeLuminance(convertHexToRgb(secondColor))
+  )
 }
 
 /** Returns the lowest opacity of black over `backgroundColor` that keeps white text readable. */
 export function computeScrimOpacity(backgroundColor: string): number {
-  for (let percent = 0; percent < 100; percent++) {
-    const luminance = computeLuminance(backgroundColor, 1 - percent / 100)
-    if (computeLuminanceRatio(1, luminance) >= MIN_TEXT_CONTRAST) return percent / 100
-  }
-  return 1
+  const brightness = encodeGamma(computeLuminance(convertHexToRgb(backgroundColor)))
+  const maxBrightness = encodeGamma(1.05 / MIN_TEXT_CONTRAST - 0.05)
+  return Math.ceil(Math.max(1 - maxBrightness / brightness, 0) * 100) / 100
 }
 
-function computeLuminanceRatio(first: number, second: number): number {
+export function computeLuminanceRatio(first: number, second: number): number {
   return (Math.max(first, second) + 0.05) / (Math.min(first, second) + 0.05)
 }
 
-/** WCAG relative luminance, after multiplying each sRGB channel by `brightness`. */
-function computeLuminance(color: string, brightness = 1): number {
-  const [red, green, blue] = [1, 3, 5].map((offset) => {
-    const channel = (parseInt(color.slice(offset, offset + 2), 16) / 255) * brightness
-    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4
-  })
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue
+/** Returns the WCAG relative luminance, from 0 to 1. */
+export function computeLuminance([red, green, blue]: Rgb): number {
+  return (
+    LUMINANCE_WEIGHTS.red * decodeGamma(red) +
+    LUMINANCE_WEIGHTS.green * decodeGamma(green) +
+    LUMINANCE_WEIGHTS.blue * decodeGamma(blue)
+  )
+}
+
+/** Converts an sRGB channel (0 to 255) to linear light (0 to 1). */
+export function decodeGamma(channel: number): number {
+  const value = channel / 255
+  return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4
+}
+
+/** The inverse of decodeGamma. */
+export function encodeGamma(linear: number): number {
+  return 255 * (linear <= 0.0031308 ? linear * 12.92 : 1.055 * linear ** (1 / 2.4) - 0.055)
 }

@@ -1,0 +1,29 @@
+import { CONTROL_FILL_OPACITY, TEXT_COLORS, type TextShade } from "@core/wallpaper/legibility"
+
+import { type Colors, lightColors, wallpaperColors } from "./colors"
+
+const LIGHT_TEXT_FILL = `rgba(255, 255, 255, ${CONTROL_FILL_OPACITY})`
+const DARK_TEXT_FILL = "rgba(255, 255, 255, 0.6)"
+
+/**
+ * For content over a wallpaper, by the shade of its text. The scrim is the least that `text` needs,
+ * so every other text colour equals it.
+ */
+export const WALLPAPER_COLORS: Record<TextShade, Colors> = {
+  light: {
+    ...wallpaperColors,
+    text: TEXT_COLORS.light,
+    textSecondary: TEXT_COLORS.light,
+    card: LIGHT_TEXT_FILL,
+    controlBackground: LIGHT_TEXT_FILL,
+  },
+  dark: {
+    ...lightColors,
+    text: TEXT_COLORS.dark,
+    textSecondary: TEXT_COLORS.dark,
+    card: DARK_TEXT_FILL,
+    controlBackground: DARK_TEXT_FILL,
+    track: "rgba(0, 0, 0, 0.16)",
+    pressed: "rgba(0, 0, 0, 0.12)",
+  },
+}
