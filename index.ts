@@ -31,7 +31,7 @@ const services: Services = {
   clock: deviceClock,
   fileStore: deviceFileStore,
   lock: deviceLockService,
-  mailer: createDeviceMailer(deviceSecretStore),
+  mailer: createDeviceMailer(deviceSecretStore, deviceClock),
   mailScheduler: deviceMailScheduler,
   network: deviceNetworkStatus,
   permissions: devicePermissionService,
@@ -45,7 +45,7 @@ const services: Services = {
 }
 
 const rootStore = createRootStore(services)
-const startup = rootStore.loadStores()
+const loading = rootStore.startup.loadStores()
 
 function hideSplash(): void {
   void BootSplash.hide({ fade: true })
@@ -61,6 +61,6 @@ AppRegistry.registerComponent(
   () => () => createElement(LockApp, { rootStore, services })
 )
 AppRegistry.registerHeadlessTask("MailQueue", () => async () => {
-  await startup
-  await rootStore.mailQueueStore.processQueue()
+  await loading
+  await rootStore.intruder.mailQueueStore.processQueue()
 })

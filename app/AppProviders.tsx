@@ -3,8 +3,8 @@ import { I18nextProvider } from "react-i18next"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 
 import { i18n } from "./i18n"
-import { RootStoreContext } from "./models/helpers/useRootStore"
 import type { RootStore } from "./models/RootStore"
+import { RootStoreContext } from "./models/useRootStore"
 import type { Services } from "./services/Services"
 import { ServicesContext } from "./services/useServices"
 

@@ -9,18 +9,18 @@ import type { LockService } from "./services/lock/LockService"
 
 /** The root of LockActivity. */
 export const LockApp = observer(function LockApp({ rootStore, services }: AppProps) {
-  const { latestLockId } = rootStore.lockStore
+  const { latestLockId } = rootStore.lock.lockStore
 
   // The overlay's Reload button mounts this root again, which retries a failed start.
   useEffect(() => {
-    if (rootStore.loadStatus === "failed") void rootStore.loadStores()
+    if (rootStore.startup.status === "failed") void rootStore.startup.loadLock()
     return when(
-      () => rootStore.loadStatus === "failed",
+      () => rootStore.startup.status === "failed",
       () => services.lock.reportJavaScriptFailure()
     )
   }, [rootStore, services])
 
-  if (rootStore.loadStatus !== "ready" || latestLockId === null) return null
+  if (rootStore.startup.status !== "ready" || latestLockId === null) return null
   return (
     <ErrorBoundary key={latestLockId} fallback={<FailureReporter lock={services.lock} />}>
       <AppProviders rootStore={rootStore} services={services}>

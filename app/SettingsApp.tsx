@@ -19,22 +19,23 @@ export const SettingsApp = observer(function SettingsApp({
   services,
   onReady,
 }: SettingsAppProps) {
-  const { loadStatus, storageStatusStore } = rootStore
+  const { startup, storageStatusStore } = rootStore
+  const { status } = startup
 
   useEffect(() => {
-    if (loadStatus !== "loading") onReady?.()
-  }, [loadStatus, onReady])
+    if (status !== "loading") onReady?.()
+  }, [status, onReady])
 
   useEffect(
-    () => reaction(() => storageStatusStore.failedFlushCount, reportFailedFlush),
+    () => reaction(() => storageStatusStore.writeFailureCount, reportWriteFailure),
     [storageStatusStore]
   )
 
   return (
     <AppProviders rootStore={rootStore} services={services}>
       <ThemedStatusBar />
-      {loadStatus === "failed" && <ErrorScreen />}
-      {loadStatus === "ready" && (
+      {status === "failed" && <ErrorScreen />}
+      {status === "ready" && (
         <ErrorBoundary fallback={<ErrorScreen />}>
           <AppNavigator />
         </ErrorBoundary>
@@ -44,6 +45,6 @@ export const SettingsApp = observer(function SettingsApp({
   )
 })
 
-function reportFailedFlush(failedFlushCount: number): void {
-  if (failedFlushCount > 0) showToast("error", i18n.t("storage.writeFailedToast"))
+function reportWriteFailure(): void {
+  showToast("error", i18n.t("storage.writeFailedToast"))
 }

@@ -1,7 +1,9 @@
 import { observable, runInAction } from "mobx"
 
 import type { RecoveryPinRecord } from "@core/recoveryPin/recoveryPin"
-import type { Shortcut } from "@/services/lock/LockService"
+import type { Instant } from "@core/time/deadline"
+import type { FallbackAttempt } from "@core/unlock/attempt"
+import type { Shortcut } from "@core/unlock/lockStatus"
 import type { PermissionGrants } from "@/services/permissions/PermissionService"
 
 export const BEHAVIORS = ["succeed", "fail", "hang"] as const
@@ -25,7 +27,8 @@ export type PersistentState = {
   files: Record<string, string>
   isLockEnabled: boolean
   recoveryPin: RecoveryPinRecord | null
-  fallbackFailures: number[]
+  fallbackAttempts: FallbackAttempt[]
+  bootCount: number
   grants: PermissionGrants
   arePromptsBlocked: boolean
   isAirplaneMode: boolean
@@ -38,6 +41,8 @@ export type PersistentState = {
 
 /** The simulated phone, as one observable object that the stand-ins read and write. */
 export type Device = PersistentState & {
+  /** The value of performance.now() at the boot. */
+  bootTimeMs: number
   isScreenOn: boolean
   isLocked: boolean
   lockCount: number
@@ -53,7 +58,8 @@ const FACTORY_STATE: PersistentState = {
   files: {},
   isLockEnabled: false,
   recoveryPin: null,
-  fallbackFailures: [],
+  fallbackAttempts: [],
+  bootCount: 0,
   grants: { overlay: false, accessibility: false, camera: false, notifications: false },
   arePromptsBlocked: false,
   isAirplaneMode: false,
@@ -65,9 +71,11 @@ const FACTORY_STATE: PersistentState = {
 }
 
 export function bootDevice(state: Partial<PersistentState> = {}): Device {
+  const persistentState = { ...FACTORY_STATE, ...state }
   const device = observable<Device>({
-    ...FACTORY_STATE,
-    ...state,
+    ...persistentState,
+    bootCount: persistentState.bootCount + 1,
+    bootTimeMs: performance.now(),
     isScreenOn: true,
     isLocked: false,
     lockCount: 0,
@@ -78,6 +86,11 @@ export function bootDevice(state: Partial<PersistentState> = {}): Device {
   })
   engageLock(device)
   return device
+}
+
+export function getDeviceInstant({ bootCount, bootTimeMs, clockOffsetMs }: Device): Instant {
+  const elapsedMs = Math.round(performance.now() - bootTimeMs)
+  return { epochMs: Date.now() + clockOffsetMs, bootCount, elapsedMs }
 }
 
 export function updateDevice(device: Device, changes: Partial<Device>): void {

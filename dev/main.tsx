@@ -26,14 +26,14 @@ history.replaceState(null, "", location.pathname)
 
 const device = await bootStoredDevice({ isReset: options.has("reset") })
 const services: Services = {
-  ...createStandIns(device, () => rootStore.mailQueueStore.processQueue()),
+  ...createStandIns(device, () => rootStore.intruder.mailQueueStore.processQueue()),
   pickers: createBrowserPickers(device),
   soundPlayer: createBrowserSoundPlayer(device),
   AdBanner: BundledAdBanner,
   LinearGradient: CssLinearGradient,
 }
 const rootStore: RootStore = createRootStore(services)
-await rootStore.loadStores()
+await rootStore.startup.loadStores()
 if (options.has("sampleOwner")) await loadSampleOwner(rootStore, device)
 
 renderInto(

@@ -1,6 +1,6 @@
 import { type CodegenTypes, type TurboModule, TurboModuleRegistry } from "react-native"
 
-export type NativeLockState = {
+export type NativeLockStatus = {
   isEnabled: boolean
   /** Identifies the current lock. It is null while the phone is unlocked. */
   lockId: number | null
@@ -15,10 +15,19 @@ export type NativeRecoveryPin = {
   pinLength: number
 }
 
+/** A PIN that was submitted on the overlay's keypad. `id` is never reused. */
+export type NativeFallbackAttempt = {
+  id: string
+  isAccepted: boolean
+  epochMs: number
+  bootCount: number
+  elapsedMs: number
+}
+
 export interface Spec extends TurboModule {
-  getLockState(): Promise<NativeLockState>
-  /** Resolves with the resulting state, which is unchanged when the state machine refuses. */
-  setEnabled(isEnabled: boolean): Promise<NativeLockState>
+  getLockStatus(): Promise<NativeLockStatus>
+  /** Resolves with the resulting status, which is unchanged when the state machine refuses. */
+  setEnabled(isEnabled: boolean): Promise<NativeLockStatus>
   requestLock(): void
   /** The lock screen is laid out and accepts input for `lockId`. */
   reportContentReady(lockId: number): void
@@ -33,11 +42,16 @@ export interface Spec extends TurboModule {
   getRecoveryPin(): Promise<NativeRecoveryPin | null>
   /** Rejects when the record was not written to disk. */
   setRecoveryPin(recoveryPin: NativeRecoveryPin): Promise<void>
-  /** Epoch milliseconds of each wrong PIN on the overlay's keypad, oldest first. */
-  getFallbackFailures(): Promise<number[]>
-  /** Removes the oldest `count` entries that getFallbackFailures returned. */
-  removeFallbackFailures(count: number): Promise<void>
-  readonly onLockStateChanged: CodegenTypes.EventEmitter<NativeLockState>
+  /** Hashes `pin` off the JavaScript and main threads. The caller counts the attempt. */
+  verifyRecoveryPin(pin: string): Promise<boolean>
+  /** The overlay's keypad continues from this count, and refuses input during this lockout. */
+  reportFailedCount(failedCount: number, lockoutRemainingMs: number): void
+  /** The attempts on the overlay's keypad that have not been removed, oldest first. */
+  getFallbackAttempts(): Promise<NativeFallbackAttempt[]>
+  /** Removes the attempt with `lastId` and every earlier one. An unknown id removes none. */
+  removeFallbackAttempts(lastId: string): Promise<void>
+  readonly onLockStatusChanged: CodegenTypes.EventEmitter<NativeLockStatus>
+  readonly onFallbackAttemptAdded: CodegenTypes.EventEmitter<void>
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>("ParaphLock")

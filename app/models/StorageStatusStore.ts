@@ -1,29 +1,37 @@
-import { getRoot, types } from "mobx-state-tree"
+import { getEnv, type Instance, types } from "mobx-state-tree"
 
-import { getEnvironment } from "./helpers/environment"
-import type { SettingsStore } from "./SettingsStore"
+import type { Environment } from "./environment"
+import type { ProtectionReason } from "./persistence/StorageReader"
+import type { StoredValue } from "./persistence/StoredValue"
+
+type Dependencies = Environment & { settings: StoredValue<{ acknowledgedKeys: string[] }> }
 
 /** The storage failures that the owner has to be told about. */
-export const StorageStatusStoreModel = types.model("StorageStatusStore").extend((self) => {
-  const { settingsStore } = getRoot<{ settingsStore: SettingsStore }>(self)
-  const { reader, writer } = getEnvironment(self).persistence
+const StorageStatusModel = types.model("StorageStatusStore").extend((self) => {
+  const { persistence, settings } = getEnv<Dependencies>(self)
+  const { reader, writer } = persistence
 
   return {
     views: {
-      get failedFlushCount(): number {
-        return writer.status.failedFlushCount
+      get writeFailureCount(): number {
+        return writer.failureCount.get()
       },
-      get protectedKeys(): string[] {
-        return [...reader.protectedKeys]
+      /** A protected key cannot be written either, but that has its own message. */
+      get hasUnsavedChanges(): boolean {
+        return [...writer.failedKeys].some((key) => !reader.protectedKeys.has(key))
       },
       get unacknowledgedKeys(): string[] {
-        const { acknowledgedKeys } = settingsStore
+        const { acknowledgedKeys } = settings.value
         return [...reader.quarantinedKeys].filter((key) => !acknowledgedKeys.includes(key))
+      },
+      getProtectedKeys(reason: ProtectionReason): string[] {
+        const { protectedKeys } = reader
+        return [...protectedKeys.keys()].filter((key) => protectedKeys.get(key) === reason)
       },
     },
     actions: {
       acknowledgeQuarantinedKeys(): void {
-        settingsStore.setAcknowledgedKeys([...reader.quarantinedKeys])
+        settings.updateValue({ acknowledgedKeys: [...reader.quarantinedKeys] })
       },
       flushWrites(): Promise<boolean> {
         return writer.flushWrites()
@@ -31,3 +39,9 @@ export const StorageStatusStoreModel = types.model("StorageStatusStore").extend(
     },
   }
 })
+
+export type StorageStatusStore = Instance<typeof StorageStatusModel>
+
+export function createStorageStatusStore(dependencies: Dependencies): StorageStatusStore {
+  return StorageStatusModel.create({}, dependencies)
+}

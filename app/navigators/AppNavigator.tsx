@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { observer } from "mobx-react-lite"
 
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { ClockSettingsScreen } from "@/screens/clockSettings/ClockSettingsScreen"
 import { GestureManagerScreen } from "@/screens/gestureManager/GestureManagerScreen"
 import { GestureRecorderScreen } from "@/screens/gestureRecorder/GestureRecorderScreen"
@@ -29,14 +29,14 @@ import type { StackRoutes } from "./routes"
 const Stack = createNativeStackNavigator<StackRoutes>()
 
 export const AppNavigator = observer(function AppNavigator() {
-  const { settingsStore } = useRootStore()
+  const { lockSettings } = useRootStore().lock
   const { background } = useColors()
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }
 
   return (
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {settingsStore.isOnboardingComplete ? (
+        {lockSettings.value.isOnboardingComplete ? (
           <>
             <Stack.Screen name="Home" component={HomeTabs} />
             <Stack.Screen name="Permission" component={PermissionScreen} />

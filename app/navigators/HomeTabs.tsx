@@ -2,7 +2,7 @@ import { useEffect } from "react"
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import { observer } from "mobx-react-lite"
 
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { AppearanceTabScreen } from "@/screens/appearanceTab/AppearanceTabScreen"
 import { IntruderTabScreen } from "@/screens/intruderTab/IntruderTabScreen"
 import { LockTabScreen } from "@/screens/lockTab/LockTabScreen"
@@ -14,9 +14,10 @@ const Tabs = createBottomTabNavigator<TabRoutes>()
 
 /** Also opens the screens requested from outside: by a notification, or by the lock's notice. */
 export const HomeTabs = observer(function HomeTabs({ navigation }: ScreenProps<"Home">) {
-  const { permissionStore, unlockStore } = useRootStore()
+  const { permissionStore } = useRootStore().lock
+  const { noticeStore } = useRootStore().intruder
   const { requestedPermission } = permissionStore
-  const { requestedEventId } = unlockStore
+  const { requestedEventId } = noticeStore
 
   useEffect(() => {
     if (requestedPermission === null) return
@@ -26,9 +27,9 @@ export const HomeTabs = observer(function HomeTabs({ navigation }: ScreenProps<"
 
   useEffect(() => {
     if (requestedEventId === null) return
-    unlockStore.setRequestedEventId(null)
+    noticeStore.setRequestedEventId(null)
     navigation.navigate("IntruderEvent", { eventId: requestedEventId })
-  }, [navigation, unlockStore, requestedEventId])
+  }, [navigation, noticeStore, requestedEventId])
 
   return (
     <Tabs.Navigator

@@ -3,7 +3,7 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { useServices } from "@/services/useServices"
 import { createThemedStyles } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
@@ -19,7 +19,7 @@ const TABS = [
 /** The ad slot and the tabs: stacked in portrait, and side by side in landscape to save height. */
 export const TabBar = observer(function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation()
-  const { intruderLogStore } = useRootStore()
+  const { intruderLogStore } = useRootStore().intruder
   const { AdBanner } = useServices()
   const { isLandscape } = useContentSize()
   const styles = useStyles()

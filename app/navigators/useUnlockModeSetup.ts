@@ -1,7 +1,7 @@
 import { useRoute } from "@react-navigation/native"
 
 import type { UnlockMode } from "@core/unlock/unlockMode"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 
 import { useStackNavigation } from "./useStackNavigation"
 
@@ -10,14 +10,14 @@ import { useStackNavigation } from "./useStackNavigation"
  * is not set up, it opens that method's screen instead, which calls it again after saving.
  */
 export function useUnlockModeSetup(): (targetMode: UnlockMode) => void {
-  const { lockStore, settingsStore } = useRootStore()
+  const { lockStore, lockSettings } = useRootStore().lock
   const navigation = useStackNavigation()
   const isInRecorder = useRoute().name === "GestureRecorder"
 
   return function setUpUnlockMode(targetMode) {
     const method = lockStore.findUnconfiguredMethod(targetMode)
     if (method === undefined) {
-      settingsStore.setUnlockMode(targetMode)
+      lockSettings.updateValue({ unlockMode: targetMode })
       navigation.popTo("Home", { screen: "LockTab" })
       return
     }

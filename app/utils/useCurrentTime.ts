@@ -17,7 +17,7 @@ export function useCurrentTime(unit: keyof typeof UNIT_MS): Date {
       }
       handleTick()
       // Timers stop while the screen is off, so the time is also read when it comes on.
-      const removeListener = lock.addStateListener(onChange)
+      const removeListener = lock.addStatusListener(onChange)
       return () => {
         clearTimeout(timer)
         removeListener()

@@ -6,38 +6,31 @@ export const STROKE_TIMEOUT_MS = 800
 
 export type EnrolledGesture = { name: string; strokeMode: StrokeMode; template: Template }
 
-export type GestureResult =
-  { kind: "match"; gesture: EnrolledGesture } | { kind: "mismatch" } | { kind: "ignored" }
+/** `strokes` is the part of the drawing that matched. */
+export type GestureMatch = { kind: "match"; gesture: EnrolledGesture; strokes: Drawing }
+export type GestureResult = GestureMatch | { kind: "mismatch" } | { kind: "ignored" }
 
-/** Evaluates the drawing when a finger lifts. Returns null while more strokes may follow. */
+/** More strokes may follow. `isCompared` says whether a gesture has already rejected a stroke. */
+type PendingResult = { kind: "pending"; isCompared: boolean }
+
+/** Evaluates the drawing when a finger lifts. */
 export function evaluateStrokeEnd(
   drawing: Drawing,
   gestures: EnrolledGesture[]
-): GestureResult | null {
+): GestureResult | PendingResult {
   if (findExceededLimit(drawing)) return { kind: "mismatch" }
+  const singleStrokeGestures = filterGestures(gestures, "single")
+  const isCompared = singleStrokeGestures.length > 0 && !hasOnlyTaps(drawing)
   // Stray taps before it do not stop a stroke from being the first.
-  if (!hasOnlyTaps(drawing.slice(0, -1))) return null
-  const result = compareDrawing(drawing.slice(-1), filterGestures(gestures, "single"))
+  if (!hasOnlyTaps(drawing.slice(0, -1))) return { kind: "pending", isCompared }
+  const result = compareDrawing(drawing.slice(-1), singleStrokeGestures)
   const canContinue = filterGestures(gestures, "multi").length > 0
-  return result.kind !== "match" && canContinue ? null : result
+  return result.kind !== "match" && canContinue ? { kind: "pending", isCompared } : result
 }
 
 /** Evaluates the drawing once STROKE_TIMEOUT_MS has passed with no touch. */
 export function evaluateTimeout(drawing: Drawing, gestures: EnrolledGesture[]): GestureResult {
   return compareDrawing(drawing, filterGestures(gestures, "multi"))
-}
-
-/**
- * A cancelled stroke is not a failure. An earlier stroke that single-stroke gestures have already
- * rejected is one: otherwise, cancelling the next stroke would allow unlimited guesses.
- */
-export function evaluateCancellation(
-  completedStrokes: Drawing,
-  gestures: EnrolledGesture[]
-): GestureResult {
-  const wasFirstStrokeRejected =
-    filterGestures(gestures, "single").length > 0 && !hasOnlyTaps(completedStrokes)
-  return { kind: wasFirstStrokeRejected ? "mismatch" : "ignored" }
 }
 
 function hasOnlyTaps(strokes: Drawing): boolean {
@@ -53,5 +46,5 @@ function compareDrawing(drawing: Drawing, gestures: EnrolledGesture[]): GestureR
   const templates = gestures.map((gesture) => gesture.template)
   const match = findBestMatch(drawing, templates)
   if (!match) return { kind: "mismatch" }
-  return { kind: "match", gesture: gestures[match.index] }
+  return { kind: "match", gesture: gestures[match.index], strokes: drawing }
 }

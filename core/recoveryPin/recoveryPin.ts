@@ -11,8 +11,8 @@ export type RecoveryPinRecord = {
 }
 
 /**
- * PBKDF2 blocks the JavaScript thread, so the count is low. No count would protect 4 to 8 digits
- * from an offline search: app-private storage and the lockout do that.
+ * Creating a record blocks the JavaScript thread, so the count is low. No count would protect 4 to
+ * 8 digits from an offline search: app-private storage and the lockout do that.
  */
 const ITERATION_COUNT = 1_000
 const SALT_BYTE_COUNT = 16
@@ -26,16 +26,11 @@ export function createRecoveryPinRecord(pin: string): RecoveryPinRecord {
   }
   const saltBytes = crypto.getRandomValues(new Uint8Array(SALT_BYTE_COUNT))
   const salt = Array.from(saltBytes, (byte) => byte.toString(16).padStart(2, "0")).join("")
-  const hash = computeHash(pin, salt, ITERATION_COUNT)
+  const hash = computePinHash(pin, salt, ITERATION_COUNT)
   return { hash, salt, iterationCount: ITERATION_COUNT, pinLength: pin.length }
 }
 
-/** It hashes a `pin` of any length, so that the response time does not reveal `pinLength`. */
-export function isRecoveryPinAccepted(record: RecoveryPinRecord, pin: string): boolean {
-  return computeHash(pin, record.salt, record.iterationCount) === record.hash
-}
-
-function computeHash(pin: string, salt: string, iterationCount: number): string {
+export function computePinHash(pin: string, salt: string, iterationCount: number): string {
   const options = { keySize: HASH_WORD_COUNT, iterations: iterationCount, hasher: SHA256Algo }
   return PBKDF2(pin, Hex.parse(salt), options).toString(Hex)
 }

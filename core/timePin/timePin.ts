@@ -1,3 +1,7 @@
+import { z } from "zod"
+
+import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from "../pin/pin"
+
 export const FIXED_PRESETS = ["normal", "swap", "revHour", "revMinute", "revAll", "h24"] as const
 export type FixedPreset = (typeof FIXED_PRESETS)[number]
 
@@ -6,14 +10,15 @@ export const TIME_PIN_PARTS = ["H", "M", "F"] as const
 export type TimePinPart = (typeof TIME_PIN_PARTS)[number]
 
 /** `parts`, `fillerDigit`, `padding` and `length` apply to the "custom" preset only. */
-export type TimePinConfig = {
-  preset: FixedPreset | "custom"
-  use24h: boolean
-  parts: TimePinPart[]
-  fillerDigit: string
-  padding: boolean
-  length: number
-}
+export const TimePinConfigSchema = z.object({
+  preset: z.enum([...FIXED_PRESETS, "custom"]),
+  use24h: z.boolean(),
+  parts: z.array(z.enum(TIME_PIN_PARTS)).refine((parts) => parts.some((part) => part !== "F")),
+  fillerDigit: z.string().regex(/^\d$/),
+  padding: z.boolean(),
+  length: z.int().min(MIN_PIN_LENGTH).max(MAX_PIN_LENGTH),
+})
+export type TimePinConfig = z.infer<typeof TimePinConfigSchema>
 
 export const INITIAL_TIME_PIN_CONFIG: TimePinConfig = {
   preset: "normal",
@@ -53,17 +58,8 @@ export function computePartDigits(part: TimePinPart, config: TimePinConfig, date
   return config.padding ? padDigits(value) : String(value)
 }
 
-export function isTimePinAccepted(config: TimePinConfig, pin: string, date: Date): boolean {
-  return computeAcceptedPins(config, date).includes(pin)
-}
-
-/** Returns the digit count at which the keypad submits: that of the longer accepted PIN. */
-export function computeSubmitLength(config: TimePinConfig, date: Date): number {
-  return Math.max(...computeAcceptedPins(config, date).map((pin) => pin.length))
-}
-
 /** The previous minute is an instant, so it is correct across midnight and daylight saving. */
-function computeAcceptedPins(config: TimePinConfig, date: Date): string[] {
+export function computeAcceptedPins(config: TimePinConfig, date: Date): string[] {
   const previousMinute = new Date(date.getTime() - MINUTE_MS)
   return [computeTimePin(config, date), computeTimePin(config, previousMinute)]
 }

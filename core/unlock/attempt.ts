@@ -1,9 +1,21 @@
-export const ATTEMPT_METHODS = ["gesture", "timePin", "recovery"] as const
+import type { Drawing } from "../gesture/drawing"
+import type { Instant } from "../time/deadline"
+
+/** "pinChange" is the current recovery PIN, entered in the settings in order to replace it. */
+export const ATTEMPT_METHODS = ["gesture", "timePin", "recovery", "pinChange"] as const
 export type AttemptMethod = (typeof ATTEMPT_METHODS)[number]
+export type LockScreenMethod = Exclude<AttemptMethod, "pinChange">
 
 export type FailedAttempt = {
   method: AttemptMethod
-  occurredAt: number
-  /** True for a failure on the native overlay's keypad, which JavaScript learns of afterwards. */
+  time: Instant
+  /** The number of consecutive failures, this one included. It is 1 after an unlock. */
+  failedCount: number
+  /** True for a failure on the native overlay's keypad, which JavaScript replays afterwards. */
   isFromFallback: boolean
+  /** null for a PIN, whose digits never leave the state machine. */
+  drawing: Drawing | null
 }
+
+/** A recovery PIN that was submitted on the native overlay's keypad. */
+export type FallbackAttempt = Instant & { id: string; isAccepted: boolean }

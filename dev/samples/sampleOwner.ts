@@ -65,25 +65,34 @@ const SAMPLE_EVENTS: SampleEvent[] = [
 
 /** Sets up a new installation the way an owner would have after a few days. */
 export async function loadSampleOwner(rootStore: RootStore, device: Device): Promise<void> {
-  const { gestureStore, intruderSettingsStore, settingsStore } = rootStore
+  const {
+    gestureStore,
+    lockSettings,
+    lockStore,
+    permissionStore,
+    recoveryPinStore,
+    timePinSettings,
+  } = rootStore.lock
+  const { intruderLogStore, intruderSettings, mailAccountStore } = rootStore.intruder
   updateDevice(device, { grants: ALL_GRANTS })
-  await rootStore.permissionStore.refreshGrants()
-  await rootStore.recoveryPinStore.savePin(SAMPLE_RECOVERY_PIN)
-  await rootStore.mailAccountStore.saveAccount(SAMPLE_ACCOUNT)
+  await permissionStore.refreshGrants()
+  await recoveryPinStore.savePin(SAMPLE_RECOVERY_PIN)
+  await mailAccountStore.saveAccount(SAMPLE_ACCOUNT)
 
-  gestureStore.addGesture("Signature", { strokeMode: "single", samples: createSamples("loops") })
-  gestureStore.addGesture("Z", { strokeMode: "single", samples: createSamples("Z") })
-  gestureStore.addGesture("Cross", { strokeMode: "multi", samples: createSamples("X") })
-  rootStore.timePinStore.setConfig({ ...INITIAL_TIME_PIN_CONFIG, preset: "revAll" })
-  settingsStore.setUnlockMode("both")
-  settingsStore.completeOnboarding()
-  intruderSettingsStore.setEmail("owner@example.com")
-  intruderSettingsStore.setEmailEnabled(true)
+  await gestureStore.addGesture("Signature", {
+    strokeMode: "single",
+    samples: createSamples("loops"),
+  })
+  await gestureStore.addGesture("Z", { strokeMode: "single", samples: createSamples("Z") })
+  await gestureStore.addGesture("Cross", { strokeMode: "multi", samples: createSamples("X") })
+  timePinSettings.updateValue({ config: { ...INITIAL_TIME_PIN_CONFIG, preset: "revAll" } })
+  lockSettings.updateValue({ unlockMode: "both", isOnboardingComplete: true })
+  intruderSettings.updateValue({ email: "owner@example.com", emailEnabled: true })
   SAMPLE_EVENTS.forEach((sample, index) =>
-    rootStore.intruderLogStore.addEvent(createEvent(device, sample, index))
+    intruderLogStore.addEvent(createEvent(device, sample, index))
   )
 
-  await rootStore.lockStore.setEnabled(true)
+  await lockStore.setEnabled(true)
   await rootStore.storageStatusStore.flushWrites()
 }
 

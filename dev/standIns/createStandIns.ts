@@ -3,7 +3,7 @@ import { reaction } from "mobx"
 import { MailError } from "@core/mail/mailFailure"
 import type { Services } from "@/services/Services"
 
-import { type Device, updateDevice } from "../device"
+import { type Device, getDeviceInstant, updateDevice } from "../device"
 import { createPortraitUri } from "../samples/pictures"
 import { createFile, createFileStore } from "./fileStore"
 import { createLockService } from "./lockService"
@@ -17,7 +17,7 @@ import { createWallpaperSearch } from "./wallpaperSearch"
  * benchmark. `runMailTask` takes the place of the headless task.
  */
 export function createStandIns(device: Device, runMailTask: () => void): Services {
-  const getTime = (): number => Date.now() + device.clockOffsetMs
+  const getTime = (): number => getDeviceInstant(device).epochMs
 
   return {
     camera: {
@@ -28,12 +28,14 @@ export function createStandIns(device: Device, runMailTask: () => void): Service
     },
     clock: {
       getTime,
+      getInstant: () => getDeviceInstant(device),
       waitFor: (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs)),
     },
     fileStore: createFileStore(device),
     lock: createLockService(device),
     mailer: {
       async send(to, subject, body, attachmentPath) {
+        if (!device.secrets.smtpAccount) throw new MailError("noAccount")
         await simulateBehavior(device, "mailer", new MailError("wrongCredentials"))
         updateDevice(device, { outbox: [...device.outbox, { to, subject, body, attachmentPath }] })
       },

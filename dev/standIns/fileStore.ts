@@ -21,6 +21,10 @@ export function createFileStore(device: Device): FileStore {
     runInAction(() => Reflect.deleteProperty(device.files, path))
   }
 
+  function listFiles(directory: string): string[] {
+    return Object.keys(device.files).filter((path) => path.startsWith(`/${directory}/`))
+  }
+
   return {
     async importFile(temporaryPath, directory) {
       const uri = device.files[temporaryPath]
@@ -34,13 +38,13 @@ export function createFileStore(device: Device): FileStore {
       return createFile(device, url)
     },
     hasFile: async (path) => path in device.files,
+    listFiles: async (directory) => listFiles(directory),
     async removeFile(path) {
       await simulateBehavior(device, "files")
       deleteFile(path)
     },
     async removeDirectory(directory) {
-      const paths = Object.keys(device.files).filter((path) => path.startsWith(`/${directory}/`))
-      paths.forEach(deleteFile)
+      listFiles(directory).forEach(deleteFile)
     },
     getUri: (path) => device.files[path] ?? MISSING_FILE_URI,
   }

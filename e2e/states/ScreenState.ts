@@ -9,6 +9,8 @@ export type ScreenState = {
   /** Starts from a new installation instead of the sample owner's phone. */
   isFirstRun?: boolean
   device?: Partial<Device>
+  /** The number of wrong PINs that have been entered on the native keypad. */
+  failedCount?: number
   /** Runs in the page, where `preview` is defined. */
   prepare?: () => unknown
   navigate?: (phone: Phone) => Promise<unknown>
@@ -22,6 +24,7 @@ export async function openState(page: Page, state: ScreenState) {
   await page.goto(state.isFirstRun ? "/phone.html?reset" : "/phone.html?reset&sampleOwner")
   await page.waitForFunction(() => "preview" in window)
   await page.evaluate((changes) => preview.updateDevice(changes), state.device ?? {})
+  if (state.failedCount) await page.evaluate(submitWrongFallbackPins, state.failedCount)
   if (state.prepare) await page.evaluate(state.prepare)
   await state.navigate?.(phone)
   await expect(phone.getText(state.expectedText)).toBeVisible()
@@ -30,6 +33,15 @@ export async function openState(page: Page, state: ScreenState) {
   await page.waitForFunction(() =>
     document.getAnimations().every(({ effect }) => effect?.getTiming().iterations === Infinity)
   )
+}
+
+function submitWrongFallbackPins(attemptCount: number) {
+  const fallbackAttempts = Array.from({ length: attemptCount }, (_, index) => ({
+    ...preview.services.clock.getInstant(),
+    id: `attempt-${index}`,
+    isAccepted: false,
+  }))
+  preview.updateDevice({ fallbackAttempts })
 }
 
 export const THEMES = ["light", "dark"] as const

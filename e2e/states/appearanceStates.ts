@@ -10,7 +10,7 @@ export const appearanceStates: ScreenState[] = [
   {
     name: "appearance-options",
     prepare: () =>
-      preview.rootStore.appearanceStore.updateAppearance({
+      preview.rootStore.appearance.appearanceSettings.updateValue({
         trailColor: null,
         message: "If found, call 020 7946 0018",
       }),
@@ -20,7 +20,7 @@ export const appearanceStates: ScreenState[] = [
   {
     name: "appearance-missing-file",
     prepare: () =>
-      preview.rootStore.appearanceStore.updateAppearance({
+      preview.rootStore.appearance.appearanceSettings.updateValue({
         wallpaperType: "gallery",
         wallpaperPath: "/wallpapers/missing",
       }),

@@ -14,7 +14,7 @@ async function testShape(phone: Phone, shape: ShapeName) {
 }
 
 function setLongName() {
-  const { gestureStore } = preview.rootStore
+  const { gestureStore } = preview.rootStore.lock
   gestureStore.updateGesture(gestureStore.gestures[0].id, {
     name: "Grandmother Wilhelmina’s swirl",
   })
@@ -30,7 +30,7 @@ export const gestureStates: ScreenState[] = [
   {
     name: "gestures-empty",
     isFirstRun: true,
-    prepare: () => preview.rootStore.settingsStore.completeOnboarding(),
+    prepare: () => preview.rootStore.lock.lockSettings.updateValue({ isOnboardingComplete: true }),
     navigate: (phone) => phone.tapControl("Gestures"),
     expectedText: "No gestures yet – draw your first one.",
   },
@@ -58,8 +58,8 @@ export const gestureStates: ScreenState[] = [
   {
     name: "gestures-lock-disabled",
     prepare() {
-      const { gestureStore, settingsStore } = preview.rootStore
-      settingsStore.setUnlockMode("gesture")
+      const { gestureStore, lockSettings } = preview.rootStore.lock
+      lockSettings.updateValue({ unlockMode: "gesture" })
       gestureStore.gestures.slice(1).forEach(({ id }) => gestureStore.removeGesture(id))
     },
     navigate: (phone) => phone.tapButtons("Gestures", "Options for", "Delete", "Delete"),
@@ -133,7 +133,7 @@ export const gestureStates: ScreenState[] = [
   {
     name: "gestures-limit",
     prepare() {
-      const { gestureStore } = preview.rootStore
+      const { gestureStore } = preview.rootStore.lock
       const { strokeMode, samples } = gestureStore.gestures[1]
       while (!gestureStore.isFull) gestureStore.addGesture("Z", { strokeMode, samples })
     },

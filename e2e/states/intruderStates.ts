@@ -24,13 +24,13 @@ function enterSender(address: string, ...buttonNames: string[]) {
 
 const NEW_OWNER = {
   isFirstRun: true,
-  prepare: () => preview.rootStore.settingsStore.completeOnboarding(),
+  prepare: () => preview.rootStore.lock.lockSettings.updateValue({ isOnboardingComplete: true }),
 }
 
 function setLongAddress() {
-  preview.rootStore.intruderSettingsStore.setEmail(
-    "wilhelmina.featherstonehaugh@correspondence.example.co.uk"
-  )
+  preview.rootStore.intruder.intruderSettings.updateValue({
+    email: "wilhelmina.featherstonehaugh@correspondence.example.co.uk",
+  })
 }
 
 export const intruderStates: ScreenState[] = [
@@ -80,7 +80,7 @@ export const intruderStates: ScreenState[] = [
   },
   {
     name: "mail-no-account",
-    prepare: () => preview.rootStore.mailAccountStore.removeAccount(),
+    prepare: () => preview.rootStore.intruder.mailAccountStore.removeAccount(),
     navigate: openIntruderTab(),
     expectedText: "Add a sending account.",
   },
@@ -145,7 +145,7 @@ export const intruderStates: ScreenState[] = [
   },
   {
     name: "intruder-capture-off",
-    prepare: () => preview.rootStore.intruderSettingsStore.setEnabled(false),
+    prepare: () => preview.rootStore.intruder.intruderSettings.updateValue({ enabled: false }),
     navigate: openIntruderTab(),
     expectedText: /^While this is off/,
   },

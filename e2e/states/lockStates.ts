@@ -18,7 +18,7 @@ function drawOnLock(shape: ShapeName, shouldEndTouch = true) {
 function setWhitePhoto() {
   const svg = '<svg xmlns="http://www.w3.org/2000/svg" style="background: white"/>'
   preview.updateDevice({ files: { "/wallpapers/white": `data:image/svg+xml;base64,${btoa(svg)}` } })
-  preview.rootStore.appearanceStore.updateAppearance({
+  preview.rootStore.appearance.appearanceSettings.updateValue({
     wallpaperType: "gallery",
     wallpaperPath: "/wallpapers/white",
   })
@@ -27,50 +27,48 @@ function setWhitePhoto() {
 export const lockStates: ScreenState[] = [
   {
     name: "lock-drawing",
-    prepare: () => preview.rootStore.settingsStore.setUnlockMode("gesture"),
+    prepare: () => preview.rootStore.lock.lockSettings.updateValue({ unlockMode: "gesture" }),
     navigate: drawOnLock("loops", false),
     expectedText: "Draw to unlock",
   },
   {
     name: "lock-wrong-gesture",
-    prepare: () => preview.rootStore.wallpaperStore.selectBundledWallpaper("dusk"),
+    prepare: () => preview.rootStore.appearance.wallpaperStore.selectBundledWallpaper("dusk"),
     navigate: drawOnLock("O"),
     expectedText: "Not recognised. Try again.",
   },
   {
     name: "lock-keypad",
-    prepare: () => preview.rootStore.wallpaperStore.selectBundledWallpaper("ocean"),
+    prepare: () => preview.rootStore.appearance.wallpaperStore.selectBundledWallpaper("ocean"),
     navigate: lockPhone("Enter PIN", ..."123"),
     expectedText: "Draw instead",
   },
   {
     name: "lock-shuffled-wrong-pin",
     prepare() {
-      preview.rootStore.settingsStore.setUnlockMode("timePin")
-      preview.rootStore.settingsStore.setShuffleKeypad(true)
-      preview.rootStore.appearanceStore.updateAppearance({
+      preview.rootStore.lock.lockSettings.updateValue({ unlockMode: "timePin" })
+      preview.rootStore.lock.lockSettings.updateValue({ shuffleKeypad: true })
+      preview.rootStore.appearance.appearanceSettings.updateValue({
         message: "Found this phone? Please hand it in at the front desk. Thank you!",
       })
-      preview.rootStore.wallpaperStore.selectBundledWallpaper("ember")
+      preview.rootStore.appearance.wallpaperStore.selectBundledWallpaper("ember")
     },
     navigate: lockPhone(..."1111"),
     expectedText: "Wrong PIN. Try again.",
   },
   {
     name: "lock-recovery",
-    prepare: () => preview.rootStore.wallpaperStore.selectBundledWallpaper("mist"),
+    prepare: () => preview.rootStore.appearance.wallpaperStore.selectBundledWallpaper("mist"),
     navigate: lockPhone("Use recovery PIN"),
     expectedText: "Enter recovery PIN",
   },
   {
     name: "lock-lockout",
+    failedCount: 10,
     prepare() {
-      for (let count = 0; count < 10; count++)
-        preview.rootStore.attemptStore.submitAttempt("gesture", () => false)
-      preview.rootStore.appearanceStore.updateAppearance({
+      preview.rootStore.appearance.appearanceSettings.updateValue({
         message: "If found, please call Wilhelmina on 020 7946 0018. Thank you!",
       })
-      preview.updateDevice({ clockOffsetMs: 5_000 })
     },
     navigate: lockPhone(),
     expectedText: "Too many attempts",
@@ -79,7 +77,7 @@ export const lockStates: ScreenState[] = [
   {
     name: "lock-centered-clock",
     prepare: () =>
-      preview.rootStore.appearanceStore.updateAppearance({
+      preview.rootStore.appearance.appearanceSettings.updateValue({
         wallpaperType: "gradient",
         clock: { h24: true, showSeconds: true, dateStyle: "short", position: "center" },
         message: "If found, please call Wilhelmina on 020 7946 0018. There is a reward. Thank you!",
@@ -104,7 +102,7 @@ export const lockStates: ScreenState[] = [
     name: "lock-photo-drawing",
     device: { files: { "/wallpapers/photo": createLandscapeUri(4) } },
     prepare: () =>
-      preview.rootStore.appearanceStore.updateAppearance({
+      preview.rootStore.appearance.appearanceSettings.updateValue({
         wallpaperType: "gallery",
         wallpaperPath: "/wallpapers/photo",
       }),

@@ -76,7 +76,7 @@ export const setupStates: ScreenState[] = [
     name: "home-refusal",
     isFirstRun: true,
     device: { grants: ALL_GRANTS },
-    prepare: () => preview.rootStore.settingsStore.completeOnboarding(),
+    prepare: () => preview.rootStore.lock.lockSettings.updateValue({ isOnboardingComplete: true }),
     navigate: (phone) => phone.tapControl("Lock enabled", "switch"),
     expectedText: "Set a recovery PIN first.",
   },
@@ -88,7 +88,7 @@ export const setupStates: ScreenState[] = [
   {
     name: "home-write-failed",
     device: { behaviors: { storage: "fail" } },
-    prepare: () => preview.rootStore.settingsStore.setUnlockMode("gesture"),
+    prepare: () => preview.rootStore.lock.lockSettings.updateValue({ unlockMode: "gesture" }),
     expectedText: "Changes not saved",
   },
   {
@@ -126,16 +126,13 @@ export const setupStates: ScreenState[] = [
   },
   {
     name: "recovery-pin-lockout",
-    prepare() {
-      for (let count = 0; count < 10; count++)
-        preview.rootStore.attemptStore.submitAttempt("recovery", () => false)
-    },
+    failedCount: 10,
     navigate: (phone) => phone.tapControl("Recovery PIN"),
     expectedText: "Too many attempts",
   },
   {
     name: "startup-error",
-    prepare: () => preview.rootStore.setLoadStatus("failed"),
+    prepare: () => preview.rootStore.startup.setStatus("failed"),
     expectedText: "Paraph couldn’t open",
   },
   {

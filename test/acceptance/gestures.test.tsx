@@ -70,7 +70,7 @@ describe("acceptance check 3: wrong gesture", () => {
   it("counts one failure", async () => {
     const app = await drawWrongGesture()
 
-    expect(app.attemptStore.failedCount).toBe(1)
+    expect(app.unlockStore.failedCount).toBe(1)
   })
 })
 

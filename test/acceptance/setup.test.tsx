@@ -39,6 +39,6 @@ describe("acceptance check 7: recovery PIN limits", () => {
     await submitPin("1234")
 
     expect(screen.getByText("Recovery PIN saved")).toBeOnTheScreen()
-    expect(app.recoveryPinStore.isPinAccepted("1234")).toBe(true)
+    expect(await app.services.lock.verifyRecoveryPin("1234")).toBe(true)
   })
 })

@@ -1,6 +1,14 @@
 import { screen } from "@testing-library/react-native"
 
-import { pressButtons, pressControl, pressKeys, turnScreenOffAndOn } from "../support/input"
+import { PIN_IDLE_TIMEOUT_MS } from "@core/unlock/pinInput"
+
+import {
+  advanceTime,
+  pressButtons,
+  pressControl,
+  pressKeys,
+  turnScreenOffAndOn,
+} from "../support/input"
 import { renderHome } from "../support/renderApp"
 
 describe("acceptance check 5: time PIN, Reverse all", () => {
@@ -25,6 +33,7 @@ describe("acceptance check 5: time PIN, Reverse all", () => {
     const app = await lockWithReverseAll()
 
     await pressKeys(..."0935")
+    await advanceTime(PIN_IDLE_TIMEOUT_MS)
 
     expect(screen.getByText("Wrong PIN. Try again.")).toBeOnTheScreen()
     expect(app.device.isLocked).toBe(true)

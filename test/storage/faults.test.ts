@@ -1,25 +1,30 @@
+import { createDrawing } from "@dev/samples/drawings"
 import formatV1 from "@dev/samples/formatV1.json"
 import { SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
 
+import { captureLoggedErrors } from "../support/loggedErrors"
 import {
   createTestApp,
   failAttempts,
   flushPromises,
   loadTestApp,
   restartStores,
+  sendDrawing,
+  sendPin,
   type TestApp,
 } from "../support/stores"
 
 /** A change to each kind of stored key. */
 const MUTATIONS = {
-  settings: (app: TestApp) => app.settingsStore.setShuffleKeypad(false),
-  timePassword: ({ timePinStore }: TestApp) =>
-    timePinStore.setConfig({ ...timePinStore.config, preset: "swap" }),
+  settings: (app: TestApp) => app.lockSettings.updateValue({ shuffleKeypad: false }),
+  timePin: ({ timePinSettings }: TestApp) =>
+    timePinSettings.updateValue({ config: { ...timePinSettings.value.config, preset: "swap" } }),
   attempts: (app: TestApp) => failAttempts(app, 1),
-  appearance: (app: TestApp) => app.appearanceStore.updateAppearance({ trailWidth: 9 }),
-  intruderSettings: (app: TestApp) => app.intruderSettingsStore.setThreshold(9),
-  capture: (app: TestApp) => failAttempts(app, 1),
-  "gesture/z": (app: TestApp) => app.gestureStore.updateGesture("z", { name: "Zed" }),
+  appearance: (app: TestApp) => app.appearanceSettings.updateValue({ trailWidth: 9 }),
+  intruderSettings: (app: TestApp) => app.intruderSettings.updateValue({ threshold: 9 }),
+  capture: (app: TestApp) => failAttempts(app, 3),
+  "gesture/z": (app: TestApp) =>
+    app.gestureStore.updateGesture("z", { name: "Zed" }).catch(() => undefined),
   "intruderEvent/event-0": (app: TestApp) =>
     app.intruderLogStore.updateEvent("event-0", () => ({ seen: true })),
 }
@@ -29,17 +34,25 @@ const CORRUPTIONS = {
   "a wrong shape": () => JSON.stringify({ version: 1, value: { unexpected: true } }),
   "wrong property types": (json: string) =>
     json.replace(/:(true|false|\d+)(?!,"value")/g, ':"text"'),
-  "a newer format version": (json: string) => json.replace('"version":1', '"version":2'),
+}
+
+let loggedErrors: string[]
+/** The fixture's keys after their migration. */
+let validValues: Record<string, string>
+
+beforeEach(async () => {
+  loggedErrors = captureLoggedErrors()
+  validValues = { ...(await loadTestApp(createTestApp(formatV1))).device.storage }
+})
+
+function startWithValue(key: string, json: string) {
+  return loadTestApp(createTestApp({ ...formatV1, storage: { ...validValues, [key]: json } }))
 }
 
 describe.each(Object.entries(MUTATIONS))("the key %s", (key, mutateValue) => {
-  const { [key]: validJson, ...otherValues } = formatV1.storage
-
   describe.each(Object.entries(CORRUPTIONS))("with %s", (_name, corruptJson) => {
     function startApp() {
-      return loadTestApp(
-        createTestApp({ ...formatV1, storage: { ...otherValues, [key]: corruptJson(validJson) } })
-      )
+      return startWithValue(key, corruptJson(validValues[key]))
     }
 
     it("stays locked", async () => {
@@ -51,7 +64,7 @@ describe.each(Object.entries(MUTATIONS))("the key %s", (key, mutateValue) => {
     it("opens with the recovery PIN", async () => {
       const app = await startApp()
 
-      app.unlockStore.submitRecoveryPin(SAMPLE_RECOVERY_PIN)
+      await sendPin(app, "recovery", SAMPLE_RECOVERY_PIN)
 
       expect(app.device.isLocked).toBe(false)
     })
@@ -68,9 +81,44 @@ describe.each(Object.entries(MUTATIONS))("the key %s", (key, mutateValue) => {
       const [reportedKey] = app.storageStatusStore.unacknowledgedKeys
 
       expect({ ...app.device.storage }).toEqual({
-        ...otherValues,
-        [reportedKey]: corruptJson(validJson),
+        ...validValues,
+        [key]: undefined,
+        gestureIndex: expect.any(String),
+        [reportedKey]: corruptJson(validValues[key]),
       })
+    })
+
+    it("is logged", async () => {
+      await startApp()
+
+      expect(loggedErrors).toEqual([expect.stringContaining(`Decoding "${key}" failed`)])
+    })
+  })
+
+  describe("with a newer format", () => {
+    const newerJson = JSON.stringify({ version: 99, value: { newField: true } })
+
+    it("opens with the recovery PIN", async () => {
+      const app = await startWithValue(key, newerJson)
+
+      await sendPin(app, "recovery", SAMPLE_RECOVERY_PIN)
+
+      expect(app.device.isLocked).toBe(false)
+    })
+
+    it("stays where it is", async () => {
+      const app = await startWithValue(key, newerJson)
+
+      await mutateValue(app)
+      await flushPromises()
+
+      expect(app.device.storage[key]).toBe(newerJson)
+    })
+
+    it("is reported", async () => {
+      const app = await startWithValue(key, newerJson)
+
+      expect(app.storageStatusStore.getProtectedKeys("newerFormat")).toEqual([key])
     })
   })
 
@@ -91,13 +139,15 @@ describe.each(Object.entries(MUTATIONS))("the key %s", (key, mutateValue) => {
     it("reports the failure", async () => {
       const app = await failWrite()
 
-      expect(app.storageStatusStore.failedFlushCount).toBeGreaterThan(0)
+      expect(app.storageStatusStore.hasUnsavedChanges).toBe(true)
     })
 
     it("opens with the recovery PIN", async () => {
       const app = await failWrite()
 
-      expect(app.unlockStore.submitRecoveryPin(SAMPLE_RECOVERY_PIN)).toBe("accepted")
+      await sendPin(app, "recovery", SAMPLE_RECOVERY_PIN)
+
+      expect(app.device.isLocked).toBe(false)
     })
 
     it("still writes the other keys", async () => {
@@ -115,7 +165,7 @@ describe.each(Object.entries(MUTATIONS))("the key %s", (key, mutateValue) => {
 
       await app.storageStatusStore.flushWrites()
 
-      expect(app.device.storage[key]).not.toBe(validJson)
+      expect(app.device.storage[key]).not.toBe(validValues[key])
     })
   })
 })
@@ -125,7 +175,7 @@ it("does not fall back to the Normal preset when the time PIN is unreadable", as
     createTestApp({ ...formatV1, storage: { ...formatV1.storage, timePassword: "{" } })
   )
 
-  app.unlockStore.submitTimePin("0935")
+  await sendPin(app, "timePin", "0935")
 
   expect(app.device.isLocked).toBe(true)
 })
@@ -167,7 +217,9 @@ describe("storage that cannot be read at all", () => {
   it("opens with the recovery PIN", async () => {
     const app = await startApp()
 
-    expect(app.unlockStore.submitRecoveryPin(SAMPLE_RECOVERY_PIN)).toBe("accepted")
+    await sendPin(app, "recovery", SAMPLE_RECOVERY_PIN)
+
+    expect(app.device.isLocked).toBe(false)
   })
 
   it("is not overwritten with defaults", async () => {
@@ -185,7 +237,7 @@ it("accepts no gesture when the unlock mode is unreadable", async () => {
     createTestApp({ ...formatV1, storage: { ...formatV1.storage, settings: "{" } })
   )
 
-  app.unlockStore.submitGesture({ kind: "match", gesture: app.gestureStore.gestures[0] })
+  await sendDrawing(app, createDrawing("Z"))
 
   expect(app.device.isLocked).toBe(true)
 })

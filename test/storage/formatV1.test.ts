@@ -1,52 +1,115 @@
-import { evaluateStrokeEnd } from "@core/gesture/gestureAttempt"
 import { createDrawing } from "@dev/samples/drawings"
 import formatV1 from "@dev/samples/formatV1.json"
-import { SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
+import { ALL_GRANTS, SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
 
-import { createTestApp, loadTestApp } from "../support/stores"
+import { START_TIME } from "../support/ownerState"
+import {
+  createPendingPromise,
+  createTestApp,
+  loadTestApp,
+  restartStores,
+  sendDrawing,
+  sendPin,
+  type TestApp,
+} from "../support/stores"
 
 // The fixture is what release 1.0.0 stores. It never changes: later releases have to open it.
+const FIXTURE = { ...formatV1, grants: ALL_GRANTS }
+
 function openFixture() {
-  return loadTestApp(createTestApp(formatV1))
+  return loadTestApp(createTestApp(FIXTURE))
 }
 
-it("leaves every stored value as it is", async () => {
-  const app = await openFixture()
+function readFixtureValue(key: string) {
+  return JSON.parse(formatV1.storage[key]).value
+}
 
-  expect({ ...app.device.storage }).toEqual(formatV1.storage)
-})
+function readLoadedData(app: TestApp) {
+  return {
+    settings: { ...app.lockSettings.value },
+    timePin: { ...app.timePinSettings.value },
+    attempts: app.unlockStore.state.counter,
+    gestures: app.gestureStore.gestures,
+    appearance: { ...app.appearanceSettings.value },
+    intruderSettings: { ...app.intruderSettings.value },
+    events: app.intruderLogStore.events,
+    account: app.mailAccountStore.account,
+    quarantinedKeys: app.storageStatusStore.unacknowledgedKeys,
+  }
+}
 
 it.each([
-  ["settingsStore", { unlockMode: "both", orientationLock: true, shuffleKeypad: true }],
-  ["attemptStore", { failedCount: 3 }],
-  ["captureStore", { recordedFailureCount: 3 }],
-  [
-    "appearanceStore",
-    { trailColor: null, message: "If found, call home", unsplashCredit: { name: "Jane Doe" } },
-  ],
-  ["intruderSettingsStore", { emailEnabled: true, email: "owner@example.com" }],
-  ["mailAccountStore", { account: { provider: "gmail", address: "sender@example.com" } }],
-  ["gestureStore", { gestures: [{ name: "Z" }, { name: "Cross", strokeMode: "multi" }] }],
-  ["intruderLogStore", { events: [3, 3, 6, 3, 4].map((attempts) => ({ attempts })) }],
-])("restores %s", async (storeName, expectedState) => {
+  ["settings", readFixtureValue("settings")],
+  ["timePin", readFixtureValue("timePassword")],
+  ["attempts", { failedCount: 3, lastFailAt: 1799443800015, lockout: null }],
+  ["gestures", ["gesture/z", "gesture/cross"].map(readFixtureValue)],
+  ["appearance", readFixtureValue("appearance")],
+  ["intruderSettings", readFixtureValue("intruderSettings")],
+  ["events", [3, 3, 6, 3, 4].map((attempts) => ({ attempts }))],
+  ["account", { provider: "gmail", address: "sender@example.com" }],
+  ["quarantinedKeys", []],
+])("restores %s", async (name, expectedData) => {
   const app = await openFixture()
 
-  expect(app[storeName]).toMatchObject(expectedState)
+  expect(readLoadedData(app)[name]).toMatchObject(expectedData)
 })
 
 it("unlocks with the stored gesture", async () => {
-  const { gestureStore, unlockStore } = await openFixture()
+  const app = await openFixture()
 
-  expect(
-    unlockStore.submitGesture(evaluateStrokeEnd(createDrawing("Z"), gestureStore.gestures))
-  ).toBe("accepted")
+  await sendDrawing(app, createDrawing("Z"))
+
+  expect(app.device.isLocked).toBe(false)
 })
 
 it.each([
   ["time PIN", "09888835"],
   ["recovery PIN", SAMPLE_RECOVERY_PIN],
 ])("unlocks with the stored %s", async (_name, pin) => {
-  const { unlockStore } = await openFixture()
+  const app = await openFixture()
 
-  expect(unlockStore.submitTimePin(pin)).toBe("accepted")
+  await sendPin(app, "timePin", pin)
+
+  expect(app.device.isLocked).toBe(false)
+})
+
+it.each([
+  ["with 20 s left", 20_000, { durationMs: 20_000 }],
+  ["that a clock change has extended", 3_600_000, { durationMs: 30_000 }],
+  ["that has ended", -1, null],
+])("migrates a 30 s lockout %s", async (_name, remainingMs, lockout) => {
+  const value = { failedCount: 10, lastFailAt: START_TIME, lockoutUntil: START_TIME + remainingMs }
+  const storage = { ...formatV1.storage, attempts: JSON.stringify({ version: 1, value }) }
+
+  const app = await loadTestApp(createTestApp({ ...FIXTURE, storage }))
+
+  expect(app.unlockStore).toMatchObject({ lockout })
+})
+
+/** Opens the fixture in a process whose writes stop after the first `writeLimit`. */
+async function openWithWriteLimit(writeLimit: number) {
+  const app = createTestApp(FIXTURE)
+  let writeCount = 0
+  for (const methodName of ["setItem", "removeItem"]) {
+    const applyWrite = app.services.storage[methodName]
+    app.services.storage[methodName] = (...writeArguments) => {
+      writeCount += 1
+      return writeCount > writeLimit ? createPendingPromise() : applyWrite(...writeArguments)
+    }
+  }
+  await loadTestApp(app)
+  return { app, writeCount }
+}
+
+it("opens whole after the migration is killed at any write", async () => {
+  const { app: migratedApp, writeCount } = await openWithWriteLimit(Infinity)
+  expect(writeCount).toBeGreaterThan(0)
+
+  for (let writeLimit = 0; writeLimit <= writeCount; writeLimit++) {
+    const { app } = await openWithWriteLimit(writeLimit)
+
+    const restartedApp = await restartStores(app)
+
+    expect(readLoadedData(restartedApp)).toEqual(readLoadedData(migratedApp))
+  }
 })

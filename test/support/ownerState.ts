@@ -1,9 +1,13 @@
 import type { IntruderEvent } from "@core/intruder/intruderEvent"
+import { encodeValue } from "@core/storage/storedFormat"
 import { INITIAL_TIME_PIN_CONFIG, type TimePinConfig } from "@core/timePin/timePin"
-import { type Appearance, AppearanceStoreModel } from "@/models/AppearanceStore"
-import { IntruderSettingsStoreModel } from "@/models/IntruderSettingsStore"
-import { SettingsStoreModel } from "@/models/SettingsStore"
-import { encodeValue } from "@/services/storage/storedFormat"
+import { type AttemptCounter, INITIAL_ATTEMPT_COUNTER } from "@core/unlock/attemptCounter"
+import { type Appearance, DEFAULT_APPEARANCE } from "@/models/appearance/appearanceSettings"
+import {
+  DEFAULT_INTRUDER_SETTINGS,
+  type IntruderSettings,
+} from "@/models/intruder/intruderSettings"
+import { DEFAULT_LOCK_SETTINGS, type LockSettings } from "@/models/lock/lockSettings"
 import type { PersistentState } from "@dev/device"
 import { createSamples, type ShapeName } from "@dev/samples/drawings"
 import { ALL_GRANTS, SAMPLE_ACCOUNT, SAMPLE_RECOVERY_PIN_RECORD } from "@dev/samples/sampleOwner"
@@ -15,9 +19,10 @@ export const EMAIL_SETTINGS = { emailEnabled: true, email: "owner@example.com" }
 
 export type OwnerOptions = Partial<PersistentState> & {
   shapes?: ShapeName[]
-  settings?: Parameters<typeof SettingsStoreModel.create>[0]
+  settings?: Partial<LockSettings>
+  attempts?: Partial<AttemptCounter>
   timePin?: Partial<TimePinConfig>
-  intruderSettings?: Parameters<typeof IntruderSettingsStoreModel.create>[0]
+  intruderSettings?: Partial<IntruderSettings>
   appearance?: Partial<Appearance>
   events?: Partial<IntruderEvent>[]
 }
@@ -26,6 +31,7 @@ export type OwnerOptions = Partial<PersistentState> & {
 export function createOwnerState({
   shapes = ["Z"],
   settings,
+  attempts,
   timePin,
   intruderSettings,
   appearance,
@@ -33,12 +39,15 @@ export function createOwnerState({
   storage,
   ...deviceState
 }: OwnerOptions = {}): Partial<PersistentState> {
+  const gestures = shapes.map(createGesture)
   const values = [
-    ["settings", SettingsStoreModel.create({ isOnboardingComplete: true, ...settings })],
-    ["timePassword", { config: timePin ? { ...INITIAL_TIME_PIN_CONFIG, ...timePin } : null }],
-    ["intruderSettings", IntruderSettingsStoreModel.create(intruderSettings)],
-    ["appearance", AppearanceStoreModel.create(appearance)],
-    ...shapes.map(createGesture).map((gesture) => [`gesture/${gesture.id}`, gesture]),
+    ["settings", { ...DEFAULT_LOCK_SETTINGS, isOnboardingComplete: true, ...settings }],
+    ["attempts", { ...INITIAL_ATTEMPT_COUNTER, ...attempts }],
+    ["timePin", { config: timePin ? { ...INITIAL_TIME_PIN_CONFIG, ...timePin } : null }],
+    ["intruderSettings", { ...DEFAULT_INTRUDER_SETTINGS, ...intruderSettings }],
+    ["appearance", { ...DEFAULT_APPEARANCE, ...appearance }],
+    ["gestureIndex", { ids: gestures.map((gesture) => gesture.id) }],
+    ...gestures.map((gesture) => [`gesture/${gesture.id}`, gesture]),
     ...events.map(createEvent).map((event) => [`intruderEvent/${event.id}`, event]),
   ]
   return {

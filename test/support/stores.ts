@@ -1,7 +1,9 @@
 import { toJS } from "mobx"
 
+import type { Drawing } from "@core/gesture/drawing"
 import { createRootStore, type RootStore } from "@/models/RootStore"
 import { bootDevice, type Device, type PersistentState, updateDevice } from "@dev/device"
+import { createDrawing } from "@dev/samples/drawings"
 import { createStandIns } from "@dev/standIns/createStandIns"
 
 import { EmptyAdBanner } from "../fakes/EmptyAdBanner"
@@ -17,13 +19,16 @@ afterEach(() => jest.clearAllTimers())
 export function createTestApp(state: Partial<PersistentState>) {
   const device = bootDevice(state)
   const services = {
-    ...createStandIns(device, () => rootStore.mailQueueStore.processQueue()),
+    ...createStandIns(device, () => rootStore.intruder.mailQueueStore.processQueue()),
     wallpaperSearch: new FakeWallpaperSearch(),
     AdBanner: EmptyAdBanner,
   }
   const rootStore: RootStore = createRootStore(services)
   return {
-    ...rootStore,
+    ...rootStore.lock,
+    ...rootStore.intruder,
+    ...rootStore.appearance,
+    storageStatusStore: rootStore.storageStatusStore,
     rootStore,
     services,
     device,
@@ -32,7 +37,7 @@ export function createTestApp(state: Partial<PersistentState>) {
 }
 
 export async function loadTestApp(app: TestApp) {
-  await app.rootStore.loadStores()
+  await app.rootStore.startup.loadStores()
   await flushPromises()
   return app
 }
@@ -44,6 +49,14 @@ export function startStores(options?: OwnerOptions) {
 
 /** Simulates process death: new stores start from only what `app` has written so far. */
 export function restartStores(app: TestApp, changes?: Partial<PersistentState>) {
+  const { bootCount, bootTimeMs } = app.device
+  const restartedApp = createTestApp({ ...toJS(app.device), behaviors: {}, ...changes })
+  restartedApp.updateDevice({ bootCount, bootTimeMs })
+  return loadTestApp(restartedApp)
+}
+
+/** Like restartStores, but the monotonic clock starts again too. */
+export function rebootDevice(app: TestApp, changes?: Partial<PersistentState>) {
   return loadTestApp(createTestApp({ ...toJS(app.device), behaviors: {}, ...changes }))
 }
 
@@ -51,11 +64,39 @@ export function flushPromises() {
   return jest.advanceTimersByTimeAsync(0)
 }
 
-export async function failAttempts(app: TestApp, attemptCount: number) {
-  for (let index = 0; index < attemptCount; index++) {
-    app.unlockStore.submitGesture({ kind: "mismatch" })
+export function lockPhone(app: TestApp) {
+  app.services.lock.requestLock()
+  return flushPromises()
+}
+
+/** Sends the events that the lock screen's canvas sends for `drawing`. */
+export function sendDrawing({ unlockStore }: TestApp, drawing: Drawing) {
+  for (const stroke of drawing) {
+    unlockStore.sendEvent({ type: "strokeStarted" })
+    unlockStore.sendEvent({ type: "strokeEnded", stroke })
   }
-  await flushPromises()
+  return flushPromises()
+}
+
+/** Opens the keypad of `method`, types `pin` and presses the arrow. */
+export function sendPin({ unlockStore }: TestApp, method: "timePin" | "recovery", pin: string) {
+  unlockStore.sendEvent({ type: "methodSelected", method })
+  for (const digit of pin) unlockStore.sendEvent({ type: "digitPressed", digit })
+  unlockStore.sendEvent({ type: "submitPressed" })
+  return flushPromises()
+}
+
+/** Draws "O" `attemptCount` times, on a lock that has only single-stroke gestures. */
+export async function failAttempts(app: TestApp, attemptCount: number) {
+  for (let index = 0; index < attemptCount; index++) await sendDrawing(app, createDrawing("O"))
+}
+
+/** Submits a PIN on the native overlay's keypad, where a correct one also releases the lock. */
+export function submitFallbackPin(app: TestApp, { isAccepted }: { isAccepted: boolean }) {
+  const attempt = { ...app.services.clock.getInstant(), id: crypto.randomUUID(), isAccepted }
+  app.updateDevice({ fallbackAttempts: [...app.device.fallbackAttempts, attempt] })
+  if (isAccepted) app.updateDevice({ isLocked: false, isLockVisible: false })
+  return flushPromises()
 }
 
 export function createPendingPromise() {

@@ -2,7 +2,7 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import { collapseWhitespace, countCharacters } from "@core/text/text"
-import { MAX_GESTURE_NAME_LENGTH } from "@/models/GestureStore"
+import { MAX_GESTURE_NAME_LENGTH } from "@/models/lock/GestureStore"
 
 import { TextFieldSheet } from "../base"
 

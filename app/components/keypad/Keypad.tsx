@@ -7,7 +7,6 @@ import { sizes } from "@/theme"
 
 import { Icon, Text } from "../base"
 import { KeypadKey } from "./KeypadKey"
-import type { PinEntry } from "./usePinEntry"
 
 const ROW_COUNT = 4
 const COLUMN_COUNT = 3
@@ -16,6 +15,13 @@ const MIN_COLUMN_WIDTH = 76
 /** From this size a digit is large text, for which a contrast of 3:1 on its key is enough. */
 const MIN_DIGIT_SIZE = 24
 const COLUMN_EXTRA_WIDTH = 12
+
+export type PinEntry = {
+  digitCount: number
+  appendDigit: (digit: string) => void
+  deleteDigit: () => void
+  submitPin: () => void
+}
 
 type KeypadProps = {
   entry: PinEntry

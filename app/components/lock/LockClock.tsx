@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native"
 import { format } from "date-fns/format"
 import { observer } from "mobx-react-lite"
 
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { maxFontScales, spacing } from "@/theme"
 import { useCurrentTime } from "@/utils/useCurrentTime"
 
@@ -18,7 +18,7 @@ export type ClockSize = keyof typeof FONT_SIZES
 type LockClockProps = { size: ClockSize; isMessageHidden?: boolean }
 
 export const LockClock = observer(function LockClock({ size, isMessageHidden }: LockClockProps) {
-  const { clock, message } = useRootStore().appearanceStore
+  const { clock, message } = useRootStore().appearance.appearanceSettings.value
   const now = useCurrentTime(clock.showSeconds ? "second" : "minute")
   // The seconds have to fit beside the time on a 320 dp screen.
   const fontSize = FONT_SIZES[size] * (clock.showSeconds ? 0.88 : 1)

@@ -2,7 +2,7 @@ import { View } from "react-native"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import type { Shortcut } from "@/services/lock/LockService"
+import type { Shortcut } from "@core/unlock/lockStatus"
 import { createThemedStyles, maxFontScales, radius, sizes, spacing } from "@/theme"
 
 import { Icon, type IconName, Text, Touchable } from "../base"

@@ -3,7 +3,7 @@ import { observer } from "mobx-react-lite"
 import type { ReactNode } from "react"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 
@@ -33,15 +33,16 @@ export const LockLayout = observer(function LockLayout({
   isMessageHidden,
   isUnlocked,
 }: LockLayoutProps) {
-  const { appearanceStore } = useRootStore()
+  const { appearanceSettings } = useRootStore().appearance
   const { top, right, bottom, left } = useSafeAreaInsets()
   const { isLandscape, isTall } = useContentSize()
-  const isClockCentered = appearanceStore.clock.position === "center" && (isLandscape || !panel)
+  const isClockCentered =
+    appearanceSettings.value.clock.position === "center" && (isLandscape || !panel)
   const isHeaderCompact = hasKeypad && !isLandscape
 
   function getClockSize(): ClockSize {
     if (isHeaderCompact) return "small"
-    return isTall || (isLandscape && appearanceStore.message === "") ? "large" : "medium"
+    return isTall || (isLandscape && appearanceSettings.value.message === "") ? "large" : "medium"
   }
 
   return (

@@ -3,7 +3,7 @@ import { observer } from "mobx-react-lite"
 import type { ReactNode } from "react"
 
 import type { WallpaperSource } from "@/config/appearance"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { ColorsContext, wallpaperColors } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 
@@ -19,9 +19,9 @@ type LockPreviewProps = {
 
 /** The lock screen as it is now configured, with the flourish as its trail. It takes no input. */
 export const LockPreview = observer(function LockPreview({ wallpaper, footer }: LockPreviewProps) {
-  const { appearanceStore, wallpaperStore } = useRootStore()
+  const { appearanceSettings, wallpaperStore } = useRootStore().appearance
   const { width, height, isLandscape } = useContentSize()
-  const { trailColor, trailWidth, clock } = appearanceStore
+  const { trailColor, trailWidth, clock } = appearanceSettings.value
   const isClockCentered = clock.position === "center"
   const flourishSize = Math.min(width, height) * (isClockCentered && !isLandscape ? 0.45 : 0.75)
 

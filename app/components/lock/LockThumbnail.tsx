@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next"
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from "react-native-safe-area-context"
 
 import type { WallpaperSource } from "@/config/appearance"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { radius, wallpaperColors } from "@/theme"
 
 import { LockPreview } from "./LockPreview"
@@ -29,7 +29,7 @@ export const LockThumbnail = observer(function LockThumbnail({
   transition,
 }: LockThumbnailProps) {
   const { t } = useTranslation()
-  const { animation } = useRootStore().appearanceStore
+  const { animation } = useRootStore().appearance.appearanceSettings.value
   const scale = width / FRAME.width
   const preview = <LockPreview wallpaper={wallpaper} />
   return (

@@ -1,9 +1,11 @@
-import { useEffect } from "react"
+import { useEffect, useState } from "react"
 import { StyleSheet, View } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { computeRemainingMs, type Deadline } from "@core/time/deadline"
+import { useRootStore } from "@/models/useRootStore"
+import { useServices } from "@/services/useServices"
 import { spacing } from "@/theme"
 import { formatCountdown } from "@/utils/formatDate"
 
@@ -11,26 +13,35 @@ import { ProgressRing, Text, useAnnouncement } from "../base"
 
 const REFRESH_INTERVAL_MS = 250
 
+type LockoutCountdownProps = { lockout: Deadline; message: string }
+
 export const LockoutCountdown = observer(function LockoutCountdown({
+  lockout,
   message,
-}: {
-  message: string
-}) {
+}: LockoutCountdownProps) {
   const { t } = useTranslation()
-  const { attemptStore } = useRootStore()
-  const { lockoutRemainingMs, lockoutDurationMs } = attemptStore
+  const { clock } = useServices()
+  const { isScreenOn } = useRootStore().lock.lockStore
+  const [now, setNow] = useState(() => clock.getInstant())
+  const remainingMs = computeRemainingMs(lockout, now)
   useAnnouncement(t("lock.lockoutTitle"))
 
   useEffect(() => {
-    const timer = setInterval(attemptStore.refreshLockout, REFRESH_INTERVAL_MS)
-    return () => clearInterval(timer)
-  }, [attemptStore])
+    if (!isScreenOn) return undefined
+    let timer: ReturnType<typeof setTimeout>
+    function handleTick(): void {
+      setNow(clock.getInstant())
+      timer = setTimeout(handleTick, REFRESH_INTERVAL_MS)
+    }
+    handleTick()
+    return () => clearTimeout(timer)
+  }, [clock, isScreenOn, lockout])
 
   return (
     <View style={styles.countdown}>
-      <ProgressRing size={116} progress={lockoutRemainingMs / lockoutDurationMs}>
+      <ProgressRing size={116} progress={remainingMs / lockout.durationMs}>
         <Text role="timer" variant="title" weight="semiBold" isTabular allowFontScaling={false}>
-          {formatCountdown(lockoutRemainingMs)}
+          {formatCountdown(remainingMs)}
         </Text>
       </ProgressRing>
       <Text variant="header" isCentered style={styles.title}>

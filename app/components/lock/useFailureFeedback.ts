@@ -7,7 +7,7 @@ import {
   withTiming,
 } from "react-native-reanimated"
 
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { durationsMs } from "@/theme"
 
 const SHAKE_OFFSETS = [-12, 12, -8, 8, 0]
@@ -20,14 +20,14 @@ export type FailureFeedback = {
 }
 
 export function useFailureFeedback(): FailureFeedback {
-  const { appearanceStore } = useRootStore()
+  const { appearanceSettings } = useRootStore().appearance
   const offset = useSharedValue(0)
   const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }))
 
   function signalFailure(message: string): void {
     const duration = durationsMs.shake / SHAKE_OFFSETS.length
     offset.set(withSequence(...SHAKE_OFFSETS.map((target) => withTiming(target, { duration }))))
-    if (appearanceStore.vibration) Vibration.vibrate(VIBRATION_MS)
+    if (appearanceSettings.value.vibration) Vibration.vibrate(VIBRATION_MS)
     AccessibilityInfo.announceForAccessibility(message)
   }
 

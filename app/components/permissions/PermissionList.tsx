@@ -1,7 +1,7 @@
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { type Permission, PERMISSIONS } from "@/services/permissions/PermissionService"
 import { useContentSize } from "@/utils/useContentSize"
 
@@ -17,7 +17,7 @@ export const PermissionList = observer(function PermissionList({
   laterPermissions,
 }: PermissionListProps) {
   const { t } = useTranslation()
-  const { permissionStore } = useRootStore()
+  const { permissionStore } = useRootStore().lock
   const { isLandscape, isTall } = useContentSize()
 
   function getBadge(permission: Permission): BadgeProps {

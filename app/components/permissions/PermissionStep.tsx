@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { isLockPermission, type Permission } from "@/services/permissions/PermissionService"
 import { useServices } from "@/services/useServices"
 import { spacing } from "@/theme"
@@ -31,7 +31,7 @@ export const PermissionStep = observer(function PermissionStep({
   onContinue,
 }: PermissionStepProps) {
   const { t } = useTranslation()
-  const { permissionStore } = useRootStore()
+  const { permissionStore } = useRootStore().lock
   const { permissions } = useServices()
   const { isLandscape, isTall } = useContentSize()
   const [isDisclosureOpen, setIsDisclosureOpen] = useState(false)

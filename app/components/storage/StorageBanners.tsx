@@ -2,22 +2,24 @@ import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { Banner } from "@/components/base"
-import { useRootStore } from "@/models/helpers/useRootStore"
-import { getKeyCategory } from "@/models/persistence/storageKeys"
+import { getKeyKind } from "@/models/persistence/storageKeys"
+import { useRootStore } from "@/models/useRootStore"
 
 export const StorageBanners = observer(function StorageBanners() {
   const { t } = useTranslation()
   const { storageStatusStore } = useRootStore()
-  const { failedFlushCount, protectedKeys, unacknowledgedKeys } = storageStatusStore
+  const { hasUnsavedChanges, unacknowledgedKeys } = storageStatusStore
+  const unreadKeys = storageStatusStore.getProtectedKeys("readFailed")
+  const newerKeys = storageStatusStore.getProtectedKeys("newerFormat")
 
-  function formatCategories(keys: string[]): string {
-    const categories = new Set(keys.flatMap((key) => getKeyCategory(key) ?? []))
-    return [...categories].map((category) => t(`storage.category.${category}`)).join(", ")
+  function formatKinds(keys: string[]): string {
+    const kinds = keys.flatMap((key) => getKeyKind(key) ?? [])
+    return [...new Set(kinds.map((kind) => t(`storage.kind.${kind}`)))].join(", ")
   }
 
   return (
     <>
-      {failedFlushCount > 0 && (
+      {hasUnsavedChanges && (
         <Banner
           tone="error"
           title={t("storage.writeFailedTitle")}
@@ -27,18 +29,25 @@ export const StorageBanners = observer(function StorageBanners() {
           ]}
         />
       )}
-      {protectedKeys.length > 0 && (
+      {newerKeys.length > 0 && (
+        <Banner
+          tone="error"
+          title={t("storage.newerFormatTitle")}
+          message={t("storage.newerFormat", { names: formatKinds(newerKeys) })}
+        />
+      )}
+      {unreadKeys.length > 0 && (
         <Banner
           tone="error"
           title={t("storage.unreadableTitle")}
-          message={t("storage.protected", { names: formatCategories(protectedKeys) })}
+          message={t("storage.protected", { names: formatKinds(unreadKeys) })}
         />
       )}
       {unacknowledgedKeys.length > 0 && (
         <Banner
           tone="error"
           title={t("storage.unreadableTitle")}
-          message={t("storage.quarantined", { names: formatCategories(unacknowledgedKeys) })}
+          message={t("storage.quarantined", { names: formatKinds(unacknowledgedKeys) })}
           actions={[
             {
               label: t("common.dismiss"),

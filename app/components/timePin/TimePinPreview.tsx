@@ -3,7 +3,7 @@ import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { computePartDigits, computeTimePin, type TimePinConfig } from "@core/timePin/timePin"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { createThemedStyles, radius, spacing } from "@/theme"
 import { formatTime } from "@/utils/formatDate"
 import { useCurrentTime } from "@/utils/useCurrentTime"
@@ -19,7 +19,7 @@ export const TimePinPreview = observer(function TimePinPreview({
   config: TimePinConfig
 }) {
   const { t } = useTranslation()
-  const { clock } = useRootStore().appearanceStore
+  const { clock } = useRootStore().appearance.appearanceSettings.value
   const styles = useStyles()
   const now = useCurrentTime("second")
   const pin = computeTimePin(config, now)

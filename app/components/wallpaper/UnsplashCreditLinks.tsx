@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import type { UnsplashCredit } from "@/models/AppearanceStore"
+import type { UnsplashCredit } from "@/models/appearance/appearanceSettings"
 import { UNSPLASH_HOME_URL } from "@/services/wallpaperSearch/unsplashLinks"
 import { spacing } from "@/theme"
 

@@ -2,7 +2,7 @@ import { Image, StyleSheet, View } from "react-native"
 import { observer } from "mobx-react-lite"
 
 import type { WallpaperSource } from "@/config/appearance"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { useServices } from "@/services/useServices"
 import { useContentSize } from "@/utils/useContentSize"
 
@@ -18,10 +18,10 @@ type WallpaperProps = {
 
 /** The lock screen's background, under a scrim that keeps white text readable. */
 export const Wallpaper = observer(function Wallpaper({ source, hasPanel = false }: WallpaperProps) {
-  const { appearanceStore, wallpaperStore } = useRootStore()
+  const { appearanceSettings, wallpaperStore } = useRootStore().appearance
   const { fileStore, LinearGradient } = useServices()
   const { isTall } = useContentSize()
-  const hasCenterText = hasPanel || !isTall || appearanceStore.clock.position === "center"
+  const hasCenterText = hasPanel || !isTall || appearanceSettings.value.clock.position === "center"
   const scrimColors = computeScrimOpacities(source, hasCenterText).map(
     (opacity) => `rgba(0, 0, 0, ${opacity})`
   )

@@ -34,14 +34,18 @@ export const storage = {
   quarantined: "Please check your {{names}}. The unreadable copy has been kept aside.",
   protected:
     "Paraph couldn’t open your {{names}}. Nothing is lost. Restart your phone to try again.",
-  category: {
+  newerFormatTitle: "Update Paraph",
+  newerFormat:
+    "A newer version saved your {{names}}. Nothing is lost: update Paraph to use them again.",
+  kind: {
     settings: "lock settings",
-    timePassword: "time PIN",
+    timePin: "time PIN",
     attempts: "count of wrong attempts",
     appearance: "appearance settings",
     intruderSettings: "intruder settings",
     capture: "latest intruder record",
     gesture: "gestures",
+    gestureIndex: "gestures",
     intruderEvent: "intruder log",
   },
 }

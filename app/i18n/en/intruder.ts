@@ -3,7 +3,12 @@ export const intruder = {
   notice_other: "Someone tried to unlock your phone ({{count}} attempts)",
   noticeDetail: "{{time}} · {{method}}",
   view: "View",
-  method: { gesture: "Gesture", timePin: "PIN", recovery: "Recovery PIN" },
+  method: {
+    gesture: "Gesture",
+    timePin: "PIN",
+    recovery: "Recovery PIN",
+    pinChange: "Recovery PIN change",
+  },
   summary_one: "{{method}} · 1 attempt",
   summary_other: "{{method}} · {{count}} attempts",
   new: "New",

@@ -1,45 +1,131 @@
 import { observable, runInAction } from "mobx"
-import pLimit from "p-limit"
 
+import { encodeValue } from "@core/storage/storedFormat"
+import { applyTimeout, TimeoutError } from "@/services/clock/applyTimeout"
+import type { Clock } from "@/services/clock/Clock"
 import type { KeyValueStorage } from "@/services/storage/KeyValueStorage"
-import { encodeValue } from "@/services/storage/storedFormat"
+import { logError, logRejection } from "@/utils/logger"
 
-/** Writes values in order. A value whose write fails stays pending, and the next flush retries it. */
+export const WRITE_TIMEOUT_MS = 3_000
+
+/** An undefined value is an absent key. */
+export type Change = { key: string; value: unknown; previousValue: unknown }
+
+/**
+ * Brings storage up to the latest value of each key. Keys are written independently, so that a
+ * write that hangs delays no other. A failed write stays pending, and the next flush retries it.
+ */
 export class StorageWriter {
-  /** `failedFlushCount` counts consecutive flushes that left a value pending. */
-  readonly status = observable({ failedFlushCount: 0 })
+  /** Keys whose latest write failed or timed out. */
+  readonly failedKeys = observable.set<string>()
+  /** Increases with every failed write, also of a key that has failed before. */
+  readonly failureCount = observable.box(0)
 
-  private readonly pendingValues = new Map<string, unknown>()
-  private readonly runExclusively = pLimit(1)
+  private readonly latestValues = new Map<string, unknown>()
+  private readonly pendingKeys = new Set<string>()
+  private readonly activeWrites = new Map<string, Promise<boolean>>()
+  private isFlushScheduled = false
 
   constructor(
     private readonly storage: KeyValueStorage,
+    private readonly clock: Clock,
     private readonly isKeyProtected: (key: string) => boolean
   ) {}
 
-  /** An undefined `value` removes `key`. */
+  /** Writes in the background. Several values for `key` in one task result in one write. */
   enqueueWrite(key: string, value: unknown): void {
-    this.pendingValues.set(key, value)
-    if (this.runExclusively.pendingCount === 0) void this.flushWrites()
+    this.setLatestValue(key, value)
+    if (this.isFlushScheduled) return
+    this.isFlushScheduled = true
+    void Promise.resolve().then(() => {
+      this.isFlushScheduled = false
+      return this.flushWrites()
+    })
+  }
+
+  /** Resolves once every change is stored. Otherwise it restores each previousValue and rejects. */
+  async commitChanges(changes: Change[]): Promise<void> {
+    const results = await Promise.all(changes.map(({ key, value }) => this.commitValue(key, value)))
+    if (results.every(Boolean)) return
+    for (const { key, value, previousValue } of changes) {
+      if (this.latestValues.get(key) === value) this.enqueueWrite(key, previousValue)
+    }
+    throw new Error(`key "${changes[results.indexOf(false)].key}" was not written`)
   }
 
   /** Resolves with whether every pending value was written. It never rejects. */
-  flushWrites(): Promise<boolean> {
-    return this.runExclusively(async () => {
-      const writes = [...this.pendingValues].map(([key, value]) => this.writeValue(key, value))
-      const results = await Promise.allSettled(writes)
-      const isComplete = results.every((result) => result.status === "fulfilled")
-      runInAction(() => {
-        this.status.failedFlushCount = isComplete ? 0 : this.status.failedFlushCount + 1
-      })
-      return isComplete
-    })
+  async flushWrites(): Promise<boolean> {
+    const keys = new Set([...this.pendingKeys, ...this.activeWrites.keys()])
+    const results = await Promise.all(Array.from(keys, (key) => this.flushKey(key)))
+    return results.every(Boolean)
+  }
+
+  /** Resolves with whether the latest value of `key` is stored. It never rejects. */
+  flushKey(key: string): Promise<boolean> {
+    const activeWrite = this.activeWrites.get(key)
+    if (activeWrite) return activeWrite
+    if (!this.pendingKeys.has(key)) return Promise.resolve(true)
+    const write = this.writeLatestValue(key)
+    this.activeWrites.set(key, write)
+    return write
+  }
+
+  /** A background write that started meanwhile lacks the change, so `value` is written again. */
+  private async commitValue(key: string, value: unknown): Promise<boolean> {
+    do {
+      this.setLatestValue(key, value)
+      if (!(await this.flushKey(key))) return false
+    } while (this.latestValues.get(key) !== value)
+    return true
+  }
+
+  private setLatestValue(key: string, value: unknown): void {
+    this.latestValues.set(key, value)
+    this.pendingKeys.add(key)
+  }
+
+  /** Repeats for as long as a new value for `key` arrives during the write. */
+  private async writeLatestValue(key: string): Promise<boolean> {
+    let isWritten = false
+    while (this.pendingKeys.delete(key)) {
+      isWritten = await this.writeWithinTimeout(key)
+      this.recordResult(key, isWritten)
+    }
+    if (!isWritten) this.pendingKeys.add(key)
+    this.activeWrites.delete(key)
+    return isWritten
+  }
+
+  private async writeWithinTimeout(key: string): Promise<boolean> {
+    const write = this.writeValue(key, this.latestValues.get(key))
+    try {
+      await applyTimeout(write, WRITE_TIMEOUT_MS, this.clock)
+      return true
+    } catch (error) {
+      logError(`Writing "${key}"`, error)
+      if (error instanceof TimeoutError) {
+        // If the write completes late, it may overwrite a newer value.
+        const rewrite = write.then(() => this.enqueueWrite(key, this.latestValues.get(key)))
+        void logRejection(`Writing "${key}" after its timeout`, rewrite)
+      }
+      return false
+    }
   }
 
   private async writeValue(key: string, value: unknown): Promise<void> {
     if (this.isKeyProtected(key)) throw new Error(`key "${key}" holds a value that was not read`)
     if (value === undefined) await this.storage.removeItem(key)
     else await this.storage.setItem(key, encodeValue(value))
-    if (this.pendingValues.get(key) === value) this.pendingValues.delete(key)
+  }
+
+  private recordResult(key: string, isWritten: boolean): void {
+    runInAction(() => {
+      if (isWritten) {
+        this.failedKeys.delete(key)
+      } else {
+        this.failedKeys.add(key)
+        this.failureCount.set(this.failureCount.get() + 1)
+      }
+    })
   }
 }

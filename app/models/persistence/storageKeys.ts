@@ -1,22 +1,42 @@
-/** Each of these keys holds the snapshot of one store. */
-export const STORE_KEYS = [
-  "settings",
-  "timePassword",
-  "attempts",
-  "appearance",
-  "intruderSettings",
-  "capture",
-] as const
-export type StoreKey = (typeof STORE_KEYS)[number]
+import type { z } from "zod"
 
-/** Each entry of these collections has its own key, "<collection>/<id>". */
-const COLLECTION_NAMES = ["gesture", "intruderEvent"] as const
-export type CollectionName = (typeof COLLECTION_NAMES)[number]
+import { decodeValue, type DecodingResult } from "@core/storage/storedFormat"
+import type { Instant } from "@core/time/deadline"
 
+import { APPEARANCE_SCHEMAS } from "./schemas/appearanceSchemas"
+import { INTRUDER_SCHEMAS } from "./schemas/intruderSchemas"
+import { LOCK_SCHEMAS } from "./schemas/lockSchemas"
+
+/** The schema of each kind of key, in the current format. */
+const SCHEMAS = {
+  ...LOCK_SCHEMAS,
+  ...INTRUDER_SCHEMAS,
+  ...APPEARANCE_SCHEMAS,
+}
+
+export type KeyKind = keyof typeof SCHEMAS
+export type StoredData<Kind extends KeyKind> = z.infer<(typeof SCHEMAS)[Kind]>
+
+/** Each entry of a collection has its own key, "<kind>/<id>". Every other kind is one key. */
+export type CollectionKind = "gesture" | "intruderEvent"
+export type ValueKey = Exclude<KeyKind, CollectionKind>
+
+/** An invalid value moves to "quarantine/<key>/<random id>". */
 export const QUARANTINE_PREFIX = "quarantine/"
 
-/** Returns the store or collection that `key`, quarantined or not, belongs to. */
-export function getKeyCategory(key: string): StoreKey | CollectionName | undefined {
+/** Returns the kind of `key`, quarantined or not. A key of a newer release may have none. */
+export function getKeyKind(key: string): KeyKind | undefined {
   const [firstSegment] = key.replace(QUARANTINE_PREFIX, "").split("/")
-  return [...STORE_KEYS, ...COLLECTION_NAMES].find((category) => category === firstSegment)
+  return firstSegment in SCHEMAS ? (firstSegment as KeyKind) : undefined
+}
+
+/** Decodes `json` with the schema of `key`. An entry also has to have the id in its key. */
+export function decodeStoredJson(key: string, json: string, now: Instant): DecodingResult<object> {
+  const kind = getKeyKind(key)
+  if (kind === undefined) return { status: "newerFormat" }
+  const result = decodeValue<object>(json, { kind, schema: SCHEMAS[kind] }, now)
+  if (result.status === "valid" && "id" in result.value && key !== `${kind}/${result.value.id}`) {
+    return { status: "invalid", error: new TypeError(`key "${key}" holds another id`) }
+  }
+  return result
 }

@@ -6,7 +6,7 @@ import { Screen } from "@/components/base"
 import { LinkRow, Section, SegmentedSection } from "@/components/settings"
 import { UNLOCK_ANIMATIONS, type UnlockAnimation } from "@/config/appearance"
 import { SOUND_EVENTS } from "@/config/sounds"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 
 import { getSoundOptions } from "../soundPicker/soundOptions"
@@ -17,12 +17,12 @@ import { TrailSection } from "./TrailSection"
 
 export const AppearanceTabScreen = observer(function AppearanceTabScreen() {
   const { t } = useTranslation()
-  const { appearanceStore } = useRootStore()
+  const { appearanceSettings } = useRootStore().appearance
   const navigation = useStackNavigation()
   const [isAnimating, setIsAnimating] = useState(false)
 
   function selectAnimation(animation: UnlockAnimation): void {
-    appearanceStore.updateAppearance({ animation })
+    appearanceSettings.updateValue({ animation })
     setIsAnimating(true)
   }
 
@@ -35,7 +35,7 @@ export const AppearanceTabScreen = observer(function AppearanceTabScreen() {
       <SegmentedSection
         label={t("appearance.animationLabel")}
         options={UNLOCK_ANIMATIONS}
-        value={appearanceStore.animation}
+        value={appearanceSettings.value.animation}
         getOptionLabel={(animation) => t(`appearance.animation.${animation}`)}
         onSelect={selectAnimation}
       />
@@ -47,7 +47,8 @@ export const AppearanceTabScreen = observer(function AppearanceTabScreen() {
             icon="speakerHigh"
             label={t(`sounds.title.${event}`)}
             value={
-              getSoundOptions(appearanceStore, event).find((option) => option.isSelected)?.name
+              getSoundOptions(appearanceSettings.value, event).find((option) => option.isSelected)
+                ?.name
             }
             onPress={() => navigation.navigate("SoundPicker", { event })}
           />

@@ -2,12 +2,12 @@ import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { Banner } from "@/components/base"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 
 export const FileErrorBanners = observer(function FileErrorBanners() {
   const { t } = useTranslation()
-  const { soundStore, wallpaperStore } = useRootStore()
+  const { soundStore, wallpaperStore } = useRootStore().appearance
   const navigation = useStackNavigation()
   const event = soundStore.unplayableEvent
   const label = t("appearance.change")

@@ -6,13 +6,14 @@ import { collapseWhitespace, countCharacters } from "@core/text/text"
 import { TextFieldSheet } from "@/components/base"
 import { LinkRow, Section, SwitchRow } from "@/components/settings"
 import { MAX_MESSAGE_LENGTH } from "@/config/appearance"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 
 export const LockOptionsSection = observer(function LockOptionsSection() {
   const { t } = useTranslation()
-  const { appearanceStore, settingsStore } = useRootStore()
+  const { appearanceSettings } = useRootStore().appearance
+  const { lockSettings } = useRootStore().lock
   const [isMessageSheetOpen, setIsMessageSheetOpen] = useState(false)
-  const { message, vibration, updateAppearance } = appearanceStore
+  const { message, vibration } = appearanceSettings.value
 
   function findMessageError(input: string): string | null {
     const isTooLong = countCharacters(collapseWhitespace(input)) > MAX_MESSAGE_LENGTH
@@ -32,13 +33,13 @@ export const LockOptionsSection = observer(function LockOptionsSection() {
           icon="vibrate"
           label={t("appearance.vibration")}
           value={vibration}
-          onChange={(isOn) => updateAppearance({ vibration: isOn })}
+          onChange={(isOn) => appearanceSettings.updateValue({ vibration: isOn })}
         />
         <SwitchRow
           icon="deviceRotate"
           label={t("appearance.portraitLock")}
-          value={settingsStore.orientationLock}
-          onChange={settingsStore.setOrientationLock}
+          value={lockSettings.value.orientationLock}
+          onChange={(orientationLock) => lockSettings.updateValue({ orientationLock })}
         />
       </Section>
       {isMessageSheetOpen && (
@@ -51,7 +52,7 @@ export const LockOptionsSection = observer(function LockOptionsSection() {
             placeholder: t("appearance.messagePlaceholder"),
           }}
           findError={findMessageError}
-          onSave={(input) => updateAppearance({ message: collapseWhitespace(input) })}
+          onSave={(input) => appearanceSettings.updateValue({ message: collapseWhitespace(input) })}
           onClose={() => setIsMessageSheetOpen(false)}
         />
       )}

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next"
 import { LockThumbnail, type ThumbnailTransition } from "@/components/lock/LockThumbnail"
 import { LinkRow, Section } from "@/components/settings"
 import { UnsplashCreditLinks } from "@/components/wallpaper/UnsplashCreditLinks"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 import { spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
@@ -26,7 +26,7 @@ export const ThumbnailSection = observer(function ThumbnailSection({
   transition,
 }: ThumbnailSectionProps) {
   const { t } = useTranslation()
-  const { unsplashCredit } = useRootStore().appearanceStore
+  const { unsplashCredit } = useRootStore().appearance.appearanceSettings.value
   const navigation = useStackNavigation()
   const isTextLarge = useIsTextLarge()
   const hasIcons = useContentSize().width >= MIN_WIDTH_FOR_ICONS && !isTextLarge

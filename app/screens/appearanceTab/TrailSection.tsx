@@ -9,7 +9,7 @@ import { ColorSheet } from "@/components/color/ColorSheet"
 import { Swatch } from "@/components/color/Swatch"
 import { Section, SliderRow } from "@/components/settings"
 import { MAX_TRAIL_WIDTH, MIN_TRAIL_WIDTH } from "@/config/appearance"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { useServices } from "@/services/useServices"
 import { spacing } from "@/theme"
 import { CUSTOM_COLOR_GRADIENT, TRAIL_COLORS } from "@/theme/trailColors"
@@ -17,7 +17,8 @@ import { useContentSize } from "@/utils/useContentSize"
 
 export const TrailSection = observer(function TrailSection() {
   const { t } = useTranslation()
-  const { trailColor, trailWidth, updateAppearance } = useRootStore().appearanceStore
+  const { appearanceSettings } = useRootStore().appearance
+  const { trailColor, trailWidth } = appearanceSettings.value
   const { LinearGradient } = useServices()
   const { isLandscape } = useContentSize()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
@@ -35,7 +36,7 @@ export const TrailSection = observer(function TrailSection() {
             <Swatch
               label={t("appearance.trailSwatch.invisible")}
               isSelected={isInvisible}
-              onPress={() => updateAppearance({ trailColor: null })}
+              onPress={() => appearanceSettings.updateValue({ trailColor: null })}
             >
               <Icon name="eyeSlash" size={20} color="textSecondary" />
             </Swatch>
@@ -45,7 +46,7 @@ export const TrailSection = observer(function TrailSection() {
                 label={t(`appearance.trailSwatch.${name}`)}
                 color={color}
                 isSelected={color === trailColor}
-                onPress={() => updateAppearance({ trailColor: color })}
+                onPress={() => appearanceSettings.updateValue({ trailColor: color })}
               >
                 {color === trailColor && (
                   <Icon name="check" size={18} color="onLightFill" weight="bold" />
@@ -70,7 +71,7 @@ export const TrailSection = observer(function TrailSection() {
             min={MIN_TRAIL_WIDTH}
             max={MAX_TRAIL_WIDTH}
             step={1}
-            onChange={(width) => updateAppearance({ trailWidth: width })}
+            onChange={(width) => appearanceSettings.updateValue({ trailWidth: width })}
           />
         )}
       </Section>
@@ -78,7 +79,7 @@ export const TrailSection = observer(function TrailSection() {
         <ColorSheet
           title={t("appearance.trailColor")}
           initialColor={trailColor ?? TRAIL_COLORS[0].color}
-          onSave={(color) => updateAppearance({ trailColor: color })}
+          onSave={(color) => appearanceSettings.updateValue({ trailColor: color })}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -5,14 +5,15 @@ import { Header, Screen } from "@/components/base"
 import { LockThumbnail } from "@/components/lock/LockThumbnail"
 import { Section, SegmentedSection, SwitchRow } from "@/components/settings"
 import { CLOCK_POSITIONS, type ClockSettings, DATE_STYLES } from "@/config/appearance"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 
 export const ClockSettingsScreen = observer(function ClockSettingsScreen() {
   const { t } = useTranslation()
-  const { clock, updateAppearance } = useRootStore().appearanceStore
+  const { appearanceSettings } = useRootStore().appearance
+  const { clock } = appearanceSettings.value
 
   function updateClock(changes: Partial<ClockSettings>): void {
-    updateAppearance({ clock: { ...clock, ...changes } })
+    appearanceSettings.updateValue({ clock: { ...clock, ...changes } })
   }
 
   return (

@@ -5,9 +5,10 @@ import { useTranslation } from "react-i18next"
 import { ConfirmSheet, Sheet, showToast } from "@/components/base"
 import { GestureNameSheet } from "@/components/gesture/GestureNameSheet"
 import { Row } from "@/components/settings"
-import type { Gesture } from "@/models/GestureStore"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import type { Gesture } from "@/models/lock/GestureStore"
+import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
+import { logError, logRejection } from "@/utils/logger"
 
 type GestureActionsProps = { gesture: Gesture; onLockDisabled: () => void; onClose: () => void }
 
@@ -18,7 +19,7 @@ export const GestureActions = observer(function GestureActions({
   onClose,
 }: GestureActionsProps) {
   const { t } = useTranslation()
-  const { gestureStore, lockStore } = useRootStore()
+  const { gestureStore, lockStore } = useRootStore().lock
   const navigation = useStackNavigation()
   const [sheet, setSheet] = useState<"menu" | "rename" | "delete">("menu")
   const deletionEffect = lockStore.gestureDeletionEffect
@@ -32,7 +33,8 @@ export const GestureActions = observer(function GestureActions({
     try {
       await lockStore.deleteGesture(gesture.id)
       if (deletionEffect === "disableLock") onLockDisabled()
-    } catch {
+    } catch (error) {
+      logError("Deleting a gesture", error)
       showToast("error", t("gestures.deleteFailed"))
     }
   }
@@ -60,7 +62,9 @@ export const GestureActions = observer(function GestureActions({
         <GestureNameSheet
           title={t("gestures.renameTitle")}
           initialValue={gesture.name}
-          onSave={(name) => gestureStore.updateGesture(gesture.id, { name })}
+          onSave={(name) =>
+            logRejection("Renaming a gesture", gestureStore.updateGesture(gesture.id, { name }))
+          }
           onClose={onClose}
         />
       )

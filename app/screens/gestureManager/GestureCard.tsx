@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next"
 
 import { Icon, Text, Touchable } from "@/components/base"
 import { GestureThumbnail } from "@/components/gesture/GestureThumbnail"
-import type { Gesture } from "@/models/GestureStore"
+import type { Gesture } from "@/models/lock/GestureStore"
 import { createThemedStyles, radius, spacing } from "@/theme"
 
 type GestureCardProps = { gesture: Gesture; onPress: () => void }

@@ -64,6 +64,6 @@ describe("deleting the last gesture in Both", () => {
 
     await pressButtons("Options for Z", "Delete", "Delete")
 
-    expect([app.device.isLockEnabled, app.settingsStore.unlockMode]).toEqual([true, "timePin"])
+    expect([app.device.isLockEnabled, app.lockSettings.value.unlockMode]).toEqual([true, "timePin"])
   })
 })

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next"
 import { Button, EmptyState, Grid, Header, Screen, showToast } from "@/components/base"
 import { Flourish } from "@/components/gesture/Flourish"
 import { LinkRow, Section } from "@/components/settings"
-import { type Gesture, MAX_GESTURE_COUNT } from "@/models/GestureStore"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { type Gesture, MAX_GESTURE_COUNT } from "@/models/lock/GestureStore"
+import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
 import { useColors } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
@@ -20,7 +20,7 @@ export const GestureManagerScreen = observer(function GestureManagerScreen({
   navigation,
 }: ScreenProps<"GestureManager">) {
   const { t } = useTranslation()
-  const { gestures, isFull } = useRootStore().gestureStore
+  const { gestures, isFull } = useRootStore().lock.gestureStore
   const colors = useColors()
   const { isLandscape } = useContentSize()
   const portraitColumnCount = useIsTextLarge() ? 1 : 2

@@ -3,12 +3,13 @@ import { View } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import { MAX_STROKE_COUNT, STROKE_MODES } from "@core/gesture/drawing"
-import { Button, ButtonRow, Header, Screen, SegmentedControl, showToast } from "@/components/base"
+import { type Drawing, MAX_STROKE_COUNT, STROKE_MODES } from "@core/gesture/drawing"
+import { Button, ButtonRow, Header, Screen, SegmentedControl } from "@/components/base"
 import { DrawingLayout } from "@/components/gesture/DrawingLayout"
 import { DrawingPad } from "@/components/gesture/DrawingPad"
 import { GestureNameSheet } from "@/components/gesture/GestureNameSheet"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useSaveAction } from "@/components/storage/useSaveAction"
+import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
 import { useDiscardGuard } from "@/navigators/useDiscardGuard"
 import { useUnlockModeSetup } from "@/navigators/useUnlockModeSetup"
@@ -22,7 +23,7 @@ export const GestureRecorderScreen = observer(function GestureRecorderScreen({
   route,
 }: ScreenProps<"GestureRecorder">) {
   const { t } = useTranslation()
-  const { gestureStore } = useRootStore()
+  const { gestureStore } = useRootStore().lock
   const { gestureId, targetMode } = route.params
   const existingGesture = gestureStore.findGesture(gestureId)
   const recorder = useRecorder(existingGesture?.strokeMode ?? "single")
@@ -32,26 +33,29 @@ export const GestureRecorderScreen = observer(function GestureRecorderScreen({
   const [isNameSheetOpen, setIsNameSheetOpen] = useState(false)
 
   function exitRecorder(): void {
-    showToast("success", t("recorder.saved"))
     allowExit()
     if (targetMode) setUpUnlockMode(targetMode)
     else navigation.goBack()
   }
 
-  function handleDone(): void {
-    const completeSamples = recorder.addSample()
-    if (!completeSamples) return
-    if (existingGesture) {
-      gestureStore.updateGesture(existingGesture.id, { strokeMode, samples: completeSamples })
-      exitRecorder()
-    } else {
-      setIsNameSheetOpen(true)
-    }
+  const [saveGesture, isSaving] = useSaveAction({
+    save(name: string, completeSamples: Drawing[]) {
+      const recording = { strokeMode, samples: completeSamples }
+      if (existingGesture) return gestureStore.updateGesture(existingGesture.id, recording)
+      return gestureStore.addGesture(name, recording)
+    },
+    successMessage: t("recorder.saved"),
+    onSaved: exitRecorder,
+  })
+
+  function startSave(completeSamples: Drawing[]): void {
+    if (existingGesture) void saveGesture(existingGesture.name, completeSamples)
+    else setIsNameSheetOpen(true)
   }
 
-  function saveNewGesture(name: string): void {
-    gestureStore.addGesture(name, { strokeMode, samples })
-    exitRecorder()
+  function handleDone(): void {
+    const completeSamples = recorder.addSample()
+    if (completeSamples) startSave(completeSamples)
   }
 
   const header = (
@@ -78,8 +82,8 @@ export const GestureRecorderScreen = observer(function GestureRecorderScreen({
           onPress={recorder.clearCanvas}
         />
       )}
-      {isComplete && !existingGesture ? (
-        <Button label={t("common.save")} onPress={() => setIsNameSheetOpen(true)} />
+      {isComplete ? (
+        <Button label={t("common.save")} isBusy={isSaving} onPress={() => startSave(samples)} />
       ) : (
         <Button label={t("recorder.done")} isDisabled={!drawing} onPress={handleDone} />
       )}
@@ -120,7 +124,7 @@ export const GestureRecorderScreen = observer(function GestureRecorderScreen({
         <GestureNameSheet
           title={t("recorder.nameTitle")}
           initialValue={t("recorder.defaultName", { number: gestureStore.gestures.length + 1 })}
-          onSave={saveNewGesture}
+          onSave={(name) => saveGesture(name, samples)}
           onClose={() => setIsNameSheetOpen(false)}
         />
       )}

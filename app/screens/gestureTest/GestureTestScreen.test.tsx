@@ -22,5 +22,5 @@ it.each([
 it("does not count a mismatch as a failure", async () => {
   const app = await testShape("O")
 
-  expect(app.attemptStore.failedCount).toBe(0)
+  expect(app.unlockStore.failedCount).toBe(0)
 })

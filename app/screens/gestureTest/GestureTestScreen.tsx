@@ -6,14 +6,15 @@ import type { GestureResult } from "@core/gesture/gestureAttempt"
 import { Banner, Header, Screen } from "@/components/base"
 import { DrawingLayout } from "@/components/gesture/DrawingLayout"
 import { DrawingPad } from "@/components/gesture/DrawingPad"
-import { useGestureAttempt } from "@/components/gesture/useGestureAttempt"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
+
+import { useGestureTest } from "./useGestureTest"
 
 export const GestureTestScreen = observer(function GestureTestScreen() {
   const { t } = useTranslation()
-  const { gestureStore } = useRootStore()
+  const { gestureStore } = useRootStore().lock
   const [result, setResult] = useState<GestureResult>({ kind: "ignored" })
-  const { canvasInput, isMismatchShown } = useGestureAttempt(gestureStore.gestures, setResult)
+  const { canvasInput, isMismatchShown } = useGestureTest(gestureStore.gestures, setResult)
 
   return (
     <Screen header={<Header title={t("gestureTest.title")} />} isScrollable={false}>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next"
 import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import { findWorstAlert } from "@core/mail/mailAlert"
 import { Banner } from "@/components/base"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 import { formatTime } from "@/utils/formatDate"
 
@@ -15,7 +15,8 @@ export const AlertStatusBanner = observer(function AlertStatusBanner({
   event: IntruderEvent
 }) {
   const { t } = useTranslation()
-  const { appearanceStore, intruderSettingsStore, mailQueueStore } = useRootStore()
+  const { appearanceSettings } = useRootStore().appearance
+  const { intruderSettings, mailQueueStore } = useRootStore().intruder
   const navigation = useStackNavigation()
   const alert = findWorstAlert(event.alerts)
   if (!alert || alert.status === "sent") return null
@@ -38,7 +39,7 @@ export const AlertStatusBanner = observer(function AlertStatusBanner({
     )
   }
 
-  const time = formatTime(alert.dueAt, appearanceStore.clock.h24)
+  const time = formatTime(alert.dueAt, appearanceSettings.value.clock.h24)
   const nextStep = alert.lastFailure
     ? t("mail.nextTry", { reason, time })
     : t("mail.waitingForNetwork")
@@ -47,7 +48,7 @@ export const AlertStatusBanner = observer(function AlertStatusBanner({
       tone="warning"
       icon="clock"
       title={t("mail.queuedTitle")}
-      message={intruderSettingsStore.emailEnabled ? nextStep : t("mail.waitingForSwitch")}
+      message={intruderSettings.value.emailEnabled ? nextStep : t("mail.waitingForSwitch")}
     />
   )
 })

@@ -6,7 +6,7 @@ import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import { Banner, DeleteButton, Header, Screen } from "@/components/base"
 import { EmailStatusBadge } from "@/components/intruder/EmailStatusBadge"
 import { Row, Section } from "@/components/settings"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
 import { formatDay, formatTime } from "@/utils/formatDate"
 import { useCurrentTime } from "@/utils/useCurrentTime"
@@ -19,7 +19,8 @@ export const IntruderEventScreen = observer(function IntruderEventScreen({
   route,
 }: ScreenProps<"IntruderEvent">) {
   const { t } = useTranslation()
-  const { appearanceStore, intruderLogStore } = useRootStore()
+  const { appearanceSettings } = useRootStore().appearance
+  const { intruderLogStore } = useRootStore().intruder
   const now = useCurrentTime("minute")
   const { eventId } = route.params
   const event = intruderLogStore.findEvent(eventId)
@@ -69,7 +70,7 @@ export const IntruderEventScreen = observer(function IntruderEventScreen({
         <Row
           icon="clock"
           label={t("intruderLog.time")}
-          value={formatTime(event.occurredAt, appearanceStore.clock.h24)}
+          value={formatTime(event.occurredAt, appearanceSettings.value.clock.h24)}
         />
         <Row
           icon="key"

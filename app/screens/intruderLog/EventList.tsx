@@ -10,7 +10,7 @@ import { Text } from "@/components/base"
 import { EmailStatusBadge } from "@/components/intruder/EmailStatusBadge"
 import { EventRow } from "@/components/intruder/EventRow"
 import { Divider, SectionTitle } from "@/components/settings"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { createThemedStyles, radius, spacing } from "@/theme"
 import { formatDay, formatTime } from "@/utils/formatDate"
 import { useCurrentTime } from "@/utils/useCurrentTime"
@@ -20,11 +20,12 @@ type EventListProps = { onOpenEvent: (eventId: string) => void }
 /** Each row finds the day boundaries from its neighbors, so a long log needs no grouping pass. */
 export const EventList = observer(function EventList({ onOpenEvent }: EventListProps) {
   const { t } = useTranslation()
-  const { appearanceStore, intruderLogStore } = useRootStore()
+  const { appearanceSettings } = useRootStore().appearance
+  const { intruderLogStore } = useRootStore().intruder
   const styles = useStyles()
   const now = useCurrentTime("minute")
   const { events } = intruderLogStore
-  const { h24 } = appearanceStore.clock
+  const { h24 } = appearanceSettings.value.clock
 
   function renderEvent({ item: event, index }: ListRenderItemInfo<IntruderEvent>): ReactElement {
     const isFirstOfDay = !isOnSameDay(event, events[index - 1])

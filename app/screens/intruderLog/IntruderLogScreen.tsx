@@ -4,7 +4,7 @@ import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { Button, DeleteButton, EmptyState, Header, Screen, Spinner } from "@/components/base"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
 
 import { EventList } from "./EventList"
@@ -13,7 +13,7 @@ export const IntruderLogScreen = observer(function IntruderLogScreen({
   navigation,
 }: ScreenProps<"IntruderLog">) {
   const { t } = useTranslation()
-  const { intruderLogStore, intruderSettingsStore } = useRootStore()
+  const { intruderLogStore, intruderSettings } = useRootStore().intruder
   const { events, isLoaded } = intruderLogStore
   const hasEvents = isLoaded && events.length > 0
 
@@ -39,7 +39,7 @@ export const IntruderLogScreen = observer(function IntruderLogScreen({
         </View>
       )
     }
-    const { enabled, threshold } = intruderSettingsStore
+    const { enabled, threshold } = intruderSettings.value
     return (
       <EmptyState
         illustration={{ icon: "shieldCheck" }}

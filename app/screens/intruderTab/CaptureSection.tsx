@@ -4,14 +4,16 @@ import { useTranslation } from "react-i18next"
 
 import { MAX_CAPTURE_THRESHOLD, MIN_CAPTURE_THRESHOLD } from "@core/intruder/intruderEvent"
 import { LinkRow, Section, StepperRow, SwitchRow } from "@/components/settings"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 
 import { TestPhotoSheet } from "./TestPhotoSheet"
 
 export const CaptureSection = observer(function CaptureSection() {
   const { t } = useTranslation()
-  const { intruderSettingsStore: settings, permissionStore } = useRootStore()
+  const { intruderSettings } = useRootStore().intruder
+  const settings = intruderSettings.value
+  const { permissionStore } = useRootStore().lock
   const navigation = useStackNavigation()
   const [isTestPhotoOpen, setIsTestPhotoOpen] = useState(false)
 
@@ -34,7 +36,7 @@ export const CaptureSection = observer(function CaptureSection() {
           icon="camera"
           label={t("intruder.takePhoto")}
           value={settings.enabled}
-          onChange={settings.setEnabled}
+          onChange={(enabled) => intruderSettings.updateValue({ enabled })}
         />
         <StepperRow
           icon="xCircle"
@@ -42,13 +44,13 @@ export const CaptureSection = observer(function CaptureSection() {
           value={settings.threshold}
           min={MIN_CAPTURE_THRESHOLD}
           max={MAX_CAPTURE_THRESHOLD}
-          onChange={settings.setThreshold}
+          onChange={(threshold) => intruderSettings.updateValue({ threshold })}
         />
         <SwitchRow
           icon="bell"
           label={t("intruder.notifyOnUnlock")}
           value={settings.notifyOnUnlock}
-          onChange={settings.setNotifyOnUnlock}
+          onChange={(notifyOnUnlock) => intruderSettings.updateValue({ notifyOnUnlock })}
         />
         <LinkRow icon="userFocus" label={t("intruder.testPhoto")} onPress={handleTestPhoto} />
       </Section>

@@ -31,7 +31,10 @@ describe("turning e-mail on", () => {
   it("saves the address in its normal form", async () => {
     const app = await enterRecipient(" jo@Example.com ")
 
-    expect(app.intruderSettingsStore).toMatchObject({ emailEnabled: true, email: "jo@example.com" })
+    expect(app.intruderSettings.value).toMatchObject({
+      emailEnabled: true,
+      email: "jo@example.com",
+    })
   })
 
   it("names the fault in an invalid address", async () => {

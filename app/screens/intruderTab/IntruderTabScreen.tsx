@@ -5,7 +5,7 @@ import { Screen } from "@/components/base"
 import { EventRow } from "@/components/intruder/EventRow"
 import { PermissionBanner } from "@/components/permissions/PermissionBanner"
 import { LinkRow, Section } from "@/components/settings"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 import { formatDayAndTime } from "@/utils/formatDate"
 import { useCurrentTime } from "@/utils/useCurrentTime"
@@ -15,8 +15,9 @@ import { MailSection } from "./MailSection"
 
 export const IntruderTabScreen = observer(function IntruderTabScreen() {
   const { t } = useTranslation()
-  const { appearanceStore, intruderLogStore, intruderSettingsStore, permissionStore } =
-    useRootStore()
+  const { appearanceSettings } = useRootStore().appearance
+  const { intruderLogStore, intruderSettings } = useRootStore().intruder
+  const { permissionStore } = useRootStore().lock
   const navigation = useStackNavigation()
   const now = useCurrentTime("minute")
   const { events, isLoaded } = intruderLogStore
@@ -24,7 +25,7 @@ export const IntruderTabScreen = observer(function IntruderTabScreen() {
 
   return (
     <Screen tabTitle={t("home.tabs.IntruderTab")}>
-      {intruderSettingsStore.enabled && !permissionStore.isGranted("camera") && (
+      {intruderSettings.value.enabled && !permissionStore.isGranted("camera") && (
         <PermissionBanner
           permission="camera"
           onTurnOn={() => navigation.navigate("Permission", { permission: "camera" })}
@@ -34,7 +35,11 @@ export const IntruderTabScreen = observer(function IntruderTabScreen() {
         {latestEvent && (
           <EventRow
             event={latestEvent}
-            title={formatDayAndTime(latestEvent.occurredAt, now, appearanceStore.clock.h24)}
+            title={formatDayAndTime(
+              latestEvent.occurredAt,
+              now,
+              appearanceSettings.value.clock.h24
+            )}
             onPress={() => navigation.navigate("IntruderEvent", { eventId: latestEvent.id })}
           />
         )}

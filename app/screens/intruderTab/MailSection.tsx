@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next"
 
 import { Banner, showToast } from "@/components/base"
 import { LinkRow, Section, SwitchRow } from "@/components/settings"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 import { useAsyncAction } from "@/utils/useAsyncAction"
 
@@ -12,7 +12,8 @@ import { RecipientSheet } from "./RecipientSheet"
 
 export const MailSection = observer(function MailSection() {
   const { t } = useTranslation()
-  const { intruderSettingsStore: settings, mailAccountStore } = useRootStore()
+  const { intruderSettings, mailAccountStore } = useRootStore().intruder
+  const settings = intruderSettings.value
   const navigation = useStackNavigation()
   const [recipientRequest, setRecipientRequest] = useState<{ onSaved?: () => void } | null>(null)
   const { account, isUnreadable } = mailAccountStore
@@ -28,7 +29,7 @@ export const MailSection = observer(function MailSection() {
   }
 
   function enableEmail(): void {
-    settings.setEmailEnabled(true)
+    intruderSettings.updateValue({ emailEnabled: true })
     if (!account) openAccount()
   }
 
@@ -46,7 +47,9 @@ export const MailSection = observer(function MailSection() {
           label={t("mail.enable")}
           value={settings.emailEnabled}
           onChange={(isOn) =>
-            isOn ? runWithRecipient(enableEmail) : settings.setEmailEnabled(false)
+            isOn
+              ? runWithRecipient(enableEmail)
+              : intruderSettings.updateValue({ emailEnabled: false })
           }
         />
         <LinkRow

@@ -1,15 +1,15 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import { findAddressError } from "@core/mail/address"
+import { findAddressError, normalizeAddress } from "@core/mail/address"
 import { TextFieldSheet, VERBATIM_INPUT } from "@/components/base"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 
 type RecipientSheetProps = { onSaved?: () => void; onClose: () => void }
 
 export function RecipientSheet({ onSaved, onClose }: RecipientSheetProps): ReactNode {
   const { t } = useTranslation()
-  const { intruderSettingsStore } = useRootStore()
+  const { intruderSettings } = useRootStore().intruder
 
   function findError(address: string): string | null {
     const error = findAddressError(address)
@@ -17,14 +17,14 @@ export function RecipientSheet({ onSaved, onClose }: RecipientSheetProps): React
   }
 
   function saveAddress(address: string): void {
-    intruderSettingsStore.setEmail(address)
+    intruderSettings.updateValue({ email: normalizeAddress(address) })
     onSaved?.()
   }
 
   return (
     <TextFieldSheet
       title={t("mail.recipientTitle")}
-      initialValue={intruderSettingsStore.email}
+      initialValue={intruderSettings.value.email}
       field={{
         ...VERBATIM_INPUT,
         label: t("mail.address"),

@@ -4,14 +4,14 @@ import { useTranslation } from "react-i18next"
 
 import { Banner, Sheet, Spinner, Text } from "@/components/base"
 import { IntruderPhoto, PHOTO_ASPECT_RATIO } from "@/components/intruder/IntruderPhoto"
-import type { PhotoResult } from "@/models/CameraStore"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import type { PhotoResult } from "@/models/intruder/CameraStore"
+import { useRootStore } from "@/models/useRootStore"
 import { useContentSize } from "@/utils/useContentSize"
 
 /** Takes a photo when it opens, and deletes it when it closes. */
 export function TestPhotoSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation()
-  const { cameraStore } = useRootStore()
+  const { cameraStore } = useRootStore().intruder
   const { height } = useContentSize()
   const [photo, setPhoto] = useState<PhotoResult | null>(null)
   const frameStyle = [styles.frame, { height: height * 0.45 }]

@@ -25,7 +25,7 @@ it.each([
   await drawInput()
   await advanceTime(STROKE_TIMEOUT_MS)
 
-  expect(app.attemptStore.failedCount).toBe(0)
+  expect(app.unlockStore.failedCount).toBe(0)
 })
 
 describe("with both single-stroke and multi-stroke gestures", () => {
@@ -82,7 +82,7 @@ describe("with both single-stroke and multi-stroke gestures", () => {
     await continueAttempt()
     await advanceTime(STROKE_TIMEOUT_MS)
 
-    expect(app.attemptStore.failedCount).toBe(1)
+    expect(app.unlockStore.failedCount).toBe(1)
   })
 })
 

@@ -1,46 +1,34 @@
-import { useState } from "react"
 import { StyleSheet } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 import Animated from "react-native-reanimated"
 
-import type { GestureResult } from "@core/gesture/gestureAttempt"
-import type { AttemptMethod } from "@core/unlock/attempt"
 import { Text } from "@/components/base"
 import { GestureCanvas } from "@/components/gesture/GestureCanvas"
-import { useGestureAttempt } from "@/components/gesture/useGestureAttempt"
 import { LockFooter } from "@/components/lock/LockFooter"
 import { LockLayout } from "@/components/lock/LockLayout"
-import { useFailureFeedback } from "@/components/lock/useFailureFeedback"
-import { useRootStore } from "@/models/helpers/useRootStore"
-import { useServices } from "@/services/useServices"
+import { useRejectionFeedback } from "@/components/lock/useRejectionFeedback"
+import { useRootStore } from "@/models/useRootStore"
 import { maxFontScales, spacing, wallpaperColors } from "@/theme"
 
 import { MethodButton } from "./MethodButton"
+import { useLockCanvas } from "./useLockCanvas"
 
-type GestureEntryProps = { onSelectMethod: (method: AttemptMethod) => void }
-
-export const GestureEntry = observer(function GestureEntry({ onSelectMethod }: GestureEntryProps) {
+export const GestureEntry = observer(function GestureEntry() {
   const { t } = useTranslation()
-  const { appearanceStore, gestureStore, lockStore, unlockStore } = useRootStore()
-  const { lock } = useServices()
-  const { shakeStyle, signalFailure } = useFailureFeedback()
-  const [wasRejected, setWasRejected] = useState(false)
-  if (wasRejected && !lockStore.isScreenOn) setWasRejected(false)
-
-  function handleResult(result: GestureResult): void {
-    const isRejected = unlockStore.submitGesture(result) === "rejected"
-    setWasRejected(isRejected)
-    if (isRejected) signalFailure(t("lock.wrongGesture"))
-  }
-
-  const { canvasInput, isMismatchShown } = useGestureAttempt(gestureStore.gestures, handleResult)
-  const { trailColor, trailWidth } = appearanceStore
+  const { appearanceSettings } = useRootStore().appearance
+  const { lockStore, unlockStore } = useRootStore().lock
+  const { rejection, sendEvent } = unlockStore
+  const shakeStyle = useRejectionFeedback("gesture", t("lock.wrongGesture"))
+  const canvasInput = useLockCanvas()
+  const { trailWidth } = appearanceSettings.value
+  // The stored trail may be invisible, so the default one is not shown before it has loaded.
+  const trailColor = appearanceSettings.isLoaded ? appearanceSettings.value.trailColor : null
 
   const prompt = (
     <Animated.View style={[styles.prompt, shakeStyle]}>
       <Text weight="medium" isCentered maxFontSizeMultiplier={maxFontScales.medium}>
-        {t(wasRejected ? "lock.wrongGesture" : "lock.drawPrompt")}
+        {t(rejection ? "lock.wrongGesture" : "lock.drawPrompt")}
       </Text>
     </Animated.View>
   )
@@ -50,7 +38,7 @@ export const GestureEntry = observer(function GestureEntry({ onSelectMethod }: G
       <GestureCanvas
         {...canvasInput}
         testID="lock-canvas"
-        trailColor={trailColor !== null && isMismatchShown ? wallpaperColors.error : trailColor}
+        trailColor={trailColor !== null && rejection ? wallpaperColors.error : trailColor}
         trailWidth={trailWidth}
         trailStyle={shakeStyle}
       />
@@ -62,12 +50,15 @@ export const GestureEntry = observer(function GestureEntry({ onSelectMethod }: G
               <MethodButton
                 icon="dotsNine"
                 label={t("lock.enterPin")}
-                onPress={() => onSelectMethod("timePin")}
+                onPress={() => sendEvent({ type: "methodSelected", method: "timePin" })}
               />
             )}
             <LockFooter
-              link={{ label: t("lock.useRecoveryPin"), onPress: () => onSelectMethod("recovery") }}
-              onOpenShortcut={lock.openShortcut}
+              link={{
+                label: t("lock.useRecoveryPin"),
+                onPress: () => sendEvent({ type: "methodSelected", method: "recovery" }),
+              }}
+              onOpenShortcut={(shortcut) => sendEvent({ type: "shortcutPressed", shortcut })}
             />
           </>
         }

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next"
 
 import { Button, ButtonRow, Text, useAnnouncement } from "@/components/base"
 import { IntruderPhoto } from "@/components/intruder/IntruderPhoto"
-import { useRootStore } from "@/models/helpers/useRootStore"
-import type { IntruderNotice } from "@/models/UnlockStore"
+import type { IntruderNotice } from "@/models/intruder/NoticeStore"
+import { useRootStore } from "@/models/useRootStore"
 import { createThemedStyles, maxFontScales, radius, spacing } from "@/theme"
 import { formatDayAndTime } from "@/utils/formatDate"
 import { useContentSize } from "@/utils/useContentSize"
@@ -17,7 +17,9 @@ export const IntruderNoticeCard = observer(function IntruderNoticeCard({
   notice: IntruderNotice
 }) {
   const { t } = useTranslation()
-  const { appearanceStore, intruderLogStore, unlockStore } = useRootStore()
+  const { appearanceSettings } = useRootStore().appearance
+  const { intruderLogStore, noticeStore } = useRootStore().intruder
+  const { unlockStore } = useRootStore().lock
   const styles = useStyles()
   const { isLandscape, isTall } = useContentSize()
   const now = useCurrentTime("minute")
@@ -25,6 +27,11 @@ export const IntruderNoticeCard = observer(function IntruderNoticeCard({
   const event = intruderLogStore.findEvent(notice.latestEventId)
   const title = t("intruder.notice", { count: notice.attemptCount })
   useAnnouncement(title)
+
+  function openRecord(): void {
+    noticeStore.setRequestedEventId(notice.latestEventId)
+    unlockStore.sendEvent({ type: "noticeOpened" })
+  }
 
   return (
     <View style={[styles.card, !isLandscape && styles.portraitCard]}>
@@ -44,7 +51,7 @@ export const IntruderNoticeCard = observer(function IntruderNoticeCard({
               maxFontSizeMultiplier={maxFontScales.small}
             >
               {t("intruder.noticeDetail", {
-                time: formatDayAndTime(event.occurredAt, now, appearanceStore.clock.h24),
+                time: formatDayAndTime(event.occurredAt, now, appearanceSettings.value.clock.h24),
                 method: t(`intruder.method.${event.method}`),
               })}
             </Text>
@@ -55,12 +62,9 @@ export const IntruderNoticeCard = observer(function IntruderNoticeCard({
         <Button
           variant="outlined"
           label={t("common.dismiss")}
-          onPress={() => unlockStore.setPhase({ name: "dismissing" })}
+          onPress={() => unlockStore.sendEvent({ type: "noticeDismissed" })}
         />
-        <Button
-          label={t("intruder.view")}
-          onPress={() => unlockStore.openEvent(notice.latestEventId)}
-        />
+        <Button label={t("intruder.view")} onPress={openRecord} />
       </ButtonRow>
     </View>
   )

@@ -59,7 +59,7 @@ describe("the time keypad", () => {
 
     await pressKeys("1", "Submit", "Submit")
 
-    expect(app.attemptStore.failedCount).toBe(1)
+    expect(app.unlockStore.failedCount).toBe(1)
   })
 
   it("discards typed digits when the screen turns off", async () => {
@@ -123,7 +123,7 @@ describe("the recovery keypad", () => {
 
     await submitPin("0935")
 
-    expect(app.attemptStore.failedCount).toBe(1)
+    expect(app.unlockStore.failedCount).toBe(1)
   })
 
   it("announces a wrong PIN", async () => {

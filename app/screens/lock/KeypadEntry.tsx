@@ -4,16 +4,13 @@ import { useTranslation } from "react-i18next"
 import Animated from "react-native-reanimated"
 
 import { shuffleKeypadDigits } from "@core/pin/pin"
-import type { AttemptMethod } from "@core/unlock/attempt"
 import { Text } from "@/components/base"
-import { Keypad } from "@/components/keypad/Keypad"
+import { Keypad, type PinEntry } from "@/components/keypad/Keypad"
 import { PIN_DOTS_HEIGHT, PinDots } from "@/components/keypad/PinDots"
-import { usePinEntry } from "@/components/keypad/usePinEntry"
 import { type FooterLink, LOCK_FOOTER_HEIGHT, LockFooter } from "@/components/lock/LockFooter"
 import { COMPACT_HEADER_HEIGHT, LockLayout } from "@/components/lock/LockLayout"
-import { useFailureFeedback } from "@/components/lock/useFailureFeedback"
-import { useRootStore } from "@/models/helpers/useRootStore"
-import { useServices } from "@/services/useServices"
+import { useRejectionFeedback } from "@/components/lock/useRejectionFeedback"
+import { useRootStore } from "@/models/useRootStore"
 import { maxFontScales, sizes, typography } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 
@@ -23,42 +20,41 @@ import { MethodButton } from "./MethodButton"
 const PROMPT_HEIGHT = 30 + PIN_DOTS_HEIGHT
 const MESSAGE_HEIGHT = 3 * typography.secondary.lineHeight
 
-type KeypadEntryProps = {
-  method: "timePin" | "recovery"
-  onSelectMethod: (method: AttemptMethod) => void
-}
-
-export const KeypadEntry = observer(function KeypadEntry({
-  method,
-  onSelectMethod,
-}: KeypadEntryProps) {
+export const KeypadEntry = observer(function KeypadEntry() {
   const { t } = useTranslation()
-  const { appearanceStore, lockStore, settingsStore, timePinStore, unlockStore } = useRootStore()
-  const { lock } = useServices()
+  const { appearanceSettings } = useRootStore().appearance
+  const { lockSettings, lockStore, unlockStore } = useRootStore().lock
+  const { digitCount, method, rejection, sendEvent } = unlockStore
   const { height, isLandscape } = useContentSize()
-  const { shakeStyle, signalFailure } = useFailureFeedback()
+  const shakeStyle = useRejectionFeedback(method, t("lock.wrongPin"))
   const [shuffledDigits] = useState(shuffleKeypadDigits)
-  const [wasRejected, setWasRejected] = useState(false)
   const isTimePin = method === "timePin"
-
-  function submitPin(pin: string): void {
-    const outcome = isTimePin ? unlockStore.submitTimePin(pin) : unlockStore.submitRecoveryPin(pin)
-    setWasRejected(outcome === "rejected")
-    if (outcome === "rejected") signalFailure(t("lock.wrongPin"))
-  }
 
   function getFooterLink(): FooterLink | undefined {
     if (isTimePin)
-      return { label: t("lock.useRecoveryPin"), onPress: () => onSelectMethod("recovery") }
+      return {
+        label: t("lock.useRecoveryPin"),
+        onPress: () => sendEvent({ type: "methodSelected", method: "recovery" }),
+      }
     const firstMethod = lockStore.activeMethods.at(0)
-    return firstMethod && { label: t("common.back"), onPress: () => onSelectMethod(firstMethod) }
+    return (
+      firstMethod && {
+        label: t("common.back"),
+        onPress: () => sendEvent({ type: "methodSelected", method: firstMethod }),
+      }
+    )
   }
 
-  const entry = usePinEntry(submitPin, isTimePin ? timePinStore.getSubmitLength : undefined)
+  const entry: PinEntry = {
+    digitCount,
+    appendDigit: (digit) => sendEvent({ type: "digitPressed", digit }),
+    deleteDigit: () => sendEvent({ type: "deletePressed" }),
+    submitPin: () => sendEvent({ type: "submitPressed" }),
+  }
   const hasCanvas = lockStore.activeMethods.includes("gesture")
   const canDraw = isTimePin && hasCanvas
   // The keypad makes room for the owner's message only when no canvas shows it.
-  const hasMessage = appearanceStore.message !== "" && !hasCanvas
+  const hasMessage = appearanceSettings.value.message !== "" && !hasCanvas
   const portraitReservedHeight =
     COMPACT_HEADER_HEIGHT +
     LOCK_FOOTER_HEIGHT +
@@ -70,13 +66,13 @@ export const KeypadEntry = observer(function KeypadEntry({
     <>
       <Animated.View style={shakeStyle}>
         <Text weight="medium" isCentered maxFontSizeMultiplier={maxFontScales.small}>
-          {wasRejected && entry.digitCount === 0 ? t("lock.wrongPin") : instruction}
+          {rejection ? t("lock.wrongPin") : instruction}
         </Text>
-        <PinDots digitCount={entry.digitCount} />
+        <PinDots digitCount={digitCount} />
       </Animated.View>
       <Keypad
         entry={entry}
-        digits={settingsStore.shuffleKeypad ? shuffledDigits : undefined}
+        digits={lockSettings.value.shuffleKeypad ? shuffledDigits : undefined}
         availableHeight={height - PROMPT_HEIGHT - (isLandscape ? 0 : portraitReservedHeight)}
       />
     </>
@@ -93,10 +89,13 @@ export const KeypadEntry = observer(function KeypadEntry({
             <MethodButton
               icon="scribbleLoop"
               label={t("lock.drawInstead")}
-              onPress={() => onSelectMethod("gesture")}
+              onPress={() => sendEvent({ type: "methodSelected", method: "gesture" })}
             />
           )}
-          <LockFooter link={getFooterLink()} onOpenShortcut={lock.openShortcut} />
+          <LockFooter
+            link={getFooterLink()}
+            onOpenShortcut={(shortcut) => sendEvent({ type: "shortcutPressed", shortcut })}
+          />
         </>
       }
     />

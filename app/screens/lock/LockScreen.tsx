@@ -1,15 +1,14 @@
-import { type ReactNode, useState } from "react"
 import { StyleSheet, View } from "react-native"
 import { observer } from "mobx-react-lite"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import type { AttemptMethod } from "@core/unlock/attempt"
 import { LockFooter } from "@/components/lock/LockFooter"
 import { LockLayout } from "@/components/lock/LockLayout"
 import { LockoutCountdown } from "@/components/lock/LockoutCountdown"
 import { UnlockTransition } from "@/components/lock/UnlockTransition"
 import { Wallpaper } from "@/components/wallpaper/Wallpaper"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { useServices } from "@/services/useServices"
 import { ColorsContext, useColors, wallpaperColors } from "@/theme"
 
@@ -19,42 +18,37 @@ import { KeypadEntry } from "./KeypadEntry"
 
 export const LockScreen = observer(function LockScreen({ lockId }: { lockId: number }) {
   const { t } = useTranslation()
-  const { appearanceStore, attemptStore, lockStore, unlockStore, wallpaperStore } = useRootStore()
+  const { appearanceSettings, wallpaperStore } = useRootStore().appearance
+  const { lockStore, unlockStore } = useRootStore().lock
+  const { noticeStore } = useRootStore().intruder
   const { lock } = useServices()
   const systemColors = useColors()
-  const [selectedMethod, setSelectedMethod] = useState<AttemptMethod | null>(null)
-  const method = selectedMethod ?? lockStore.activeMethods.at(0) ?? "recovery"
-  const { phase } = unlockStore
-
-  // Each time the screen comes on, the lock starts with its first method.
-  if (!lockStore.isScreenOn && selectedMethod !== null) setSelectedMethod(null)
+  const { lockout, method, phase, sendEvent } = unlockStore
 
   function renderContent(): ReactNode {
-    if (phase.name === "notice") {
+    if (phase === "notice" && noticeStore.notice) {
       const noticeCard = (
         <ColorsContext value={systemColors}>
-          <IntruderNoticeCard notice={phase.notice} />
+          <IntruderNoticeCard notice={noticeStore.notice} />
         </ColorsContext>
       )
       return <LockLayout panel={noticeCard} isUnlocked />
     }
-    if (attemptStore.isLockedOut) {
+    if (lockout) {
       return (
         <LockLayout
-          panel={<LockoutCountdown message={t("lock.lockoutMessage")} />}
-          footer={<LockFooter onOpenShortcut={lock.openShortcut} />}
+          panel={<LockoutCountdown lockout={lockout} message={t("lock.lockoutMessage")} />}
+          footer={
+            <LockFooter
+              onOpenShortcut={(shortcut) => sendEvent({ type: "shortcutPressed", shortcut })}
+            />
+          }
         />
       )
     }
-    if (method === "gesture") return <GestureEntry onSelectMethod={setSelectedMethod} />
-    // The key discards typed digits when the method changes or the screen turns off.
-    return (
-      <KeypadEntry
-        key={`${method}-${lockStore.isScreenOn}`}
-        method={method}
-        onSelectMethod={setSelectedMethod}
-      />
-    )
+    if (method === "gesture") return <GestureEntry />
+    // The key shuffles the keypad again when the method changes or the screen turns off.
+    return <KeypadEntry key={`${method}-${lockStore.isScreenOn}`} />
   }
 
   return (
@@ -65,15 +59,15 @@ export const LockScreen = observer(function LockScreen({ lockId }: { lockId: num
         style={styles.screen}
       >
         <UnlockTransition
-          animation={appearanceStore.animation}
-          isExiting={phase.name === "dismissing"}
-          onExited={() => lock.requestDismiss({ shouldOpenSettings: false })}
+          animation={appearanceSettings.value.animation}
+          isExiting={phase === "dismissing"}
+          onExited={() => sendEvent({ type: "unlockAnimationEnded" })}
         >
           <Wallpaper
             source={wallpaperStore.source}
-            hasPanel={method !== "gesture" || attemptStore.isLockedOut}
+            hasPanel={method !== "gesture" || lockout !== null}
           />
-          {(phase.name === "notice" || attemptStore.isLockedOut) && <View style={styles.dimmer} />}
+          {(phase === "notice" || lockout !== null) && <View style={styles.dimmer} />}
           {renderContent()}
         </UnlockTransition>
       </View>

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next"
 import { LockFooter } from "@/components/lock/LockFooter"
 import { LockPreview } from "@/components/lock/LockPreview"
 import { UnlockTransition } from "@/components/lock/UnlockTransition"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
 
 /** Closing the preview plays the unlock sound and animation. */
@@ -14,7 +14,7 @@ export const LockPreviewScreen = observer(function LockPreviewScreen({
   navigation,
 }: ScreenProps<"LockPreview">) {
   const { t } = useTranslation()
-  const { appearanceStore, soundStore } = useRootStore()
+  const { appearanceSettings, soundStore } = useRootStore().appearance
   const [isExiting, setIsExiting] = useState(false)
 
   function closePreview(): void {
@@ -24,7 +24,7 @@ export const LockPreviewScreen = observer(function LockPreviewScreen({
 
   return (
     <UnlockTransition
-      animation={appearanceStore.animation}
+      animation={appearanceSettings.value.animation}
       isExiting={isExiting}
       onExited={navigation.goBack}
     >

@@ -9,6 +9,7 @@ import {
   pressControl,
   recordSamples,
 } from "@test/support/input"
+import { captureLoggedErrors } from "@test/support/loggedErrors"
 import { renderHome } from "@test/support/renderApp"
 
 describe("the master switch", () => {
@@ -104,6 +105,10 @@ describe("a lost permission", () => {
 })
 
 describe("storage faults", () => {
+  beforeEach(() => {
+    captureLoggedErrors()
+  })
+
   it("name the data that could not be read", async () => {
     await renderHome({ storage: { appearance: "{", "gesture/damaged": "[]" } })
 

@@ -5,7 +5,7 @@ import { Screen, showToast } from "@/components/base"
 import { PermissionBanner } from "@/components/permissions/PermissionBanner"
 import { LinkRow, Section } from "@/components/settings"
 import { StorageBanners } from "@/components/storage/StorageBanners"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 import { useServices } from "@/services/useServices"
 
@@ -15,11 +15,12 @@ import { UnlockMethodSection } from "./UnlockMethodSection"
 
 export const LockTabScreen = observer(function LockTabScreen() {
   const { t } = useTranslation()
-  const { intruderSettingsStore, lockStore, permissionStore } = useRootStore()
+  const { intruderSettings } = useRootStore().intruder
+  const { lockStore, permissionStore } = useRootStore().lock
   const { lock } = useServices()
   const navigation = useStackNavigation()
   const missingPermission = permissionStore.missingPermissions.find(
-    (permission) => permission !== "camera" || intruderSettingsStore.enabled
+    (permission) => permission !== "camera" || intruderSettings.value.enabled
   )
 
   function handleLockNow(): void {

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next"
 
 import { Icon, showToast, SwitchIndicator, Text, Touchable } from "@/components/base"
 import { Wallpaper } from "@/components/wallpaper/Wallpaper"
-import { useRootStore } from "@/models/helpers/useRootStore"
-import type { LockRequirement } from "@/models/LockStore"
+import type { LockRequirement } from "@/models/lock/LockStore"
+import { useRootStore } from "@/models/useRootStore"
 import { ColorsContext, radius, spacing, wallpaperColors } from "@/theme"
 import { useAsyncAction } from "@/utils/useAsyncAction"
 
@@ -18,7 +18,7 @@ const STATUS_BY_REQUIREMENT = {
 
 export const MasterSwitch = observer(function MasterSwitch() {
   const { t } = useTranslation()
-  const { lockStore } = useRootStore()
+  const { lockStore } = useRootStore().lock
   const { isEnabled } = lockStore
   const missingRequirement = isEnabled ? undefined : lockStore.missingRequirements.at(0)
   const offStatus = missingRequirement ? STATUS_BY_REQUIREMENT[missingRequirement] : "off"

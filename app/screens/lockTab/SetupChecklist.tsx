@@ -4,17 +4,17 @@ import { useTranslation } from "react-i18next"
 
 import { PERMISSION_ICONS } from "@/components/permissions/permissionIcons"
 import { LinkRow, Section } from "@/components/settings"
-import { useRootStore } from "@/models/helpers/useRootStore"
-import type { LockRequirement } from "@/models/LockStore"
+import type { LockRequirement } from "@/models/lock/LockStore"
+import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 import { useUnlockModeSetup } from "@/navigators/useUnlockModeSetup"
 
 export const SetupChecklist = observer(function SetupChecklist() {
   const { t } = useTranslation()
-  const { lockStore, recoveryPinStore, settingsStore } = useRootStore()
+  const { lockStore, recoveryPinStore, lockSettings } = useRootStore().lock
   const navigation = useStackNavigation()
   const setUpUnlockMode = useUnlockModeSetup()
-  const isTimePinMode = settingsStore.unlockMode === "timePin"
+  const isTimePinMode = lockSettings.value.unlockMode === "timePin"
 
   function renderRequirement(requirement: LockRequirement): ReactNode {
     switch (requirement) {
@@ -33,7 +33,7 @@ export const SetupChecklist = observer(function SetupChecklist() {
             key={requirement}
             icon={isTimePinMode ? "clock" : "scribbleLoop"}
             label={t(isTimePinMode ? "home.setup.timePin" : "home.setup.gesture")}
-            onPress={() => setUpUnlockMode(settingsStore.unlockMode)}
+            onPress={() => setUpUnlockMode(lockSettings.value.unlockMode)}
           />
         )
       default:

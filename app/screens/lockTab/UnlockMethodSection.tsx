@@ -3,22 +3,22 @@ import { useTranslation } from "react-i18next"
 
 import { UNLOCK_MODES } from "@core/unlock/unlockMode"
 import { LinkRow, SegmentedSection } from "@/components/settings"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 import { useUnlockModeSetup } from "@/navigators/useUnlockModeSetup"
 
 export const UnlockMethodSection = observer(function UnlockMethodSection() {
   const { t } = useTranslation()
-  const { gestureStore, recoveryPinStore, settingsStore, timePinStore } = useRootStore()
+  const { gestureStore, recoveryPinStore, lockSettings, timePinSettings } = useRootStore().lock
   const navigation = useStackNavigation()
   const setUpUnlockMode = useUnlockModeSetup()
-  const { config } = timePinStore
+  const { config } = timePinSettings.value
 
   return (
     <SegmentedSection
       label={t("home.unlockMethod")}
       options={UNLOCK_MODES}
-      value={settingsStore.unlockMode}
+      value={lockSettings.value.unlockMode}
       getOptionLabel={(mode) => t(`home.mode.${mode}`)}
       onSelect={setUpUnlockMode}
     >

@@ -17,7 +17,7 @@ it("saves a Gmail account as people paste it", async () => {
 
   await pressButtons("Save")
 
-  expect(await readAccount(app.services.secretStore)).toMatchObject({
+  expect(await readAccount(app.services.secretStore, app.services.clock)).toMatchObject({
     host: "smtp.gmail.com",
     username: "Jo@gmail.com",
     password: "abcdefghijklmnop",
@@ -31,7 +31,7 @@ it("saves a custom server with the default port of its security", async () => {
   await pressControl("radio", "STARTTLS")
   await pressButtons("Save")
 
-  expect(await readAccount(app.services.secretStore)).toMatchObject({
+  expect(await readAccount(app.services.secretStore, app.services.clock)).toMatchObject({
     host: "mail.example.com",
     port: 587,
   })

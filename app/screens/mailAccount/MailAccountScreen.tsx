@@ -13,7 +13,7 @@ import {
   TextField,
   VERBATIM_INPUT,
 } from "@/components/base"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
 import { useDiscardGuard } from "@/navigators/useDiscardGuard"
 import { useAsyncAction } from "@/utils/useAsyncAction"
@@ -27,7 +27,7 @@ export const MailAccountScreen = observer(function MailAccountScreen({
   navigation,
 }: ScreenProps<"MailAccount">) {
   const { t } = useTranslation()
-  const { mailAccountStore } = useRootStore()
+  const { mailAccountStore } = useRootStore().intruder
   const form = useAccountForm(mailAccountStore.account)
   const { values, errors, updateValues } = form
   const { discardSheet, allowExit } = useDiscardGuard(form.hasChanges)

@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native"
 
 import { SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
 import { pressButtons, submitPin } from "@test/support/input"
+import { captureLoggedErrors } from "@test/support/loggedErrors"
 import { renderHome } from "@test/support/renderApp"
 
 async function submitPins(...pins: string[]) {
@@ -12,9 +13,10 @@ async function submitPins(...pins: string[]) {
 }
 
 it("replaces the PIN after the current one is entered", async () => {
-  const { recoveryPinStore } = await submitPins(SAMPLE_RECOVERY_PIN, "2580", "2580")
+  const { services } = await submitPins(SAMPLE_RECOVERY_PIN, "2580", "2580")
 
-  expect([SAMPLE_RECOVERY_PIN, "2580"].map(recoveryPinStore.isPinAccepted)).toEqual([false, true])
+  const results = [SAMPLE_RECOVERY_PIN, "2580"].map(services.lock.verifyRecoveryPin)
+  expect(await Promise.all(results)).toEqual([false, true])
 })
 
 it("keeps asking for the current PIN after a wrong one", async () => {
@@ -36,6 +38,7 @@ it("starts again when the two entries differ", async () => {
 })
 
 it("reports a PIN that cannot be saved", async () => {
+  captureLoggedErrors()
   const app = await submitPins(SAMPLE_RECOVERY_PIN, "2580")
   jest.spyOn(app.services.lock, "setRecoveryPin").mockRejectedValue(new Error("disk full"))
 

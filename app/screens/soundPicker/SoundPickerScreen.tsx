@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next"
 
 import { Banner, Header, IconButton, Screen } from "@/components/base"
 import { LinkRow, RadioRow, Section } from "@/components/settings"
-import { useRootStore } from "@/models/helpers/useRootStore"
-import type { SoundImportError } from "@/models/SoundStore"
+import type { SoundImportError } from "@/models/appearance/SoundStore"
+import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
 import { useServices } from "@/services/useServices"
 import { spacing } from "@/theme"
@@ -18,7 +18,7 @@ export const SoundPickerScreen = observer(function SoundPickerScreen({
   route,
 }: ScreenProps<"SoundPicker">) {
   const { t } = useTranslation()
-  const { appearanceStore, soundStore } = useRootStore()
+  const { appearanceSettings, soundStore } = useRootStore().appearance
   const { soundPlayer } = useServices()
   const [error, setError] = useState<SoundImportError | null>(null)
   const { event } = route.params
@@ -46,7 +46,7 @@ export const SoundPickerScreen = observer(function SoundPickerScreen({
       footer={error && <Banner tone="error" message={t(`sounds.error.${error}`)} />}
     >
       <Section>
-        {getSoundOptions(appearanceStore, event).map(({ name, source, isSelected }) => (
+        {getSoundOptions(appearanceSettings.value, event).map(({ name, source, isSelected }) => (
           <View key={source} style={styles.option}>
             <View style={styles.radio}>
               <RadioRow label={name} isSelected={isSelected} onPress={() => selectSound(source)} />

@@ -1,12 +1,12 @@
 import { BUNDLED_SOUNDS, type SoundEvent } from "@/config/sounds"
 import { i18n } from "@/i18n"
-import type { AppearanceStore } from "@/models/AppearanceStore"
+import type { Appearance } from "@/models/appearance/appearanceSettings"
 
 type SoundOption = { name: string; source: string | null; isSelected: boolean }
 
 /** Returns no sound, the bundled sounds, and the imported file if there is one. */
 export function getSoundOptions(
-  { sounds, soundFiles }: AppearanceStore,
+  { sounds, soundFiles }: Appearance,
   event: SoundEvent
 ): SoundOption[] {
   const file = soundFiles[event]

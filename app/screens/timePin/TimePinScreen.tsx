@@ -5,7 +5,7 @@ import { computeTimePin, FIXED_PRESETS, INITIAL_TIME_PIN_CONFIG } from "@core/ti
 import { Button, Header, Icon, Screen, Text } from "@/components/base"
 import { RadioRow, Section, SwitchRow } from "@/components/settings"
 import { TimePinPreview } from "@/components/timePin/TimePinPreview"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
 import { useCurrentTime } from "@/utils/useCurrentTime"
 
@@ -16,11 +16,11 @@ export const TimePinScreen = observer(function TimePinScreen({
   route,
 }: ScreenProps<"TimePin">) {
   const { t } = useTranslation()
-  const { settingsStore, timePinStore } = useRootStore()
+  const { lockSettings, timePinSettings } = useRootStore().lock
   const now = useCurrentTime("minute")
   const targetMode = route.params?.targetMode
-  const { draft, updateDraft, saveDraft, discardSheet } = useTimePinDraft(
-    timePinStore.config ?? INITIAL_TIME_PIN_CONFIG,
+  const { draft, updateDraft, saveDraft, isSaving, discardSheet } = useTimePinDraft(
+    timePinSettings.value.config ?? INITIAL_TIME_PIN_CONFIG,
     targetMode
   )
 
@@ -28,7 +28,7 @@ export const TimePinScreen = observer(function TimePinScreen({
     <Screen
       leading={<TimePinPreview config={draft} />}
       header={<Header title={t("timePin.title")} />}
-      footer={<Button label={t("common.save")} onPress={saveDraft} />}
+      footer={<Button label={t("common.save")} isBusy={isSaving} onPress={saveDraft} />}
     >
       <Section title={t("timePin.pattern")}>
         {FIXED_PRESETS.map((preset) => (
@@ -65,8 +65,8 @@ export const TimePinScreen = observer(function TimePinScreen({
           icon="shuffle"
           label={t("timePin.shuffle")}
           description={t("timePin.shuffleDescription")}
-          value={settingsStore.shuffleKeypad}
-          onChange={settingsStore.setShuffleKeypad}
+          value={lockSettings.value.shuffleKeypad}
+          onChange={(shuffleKeypad) => lockSettings.updateValue({ shuffleKeypad })}
         />
       </Section>
 

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next"
 
 import type { TimePinConfig } from "@core/timePin/timePin"
 import type { UnlockMode } from "@core/unlock/unlockMode"
-import { showToast } from "@/components/base"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useSaveAction } from "@/components/storage/useSaveAction"
+import { useRootStore } from "@/models/useRootStore"
 import { useDiscardGuard } from "@/navigators/useDiscardGuard"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 import { useUnlockModeSetup } from "@/navigators/useUnlockModeSetup"
@@ -15,6 +15,7 @@ type TimePinDraft = {
   updateDraft: (changes: Partial<TimePinConfig>) => void
   /** Saves the draft and returns to Home. */
   saveDraft: () => void
+  isSaving: boolean
   discardSheet: ReactNode
 }
 
@@ -23,7 +24,7 @@ export function useTimePinDraft(
   targetMode: UnlockMode | undefined
 ): TimePinDraft {
   const { t } = useTranslation()
-  const { settingsStore, timePinStore } = useRootStore()
+  const { lockSettings, timePinSettings } = useRootStore().lock
   const navigation = useStackNavigation()
   const setUpUnlockMode = useUnlockModeSetup()
   const [draft, setDraft] = useState(initialConfig)
@@ -33,14 +34,18 @@ export function useTimePinDraft(
     setDraft({ ...draft, ...changes })
   }
 
-  function saveDraft(): void {
-    timePinStore.setConfig(draft)
-    const isUnused = (targetMode ?? settingsStore.unlockMode) === "gesture"
-    showToast("success", t(isUnused ? "timePin.savedUnused" : "timePin.saved"))
+  function exitScreen(): void {
     allowExit()
     if (targetMode) setUpUnlockMode(targetMode)
     else navigation.popTo("Home", { screen: "LockTab" })
   }
 
-  return { draft, updateDraft, saveDraft, discardSheet }
+  const isUnused = (targetMode ?? lockSettings.value.unlockMode) === "gesture"
+  const [saveDraft, isSaving] = useSaveAction({
+    save: () => timePinSettings.saveValue({ config: draft }),
+    successMessage: t(isUnused ? "timePin.savedUnused" : "timePin.saved"),
+    onSaved: exitScreen,
+  })
+
+  return { draft, updateDraft, saveDraft, isSaving, discardSheet }
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next"
 
 import type { CustomConfigError } from "@core/timePin/customConfig"
 import { Banner } from "@/components/base"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { formatTime } from "@/utils/formatDate"
 
 type ConfigErrorBannerProps = {
@@ -18,7 +18,7 @@ export const ConfigErrorBanner = observer(function ConfigErrorBanner({
   onChangeLength,
 }: ConfigErrorBannerProps) {
   const { t } = useTranslation()
-  const { clock } = useRootStore().appearanceStore
+  const { clock } = useRootStore().appearance.appearanceSettings.value
   if (error.kind === "noTimePart")
     return <Banner tone="error" message={t("builder.error.noTimePart")} />
 

@@ -36,5 +36,5 @@ it.each([
 it("offers the length that makes the pattern valid", async () => {
   const app = await editPattern("Add Filler", "Save", "Use 6", "Save")
 
-  expect(app.timePinStore.config).toMatchObject({ parts: ["H", "M", "F"], length: 6 })
+  expect(app.timePinSettings.value.config).toMatchObject({ parts: ["H", "M", "F"], length: 6 })
 })

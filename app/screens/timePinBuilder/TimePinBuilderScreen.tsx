@@ -8,7 +8,7 @@ import { INITIAL_TIME_PIN_CONFIG } from "@core/timePin/timePin"
 import { Button, Header, Screen } from "@/components/base"
 import { Section, StepperRow, SwitchRow } from "@/components/settings"
 import { TimePinPreview } from "@/components/timePin/TimePinPreview"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
 import { useContentSize } from "@/utils/useContentSize"
 import { useCurrentTime } from "@/utils/useCurrentTime"
@@ -21,22 +21,22 @@ export const TimePinBuilderScreen = observer(function TimePinBuilderScreen({
   route,
 }: ScreenProps<"TimePinBuilder">) {
   const { t } = useTranslation()
-  const savedConfig = useRootStore().timePinStore.config ?? INITIAL_TIME_PIN_CONFIG
+  const savedConfig = useRootStore().lock.timePinSettings.value.config ?? INITIAL_TIME_PIN_CONFIG
   const { isLandscape } = useContentSize()
   const now = useCurrentTime("minute")
-  const { draft, updateDraft, saveDraft, discardSheet } = useTimePinDraft(
+  const { draft, updateDraft, saveDraft, isSaving, discardSheet } = useTimePinDraft(
     { ...savedConfig, preset: "custom", use24h: route.params.use24h },
     route.params.targetMode
   )
-  const [wasRefused, setWasRefused] = useState(false)
+  const [hasSubmitted, setHasSubmitted] = useState(false)
   const error = findCustomConfigError(draft, now)
 
   function handleSave(): void {
-    if (error) setWasRefused(true)
+    if (error) setHasSubmitted(true)
     else saveDraft()
   }
 
-  const errorBanner = wasRefused && error && (
+  const errorBanner = hasSubmitted && error && (
     <ConfigErrorBanner
       error={error}
       length={draft.length}
@@ -47,7 +47,7 @@ export const TimePinBuilderScreen = observer(function TimePinBuilderScreen({
   const footer = (
     <>
       {!isLandscape && errorBanner}
-      <Button label={t("common.save")} onPress={handleSave} />
+      <Button label={t("common.save")} isBusy={isSaving} onPress={handleSave} />
     </>
   )
 

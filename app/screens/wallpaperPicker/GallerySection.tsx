@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next"
 import { Grid, Icon, showToast, Spinner, Text, Touchable } from "@/components/base"
 import { Dunes } from "@/components/wallpaper/Dunes"
 import { BUNDLED_WALLPAPER_NAMES } from "@/config/appearance"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { useServices } from "@/services/useServices"
 import { maxFontScales, spacing, useColors } from "@/theme"
 import { useAsyncAction } from "@/utils/useAsyncAction"
@@ -16,7 +16,7 @@ import { WallpaperTile } from "./WallpaperTile"
 
 export const GallerySection = observer(function GallerySection() {
   const { t } = useTranslation()
-  const { wallpaperStore } = useRootStore()
+  const { wallpaperStore } = useRootStore().appearance
   const { fileStore } = useServices()
   const colors = useColors()
   const { isLandscape } = useContentSize()

@@ -3,7 +3,7 @@ import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { ExternalLink, ProgressRing, showToast, Text, Touchable } from "@/components/base"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import type { WallpaperPhoto } from "@/services/wallpaperSearch/WallpaperSearch"
 import { ColorsContext, wallpaperColors } from "@/theme"
 
@@ -11,10 +11,10 @@ import { WallpaperTile } from "./WallpaperTile"
 
 export const PhotoCell = observer(function PhotoCell({ photo }: { photo: WallpaperPhoto }) {
   const { t } = useTranslation()
-  const { appearanceStore, wallpaperStore } = useRootStore()
+  const { appearanceSettings, wallpaperStore } = useRootStore().appearance
   const { download } = wallpaperStore
   const isDownloading = download?.photoId === photo.id
-  const isSelected = appearanceStore.unsplashCredit?.photoId === photo.id
+  const isSelected = appearanceSettings.value.unsplashCredit?.photoId === photo.id
 
   async function selectPhoto(): Promise<void> {
     try {

@@ -5,7 +5,7 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import { Banner, Grid, GRID_CELL_PADDING, Icon, Spinner, Text } from "@/components/base"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 
@@ -17,7 +17,7 @@ const PLACEHOLDER_COUNT = 8
 export const PhotoGrid = observer(function PhotoGrid() {
   const { t } = useTranslation()
   const { photos, hasNextPage, failure, loadNextPage, retryPage } =
-    useRootStore().wallpaperSearchStore
+    useRootStore().appearance.wallpaperSearchStore
   const columnCount = useContentSize().isLandscape ? 5 : 2
 
   function renderFooter(): ReactNode {

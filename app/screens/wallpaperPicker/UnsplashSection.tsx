@@ -4,7 +4,7 @@ import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { Button, EmptyState, SearchField } from "@/components/base"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { useServices } from "@/services/useServices"
 import { spacing } from "@/theme"
 
@@ -13,7 +13,7 @@ import { TopicSuggestions } from "./TopicSuggestions"
 
 export const UnsplashSection = observer(function UnsplashSection() {
   const { t } = useTranslation()
-  const { wallpaperSearchStore } = useRootStore()
+  const { wallpaperSearchStore } = useRootStore().appearance
   const { network } = useServices()
   const { query, photos, isLoading, failure, searchPhotos, retryPage } = wallpaperSearchStore
   const [input, setInput] = useState("")

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next"
 
 import { Button, Header, Screen, SegmentedControl, showToast } from "@/components/base"
 import { LockThumbnail } from "@/components/lock/LockThumbnail"
-import { useRootStore } from "@/models/helpers/useRootStore"
+import { useRootStore } from "@/models/useRootStore"
 import { useDiscardGuard } from "@/navigators/useDiscardGuard"
 import { spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
@@ -19,14 +19,14 @@ const TABS = ["gallery", "gradient", "unsplash"] as const
 
 export const WallpaperPickerScreen = observer(function WallpaperPickerScreen() {
   const { t } = useTranslation()
-  const { appearanceStore, wallpaperStore } = useRootStore()
+  const { appearanceSettings, wallpaperStore } = useRootStore().appearance
   const { isLandscape, isTall } = useContentSize()
   const [selectedTab, setSelectedTab] = useState<(typeof TABS)[number]>(
-    appearanceStore.wallpaperType === "gradient" ? "gradient" : "gallery"
+    appearanceSettings.value.wallpaperType === "gradient" ? "gradient" : "gallery"
   )
-  const [gradient, setGradient] = useState(appearanceStore.gradient)
+  const [gradient, setGradient] = useState(appearanceSettings.value.gradient)
   const isGradientEdited =
-    selectedTab === "gradient" && !compareShallow(gradient, appearanceStore.gradient)
+    selectedTab === "gradient" && !compareShallow(gradient, appearanceSettings.value.gradient)
   const { discardSheet } = useDiscardGuard(isGradientEdited)
 
   function applyGradient(): void {

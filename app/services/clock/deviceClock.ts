@@ -1,8 +1,13 @@
-import NativeTimer from "@specs/NativeTimer"
+import NativeClock from "@specs/NativeClock"
 
 import type { Clock } from "./Clock"
 
 export const deviceClock: Clock = {
   getTime: () => Date.now(),
-  waitFor: (durationMs) => NativeTimer.waitFor(durationMs),
+  getInstant: () => ({
+    epochMs: Date.now(),
+    bootCount: NativeClock.getBootCount(),
+    elapsedMs: NativeClock.getElapsedMs(),
+  }),
+  waitFor: (durationMs) => NativeClock.waitFor(durationMs),
 }

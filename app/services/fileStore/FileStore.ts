@@ -10,6 +10,8 @@ export interface FileStore {
   /** Resolves with a temporary path. `onProgress` receives 0 to 1. A failure leaves no file. */
   downloadFile(url: string, onProgress: (progress: number) => void): Promise<string>
   hasFile(path: string): Promise<boolean>
+  /** Resolves with the paths of the files in `directory`, which need not exist. */
+  listFiles(directory: StorageDirectory): Promise<string[]>
   /** Also resolves when `path` does not exist. */
   removeFile(path: string): Promise<void>
   /** Removes every file in `directory`. */

@@ -24,10 +24,18 @@ async function importFile(temporaryPath: string, directory: StorageDirectory): P
   }
 }
 
+async function listFiles(directory: StorageDirectory): Promise<string[]> {
+  const directoryPath = getDirectoryPath(directory)
+  if (!(await RNFS.exists(directoryPath))) return []
+  // The paths are built as importFile builds them, because they are compared with stored ones.
+  return (await RNFS.readDir(directoryPath)).map(({ name }) => `${directoryPath}/${name}`)
+}
+
 export const deviceFileStore: FileStore = {
   importFile,
   downloadFile,
   hasFile: (path) => RNFS.exists(path),
+  listFiles,
   removeFile,
   removeDirectory: (directory) => removeFile(getDirectoryPath(directory)),
   getUri: convertPathToUri,

@@ -1,20 +1,13 @@
 import type { RecoveryPinRecord } from "@core/recoveryPin/recoveryPin"
-
-export type LockState = {
-  isEnabled: boolean
-  /** Identifies the current lock. It is null while the phone is unlocked. */
-  lockId: number | null
-  isScreenOn: boolean
-}
-
-export type Shortcut = "call" | "alarm"
+import type { FallbackAttempt } from "@core/unlock/attempt"
+import type { LockStatus, Shortcut } from "@core/unlock/lockStatus"
 
 /** The Kotlin side, which decides when the lock is on screen. specs/NativeLock.ts has the details. */
 export interface LockService {
-  getLockState(): Promise<LockState>
+  getLockStatus(): Promise<LockStatus>
   /** Returns a function that removes `listener`. */
-  addStateListener(listener: (state: LockState) => void): () => void
-  setEnabled(isEnabled: boolean): Promise<LockState>
+  addStatusListener(listener: (status: LockStatus) => void): () => void
+  setEnabled(isEnabled: boolean): Promise<LockStatus>
   requestLock(): void
   reportContentReady(lockId: number): void
   reportAuthentication(lockId: number): void
@@ -24,6 +17,10 @@ export interface LockService {
   setPortraitLocked(isPortraitLocked: boolean): void
   getRecoveryPin(): Promise<RecoveryPinRecord | null>
   setRecoveryPin(record: RecoveryPinRecord): Promise<void>
-  getFallbackFailures(): Promise<number[]>
-  removeFallbackFailures(count: number): Promise<void>
+  verifyRecoveryPin(pin: string): Promise<boolean>
+  reportFailedCount(failedCount: number, lockoutRemainingMs: number): void
+  getFallbackAttempts(): Promise<FallbackAttempt[]>
+  removeFallbackAttempts(lastId: string): Promise<void>
+  /** Returns a function that removes `listener`. */
+  addFallbackAttemptListener(listener: () => void): () => void
 }

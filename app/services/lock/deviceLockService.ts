@@ -3,9 +3,9 @@ import NativeLock from "@specs/NativeLock"
 import type { LockService } from "./LockService"
 
 export const deviceLockService: LockService = {
-  getLockState: () => NativeLock.getLockState(),
-  addStateListener(listener) {
-    const subscription = NativeLock.onLockStateChanged(listener)
+  getLockStatus: () => NativeLock.getLockStatus(),
+  addStatusListener(listener) {
+    const subscription = NativeLock.onLockStatusChanged(listener)
     return () => subscription.remove()
   },
   setEnabled: (isEnabled) => NativeLock.setEnabled(isEnabled),
@@ -18,6 +18,13 @@ export const deviceLockService: LockService = {
   setPortraitLocked: (isPortraitLocked) => NativeLock.setPortraitLocked(isPortraitLocked),
   getRecoveryPin: () => NativeLock.getRecoveryPin(),
   setRecoveryPin: (record) => NativeLock.setRecoveryPin(record),
-  getFallbackFailures: () => NativeLock.getFallbackFailures(),
-  removeFallbackFailures: (count) => NativeLock.removeFallbackFailures(count),
+  verifyRecoveryPin: (pin) => NativeLock.verifyRecoveryPin(pin),
+  reportFailedCount: (failedCount, lockoutRemainingMs) =>
+    NativeLock.reportFailedCount(failedCount, lockoutRemainingMs),
+  getFallbackAttempts: () => NativeLock.getFallbackAttempts(),
+  removeFallbackAttempts: (lastId) => NativeLock.removeFallbackAttempts(lastId),
+  addFallbackAttemptListener(listener) {
+    const subscription = NativeLock.onFallbackAttemptAdded(listener)
+    return () => subscription.remove()
+  },
 }

@@ -1,9 +1,8 @@
 import { TurboModuleRegistry } from "react-native"
 
 import { MailError } from "@core/mail/mailFailure"
+import { encodeValue } from "@core/storage/storedFormat"
 import { SAMPLE_ACCOUNT } from "@dev/samples/sampleOwner"
-
-import { encodeValue } from "../storage/storedFormat"
 
 const nativeMail = { send: jest.fn() }
 
@@ -11,12 +10,10 @@ function sendMessage(storedAccount: string | null = encodeValue(SAMPLE_ACCOUNT))
   // The spec looks its native module up when it is first loaded.
   jest.spyOn(TurboModuleRegistry, "getEnforcing").mockReturnValue(nativeMail)
   const { createDeviceMailer } = jest.requireActual("./deviceMailer")
-  return createDeviceMailer({ getSecret: async () => storedAccount }).send(
-    "jo@example.com",
-    "Subject",
-    "Body",
-    null
-  )
+  return createDeviceMailer(
+    { getSecret: async () => storedAccount },
+    { getInstant: jest.fn() }
+  ).send("jo@example.com", "Subject", "Body", null)
 }
 
 it("passes the saved account to the native module", async () => {

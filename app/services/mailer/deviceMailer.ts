@@ -1,14 +1,15 @@
 import { MAIL_FAILURE_KINDS, MailError } from "@core/mail/mailFailure"
 import NativeMail from "@specs/NativeMail"
 
+import type { Clock } from "../clock/Clock"
 import type { SecretStore } from "../secretStore/SecretStore"
 import type { Mailer } from "./Mailer"
 import { readAccount } from "./storedAccount"
 
-export function createDeviceMailer(secretStore: SecretStore): Mailer {
+export function createDeviceMailer(secretStore: SecretStore, clock: Clock): Mailer {
   return {
     async send(to, subject, body, attachmentPath) {
-      const account = await readAccount(secretStore).catch(() => null)
+      const account = await readAccount(secretStore, clock).catch(() => null)
       if (!account) throw new MailError("noAccount")
       await NativeMail.send(account, { to, subject, body, attachmentPath }).catch(throwMailError)
     },

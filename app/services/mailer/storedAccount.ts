@@ -1,19 +1,20 @@
-import { types } from "mobx-state-tree"
+import { z } from "zod"
 
 import { MAIL_PROVIDERS, SMTP_SECURITIES } from "@core/mail/providers"
 import type { SmtpAccount } from "@core/mail/smtpAccount"
+import { decodeValue, encodeValue } from "@core/storage/storedFormat"
 
+import type { Clock } from "../clock/Clock"
 import type { SecretStore } from "../secretStore/SecretStore"
-import { decodeValue, encodeValue } from "../storage/storedFormat"
 
-const SmtpAccountSchema = types.model({
-  provider: types.enumeration(MAIL_PROVIDERS),
-  address: types.string,
-  username: types.string,
-  password: types.string,
-  host: types.string,
-  port: types.integer,
-  security: types.enumeration(SMTP_SECURITIES),
+const SmtpAccountSchema = z.object({
+  provider: z.enum(MAIL_PROVIDERS),
+  address: z.string(),
+  username: z.string(),
+  password: z.string(),
+  host: z.string(),
+  port: z.int(),
+  security: z.enum(SMTP_SECURITIES),
 })
 
 /** The account is one secret, so an interrupted save cannot pair a password with another host. */
@@ -21,12 +22,17 @@ export function writeAccount(secretStore: SecretStore, account: SmtpAccount): Pr
   return secretStore.setSecret("smtpAccount", encodeValue(account))
 }
 
-export async function readAccount(secretStore: SecretStore): Promise<SmtpAccount | null> {
+export async function readAccount(
+  secretStore: SecretStore,
+  clock: Clock
+): Promise<SmtpAccount | null> {
   const json = await secretStore.getSecret("smtpAccount")
   if (json === null) return null
-  const account = decodeValue(json)
-  if (!SmtpAccountSchema.is(account)) throw new TypeError('The secret "smtpAccount" is unreadable')
-  return account
+  const valueType = { kind: "smtpAccount", schema: SmtpAccountSchema }
+  const result = decodeValue(json, valueType, clock.getInstant())
+  if (result.status === "invalid") throw result.error
+  if (result.status === "newerFormat") throw new RangeError('"smtpAccount" has a newer format')
+  return result.value
 }
 
 export function removeAccount(secretStore: SecretStore): Promise<void> {

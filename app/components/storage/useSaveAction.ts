@@ -1,0 +1,44 @@
+import { useEffect, useRef } from "react"
+import { useTranslation } from "react-i18next"
+
+import { logError } from "@/utils/logger"
+import { type AsyncAction, useAsyncAction } from "@/utils/useAsyncAction"
+
+import { showToast } from "../base"
+
+type SaveOptions<Arguments extends unknown[]> = {
+  /** Resolves once the change is stored. */
+  save: AsyncAction<Arguments>
+  successMessage: string
+  /** It is not called if the owner has left the screen during the save. */
+  onSaved: () => void
+}
+
+/** Returns an action that reports success only after its write, and whether it is pending. */
+export function useSaveAction<Arguments extends unknown[]>({
+  save,
+  successMessage,
+  onSaved,
+}: SaveOptions<Arguments>): [runSave: AsyncAction<Arguments>, isSaving: boolean] {
+  const { t } = useTranslation()
+  const isMounted = useRef(false)
+
+  useEffect(() => {
+    isMounted.current = true
+    return () => {
+      isMounted.current = false
+    }
+  }, [])
+
+  return useAsyncAction(async (...saveArguments: Arguments) => {
+    try {
+      await save(...saveArguments)
+    } catch (error) {
+      logError("Saving a change", error)
+      showToast("error", t("storage.writeFailedToast"))
+      return
+    }
+    showToast("success", successMessage)
+    if (isMounted.current) onSaved()
+  })
+}

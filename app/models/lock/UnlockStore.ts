@@ -1,0 +1,186 @@
+import { reaction } from "mobx"
+import { getEnv, type Instance, types } from "mobx-state-tree"
+import pLimit from "p-limit"
+
+import type { Deadline } from "@core/time/deadline"
+import type { FailedAttempt, FallbackAttempt, LockScreenMethod } from "@core/unlock/attempt"
+import { INITIAL_ATTEMPT_COUNTER } from "@core/unlock/attemptCounter"
+import type { UnlockEffect, UnlockSound } from "@core/unlock/unlockEffect"
+import type { UnlockEvent } from "@core/unlock/unlockEvent"
+import { computeTransition } from "@core/unlock/unlockMachine"
+import {
+  getCurrentMethod,
+  INITIAL_UNLOCK_STATE,
+  type UnlockPhase,
+  type UnlockState,
+} from "@core/unlock/unlockState"
+import { applyTimeout } from "@/services/clock/applyTimeout"
+import { logError, logRejection } from "@/utils/logger"
+
+import type { Environment } from "../environment"
+import type { StoredValue } from "../persistence/StoredValue"
+import type { GestureStore } from "./GestureStore"
+import type { TimePinSettings } from "./lockSettings"
+import type { LockStore } from "./LockStore"
+import type { RecoveryPinStore } from "./RecoveryPinStore"
+
+/** Ends only a native call that never settles. The attempt then counts as a failure. */
+export const VERIFICATION_TIMEOUT_MS = 5_000
+
+/** What an unlock needs from the other domains. */
+export type UnlockCallbacks = {
+  recordFailure(attempt: FailedAttempt): void | Promise<void>
+  /** Called once at each authentication. Returns whether there is an intruder notice to show. */
+  consumeNotice(): boolean
+  playSound(sound: UnlockSound): Promise<void>
+}
+
+type Dependencies = Environment & {
+  callbacks: UnlockCallbacks
+  gestureStore: GestureStore
+  lockStore: LockStore
+  recoveryPinStore: RecoveryPinStore
+  timePinSettings: StoredValue<TimePinSettings>
+}
+
+/** Holds the state of the machine in core/unlock and runs its effects. It has no rules of its own. */
+const UnlockModel = types
+  .model("UnlockStore")
+  .volatile(() => ({ state: INITIAL_UNLOCK_STATE }))
+  // Screens read these views, so that a change re-renders only the components that it affects.
+  .views((self) => ({
+    get phase(): UnlockPhase {
+      return self.state.phase
+    },
+    get method(): LockScreenMethod {
+      return getCurrentMethod(self.state, getEnv<Dependencies>(self).lockStore.activeMethods)
+    },
+    get hasAttempt(): boolean {
+      return self.state.attempt !== null
+    },
+    get digitCount(): number {
+      const { attempt } = self.state
+      return attempt && attempt.method !== "gesture" ? attempt.digits.length : 0
+    },
+    get rejection(): UnlockState["rejection"] {
+      return self.state.rejection
+    },
+    get failedCount(): number {
+      return self.state.counter.failedCount
+    },
+    get lockout(): Deadline | null {
+      return self.state.counter.lockout
+    },
+    get isPinChangeAuthorized(): boolean {
+      return self.state.isPinChangeAuthorized
+    },
+  }))
+  .actions((self) => ({
+    setState(state: UnlockState): void {
+      self.state = state
+    },
+  }))
+  .actions((self) => {
+    const dependencies = getEnv<Dependencies>(self)
+    const { callbacks, clock, lock, lockStore, persistence } = dependencies
+    const storedCounter = persistence.openValue("attempts", INITIAL_ATTEMPT_COUNTER)
+    const runExclusively = pLimit(1)
+    let isStarted = false
+
+    function sendEvent(event: UnlockEvent): void {
+      const { state, effects } = computeTransition(self.state, event, {
+        now: clock.getInstant(),
+        activeMethods: lockStore.activeMethods,
+        gestures: dependencies.gestureStore.gestures,
+        timePinConfig: dependencies.timePinSettings.value.config,
+        recoveryPinLength: dependencies.recoveryPinStore.pinLength,
+      })
+      self.setState(state)
+      // Each effect starts synchronously, and one that fails does not prevent the next.
+      for (const effect of effects) void logRejection(`Effect "${effect.type}"`, runEffect(effect))
+    }
+
+    async function runEffect(effect: UnlockEffect): Promise<void> {
+      switch (effect.type) {
+        case "storeCounter":
+          storedCounter.updateValue(effect.counter)
+          return lock.reportFailedCount(effect.counter.failedCount, effect.lockoutRemainingMs)
+        case "startTimer":
+          await clock.waitFor(effect.delayMs)
+          return sendEvent({ type: "timerElapsed", timerId: effect.timerId })
+        case "verifyRecoveryPin":
+          return sendEvent({
+            type: "recoveryPinVerified",
+            verificationId: effect.verificationId,
+            isAccepted: await verifyRecoveryPin(effect.pin),
+          })
+        case "recordFailure":
+          return callbacks.recordFailure(effect.attempt)
+        case "reportAuthentication":
+          lock.reportAuthentication(effect.lockId)
+          if (callbacks.consumeNotice()) sendEvent({ type: "noticeShown" })
+          return
+        case "requestDismiss":
+          return lock.requestDismiss({ shouldOpenSettings: effect.shouldOpenSettings })
+        case "openShortcut":
+          return lock.openShortcut(effect.shortcut)
+        case "playSound":
+          return callbacks.playSound(effect.sound)
+      }
+    }
+
+    async function verifyRecoveryPin(pin: string): Promise<boolean> {
+      try {
+        return await applyTimeout(lock.verifyRecoveryPin(pin), VERIFICATION_TIMEOUT_MS, clock)
+      } catch (error) {
+        logError("Verifying the recovery PIN", error)
+        return false
+      }
+    }
+
+    async function replayFallbackAttempts(): Promise<void> {
+      const fallbackAttempts = await lock.getFallbackAttempts()
+      sendEvent({ type: "fallbackAttemptsRead", fallbackAttempts })
+      removeFallbackAttempts(fallbackAttempts)
+    }
+
+    /** Kotlin keeps replayed attempts until the counter that includes them is stored. */
+    function removeFallbackAttempts(replayedAttempts: FallbackAttempt[]): void {
+      const lastAttempt = replayedAttempts.at(-1)
+      if (!lastAttempt) return
+      const removal = storedCounter
+        .flushValue()
+        .then((isStored) => (isStored ? lock.removeFallbackAttempts(lastAttempt.id) : undefined))
+      void logRejection("Removing the native keypad's attempts", removal)
+    }
+
+    /** Requires lockStore's status. It does nothing once it has succeeded. */
+    async function startMachine(): Promise<void> {
+      await storedCounter.loadValue()
+      const fallbackAttempts = await lock.getFallbackAttempts()
+      if (isStarted) return
+      isStarted = true
+      const counter = { ...storedCounter.value }
+      sendEvent({ type: "processStarted", counter, status: lockStore.status, fallbackAttempts })
+      removeFallbackAttempts(fallbackAttempts)
+
+      reaction(
+        () => lockStore.status,
+        (status) => sendEvent({ type: "lockStatusChanged", status })
+      )
+      lock.addFallbackAttemptListener(() =>
+        logRejection(
+          "Replaying the native keypad's attempts",
+          runExclusively(replayFallbackAttempts)
+        )
+      )
+    }
+
+    return { sendEvent, startMachine }
+  })
+
+export type UnlockStore = Instance<typeof UnlockModel>
+
+export function createUnlockStore(dependencies: Dependencies): UnlockStore {
+  return UnlockModel.create({}, dependencies)
+}

@@ -1,0 +1,86 @@
+import { captureLoggedErrors } from "@test/support/loggedErrors"
+import { START_TIME } from "@test/support/ownerState"
+import {
+  createPendingPromise,
+  failAttempts,
+  restartStores,
+  startStores,
+  submitFallbackPin,
+} from "@test/support/stores"
+
+/** Attempts that the native keypad stored while JavaScript was not running. */
+function createAttempts(...results: ("accepted" | "rejected")[]) {
+  return results.map((result, index) => ({
+    id: `attempt-${index}`,
+    isAccepted: result === "accepted",
+    epochMs: START_TIME,
+    bootCount: 1,
+    elapsedMs: 0,
+  }))
+}
+
+it.each([
+  [["accepted"], 0],
+  [["rejected"], 10],
+  [["rejected", "accepted"], 0],
+  [["accepted", "rejected"], 1],
+] as const)("replays %j after nine failures to a count of %i", async (results, expectedCount) => {
+  const fallbackAttempts = createAttempts(...results)
+
+  const { unlockStore } = await startStores({ attempts: { failedCount: 9 }, fallbackAttempts })
+
+  expect(unlockStore.failedCount).toBe(expectedCount)
+})
+
+it("logs one event for failures on both keypads that end in a native unlock", async () => {
+  const app = await startStores()
+  await failAttempts(app, 2)
+
+  void submitFallbackPin(app, { isAccepted: false })
+  await submitFallbackPin(app, { isAccepted: true })
+
+  expect(app.intruderLogStore.events).toHaveLength(1)
+})
+
+it("takes no photo of whoever holds the phone at the replay", async () => {
+  const fallbackAttempts = createAttempts("rejected", "rejected", "rejected")
+
+  const app = await startStores({ fallbackAttempts })
+
+  expect(app.intruderLogStore.events).toMatchObject([{ photoFailure: "fallback" }])
+})
+
+it("removes the attempts once their count is stored", async () => {
+  const app = await startStores({ fallbackAttempts: createAttempts("rejected") })
+
+  expect(app.device.fallbackAttempts).toHaveLength(0)
+})
+
+it("counts an attempt once when the process is killed before its removal", async () => {
+  const app = await startStores()
+  jest.spyOn(app.services.lock, "removeFallbackAttempts").mockImplementation(createPendingPromise)
+  await submitFallbackPin(app, { isAccepted: false })
+
+  const { unlockStore } = await restartStores(app)
+
+  expect(unlockStore.failedCount).toBe(1)
+})
+
+it("counts an attempt once when its count could not be stored", async () => {
+  captureLoggedErrors()
+  const app = await startStores({ behaviors: { storage: "fail" } })
+  await submitFallbackPin(app, { isAccepted: false })
+
+  const { unlockStore } = await restartStores(app)
+
+  expect(unlockStore.failedCount).toBe(1)
+})
+
+it("reports a new lockout to the native keypad", async () => {
+  const app = await startStores({ attempts: { failedCount: 9 } })
+  const reportFailedCount = jest.spyOn(app.services.lock, "reportFailedCount")
+
+  await failAttempts(app, 1)
+
+  expect(reportFailedCount).toHaveBeenLastCalledWith(10, 30_000)
+})

@@ -1,0 +1,58 @@
+import type { CollectionKind } from "./storageKeys"
+import type { StorageReader } from "./StorageReader"
+import type { StorageWriter } from "./StorageWriter"
+
+/** Reads and writes the entries of one collection. Its store keeps them in memory. */
+export class StoredCollection<Entry extends { id: string }> {
+  constructor(
+    private readonly kind: CollectionKind,
+    private readonly reader: StorageReader,
+    private readonly writer: StorageWriter
+  ) {}
+
+  /** Lists every key in storage, so it is slow with a long log. */
+  async listIds(): Promise<string[]> {
+    const prefix = this.getKey("")
+    return (await this.reader.listKeys(prefix)).map((key) => key.slice(prefix.length))
+  }
+
+  /**
+   * Leaves out absent and unreadable entries. Each batch is decoded in a task of its own, so
+   * `batchSize` limits how long touches wait.
+   */
+  async readEntries(ids: string[], batchSize: number): Promise<Entry[]> {
+    const entries: Entry[] = []
+    for (let start = 0; start < ids.length; start += batchSize) {
+      const keys = ids.slice(start, start + batchSize).map((id) => this.getKey(id))
+      const results = await this.reader.readValues(keys)
+      entries.push(...results.map(({ value }) => value as Entry))
+    }
+    return entries
+  }
+
+  /** Writes in the background, and retries with later writes. */
+  writeEntry(entry: Entry): void {
+    this.writer.enqueueWrite(this.getKey(entry.id), entry)
+  }
+
+  /** Resolves once `entry` is stored. Otherwise it rejects, and storage keeps `previousEntry`. */
+  saveEntry(entry: Entry, previousEntry: Entry | undefined): Promise<void> {
+    const key = this.getKey(entry.id)
+    return this.writer.commitChanges([{ key, value: entry, previousValue: previousEntry }])
+  }
+
+  /** Resolves once all `entries` are removed. Otherwise it rejects, and storage keeps them all. */
+  deleteEntries(entries: Entry[]): Promise<void> {
+    return this.writer.commitChanges(
+      entries.map((entry) => ({
+        key: this.getKey(entry.id),
+        value: undefined,
+        previousValue: entry,
+      }))
+    )
+  }
+
+  private getKey(id: string): string {
+    return `${this.kind}/${id}`
+  }
+}

@@ -1,0 +1,65 @@
+import { compareShallow, observable, runInAction, when } from "mobx"
+
+import type { StorageReader } from "./StorageReader"
+import type { StorageWriter } from "./StorageWriter"
+
+/** The observable value of one key. It holds its defaults until loaded, and if it is unreadable. */
+export class StoredValue<T extends object> {
+  /** Each field is observed separately. Its content is immutable. */
+  readonly value: Readonly<T>
+
+  private readonly status = observable({ isLoaded: false })
+
+  constructor(
+    private readonly key: string,
+    defaults: T,
+    private readonly reader: StorageReader,
+    private readonly writer: StorageWriter
+  ) {
+    this.value = observable({ ...defaults }, undefined, { deep: false })
+  }
+
+  get isLoaded(): boolean {
+    return this.status.isLoaded
+  }
+
+  /** It never rejects. A migrated value is written back in the current format. */
+  async loadValue(): Promise<void> {
+    const [result] = await this.reader.readValues([this.key])
+    if (this.isLoaded) return
+    runInAction(() => {
+      Object.assign(this.value, result?.value)
+      this.status.isLoaded = true
+    })
+    if (result?.isMigrated) this.writer.enqueueWrite(this.key, result.value)
+  }
+
+  /** Applies `changes` at once, or after loading, and writes them in the background. */
+  updateValue(changes: Partial<T>): void {
+    if (!this.isLoaded) {
+      when(
+        () => this.isLoaded,
+        () => this.updateValue(changes)
+      )
+      return
+    }
+    const updatedValue = { ...this.value, ...changes }
+    if (compareShallow(updatedValue, { ...this.value })) return
+    runInAction(() => Object.assign(this.value, changes))
+    this.writer.enqueueWrite(this.key, updatedValue)
+  }
+
+  /** Applies `changes` once they are stored. Otherwise it rejects and changes nothing. */
+  async saveValue(changes: Partial<T>): Promise<void> {
+    if (!this.isLoaded) throw new Error(`key "${this.key}" has not been loaded`)
+    const previousValue = { ...this.value }
+    const value = { ...previousValue, ...changes }
+    await this.writer.commitChanges([{ key: this.key, value, previousValue }])
+    this.updateValue(changes)
+  }
+
+  /** Resolves with whether the current value is stored. */
+  flushValue(): Promise<boolean> {
+    return this.writer.flushKey(this.key)
+  }
+}

@@ -1,0 +1,42 @@
+import type { StorageDirectory } from "@/services/fileStore/FileStore"
+import { logRejection } from "@/utils/logger"
+
+import type { Environment } from "../environment"
+import type { KeyKind } from "./storageKeys"
+
+/** The kind of key whose values refer to the files in each directory. */
+const REFERRING_KINDS: Record<StorageDirectory, KeyKind> = {
+  photos: "intruderEvent",
+  sounds: "appearance",
+  wallpapers: "appearance",
+}
+
+/**
+ * Removes a file that the stores no longer refer to. The file is kept if that change cannot be
+ * written, because the stored data then still refers to it.
+ */
+export async function removeUnusedFile(
+  { fileStore, persistence }: Environment,
+  path: string
+): Promise<void> {
+  const isWritten = await persistence.writer.flushWrites()
+  if (isWritten) await logRejection("Removing an unused file", fileStore.removeFile(path))
+}
+
+/**
+ * Removes the files of a process that was killed before it stored their paths. Call it at start-up:
+ * it lists `directory` first, so that no file imported by this process is a candidate.
+ */
+export async function removeUnreferencedFiles(
+  { fileStore, persistence }: Environment,
+  directory: StorageDirectory,
+  loadReferencedPaths: () => Promise<string[]>
+): Promise<void> {
+  const storedPaths = await fileStore.listFiles(directory)
+  const referencedPaths = new Set(await loadReferencedPaths())
+  // An unreadable value may refer to any of the files.
+  if (persistence.reader.hasUnreadableValues(REFERRING_KINDS[directory])) return
+  for (const path of storedPaths) {
+    if (!referencedPaths.has(path)) await fileStore.removeFile(path)
+  }
+}

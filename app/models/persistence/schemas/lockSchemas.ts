@@ -1,0 +1,34 @@
+import { z } from "zod"
+
+import { type Drawing, isDrawing, STROKE_MODES } from "@core/gesture/drawing"
+import { SAMPLE_COUNT } from "@core/gesture/enrollment"
+import { TimestampSchema } from "@core/time/timestamp"
+import { TimePinConfigSchema } from "@core/timePin/timePin"
+import { AttemptCounterSchema } from "@core/unlock/attemptCounter"
+import { UNLOCK_MODES } from "@core/unlock/unlockMode"
+
+/** An object schema for each of thousands of points would delay the lock's start. */
+const DrawingSchema = z.custom<Drawing>(isDrawing)
+
+export const LOCK_SCHEMAS = {
+  settings: z.object({
+    isOnboardingComplete: z.boolean(),
+    unlockMode: z.enum(UNLOCK_MODES),
+    orientationLock: z.boolean(),
+    shuffleKeypad: z.boolean(),
+    /** Quarantined keys that the owner has been told about. */
+    acknowledgedKeys: z.array(z.string()),
+  }),
+  timePin: z.object({ config: TimePinConfigSchema.nullable() }),
+  attempts: AttemptCounterSchema,
+  gesture: z.object({
+    id: z.string(),
+    name: z.string(),
+    strokeMode: z.enum(STROKE_MODES),
+    samples: z.array(DrawingSchema).length(SAMPLE_COUNT),
+    createdAt: TimestampSchema,
+    updatedAt: TimestampSchema,
+  }),
+  /** Lets the lock read its gestures without listing every key. null means not yet built. */
+  gestureIndex: z.object({ ids: z.array(z.string()).nullable() }),
+}

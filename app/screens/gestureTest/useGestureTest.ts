@@ -1,0 +1,74 @@
+import { useRef, useState } from "react"
+
+import {
+  type EnrolledGesture,
+  evaluateStrokeEnd,
+  evaluateTimeout,
+  type GestureResult,
+  STROKE_TIMEOUT_MS,
+} from "@core/gesture/gestureAttempt"
+import { DrawingBuffer } from "@/components/gesture/DrawingBuffer"
+import type { CanvasInput } from "@/components/gesture/GestureCanvas"
+import { useServices } from "@/services/useServices"
+import { durationsMs } from "@/theme"
+
+type GestureTest = {
+  canvasInput: CanvasInput
+  /** Whether the trail on screen belongs to an attempt that did not match. */
+  isMismatchShown: boolean
+}
+
+/** Evaluates drawings as the lock does, but counts nothing. Calls `onResult` once for each. */
+export function useGestureTest(
+  gestures: EnrolledGesture[],
+  onResult: (result: GestureResult) => void
+): GestureTest {
+  const { clock } = useServices()
+  const [buffer] = useState(() => new DrawingBuffer())
+  const [isMismatchShown, setIsMismatchShown] = useState(false)
+  const startedStrokeCount = useRef(0)
+  const isFinished = useRef(false)
+
+  /** Runs `action` after `delayMs`, unless another stroke has started by then. */
+  async function runWhenIdle(action: () => void, delayMs: number): Promise<void> {
+    const strokeCount = startedStrokeCount.current
+    await clock.waitFor(delayMs)
+    if (strokeCount === startedStrokeCount.current) action()
+  }
+
+  function resetAttempt(): void {
+    isFinished.current = false
+    buffer.clearDrawing()
+    setIsMismatchShown(false)
+  }
+
+  function finishAttempt(result: GestureResult): void {
+    isFinished.current = true
+    onResult(result)
+    if (result.kind === "ignored") {
+      resetAttempt()
+      return
+    }
+    setIsMismatchShown(result.kind === "mismatch")
+    void runWhenIdle(resetAttempt, durationsMs.gestureResult)
+  }
+
+  const canvasInput: CanvasInput = {
+    buffer,
+    onStrokeStart() {
+      startedStrokeCount.current += 1
+      if (isFinished.current) resetAttempt()
+    },
+    onStrokeEnd(drawing) {
+      const result = evaluateStrokeEnd(drawing, gestures)
+      if (result.kind !== "pending") {
+        finishAttempt(result)
+        return
+      }
+      void runWhenIdle(() => finishAttempt(evaluateTimeout(drawing, gestures)), STROKE_TIMEOUT_MS)
+    },
+    onCancel: () => finishAttempt({ kind: "ignored" }),
+  }
+
+  return { canvasInput, isMismatchShown }
+}

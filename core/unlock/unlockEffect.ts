@@ -1,0 +1,20 @@
+import type { GestureMatch } from "../gesture/gestureAttempt"
+import type { FailedAttempt } from "./attempt"
+import type { AttemptCounter } from "./attemptCounter"
+import type { Shortcut } from "./lockStatus"
+
+export type UnlockSound = "lock" | "unlock" | "error"
+
+export type UnlockEffect =
+  /** Writes `counter` to storage, and reports it to the native keypad. */
+  | { type: "storeCounter"; counter: AttemptCounter; lockoutRemainingMs: number }
+  /** Answered with "timerElapsed". */
+  | { type: "startTimer"; timerId: number; delayMs: number }
+  /** Answered with "recoveryPinVerified". */
+  | { type: "verifyRecoveryPin"; verificationId: number; pin: string }
+  | { type: "recordFailure"; attempt: FailedAttempt }
+  /** Answered with "noticeShown" if there is an intruder notice. */
+  | { type: "reportAuthentication"; lockId: number; gestureMatch: GestureMatch | null }
+  | { type: "requestDismiss"; shouldOpenSettings: boolean }
+  | { type: "openShortcut"; shortcut: Shortcut }
+  | { type: "playSound"; sound: UnlockSound }

@@ -1,0 +1,33 @@
+import type { Stroke } from "../gesture/drawing"
+import type { FallbackAttempt, LockScreenMethod } from "./attempt"
+import type { AttemptCounter } from "./attemptCounter"
+import type { LockStatus, Shortcut } from "./lockStatus"
+
+export type UnlockEvent =
+  // From the store
+  | {
+      type: "processStarted"
+      counter: AttemptCounter
+      status: LockStatus
+      fallbackAttempts: FallbackAttempt[]
+    }
+  | { type: "lockStatusChanged"; status: LockStatus }
+  | { type: "fallbackAttemptsRead"; fallbackAttempts: FallbackAttempt[] }
+  | { type: "timerElapsed"; timerId: number }
+  | { type: "recoveryPinVerified"; verificationId: number; isAccepted: boolean }
+  | { type: "noticeShown" }
+  // From the lock screen
+  | { type: "methodSelected"; method: LockScreenMethod }
+  | { type: "shortcutPressed"; shortcut: Shortcut }
+  | { type: "strokeStarted" }
+  | { type: "strokeEnded"; stroke: Stroke }
+  | { type: "strokeCancelled" }
+  | { type: "digitPressed"; digit: string }
+  | { type: "deletePressed" }
+  | { type: "submitPressed" }
+  | { type: "noticeDismissed" }
+  | { type: "noticeOpened" }
+  | { type: "unlockAnimationEnded" }
+  // From the Recovery PIN screen
+  | { type: "currentPinSubmitted"; pin: string }
+  | { type: "pinChangeEnded" }
