@@ -6,10 +6,19 @@ import type { FallbackAttempt } from "@core/unlock/attempt"
 import type { Shortcut } from "@core/unlock/lockStatus"
 import type { PermissionGrants } from "@/services/permissions/PermissionService"
 
+import { FACTORY_WIDGET_STATE, WIDGET_SERVICES, type WidgetState } from "./standIns/widgetState"
+
 export const BEHAVIORS = ["succeed", "fail", "hang"] as const
 export type Behavior = (typeof BEHAVIORS)[number]
 
-export const CONFIGURABLE_SERVICES = ["mailer", "camera", "search", "files", "storage"] as const
+export const CONFIGURABLE_SERVICES = [
+  "mailer",
+  "camera",
+  "search",
+  "files",
+  "storage",
+  ...WIDGET_SERVICES,
+] as const
 export type ConfigurableService = (typeof CONFIGURABLE_SERVICES)[number]
 
 export type SentMessage = {
@@ -20,7 +29,7 @@ export type SentMessage = {
 }
 
 /** The part of the simulated phone that survives a reboot. */
-export type PersistentState = {
+export type PersistentState = WidgetState & {
   storage: Record<string, string>
   secrets: Record<string, string>
   /** The URI of each file's content, by path. */
@@ -53,6 +62,7 @@ export type Device = PersistentState & {
 }
 
 const FACTORY_STATE: PersistentState = {
+  ...FACTORY_WIDGET_STATE,
   storage: {},
   secrets: {},
   files: {},

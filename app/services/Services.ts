@@ -1,33 +1,45 @@
 import type { AdBanner } from "./ads/AdBanner"
+import type { Battery } from "./battery/Battery"
 import type { Camera } from "./camera/Camera"
 import type { Clock } from "./clock/Clock"
 import type { FileStore } from "./fileStore/FileStore"
+import type { Haptics } from "./haptics/Haptics"
 import type { LinearGradient } from "./linearGradient/LinearGradient"
 import type { LockService } from "./lock/LockService"
 import type { Mailer } from "./mailer/Mailer"
 import type { MailScheduler } from "./mailScheduler/MailScheduler"
+import type { Music } from "./music/Music"
 import type { NetworkStatus } from "./network/NetworkStatus"
+import type { NextAlarm } from "./nextAlarm/NextAlarm"
+import type { Notifications } from "./notifications/Notifications"
 import type { PermissionService } from "./permissions/PermissionService"
 import type { Pickers } from "./pickers/Pickers"
 import type { SecretStore } from "./secretStore/SecretStore"
 import type { SoundPlayer } from "./soundPlayer/SoundPlayer"
 import type { KeyValueStorage } from "./storage/KeyValueStorage"
+import type { Torch } from "./torch/Torch"
 import type { WallpaperSearch } from "./wallpaperSearch/WallpaperSearch"
 
 /** Everything that touches the phone. The entry point chooses the implementations. */
 export type Services = {
+  battery: Battery
   camera: Camera
   clock: Clock
   fileStore: FileStore
+  haptics: Haptics
   lock: LockService
   mailer: Mailer
   mailScheduler: MailScheduler
+  music: Music
   network: NetworkStatus
+  nextAlarm: NextAlarm
+  notifications: Notifications
   permissions: PermissionService
   pickers: Pickers
   secretStore: SecretStore
   soundPlayer: SoundPlayer
   storage: KeyValueStorage
+  torch: Torch
   wallpaperSearch: WallpaperSearch
   AdBanner: AdBanner
   LinearGradient: LinearGradient

@@ -11,6 +11,7 @@ import { createPermissionService } from "./permissionService"
 import { simulateBehavior } from "./simulateBehavior"
 import { createSecretStore, createStorage } from "./storage"
 import { createWallpaperSearch } from "./wallpaperSearch"
+import { createWidgetServices } from "./widgetServices"
 
 /**
  * Services that need neither a phone nor a browser, shared by the preview, the tests and the
@@ -63,6 +64,7 @@ export function createStandIns(device: Device, runMailTask: () => void): Service
     },
     storage: createStorage(device),
     wallpaperSearch: createWallpaperSearch(device),
+    ...createWidgetServices(device),
     AdBanner: () => null,
     LinearGradient: () => null,
   }
