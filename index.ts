@@ -13,6 +13,7 @@ import { deviceCamera } from "@/services/camera/deviceCamera"
 import { deviceClock } from "@/services/clock/deviceClock"
 import { deviceFileStore } from "@/services/fileStore/deviceFileStore"
 import { deviceHaptics } from "@/services/haptics/deviceHaptics"
+import { deviceImageReader } from "@/services/imageReader/deviceImageReader"
 import { DeviceLinearGradient } from "@/services/linearGradient/DeviceLinearGradient"
 import { deviceLockService } from "@/services/lock/deviceLockService"
 import { createDeviceMailer } from "@/services/mailer/deviceMailer"
@@ -37,6 +38,7 @@ const services: Services = {
   camera: deviceCamera,
   clock: deviceClock,
   fileStore: deviceFileStore,
+  imageReader: deviceImageReader,
   haptics: deviceHaptics,
   lock: deviceLockService,
   mailer: createDeviceMailer(deviceSecretStore, deviceClock),

@@ -8,6 +8,7 @@ import type { Services } from "@/services/Services"
 import { ServicesContext } from "@/services/useServices"
 
 import { type Device, updateDevice } from "./device"
+import { createBrowserImageReader } from "./preview/browserImageReader"
 import {
   createBrowserPickers,
   createBrowserSoundPlayer,
@@ -27,6 +28,7 @@ history.replaceState(null, "", location.pathname)
 const device = await bootStoredDevice({ isReset: options.has("reset") })
 const services: Services = {
   ...createStandIns(device, () => rootStore.intruder.mailQueueStore.processQueue()),
+  imageReader: createBrowserImageReader(device),
   pickers: createBrowserPickers(device),
   soundPlayer: createBrowserSoundPlayer(device),
   AdBanner: BundledAdBanner,

@@ -4,6 +4,7 @@ import type { Camera } from "./camera/Camera"
 import type { Clock } from "./clock/Clock"
 import type { FileStore } from "./fileStore/FileStore"
 import type { Haptics } from "./haptics/Haptics"
+import type { ImageReader } from "./imageReader/ImageReader"
 import type { LinearGradient } from "./linearGradient/LinearGradient"
 import type { LockService } from "./lock/LockService"
 import type { Mailer } from "./mailer/Mailer"
@@ -26,6 +27,7 @@ export type Services = {
   camera: Camera
   clock: Clock
   fileStore: FileStore
+  imageReader: ImageReader
   haptics: Haptics
   lock: LockService
   mailer: Mailer

@@ -14,3 +14,7 @@
   font-family: Inter-Bold;
   src: url("../../assets/fonts/Inter-Bold.ttf");
 }
+@font-face {
+  font-family: Fraunces-SemiBold;
+  src: url("../../assets/fonts/Fraunces-SemiBold.ttf");
+}

@@ -6,6 +6,7 @@ import type { Services } from "@/services/Services"
 import { type Device, getDeviceInstant, updateDevice } from "../device"
 import { createPortraitUri } from "../samples/pictures"
 import { createFile, createFileStore } from "./fileStore"
+import { createImageReader } from "./imageReader"
 import { createLockService } from "./lockService"
 import { createPermissionService } from "./permissionService"
 import { simulateBehavior } from "./simulateBehavior"
@@ -33,6 +34,7 @@ export function createStandIns(device: Device, runMailTask: () => void): Service
       waitFor: (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs)),
     },
     fileStore: createFileStore(device),
+    imageReader: createImageReader(device),
     lock: createLockService(device),
     mailer: {
       async send(to, subject, body, attachmentPath) {

@@ -4,6 +4,8 @@ import { ArrowClockwiseIcon } from "phosphor-react-native/src/icons/ArrowClockwi
 import { ArrowDownIcon } from "phosphor-react-native/src/icons/ArrowDown"
 import { ArrowLeftIcon } from "phosphor-react-native/src/icons/ArrowLeft"
 import { ArrowRightIcon } from "phosphor-react-native/src/icons/ArrowRight"
+import { ArrowsOutIcon } from "phosphor-react-native/src/icons/ArrowsOut"
+import { ArrowsOutCardinalIcon } from "phosphor-react-native/src/icons/ArrowsOutCardinal"
 import { ArrowUpIcon } from "phosphor-react-native/src/icons/ArrowUp"
 import { AtIcon } from "phosphor-react-native/src/icons/At"
 import { BackspaceIcon } from "phosphor-react-native/src/icons/Backspace"
@@ -24,6 +26,7 @@ import { CheckIcon } from "phosphor-react-native/src/icons/Check"
 import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle"
 import { ClockIcon } from "phosphor-react-native/src/icons/Clock"
 import { ClockCountdownIcon } from "phosphor-react-native/src/icons/ClockCountdown"
+import { CropIcon } from "phosphor-react-native/src/icons/Crop"
 import { DeviceMobileIcon } from "phosphor-react-native/src/icons/DeviceMobile"
 import { DeviceRotateIcon } from "phosphor-react-native/src/icons/DeviceRotate"
 import { DotsNineIcon } from "phosphor-react-native/src/icons/DotsNine"
@@ -35,6 +38,7 @@ import { FileAudioIcon } from "phosphor-react-native/src/icons/FileAudio"
 import { FlashlightIcon } from "phosphor-react-native/src/icons/Flashlight"
 import { HandTapIcon } from "phosphor-react-native/src/icons/HandTap"
 import { ImageIcon } from "phosphor-react-native/src/icons/Image"
+import { ImageBrokenIcon } from "phosphor-react-native/src/icons/ImageBroken"
 import { ImagesIcon } from "phosphor-react-native/src/icons/Images"
 import { InfoIcon } from "phosphor-react-native/src/icons/Info"
 import { KeyIcon } from "phosphor-react-native/src/icons/Key"
@@ -64,7 +68,9 @@ import { ShuffleIcon } from "phosphor-react-native/src/icons/Shuffle"
 import { SkipBackIcon } from "phosphor-react-native/src/icons/SkipBack"
 import { SkipForwardIcon } from "phosphor-react-native/src/icons/SkipForward"
 import { SpeakerHighIcon } from "phosphor-react-native/src/icons/SpeakerHigh"
+import { SquaresFourIcon } from "phosphor-react-native/src/icons/SquaresFour"
 import { StackIcon } from "phosphor-react-native/src/icons/Stack"
+import { SunDimIcon } from "phosphor-react-native/src/icons/SunDim"
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash"
 import { TrayIcon } from "phosphor-react-native/src/icons/Tray"
 import { TreeEvergreenIcon } from "phosphor-react-native/src/icons/TreeEvergreen"
@@ -83,6 +89,8 @@ export const ICONS = {
   arrowDown: ArrowDownIcon,
   arrowLeft: ArrowLeftIcon,
   arrowRight: ArrowRightIcon,
+  arrowsOut: ArrowsOutIcon,
+  arrowsOutCardinal: ArrowsOutCardinalIcon,
   arrowUp: ArrowUpIcon,
   at: AtIcon,
   backspace: BackspaceIcon,
@@ -103,6 +111,7 @@ export const ICONS = {
   checkCircle: CheckCircleIcon,
   clock: ClockIcon,
   clockCountdown: ClockCountdownIcon,
+  crop: CropIcon,
   deviceMobile: DeviceMobileIcon,
   deviceRotate: DeviceRotateIcon,
   dotsNine: DotsNineIcon,
@@ -114,6 +123,7 @@ export const ICONS = {
   flashlight: FlashlightIcon,
   handTap: HandTapIcon,
   image: ImageIcon,
+  imageBroken: ImageBrokenIcon,
   images: ImagesIcon,
   info: InfoIcon,
   key: KeyIcon,
@@ -143,7 +153,9 @@ export const ICONS = {
   skipBack: SkipBackIcon,
   skipForward: SkipForwardIcon,
   speakerHigh: SpeakerHighIcon,
+  squaresFour: SquaresFourIcon,
   stack: StackIcon,
+  sunDim: SunDimIcon,
   trash: TrashIcon,
   tray: TrayIcon,
   treeEvergreen: TreeEvergreenIcon,
