@@ -1,16 +1,19 @@
 import "react-native-get-random-values"
 
-import { createElement } from "react"
+import { createElement, type ReactNode } from "react"
 import { AppRegistry } from "react-native"
 import BootSplash from "react-native-bootsplash"
+import { SafeAreaProvider } from "react-native-safe-area-context"
 
 import { BundledAdBanner } from "@/components/ads/BundledAdBanner"
 import { unsplashSettings } from "@/config/buildSettings"
 import { LockApp } from "@/LockApp"
+import { LockWindowProvider } from "@/LockWindowProvider"
 import { createRootStore } from "@/models/RootStore"
 import { deviceBattery } from "@/services/battery/deviceBattery"
 import { deviceCamera } from "@/services/camera/deviceCamera"
 import { deviceClock } from "@/services/clock/deviceClock"
+import { readLockWindowMetrics } from "@/services/display/readLockWindowMetrics"
 import { deviceFileStore } from "@/services/fileStore/deviceFileStore"
 import { deviceHaptics } from "@/services/haptics/deviceHaptics"
 import { deviceImageReader } from "@/services/imageReader/deviceImageReader"
@@ -24,6 +27,7 @@ import { deviceNextAlarm } from "@/services/nextAlarm/deviceNextAlarm"
 import { deviceNotifications } from "@/services/notifications/deviceNotifications"
 import { devicePermissionService } from "@/services/permissions/devicePermissionService"
 import { devicePickers } from "@/services/pickers/devicePickers"
+import { deviceProtectionService } from "@/services/protection/deviceProtectionService"
 import { deviceSecretStore } from "@/services/secretStore/deviceSecretStore"
 import type { Services } from "@/services/Services"
 import { deviceSoundPlayer } from "@/services/soundPlayer/deviceSoundPlayer"
@@ -31,7 +35,7 @@ import { deviceStorage } from "@/services/storage/deviceStorage"
 import { deviceTorch } from "@/services/torch/deviceTorch"
 import { createUnsplashSearch } from "@/services/wallpaperSearch/unsplashSearch"
 import { SettingsApp } from "@/SettingsApp"
-import { SystemProviders } from "@/SystemProviders"
+import { SystemThemeProvider } from "@/SystemThemeProvider"
 
 const services: Services = {
   battery: deviceBattery,
@@ -49,6 +53,7 @@ const services: Services = {
   notifications: deviceNotifications,
   permissions: devicePermissionService,
   pickers: devicePickers,
+  protection: deviceProtectionService,
   secretStore: deviceSecretStore,
   soundPlayer: deviceSoundPlayer,
   storage: deviceStorage,
@@ -65,15 +70,20 @@ function hideSplash(): void {
   void BootSplash.hide({ fade: true })
 }
 
-AppRegistry.setWrapperComponentProvider(() => SystemProviders)
-AppRegistry.registerComponent(
-  "ParaphSettings",
-  () => () => createElement(SettingsApp, { rootStore, services, onReady: hideSplash })
-)
-AppRegistry.registerComponent(
-  "ParaphLock",
-  () => () => createElement(LockApp, { rootStore, services })
-)
+// Each root measures its own window. Dimensions cannot do that, because both Activities share it.
+function SettingsRoot(): ReactNode {
+  const app = createElement(SettingsApp, { rootStore, services, onReady: hideSplash })
+  return createElement(SafeAreaProvider, null, app)
+}
+
+function LockRoot(): ReactNode {
+  const app = createElement(LockApp, { rootStore, services })
+  return createElement(LockWindowProvider, { readMetrics: readLockWindowMetrics }, app)
+}
+
+AppRegistry.setWrapperComponentProvider(() => SystemThemeProvider)
+AppRegistry.registerComponent("ParaphSettings", () => SettingsRoot)
+AppRegistry.registerComponent("ParaphLock", () => LockRoot)
 AppRegistry.registerHeadlessTask("MailQueue", () => async () => {
   await loading
   await rootStore.intruder.mailQueueStore.processQueue()

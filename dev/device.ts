@@ -1,11 +1,14 @@
 import { observable, runInAction } from "mobx"
 
+import type { SystemStatus } from "@core/protection/checks"
+import type { PromptResult } from "@core/protection/promptStatus"
 import type { RecoveryPinRecord } from "@core/recoveryPin/recoveryPin"
 import type { Instant } from "@core/time/deadline"
 import type { FallbackAttempt } from "@core/unlock/attempt"
 import type { Shortcut } from "@core/unlock/lockStatus"
 import type { PermissionGrants } from "@/services/permissions/PermissionService"
 
+import { FACTORY_SYSTEM_STATUS } from "./samples/systemStatus"
 import { FACTORY_WIDGET_STATE, WIDGET_SERVICES, type WidgetState } from "./standIns/widgetState"
 
 export const BEHAVIORS = ["succeed", "fail", "hang"] as const
@@ -17,6 +20,7 @@ export const CONFIGURABLE_SERVICES = [
   "search",
   "files",
   "storage",
+  "protection",
   ...WIDGET_SERVICES,
 ] as const
 export type ConfigurableService = (typeof CONFIGURABLE_SERVICES)[number]
@@ -39,7 +43,9 @@ export type PersistentState = WidgetState & {
   fallbackAttempts: FallbackAttempt[]
   bootCount: number
   grants: PermissionGrants
-  arePromptsBlocked: boolean
+  /** How the owner answers a permission's prompt or Settings page. */
+  promptResult: PromptResult
+  systemStatus: SystemStatus
   isAirplaneMode: boolean
   isDarkMode: boolean
   isLandscape: boolean
@@ -70,8 +76,16 @@ const FACTORY_STATE: PersistentState = {
   recoveryPin: null,
   fallbackAttempts: [],
   bootCount: 0,
-  grants: { overlay: false, accessibility: false, camera: false, notifications: false },
-  arePromptsBlocked: false,
+  grants: {
+    overlay: false,
+    accessibility: false,
+    camera: false,
+    notifications: false,
+    location: false,
+    notificationAccess: false,
+  },
+  promptResult: "granted",
+  systemStatus: FACTORY_SYSTEM_STATUS,
   isAirplaneMode: false,
   isDarkMode: false,
   isLandscape: false,

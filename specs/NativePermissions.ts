@@ -4,7 +4,8 @@ export interface Spec extends TurboModule {
   isOverlayGranted(): Promise<boolean>
   isAccessibilityGranted(): Promise<boolean>
   areNotificationsEnabled(): Promise<boolean>
-  /** `page` is "overlay", "accessibility" or "appInfo". */
+  isNotificationAccessGranted(): Promise<boolean>
+  /** `page` is a SettingsPage of PermissionService.ts. Rejects when no Activity handles it. */
   openSettingsPage(page: string): Promise<void>
   /**
    * Resolves once with "overlay" or "accessibility" after the owner taps the permission-loss

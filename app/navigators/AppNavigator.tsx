@@ -16,6 +16,7 @@ import { OnboardingPinScreen } from "@/screens/onboarding/OnboardingPinScreen"
 import { WelcomeScreen } from "@/screens/onboarding/WelcomeScreen"
 import { PermissionScreen } from "@/screens/permission/PermissionScreen"
 import { PrivacyScreen } from "@/screens/privacy/PrivacyScreen"
+import { ProtectionCheckScreen } from "@/screens/protectionCheck/ProtectionCheckScreen"
 import { RecoveryPinScreen } from "@/screens/recoveryPin/RecoveryPinScreen"
 import { SoundPickerScreen } from "@/screens/soundPicker/SoundPickerScreen"
 import { TimePinScreen } from "@/screens/timePin/TimePinScreen"
@@ -57,6 +58,7 @@ export const AppNavigator = observer(function AppNavigator() {
               component={LockPreviewScreen}
               options={{ animation: "fade" }}
             />
+            <Stack.Screen name="ProtectionCheck" component={ProtectionCheckScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
           </>
         ) : (

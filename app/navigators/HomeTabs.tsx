@@ -14,15 +14,19 @@ const Tabs = createBottomTabNavigator<TabRoutes>()
 
 /** Also opens the screens requested from outside: by a notification, or by the lock's notice. */
 export const HomeTabs = observer(function HomeTabs({ navigation }: ScreenProps<"Home">) {
-  const { permissionStore } = useRootStore().lock
+  const { permissionStore, protectionStore } = useRootStore().lock
   const { noticeStore } = useRootStore().intruder
   const { requestedPermission } = permissionStore
   const { requestedEventId } = noticeStore
 
+  useEffect(() => protectionStore.watchStatus(), [protectionStore])
+
   useEffect(() => {
     if (requestedPermission === null) return
     permissionStore.setRequestedPermission(null)
-    navigation.navigate("Permission", { permission: requestedPermission })
+    // The notification about a stopped service names a permission that is still granted.
+    if (permissionStore.isGranted(requestedPermission)) navigation.navigate("ProtectionCheck")
+    else navigation.navigate("Permission", { permission: requestedPermission })
   }, [navigation, permissionStore, requestedPermission])
 
   useEffect(() => {

@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
 import type { UnlockMode } from "@core/unlock/unlockMode"
 import type { SoundEvent } from "@/config/sounds"
-import type { Permission } from "@/services/permissions/PermissionService"
+import type { Permission, SetupPermission } from "@/services/permissions/PermissionService"
 
 /** `targetMode` is the unlock mode to apply once all of its methods are set up. */
 type SetupParams = { targetMode?: UnlockMode }
@@ -16,7 +16,7 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Welcome: undefined
-  OnboardingPermission: { permission: Permission }
+  OnboardingPermission: { permission: SetupPermission }
   OnboardingPin: undefined
   Home: NavigatorScreenParams<TabRoutes> | undefined
   Permission: { permission: Permission }
@@ -33,6 +33,7 @@ export type StackRoutes = {
   ClockSettings: undefined
   SoundPicker: { event: SoundEvent }
   LockPreview: undefined
+  ProtectionCheck: undefined
   Privacy: undefined
 }
 

@@ -15,6 +15,7 @@ import type { NextAlarm } from "./nextAlarm/NextAlarm"
 import type { Notifications } from "./notifications/Notifications"
 import type { PermissionService } from "./permissions/PermissionService"
 import type { Pickers } from "./pickers/Pickers"
+import type { ProtectionService } from "./protection/ProtectionService"
 import type { SecretStore } from "./secretStore/SecretStore"
 import type { SoundPlayer } from "./soundPlayer/SoundPlayer"
 import type { KeyValueStorage } from "./storage/KeyValueStorage"
@@ -38,6 +39,7 @@ export type Services = {
   notifications: Notifications
   permissions: PermissionService
   pickers: Pickers
+  protection: ProtectionService
   secretStore: SecretStore
   soundPlayer: SoundPlayer
   storage: KeyValueStorage

@@ -17,7 +17,7 @@ const STATUS: SystemStatus = {
   isDeviceSecure: true,
   lastSystemStopMs: null,
 }
-const CONFIRMATION = { confirmedAtMs: 2_000, lastSystemStopMs: null }
+const CONFIRMATION = { lastSystemStopMs: null }
 
 function createInput(status: Partial<SystemStatus>, overrides?: Partial<CheckInput>): CheckInput {
   return { grants: GRANTS, status: { ...STATUS, ...status }, confirmations: {}, ...overrides }
@@ -90,9 +90,9 @@ describe("a confirmed maker step", () => {
     expect(getProblemIds(createInput(status, { confirmations }))).toEqual(["autostart"])
   })
 
-  it("stays confirmed when a clock change dates an earlier stop after it", () => {
+  it("is not invalidated by a system stop that preceded it", () => {
     const status = { manufacturer: "Xiaomi", lastSystemStopMs: 9_000 }
-    const autostart = { confirmedAtMs: 2_000, lastSystemStopMs: 9_000 }
+    const autostart = { lastSystemStopMs: 9_000 }
 
     const result = getResult("autostart", createInput(status, { confirmations: { autostart } }))
 

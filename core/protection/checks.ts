@@ -1,7 +1,9 @@
-import { findMaker, type MakerStep } from "./makers"
+import { z } from "zod"
+
+import { findMaker, MAKER_STEPS, type MakerStep } from "./makers"
 
 /** Whether the lock screen came forward after the latest screen-off. */
-export type LockTest = { isPassed: boolean; finishedAtMs: number }
+type LockTest = { isPassed: boolean; finishedAtMs: number }
 
 /** What Android reports about the conditions that the lock depends on. */
 export type SystemStatus = {
@@ -13,8 +15,12 @@ export type SystemStatus = {
   lastSystemStopMs: number | null
 }
 
-/** The owner's statement that a maker step is done, and the latest system stop at that time. */
-export type Confirmation = { confirmedAtMs: number; lastSystemStopMs: number | null }
+/** The maker steps that the owner has marked as done, with the latest system stop at that time. */
+export const ConfirmationsSchema = z.partialRecord(
+  z.enum(MAKER_STEPS),
+  z.object({ lastSystemStopMs: z.number().nullable() }).nullable()
+)
+export type Confirmations = z.infer<typeof ConfirmationsSchema>
 
 type PermissionCheckId = "overlay" | "accessibility" | "camera" | "notifications"
 export type CheckId = PermissionCheckId | MakerStep | "lockTest" | "battery" | "screenLock"
@@ -22,7 +28,7 @@ export type CheckId = PermissionCheckId | MakerStep | "lockTest" | "battery" | "
 const PASSING_RESULTS = ["allowed", "running", "passed", "unrestricted", "set"] as const
 type FailingResult = "off" | "stopped" | "failed" | "notRun" | "optimized" | "restricted" | "notSet"
 
-/** "unknown" could not be read. "confirmed" could not be read either, but the owner vouches for it. */
+/** "unknown" could not be read. "confirmed" could not be read either, but the owner marked it as done. */
 export type CheckResult = (typeof PASSING_RESULTS)[number] | FailingResult | "unknown" | "confirmed"
 
 export type Check = { id: CheckId; result: CheckResult }
@@ -31,7 +37,7 @@ export type Check = { id: CheckId; result: CheckResult }
 export type CheckInput = {
   grants: Record<PermissionCheckId, boolean> | null
   status: SystemStatus | null
-  confirmations: Partial<Record<MakerStep, Confirmation>>
+  confirmations: Confirmations
 }
 
 /** Returns the checks that decide whether the lock holds, in display order. */
@@ -94,7 +100,7 @@ function checkScreenLock({ status }: CheckInput): CheckResult {
 /** A new system stop invalidates the confirmation of a step that should have prevented it. */
 function checkMakerStep(step: MakerStep, { status, confirmations }: CheckInput): CheckResult {
   const confirmation = confirmations[step]
-  if (confirmation === undefined) return "unknown"
+  if (!confirmation) return "unknown"
   const lastSystemStopMs = status?.lastSystemStopMs ?? null
   const hasNewStop = lastSystemStopMs !== null && lastSystemStopMs !== confirmation.lastSystemStopMs
   const shouldPreventStops = step !== "popupWindows"

@@ -14,8 +14,11 @@ import {
   updateDevice,
 } from "../device"
 import { SAMPLE_RECOVERY_PIN } from "../samples/sampleOwner"
+import { Checkbox } from "./Checkbox"
+import { ProtectionFieldset } from "./ProtectionFieldset"
+import { Select } from "./Select"
 
-type Flag = "isDarkMode" | "isAirplaneMode" | "arePromptsBlocked"
+type Flag = "isDarkMode" | "isAirplaneMode"
 
 export const DevicePanel = observer(function DevicePanel({ device }: { device: Device }) {
   const now = useCurrentTime("minute")
@@ -75,26 +78,26 @@ export const DevicePanel = observer(function DevicePanel({ device }: { device: D
             }
           />
         ))}
-        {renderFlag("arePromptsBlocked", "Deny requests for good")}
+        <Select
+          label="requests"
+          options={["granted", "denied", "unanswered"]}
+          value={device.promptResult}
+          onChange={(promptResult) => updateDevice(device, { promptResult })}
+        />
       </fieldset>
+      <ProtectionFieldset device={device} />
       <fieldset>
         <legend>Faults</legend>
         {CONFIGURABLE_SERVICES.map((service) => (
-          <label key={service} className="fault">
-            {service}
-            <select
-              value={device.behaviors[service] ?? "succeed"}
-              onChange={({ target }) =>
-                updateDevice(device, {
-                  behaviors: { ...device.behaviors, [service]: target.value },
-                })
-              }
-            >
-              {BEHAVIORS.map((behavior) => (
-                <option key={behavior}>{behavior}</option>
-              ))}
-            </select>
-          </label>
+          <Select
+            key={service}
+            label={service}
+            options={BEHAVIORS}
+            value={device.behaviors[service] ?? "succeed"}
+            onChange={(behavior) =>
+              updateDevice(device, { behaviors: { ...device.behaviors, [service]: behavior } })
+            }
+          />
         ))}
       </fieldset>
       <fieldset>
@@ -113,14 +116,3 @@ export const DevicePanel = observer(function DevicePanel({ device }: { device: D
     </>
   )
 })
-
-type CheckboxProps = { label: string; isChecked: boolean; onChange: (isChecked: boolean) => void }
-
-function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactNode {
-  return (
-    <label>
-      <input type="checkbox" checked={isChecked} onChange={() => onChange(!isChecked)} />
-      {label}
-    </label>
-  )
-}

@@ -9,6 +9,7 @@ import { type Device, updateDevice } from "../device"
 import { createFile } from "../standIns/fileStore"
 import { createSamples } from "./drawings"
 import { createPortraitUri } from "./pictures"
+import { createProtectedStatus } from "./systemStatus"
 
 export const SAMPLE_RECOVERY_PIN = "482916"
 
@@ -28,7 +29,14 @@ export const SAMPLE_ACCOUNT: SmtpAccount = {
   password: "sample-app-password",
 }
 
-export const ALL_GRANTS = { overlay: true, accessibility: true, camera: true, notifications: true }
+export const ALL_GRANTS = {
+  overlay: true,
+  accessibility: true,
+  camera: true,
+  notifications: true,
+  location: true,
+  notificationAccess: true,
+}
 
 const MINUTE_MS = 60_000
 
@@ -74,7 +82,10 @@ export async function loadSampleOwner(rootStore: RootStore, device: Device): Pro
     timePinSettings,
   } = rootStore.lock
   const { intruderLogStore, intruderSettings, mailAccountStore } = rootStore.intruder
-  updateDevice(device, { grants: ALL_GRANTS })
+  updateDevice(device, {
+    grants: ALL_GRANTS,
+    systemStatus: createProtectedStatus(Date.now() - 23 * MINUTE_MS),
+  })
   await permissionStore.refreshGrants()
   await recoveryPinStore.savePin(SAMPLE_RECOVERY_PIN)
   await mailAccountStore.saveAccount(SAMPLE_ACCOUNT)

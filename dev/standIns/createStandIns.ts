@@ -9,6 +9,7 @@ import { createFile, createFileStore } from "./fileStore"
 import { createImageReader } from "./imageReader"
 import { createLockService } from "./lockService"
 import { createPermissionService } from "./permissionService"
+import { createProtectionService } from "./protectionService"
 import { simulateBehavior } from "./simulateBehavior"
 import { createSecretStore, createStorage } from "./storage"
 import { createWallpaperSearch } from "./wallpaperSearch"
@@ -58,6 +59,7 @@ export function createStandIns(device: Device, runMailTask: () => void): Service
     },
     permissions: createPermissionService(device),
     pickers: { pickImage: async () => null, pickAudio: async () => null },
+    protection: createProtectionService(device),
     secretStore: createSecretStore(device),
     soundPlayer: {
       playSound: async (source) =>

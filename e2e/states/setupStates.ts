@@ -49,9 +49,20 @@ export const setupStates: ScreenState[] = [
   {
     name: "onboarding-blocked",
     isFirstRun: true,
-    device: { arePromptsBlocked: true },
-    navigate: (phone) => skipSteps(phone, 3, "Allow notifications"),
+    device: { promptResult: "denied" },
+    async navigate(phone) {
+      await skipSteps(phone, 3, "Allow notifications")
+      await phone.page.evaluate(() => preview.updateDevice({ promptResult: "unanswered" }))
+      await phone.tapControl("Allow notifications")
+    },
     expectedText: "Android won’t ask again",
+  },
+  {
+    name: "onboarding-unanswered",
+    isFirstRun: true,
+    device: { promptResult: "unanswered" },
+    navigate: (phone) => skipSteps(phone, 2, "Allow camera"),
+    expectedText: "Not allowed yet",
   },
   {
     name: "onboarding-pin",

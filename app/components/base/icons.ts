@@ -1,5 +1,6 @@
 // Each icon has its own import, because Metro would bundle the whole set from the package root.
 import { AlarmIcon } from "phosphor-react-native/src/icons/Alarm"
+import { AppWindowIcon } from "phosphor-react-native/src/icons/AppWindow"
 import { ArrowClockwiseIcon } from "phosphor-react-native/src/icons/ArrowClockwise"
 import { ArrowDownIcon } from "phosphor-react-native/src/icons/ArrowDown"
 import { ArrowLeftIcon } from "phosphor-react-native/src/icons/ArrowLeft"
@@ -9,6 +10,7 @@ import { ArrowsOutCardinalIcon } from "phosphor-react-native/src/icons/ArrowsOut
 import { ArrowUpIcon } from "phosphor-react-native/src/icons/ArrowUp"
 import { AtIcon } from "phosphor-react-native/src/icons/At"
 import { BackspaceIcon } from "phosphor-react-native/src/icons/Backspace"
+import { BankIcon } from "phosphor-react-native/src/icons/Bank"
 import { BatteryChargingIcon } from "phosphor-react-native/src/icons/BatteryCharging"
 import { BatteryFullIcon } from "phosphor-react-native/src/icons/BatteryFull"
 import { BatteryHighIcon } from "phosphor-react-native/src/icons/BatteryHigh"
@@ -16,6 +18,7 @@ import { BatteryLowIcon } from "phosphor-react-native/src/icons/BatteryLow"
 import { BatteryMediumIcon } from "phosphor-react-native/src/icons/BatteryMedium"
 import { BatteryWarningIcon } from "phosphor-react-native/src/icons/BatteryWarning"
 import { BellIcon } from "phosphor-react-native/src/icons/Bell"
+import { BellRingingIcon } from "phosphor-react-native/src/icons/BellRinging"
 import { BuildingsIcon } from "phosphor-react-native/src/icons/Buildings"
 import { CactusIcon } from "phosphor-react-native/src/icons/Cactus"
 import { CameraIcon } from "phosphor-react-native/src/icons/Camera"
@@ -26,6 +29,7 @@ import { CheckIcon } from "phosphor-react-native/src/icons/Check"
 import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle"
 import { ClockIcon } from "phosphor-react-native/src/icons/Clock"
 import { ClockCountdownIcon } from "phosphor-react-native/src/icons/ClockCountdown"
+import { ClockCounterClockwiseIcon } from "phosphor-react-native/src/icons/ClockCounterClockwise"
 import { CropIcon } from "phosphor-react-native/src/icons/Crop"
 import { DeviceMobileIcon } from "phosphor-react-native/src/icons/DeviceMobile"
 import { DeviceRotateIcon } from "phosphor-react-native/src/icons/DeviceRotate"
@@ -35,8 +39,10 @@ import { EnvelopeSimpleIcon } from "phosphor-react-native/src/icons/EnvelopeSimp
 import { EyeIcon } from "phosphor-react-native/src/icons/Eye"
 import { EyeSlashIcon } from "phosphor-react-native/src/icons/EyeSlash"
 import { FileAudioIcon } from "phosphor-react-native/src/icons/FileAudio"
+import { FingerprintIcon } from "phosphor-react-native/src/icons/Fingerprint"
 import { FlashlightIcon } from "phosphor-react-native/src/icons/Flashlight"
 import { HandTapIcon } from "phosphor-react-native/src/icons/HandTap"
+import { HeartbeatIcon } from "phosphor-react-native/src/icons/Heartbeat"
 import { ImageIcon } from "phosphor-react-native/src/icons/Image"
 import { ImageBrokenIcon } from "phosphor-react-native/src/icons/ImageBroken"
 import { ImagesIcon } from "phosphor-react-native/src/icons/Images"
@@ -47,6 +53,7 @@ import { LockKeyIcon } from "phosphor-react-native/src/icons/LockKey"
 import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple"
 import { LockSimpleOpenIcon } from "phosphor-react-native/src/icons/LockSimpleOpen"
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass"
+import { MapPinIcon } from "phosphor-react-native/src/icons/MapPin"
 import { MinusIcon } from "phosphor-react-native/src/icons/Minus"
 import { MoonStarsIcon } from "phosphor-react-native/src/icons/MoonStars"
 import { MountainsIcon } from "phosphor-react-native/src/icons/Mountains"
@@ -59,8 +66,11 @@ import { PersonArmsSpreadIcon } from "phosphor-react-native/src/icons/PersonArms
 import { PhoneIcon } from "phosphor-react-native/src/icons/Phone"
 import { PlayIcon } from "phosphor-react-native/src/icons/Play"
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus"
+import { PowerIcon } from "phosphor-react-native/src/icons/Power"
 import { QuestionIcon } from "phosphor-react-native/src/icons/Question"
+import { RocketLaunchIcon } from "phosphor-react-native/src/icons/RocketLaunch"
 import { ScribbleLoopIcon } from "phosphor-react-native/src/icons/ScribbleLoop"
+import { ShareNetworkIcon } from "phosphor-react-native/src/icons/ShareNetwork"
 import { ShieldCheckIcon } from "phosphor-react-native/src/icons/ShieldCheck"
 import { ShieldSlashIcon } from "phosphor-react-native/src/icons/ShieldSlash"
 import { ShieldWarningIcon } from "phosphor-react-native/src/icons/ShieldWarning"
@@ -71,9 +81,11 @@ import { SpeakerHighIcon } from "phosphor-react-native/src/icons/SpeakerHigh"
 import { SquaresFourIcon } from "phosphor-react-native/src/icons/SquaresFour"
 import { StackIcon } from "phosphor-react-native/src/icons/Stack"
 import { SunDimIcon } from "phosphor-react-native/src/icons/SunDim"
+import { TimerIcon } from "phosphor-react-native/src/icons/Timer"
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash"
 import { TrayIcon } from "phosphor-react-native/src/icons/Tray"
 import { TreeEvergreenIcon } from "phosphor-react-native/src/icons/TreeEvergreen"
+import { UserIcon } from "phosphor-react-native/src/icons/User"
 import { UserFocusIcon } from "phosphor-react-native/src/icons/UserFocus"
 import { VibrateIcon } from "phosphor-react-native/src/icons/Vibrate"
 import { WarningIcon } from "phosphor-react-native/src/icons/Warning"
@@ -85,6 +97,7 @@ import { XCircleIcon } from "phosphor-react-native/src/icons/XCircle"
 
 export const ICONS = {
   alarm: AlarmIcon,
+  appWindow: AppWindowIcon,
   arrowClockwise: ArrowClockwiseIcon,
   arrowDown: ArrowDownIcon,
   arrowLeft: ArrowLeftIcon,
@@ -94,6 +107,7 @@ export const ICONS = {
   arrowUp: ArrowUpIcon,
   at: AtIcon,
   backspace: BackspaceIcon,
+  bank: BankIcon,
   batteryCharging: BatteryChargingIcon,
   batteryFull: BatteryFullIcon,
   batteryHigh: BatteryHighIcon,
@@ -101,6 +115,7 @@ export const ICONS = {
   batteryMedium: BatteryMediumIcon,
   batteryWarning: BatteryWarningIcon,
   bell: BellIcon,
+  bellRinging: BellRingingIcon,
   buildings: BuildingsIcon,
   cactus: CactusIcon,
   camera: CameraIcon,
@@ -111,6 +126,7 @@ export const ICONS = {
   checkCircle: CheckCircleIcon,
   clock: ClockIcon,
   clockCountdown: ClockCountdownIcon,
+  clockCounterClockwise: ClockCounterClockwiseIcon,
   crop: CropIcon,
   deviceMobile: DeviceMobileIcon,
   deviceRotate: DeviceRotateIcon,
@@ -120,8 +136,10 @@ export const ICONS = {
   eye: EyeIcon,
   eyeSlash: EyeSlashIcon,
   fileAudio: FileAudioIcon,
+  fingerprint: FingerprintIcon,
   flashlight: FlashlightIcon,
   handTap: HandTapIcon,
+  heartbeat: HeartbeatIcon,
   image: ImageIcon,
   imageBroken: ImageBrokenIcon,
   images: ImagesIcon,
@@ -132,6 +150,7 @@ export const ICONS = {
   lockSimple: LockSimpleIcon,
   lockSimpleOpen: LockSimpleOpenIcon,
   magnifyingGlass: MagnifyingGlassIcon,
+  mapPin: MapPinIcon,
   minus: MinusIcon,
   moonStars: MoonStarsIcon,
   mountains: MountainsIcon,
@@ -144,8 +163,11 @@ export const ICONS = {
   phone: PhoneIcon,
   play: PlayIcon,
   plus: PlusIcon,
+  power: PowerIcon,
   question: QuestionIcon,
+  rocketLaunch: RocketLaunchIcon,
   scribbleLoop: ScribbleLoopIcon,
+  shareNetwork: ShareNetworkIcon,
   shieldCheck: ShieldCheckIcon,
   shieldSlash: ShieldSlashIcon,
   shieldWarning: ShieldWarningIcon,
@@ -156,9 +178,11 @@ export const ICONS = {
   squaresFour: SquaresFourIcon,
   stack: StackIcon,
   sunDim: SunDimIcon,
+  timer: TimerIcon,
   trash: TrashIcon,
   tray: TrayIcon,
   treeEvergreen: TreeEvergreenIcon,
+  user: UserIcon,
   userFocus: UserFocusIcon,
   vibrate: VibrateIcon,
   warning: WarningIcon,

@@ -2,7 +2,7 @@ import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { useRootStore } from "@/models/useRootStore"
-import { type Permission, PERMISSIONS } from "@/services/permissions/PermissionService"
+import { type Permission, SETUP_PERMISSIONS } from "@/services/permissions/PermissionService"
 import { useContentSize } from "@/utils/useContentSize"
 
 import { Badge, type BadgeProps } from "../base"
@@ -11,7 +11,7 @@ import { PERMISSION_ICONS } from "./permissionIcons"
 
 type PermissionListProps = { currentPermission: Permission; laterPermissions: Permission[] }
 
-/** The live status of every permission, or only of the current one on a small screen. */
+/** The live status of the current permission, among the other set-up permissions if they fit. */
 export const PermissionList = observer(function PermissionList({
   currentPermission,
   laterPermissions,
@@ -19,6 +19,9 @@ export const PermissionList = observer(function PermissionList({
   const { t } = useTranslation()
   const { permissionStore } = useRootStore().lock
   const { isLandscape, isTall } = useContentSize()
+  const isSetupPermission = SETUP_PERMISSIONS.some((name) => name === currentPermission)
+  const listedPermissions =
+    isSetupPermission && (isTall || isLandscape) ? SETUP_PERMISSIONS : [currentPermission]
 
   function getBadge(permission: Permission): BadgeProps {
     if (permissionStore.isGranted(permission)) {
@@ -30,7 +33,7 @@ export const PermissionList = observer(function PermissionList({
 
   return (
     <Section>
-      {(isTall || isLandscape ? PERMISSIONS : [currentPermission]).map((permission) => (
+      {listedPermissions.map((permission) => (
         <Row
           key={permission}
           icon={PERMISSION_ICONS[permission]}

@@ -4,16 +4,18 @@ import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { useRootStore } from "@/models/useRootStore"
-import { isLockPermission, type Permission } from "@/services/permissions/PermissionService"
-import { useServices } from "@/services/useServices"
+import { isSpecialPermission, type Permission } from "@/services/permissions/PermissionService"
 import { spacing } from "@/theme"
+import { logError } from "@/utils/logger"
+import { useAsyncAction } from "@/utils/useAsyncAction"
 import { useContentSize } from "@/utils/useContentSize"
 
 import { Banner, Button, Illustration, Screen, showToast, Text } from "../base"
-import { AccessibilityDisclosureSheet } from "./AccessibilityDisclosureSheet"
+import { DisclosureSheet, hasDisclosure } from "./DisclosureSheet"
 import { PERMISSION_ICONS } from "./permissionIcons"
 import { PermissionList } from "./PermissionList"
 import { RestrictedSettingsHelp } from "./RestrictedSettingsHelp"
+import { useOpenSettingsPage } from "./useOpenSettingsPage"
 
 type PermissionStepProps = {
   permission: Permission
@@ -32,29 +34,33 @@ export const PermissionStep = observer(function PermissionStep({
 }: PermissionStepProps) {
   const { t } = useTranslation()
   const { permissionStore } = useRootStore().lock
-  const { permissions } = useServices()
+  const openSettingsPage = useOpenSettingsPage()
   const { isLandscape, isTall } = useContentSize()
   const [isDisclosureOpen, setIsDisclosureOpen] = useState(false)
   const isGranted = permissionStore.isGranted(permission)
-  const isBlocked = permissionStore.blockedPermissions.includes(permission)
-  const canBeRestricted = isLockPermission(permission)
+  const promptStatus = permissionStore.promptStatuses[permission]
+  const isBlocked = promptStatus === "blocked"
+  const isUnanswered = promptStatus === "unanswered"
 
-  function reportOpenFailure(): void {
-    showToast("error", t("permissions.openFailed"))
-  }
+  // Android cancels a prompt that is requested while another is open.
+  const [requestPermission] = useAsyncAction(async () => {
+    if (isSpecialPermission(permission)) return openSettingsPage(permission)
+    return permissionStore.requestPermission(permission).catch(reportRequestFailure)
+  })
 
-  function requestPermission(): void {
-    permissionStore.requestPermission(permission).catch(reportOpenFailure)
+  function reportRequestFailure(error: unknown): void {
+    logError(`Requesting the permission ${permission}`, error)
+    showToast("error", t("permissions.requestFailed"))
   }
 
   function openAppInfo(): void {
-    permissions.openAppInfo().catch(reportOpenFailure)
+    void openSettingsPage("appInfo")
   }
 
   function handleAllow(): void {
     if (isBlocked) openAppInfo()
-    else if (permission === "accessibility") setIsDisclosureOpen(true)
-    else requestPermission()
+    else if (hasDisclosure(permission)) setIsDisclosureOpen(true)
+    else void requestPermission()
   }
 
   function renderFooter(): ReactNode {
@@ -70,14 +76,16 @@ export const PermissionStep = observer(function PermissionStep({
 
   const introduction = (
     <View style={styles.introduction}>
-      {!isLandscape && !isBlocked && (
+      {!isLandscape && !isBlocked && !isUnanswered && (
         <Illustration icon={PERMISSION_ICONS[permission]} size={isTall ? 144 : 96} />
       )}
       <Text role="heading" variant="headline" style={!isLandscape && styles.spacedHeadline}>
         {t(`permissions.${permission}.headline`)}
       </Text>
       <Text color="textSecondary">{t(`permissions.${permission}.reason`)}</Text>
-      {canBeRestricted && !isGranted && <RestrictedSettingsHelp onOpenAppInfo={openAppInfo} />}
+      {isSpecialPermission(permission) && !isGranted && (
+        <RestrictedSettingsHelp onOpenAppInfo={openAppInfo} />
+      )}
     </View>
   )
 
@@ -90,10 +98,19 @@ export const PermissionStep = observer(function PermissionStep({
           message={t("permissions.blockedMessage", { name: t(`permissions.${permission}.name`) })}
         />
       )}
+      {isUnanswered && (
+        <Banner
+          tone="primary"
+          title={t("permissions.unansweredTitle")}
+          message={t("permissions.unansweredMessage")}
+          actions={[{ label: t("permissions.openAppInfo"), onPress: openAppInfo }]}
+        />
+      )}
       <PermissionList currentPermission={permission} laterPermissions={laterPermissions} />
 
-      {isDisclosureOpen && (
-        <AccessibilityDisclosureSheet
+      {isDisclosureOpen && hasDisclosure(permission) && (
+        <DisclosureSheet
+          permission={permission}
           onAgree={requestPermission}
           onClose={() => setIsDisclosureOpen(false)}
         />

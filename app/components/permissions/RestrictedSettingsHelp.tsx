@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from "react"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet } from "react-native"
 import { useTranslation } from "react-i18next"
 
 import { sizes, spacing } from "@/theme"
 
-import { Badge, Button, Icon, Sheet, Text, Touchable } from "../base"
+import { Button, Icon, Sheet, Text, Touchable } from "../base"
+import { NumberedSteps } from "../settings/NumberedSteps"
 
 const STEPS = ["attempt", "open", "allow"] as const
 
@@ -30,12 +31,7 @@ export function RestrictedSettingsHelp({
           footer={<Button label={t("permissions.openAppInfo")} onPress={onOpenAppInfo} />}
         >
           <Text color="textSecondary">{t("permissions.restricted.reason")}</Text>
-          {STEPS.map((step, index) => (
-            <View key={step} style={styles.step}>
-              <Badge tone="primary" label={String(index + 1)} />
-              <Text style={styles.text}>{t(`permissions.restricted.steps.${step}`)}</Text>
-            </View>
-          ))}
+          <NumberedSteps steps={STEPS.map((step) => t(`permissions.restricted.steps.${step}`))} />
         </Sheet>
       )}
     </>
@@ -50,6 +46,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     marginVertical: -spacing.xs,
   },
-  step: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
   text: { flexShrink: 1 },
 })

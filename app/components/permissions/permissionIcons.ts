@@ -7,4 +7,6 @@ export const PERMISSION_ICONS: Record<Permission, IconName> = {
   accessibility: "personArmsSpread",
   camera: "camera",
   notifications: "bell",
+  location: "mapPin",
+  notificationAccess: "bellRinging",
 }

@@ -7,6 +7,7 @@ import { keypad, lock, recoveryPin } from "./lock"
 import { mail, mailAccount } from "./mail"
 import { onboarding, permissions } from "./onboarding"
 import { privacy } from "./privacy"
+import { protection } from "./protection"
 import { builder, timePin } from "./timePin"
 
 export const en = {
@@ -28,6 +29,7 @@ export const en = {
   onboarding,
   permissions,
   privacy,
+  protection,
   recorder,
   recoveryPin,
   sounds,

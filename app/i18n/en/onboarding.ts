@@ -8,6 +8,9 @@ export const permissions = {
   status: { allowed: "Allowed", notYet: "Not yet", later: "Later" },
   turnOn: "Turn on",
   openFailed: "Settings couldn’t be opened. Open it yourself and look for Paraph under Apps.",
+  requestFailed: "Android couldn’t ask for this permission. Try again.",
+  unansweredTitle: "Not allowed yet",
+  unansweredMessage: "Try again. If Android doesn’t ask, allow it in Paraph’s app info.",
   openAppInfo: "Open app info",
   blockedTitle: "Android won’t ask again",
   blockedMessage: "Open Paraph’s app info, allow “{{name}}” there, then come back.",
@@ -26,6 +29,13 @@ export const permissions = {
     action: "Turn on accessibility",
     missingTitle: "Accessibility is off",
     missingMessage: "The lock needs it.",
+    disclosure: {
+      title: "How Paraph uses accessibility",
+      usage:
+        "Paraph uses Android’s accessibility service to see which app is in front, and whether a notification is a call or an alarm. That lets it cover the screen, close the notification shade and let calls and alarms through.",
+      promise:
+        "It doesn’t read your messages or what you type. Nothing it sees is stored or shared.",
+    },
   },
   camera: {
     name: "Camera",
@@ -38,16 +48,37 @@ export const permissions = {
   notifications: {
     name: "Notifications",
     headline: "Know if the lock stops",
-    reason: "Paraph tells you if it loses a permission. It sends nothing else.",
+    reason: "Paraph tells you if it loses a permission or stops working. It sends nothing else.",
     action: "Allow notifications",
     missingTitle: "Notifications are off",
     missingMessage: "You won’t be told if the lock stops.",
   },
+  location: {
+    name: "Location",
+    headline: "Know where your phone is",
+    reason:
+      "Only after wrong attempts, Paraph adds the phone’s position to the record and its alert. Choose “While using the app” and “Precise”.",
+    action: "Allow location",
+    missingTitle: "Location isn’t allowed",
+    missingMessage: "Records and alerts won’t say where the phone is.",
+  },
+  notificationAccess: {
+    name: "Notification access",
+    headline: "See what’s new and what’s playing",
+    reason:
+      "Only if you turn on music controls or notifications. Paraph shows them on the lock screen and never stores or sends them.",
+    action: "Allow notification access",
+    missingTitle: "Notification access is off",
+    missingMessage: "Music and notifications can’t be shown.",
+    disclosure: {
+      title: "How Paraph uses notification access",
+      usage:
+        "Android lets Paraph read your notifications, including names and messages, and control what is playing. Paraph uses this only to show them on its lock screen, where anyone holding your phone can see them.",
+      promise:
+        "Nothing is stored, logged or sent. Notifications that an app marks as secret never appear.",
+    },
+  },
   disclosure: {
-    title: "How Paraph uses accessibility",
-    usage:
-      "Paraph uses Android’s accessibility service to see which app is in front, and whether a notification is a call or an alarm. That lets it cover the screen, close the notification shade and let calls and alarms through.",
-    promise: "It doesn’t read your messages or what you type. Nothing it sees is stored or shared.",
     directions: "Next, switch Paraph on in Settings.",
     agree: "Agree",
     decline: "No thanks",

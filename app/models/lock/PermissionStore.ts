@@ -1,6 +1,18 @@
+import { compareShallow } from "mobx"
 import { getEnv, type Instance, types } from "mobx-state-tree"
 
-import { type Permission, PERMISSIONS } from "@/services/permissions/PermissionService"
+import {
+  getPromptStatus,
+  type PromptResult,
+  type PromptStatus,
+} from "@core/protection/promptStatus"
+import {
+  type Permission,
+  type PermissionGrants,
+  type RuntimePermission,
+  SETUP_PERMISSIONS,
+  type SetupPermission,
+} from "@/services/permissions/PermissionService"
 import { logRejection } from "@/utils/logger"
 
 import type { Environment } from "../environment"
@@ -8,24 +20,33 @@ import type { Environment } from "../environment"
 const PermissionModel = types
   .model("PermissionStore")
   .volatile(() => ({
-    missingPermissions: [...PERMISSIONS] as Permission[],
-    /** Permissions for which Android no longer shows its prompt. */
-    blockedPermissions: [] as Permission[],
-    /** The permission whose step the settings should open, after a tap on its loss notification. */
+    /** null until the first successful read. */
+    grants: null as PermissionGrants | null,
+    /** The outcome of the latest prompt, for each permission that is still missing. */
+    promptStatuses: {} as Partial<Record<Permission, PromptStatus>>,
+    /** The permission that the settings should show, after a tap on its notification. */
     requestedPermission: null as Permission | null,
   }))
   .views((self) => ({
+    get missingPermissions(): SetupPermission[] {
+      return SETUP_PERMISSIONS.filter((permission) => self.grants?.[permission] === false)
+    },
     isGranted(permission: Permission): boolean {
-      return !self.missingPermissions.includes(permission)
+      return self.grants?.[permission] === true
     },
   }))
   .actions((self) => ({
-    setMissingPermissions(permissions: Permission[]): void {
-      self.missingPermissions = permissions
-      self.blockedPermissions = self.blockedPermissions.filter((name) => permissions.includes(name))
+    setGrants(grants: PermissionGrants): void {
+      // Grants are read at every wake, which must not re-render the lock screen.
+      if (compareShallow(self.grants, grants)) return
+      self.grants = grants
+      self.promptStatuses = Object.fromEntries(
+        Object.entries(self.promptStatuses).filter(([name]) => !grants[name as Permission])
+      )
     },
-    addBlockedPermission(permission: Permission): void {
-      self.blockedPermissions = [...self.blockedPermissions, permission]
+    setPromptResult(permission: Permission, result: PromptResult): void {
+      const status = getPromptStatus(result, self.promptStatuses[permission])
+      self.promptStatuses = { ...self.promptStatuses, [permission]: status }
     },
     setRequestedPermission(permission: Permission | null): void {
       self.requestedPermission = permission
@@ -35,15 +56,13 @@ const PermissionModel = types
     const { permissions } = getEnv<Environment>(self)
 
     async function refreshGrants(): Promise<void> {
-      const grants = await permissions.getGrants()
-      self.setMissingPermissions(PERMISSIONS.filter((permission) => !grants[permission]))
+      self.setGrants(await permissions.getGrants())
       const requestedPermission = await permissions.consumeRequestedPermission()
       if (requestedPermission) self.setRequestedPermission(requestedPermission)
     }
 
-    async function requestPermission(permission: Permission): Promise<void> {
-      const { isBlocked } = await permissions.requestPermission(permission)
-      if (isBlocked) self.addBlockedPermission(permission)
+    async function requestPermission(permission: RuntimePermission): Promise<void> {
+      self.setPromptResult(permission, await permissions.requestPermission(permission))
       await refreshGrants()
     }
 

@@ -11,6 +11,7 @@ import {
 } from "./lockSettings"
 import { createLockStore, type LockStore } from "./LockStore"
 import { createPermissionStore, type PermissionStore } from "./PermissionStore"
+import { createProtectionStore, type ProtectionStore } from "./ProtectionStore"
 import { createRecoveryPinStore, type RecoveryPinStore } from "./RecoveryPinStore"
 import { createUnlockStore, type UnlockCallbacks, type UnlockStore } from "./UnlockStore"
 
@@ -20,6 +21,7 @@ export type LockDomain = {
   gestureStore: GestureStore
   recoveryPinStore: RecoveryPinStore
   permissionStore: PermissionStore
+  protectionStore: ProtectionStore
   lockStore: LockStore
   unlockStore: UnlockStore
   /** Loads the secrets, the count and the native status. Rejects if a native call does. */
@@ -35,6 +37,12 @@ export function createLockDomain(environment: Environment, callbacks: UnlockCall
   const permissionStore = createPermissionStore(environment)
   const secrets = { timePinSettings, gestureStore, recoveryPinStore }
   const lockStore = createLockStore({ ...environment, ...secrets, lockSettings, permissionStore })
+  const protectionStore = createProtectionStore({
+    ...environment,
+    lockSettings,
+    lockStore,
+    permissionStore,
+  })
   const unlockStore = createUnlockStore({ ...environment, ...secrets, lockStore, callbacks })
 
   autorun(() => {
@@ -51,5 +59,13 @@ export function createLockDomain(environment: Environment, callbacks: UnlockCall
     ])
   }
 
-  return { ...secrets, lockSettings, permissionStore, lockStore, unlockStore, loadUnlockData }
+  return {
+    ...secrets,
+    lockSettings,
+    permissionStore,
+    protectionStore,
+    lockStore,
+    unlockStore,
+    loadUnlockData,
+  }
 }

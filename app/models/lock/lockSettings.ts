@@ -9,6 +9,7 @@ export const DEFAULT_LOCK_SETTINGS: LockSettings = {
   orientationLock: false,
   shuffleKeypad: false,
   acknowledgedKeys: [],
+  makerStepConfirmations: {},
 }
 
 /** There is no default pattern: one that the owner has not saved must never unlock. */

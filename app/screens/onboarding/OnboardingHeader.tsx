@@ -3,11 +3,11 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import { Header, ProgressSteps, Text } from "@/components/base"
-import { PERMISSIONS } from "@/services/permissions/PermissionService"
+import { SETUP_PERMISSIONS } from "@/services/permissions/PermissionService"
 import { spacing } from "@/theme"
 
 /** One step for each permission, then the recovery PIN. */
-export const ONBOARDING_STEP_COUNT = PERMISSIONS.length + 1
+export const ONBOARDING_STEP_COUNT = SETUP_PERMISSIONS.length + 1
 
 export function OnboardingHeader({ stepNumber }: { stepNumber: number }): ReactNode {
   const { t } = useTranslation()

@@ -2,7 +2,7 @@ import type { ReactNode } from "react"
 
 import { PermissionStep } from "@/components/permissions/PermissionStep"
 import type { ScreenProps } from "@/navigators/routes"
-import { PERMISSIONS } from "@/services/permissions/PermissionService"
+import { SETUP_PERMISSIONS } from "@/services/permissions/PermissionService"
 
 import { OnboardingHeader } from "./OnboardingHeader"
 
@@ -11,8 +11,8 @@ export function OnboardingPermissionScreen({
   route,
 }: ScreenProps<"OnboardingPermission">): ReactNode {
   const { permission } = route.params
-  const stepNumber = PERMISSIONS.indexOf(permission) + 1
-  const laterPermissions = PERMISSIONS.slice(stepNumber)
+  const stepNumber = SETUP_PERMISSIONS.indexOf(permission) + 1
+  const laterPermissions = SETUP_PERMISSIONS.slice(stepNumber)
 
   function openNextStep(): void {
     if (laterPermissions.length === 0) navigation.navigate("OnboardingPin")

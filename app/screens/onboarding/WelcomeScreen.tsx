@@ -9,7 +9,7 @@ import { Flourish } from "@/components/gesture/Flourish"
 import { StorageBanners } from "@/components/storage/StorageBanners"
 import { Dunes } from "@/components/wallpaper/Dunes"
 import type { ScreenProps } from "@/navigators/routes"
-import { PERMISSIONS } from "@/services/permissions/PermissionService"
+import { SETUP_PERMISSIONS } from "@/services/permissions/PermissionService"
 import { ColorsContext, maxFontScales, spacing, wallpaperColors } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 
@@ -49,7 +49,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode
             variant="inverted"
             label={t("onboarding.start")}
             onPress={() =>
-              navigation.navigate("OnboardingPermission", { permission: PERMISSIONS[0] })
+              navigation.navigate("OnboardingPermission", { permission: SETUP_PERMISSIONS[0] })
             }
           />
         </View>

@@ -2,6 +2,7 @@ import { z } from "zod"
 
 import { type Drawing, isDrawing, STROKE_MODES } from "@core/gesture/drawing"
 import { SAMPLE_COUNT } from "@core/gesture/enrollment"
+import { ConfirmationsSchema } from "@core/protection/checks"
 import { TimestampSchema } from "@core/time/timestamp"
 import { TimePinConfigSchema } from "@core/timePin/timePin"
 import { AttemptCounterSchema } from "@core/unlock/attemptCounter"
@@ -18,6 +19,7 @@ export const LOCK_SCHEMAS = {
     shuffleKeypad: z.boolean(),
     /** Quarantined keys that the owner has been told about. */
     acknowledgedKeys: z.array(z.string()),
+    makerStepConfirmations: ConfirmationsSchema.default({}),
   }),
   timePin: z.object({ config: TimePinConfigSchema.nullable() }),
   attempts: AttemptCounterSchema,

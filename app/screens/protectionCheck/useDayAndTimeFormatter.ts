@@ -1,0 +1,10 @@
+import { useRootStore } from "@/models/useRootStore"
+import { formatDayAndTime } from "@/utils/formatDate"
+import { useCurrentTime } from "@/utils/useCurrentTime"
+
+/** Returns a function that formats epoch milliseconds in the owner's hour format. */
+export function useDayAndTimeFormatter(): (timeMs: number) => string {
+  const { h24 } = useRootStore().appearance.appearanceSettings.value.clock
+  const now = useCurrentTime("minute")
+  return (timeMs) => formatDayAndTime(timeMs, now, h24)
+}
