@@ -13,6 +13,8 @@ module.exports = {
         },
       },
     ],
+    // zod uses `export * as`, which the preset does not transform.
+    "@babel/plugin-transform-export-namespace-from",
     "react-native-worklets/plugin",
   ],
 }
