@@ -11,6 +11,7 @@ import {
   restartStores,
   sendDrawing,
   sendPin,
+  submitFallbackPin,
   type TestApp,
 } from "../support/stores"
 
@@ -19,10 +20,10 @@ const MUTATIONS = {
   settings: (app: TestApp) => app.lockSettings.updateValue({ shuffleKeypad: false }),
   timePin: ({ timePinSettings }: TestApp) =>
     timePinSettings.updateValue({ config: { ...timePinSettings.value.config, preset: "swap" } }),
-  attempts: (app: TestApp) => failAttempts(app, 1),
+  attempts: (app: TestApp) => submitFallbackPin(app, { isAccepted: false }),
   appearance: (app: TestApp) => app.appearanceSettings.updateValue({ trailWidth: 9 }),
   intruderSettings: (app: TestApp) => app.intruderSettings.updateValue({ threshold: 9 }),
-  capture: (app: TestApp) => failAttempts(app, 3),
+  capture: (app: TestApp) => submitFallbackPin(app, { isAccepted: false }),
   "gesture/z": (app: TestApp) =>
     app.gestureStore.updateGesture("z", { name: "Zed" }).catch(() => undefined),
   "intruderEvent/event-0": (app: TestApp) =>
