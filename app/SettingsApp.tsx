@@ -1,6 +1,7 @@
 import { useEffect } from "react"
 import { reaction } from "mobx"
 import { observer } from "mobx-react-lite"
+import { KeyboardProvider } from "react-native-keyboard-controller"
 
 import { type AppProps, AppProviders } from "./AppProviders"
 import { ErrorBoundary, showToast, ThemedStatusBar, ToastHost } from "./components/base"
@@ -37,7 +38,10 @@ export const SettingsApp = observer(function SettingsApp({
       {status === "failed" && <ErrorScreen />}
       {status === "ready" && (
         <ErrorBoundary fallback={<ErrorScreen />}>
-          <AppNavigator />
+          {/* TextInput enables it. */}
+          <KeyboardProvider enabled={false} preload={false}>
+            <AppNavigator />
+          </KeyboardProvider>
         </ErrorBoundary>
       )}
       <ToastHost />

@@ -1,6 +1,9 @@
 import { setUpTests } from "react-native-reanimated"
 
 setUpTests()
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest")
+)
 
 // A warning or a logged error fails its test. A test that expects one calls captureLoggedErrors.
 let unexpectedMessages: string[]

@@ -1,5 +1,6 @@
-import { KeyboardAvoidingView, ScrollView, View } from "react-native"
+import { ScrollView, View } from "react-native"
 import type { ReactNode } from "react"
+import { KeyboardAvoidingView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { createThemedStyles, maxFontScales, sizes, spacing } from "@/theme"

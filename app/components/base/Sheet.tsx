@@ -1,7 +1,8 @@
 import { type ReactNode, useEffect } from "react"
-import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native"
+import { Modal, Pressable, ScrollView, View } from "react-native"
 import { useTranslation } from "react-i18next"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
+import { KeyboardAvoidingView, KeyboardController } from "react-native-keyboard-controller"
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
@@ -43,7 +44,7 @@ export function Sheet({
   useEffect(() => offset.set(withTiming(0, { duration: durationsMs.transition })), [offset])
 
   function handleBackdropPress(): void {
-    if (Keyboard.isVisible()) Keyboard.dismiss()
+    if (KeyboardController.isVisible()) void KeyboardController.dismiss()
     else onClose()
   }
 

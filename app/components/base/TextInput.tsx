@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useRef } from "react"
 import { TextInput as NativeTextInput, type TextInputProps as NativeProps } from "react-native"
+import { useKeyboardController } from "react-native-keyboard-controller"
 
 import { createThemedStyles, fonts, sizes, spacing, typography, useColors } from "@/theme"
 
@@ -13,6 +14,13 @@ export function TextInput({ autoFocus, ...props }: TextInputProps): ReactNode {
   const styles = useStyles()
   const colors = useColors()
   const input = useRef<NativeTextInput>(null)
+  const { setEnabled } = useKeyboardController()
+
+  // The controller attaches to the Activity that is in front when it is enabled. At start-up that
+  // can be the lock, whereas an input appears only after a press in the settings.
+  useEffect(() => {
+    setEnabled(true)
+  }, [setEnabled])
 
   useEffect(() => {
     if (!autoFocus) return undefined
