@@ -64,10 +64,11 @@ function parsePort(input: string): number {
   return /^\d+$/.test(digits) ? Number(digits) : NaN
 }
 
-function normalizePassword({ provider, password }: SmtpAccountForm, server: SmtpServer): string {
+function normalizePassword(form: SmtpAccountForm, server: SmtpServer): string {
+  // SASL allows no control character in a password, so a line break can only have been pasted.
+  const password = form.password.replace(/\p{Cc}/gu, "")
   // Google shows an app password as four groups.
   if (server.host === PRESET_SERVERS.gmail.host) return normalizeInput(password).replace(/\s/g, "")
-  if (provider !== "other") return removeInvisibleCharacters(password).trim()
-  // A password that the owner chose can start or end with a space, but has no line break.
-  return password.replace(/[\r\n]/g, "")
+  // A password that the owner chose can start or end with a space.
+  return form.provider === "other" ? password : removeInvisibleCharacters(password).trim()
 }
