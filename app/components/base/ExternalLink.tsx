@@ -1,22 +1,25 @@
 import { Linking, StyleSheet } from "react-native"
 import type { ReactNode } from "react"
-import { useTranslation } from "react-i18next"
 
+import { i18n } from "@/i18n"
 import { sizes } from "@/theme"
+import { logError } from "@/utils/logger"
 
 import { Text } from "./Text"
 import { showToast } from "./Toast"
 import { Touchable } from "./Touchable"
 
+export function openExternalUrl(url: string): void {
+  Linking.openURL(url).catch(() => {
+    // The native error quotes `url`, which can hold the phone's coordinates.
+    logError("Opening a link", new Error("Linking.openURL rejected"))
+    showToast("error", i18n.t("common.linkFailed"))
+  })
+}
+
 export function ExternalLink({ label, url }: { label: string; url: string }): ReactNode {
-  const { t } = useTranslation()
-
-  function openUrl(): void {
-    Linking.openURL(url).catch(() => showToast("error", t("common.linkFailed")))
-  }
-
   return (
-    <Touchable role="link" onPress={openUrl} style={styles.link}>
+    <Touchable role="link" onPress={() => openExternalUrl(url)} style={styles.link}>
       <Text variant="secondary" weight="medium" color="primary" numberOfLines={1}>
         {label}
       </Text>

@@ -1,5 +1,5 @@
 import { ScrollView, View } from "react-native"
-import type { ReactNode } from "react"
+import type { ReactNode, Ref } from "react"
 import { KeyboardAvoidingView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
@@ -19,6 +19,7 @@ type ScreenProps = {
   footer?: ReactNode
   /** False for content that scrolls itself or takes drawing input. */
   isScrollable?: boolean
+  scrollRef?: Ref<ScrollView>
 }
 
 export function Screen({
@@ -28,6 +29,7 @@ export function Screen({
   leading,
   footer,
   isScrollable = true,
+  scrollRef,
 }: ScreenProps): ReactNode {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
@@ -41,7 +43,11 @@ export function Screen({
 
   const footerView = footer ? <View style={styles.footer}>{footer}</View> : null
   const body = isScrollable ? (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       {tabTitle !== undefined && (
         <Text
           role="heading"

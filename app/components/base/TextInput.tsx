@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from "react"
+import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef } from "react"
 import { TextInput as NativeTextInput, type TextInputProps as NativeProps } from "react-native"
 import { useKeyboardController } from "react-native-keyboard-controller"
 
@@ -7,14 +7,16 @@ import { createThemedStyles, fonts, sizes, spacing, typography, useColors } from
 /** Android opens no keyboard for an input that is focused before its sheet's window is. */
 const AUTO_FOCUS_DELAY_MS = 250
 
-export type TextInputProps = Omit<NativeProps, "style">
+export type TextInputHandle = NativeTextInput
+export type TextInputProps = Omit<NativeProps, "style"> & { ref?: Ref<TextInputHandle> }
 
 /** The borderless input inside TextField and SearchField. */
-export function TextInput({ autoFocus, ...props }: TextInputProps): ReactNode {
+export function TextInput({ autoFocus, ref, ...props }: TextInputProps): ReactNode {
   const styles = useStyles()
   const colors = useColors()
   const input = useRef<NativeTextInput>(null)
   const { setEnabled } = useKeyboardController()
+  useImperativeHandle(ref, () => input.current as TextInputHandle, [])
 
   // The controller attaches to the Activity that is in front when it is enabled. At start-up that
   // can be the lock, whereas an input appears only after a press in the settings.
