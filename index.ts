@@ -13,6 +13,7 @@ import { createRootStore } from "@/models/RootStore"
 import { deviceBattery } from "@/services/battery/deviceBattery"
 import { deviceCamera } from "@/services/camera/deviceCamera"
 import { deviceClock } from "@/services/clock/deviceClock"
+import { androidDeviceInfo } from "@/services/deviceInfo/androidDeviceInfo"
 import { readLockWindowMetrics } from "@/services/display/readLockWindowMetrics"
 import { deviceFileStore } from "@/services/fileStore/deviceFileStore"
 import { deviceHaptics } from "@/services/haptics/deviceHaptics"
@@ -41,6 +42,7 @@ const services: Services = {
   battery: deviceBattery,
   camera: deviceCamera,
   clock: deviceClock,
+  deviceInfo: androidDeviceInfo,
   fileStore: deviceFileStore,
   imageReader: deviceImageReader,
   haptics: deviceHaptics,

@@ -1,5 +1,6 @@
 import { observable, runInAction } from "mobx"
 
+import type { MailFailureKind } from "@core/mail/mailFailure"
 import type { SystemStatus } from "@core/protection/checks"
 import type { PromptResult } from "@core/protection/promptStatus"
 import type { RecoveryPinRecord } from "@core/recoveryPin/recoveryPin"
@@ -47,10 +48,14 @@ export type PersistentState = WidgetState & {
   promptResult: PromptResult
   systemStatus: SystemStatus
   isAirplaneMode: boolean
+  /** Whether Android reports no internet access on a connected network, as on some VPNs. */
+  isInternetUnverified: boolean
   isDarkMode: boolean
   isLandscape: boolean
   clockOffsetMs: number
   behaviors: Partial<Record<ConfigurableService, Behavior>>
+  /** How the mailer fails when it is set to. */
+  mailFailureKind: MailFailureKind
   outbox: SentMessage[]
 }
 
@@ -87,10 +92,12 @@ const FACTORY_STATE: PersistentState = {
   promptResult: "granted",
   systemStatus: FACTORY_SYSTEM_STATUS,
   isAirplaneMode: false,
+  isInternetUnverified: false,
   isDarkMode: false,
   isLandscape: false,
   clockOffsetMs: 0,
   behaviors: {},
+  mailFailureKind: "wrongCredentials",
   outbox: [],
 }
 

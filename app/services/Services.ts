@@ -2,6 +2,7 @@ import type { AdBanner } from "./ads/AdBanner"
 import type { Battery } from "./battery/Battery"
 import type { Camera } from "./camera/Camera"
 import type { Clock } from "./clock/Clock"
+import type { DeviceInfo } from "./deviceInfo/DeviceInfo"
 import type { FileStore } from "./fileStore/FileStore"
 import type { Haptics } from "./haptics/Haptics"
 import type { ImageReader } from "./imageReader/ImageReader"
@@ -27,6 +28,7 @@ export type Services = {
   battery: Battery
   camera: Camera
   clock: Clock
+  deviceInfo: DeviceInfo
   fileStore: FileStore
   imageReader: ImageReader
   haptics: Haptics

@@ -34,13 +34,14 @@ export function createStandIns(device: Device, runMailTask: () => void): Service
       getInstant: () => getDeviceInstant(device),
       waitFor: (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs)),
     },
+    deviceInfo: { model: "Pixel 8" },
     fileStore: createFileStore(device),
     imageReader: createImageReader(device),
     lock: createLockService(device),
     mailer: {
       async send(to, subject, body, attachmentPath) {
         if (!device.secrets.smtpAccount) throw new MailError("noAccount")
-        await simulateBehavior(device, "mailer", new MailError("wrongCredentials"))
+        await simulateBehavior(device, "mailer", new MailError(device.mailFailureKind))
         updateDevice(device, { outbox: [...device.outbox, { to, subject, body, attachmentPath }] })
       },
     },

@@ -1,0 +1,4 @@
+export interface DeviceInfo {
+  /** The maker's name for the phone, such as "Pixel 8" or "SM-S921B". */
+  model: string
+}

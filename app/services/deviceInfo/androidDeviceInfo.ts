@@ -1,0 +1,7 @@
+import { Platform, type PlatformAndroidStatic } from "react-native"
+
+import type { DeviceInfo } from "./DeviceInfo"
+
+export const androidDeviceInfo: DeviceInfo = {
+  model: (Platform as PlatformAndroidStatic).constants.Model,
+}
