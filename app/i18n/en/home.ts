@@ -2,11 +2,20 @@ export const home = {
   tabs: { LockTab: "Lock", IntruderTab: "Intruder", AppearanceTab: "Appearance" },
   tabWithBadge: "{{label}}, {{count}} new",
   lockEnabled: "Lock enabled",
-  status: {
-    on: "Locks when the screen is off",
-    off: "Off · ready when you are",
-    incomplete: "Off · finish setting up",
-    permissionMissing: "Off · a permission is missing",
+  verdict: {
+    protected: "Protected",
+    needsAttention: "Needs attention",
+    off: "Off",
+    checking: "Checking…",
+  },
+  missingPermissionsTitle: "{{count}} permissions are off",
+  missingPermissionsMessage: "Choose one to turn it on.",
+  check: {
+    passed: "All good",
+    off: "Lock is off",
+    problemCount: "{{count}} to fix",
+    tipCount_one: "1 tip",
+    tipCount_other: "{{count}} tips",
   },
   switchFailed: "The lock couldn’t be switched. Check its permissions and try again.",
   refusal: {
@@ -22,6 +31,7 @@ export const home = {
     timePin: "Choose a time PIN",
     overlay: "Allow display over apps",
     accessibility: "Turn on accessibility",
+    enable: "Turn the lock on",
   },
   unlockMethod: "Unlock method",
   mode: { gesture: "Gesture", timePin: "Time PIN", both: "Both" },

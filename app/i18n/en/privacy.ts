@@ -2,12 +2,16 @@ export const privacy = {
   title: "Privacy",
   headline: "Paraph collects no data and shares no data",
   summary:
-    "There is no account, no analytics and no ad network. Your gestures, PINs and photos are stored only on this phone.",
+    "There is no account, no analytics and no ad network. Your gestures, PINs and photos are stored only on this phone. Paraph never sees your fingerprint.",
   transfersTitle: "What leaves your phone",
   transfers: {
     mail: {
       title: "E-mail alerts",
-      text: "Only if you turn them on. The alert and its photo go through your own e-mail account.",
+      text: "Only if you turn them on. The alert, its photo and, if you add it, the location go through your own e-mail account.",
+    },
+    sharing: {
+      title: "Records you share",
+      text: "Only when you tap Share or Open map. The app you choose gets the photos, times and location, and Google Maps gets the position. Drawings never leave.",
     },
     unsplash: {
       title: "Unsplash searches",
@@ -15,6 +19,17 @@ export const privacy = {
     },
   },
   permissionsTitle: "Why each permission",
+  strangersTitle: "Without unlocking",
+  strangers: {
+    shortcuts: {
+      title: "What anyone can do",
+      text: "Answer a call, call for help, use the torch and change your alarms.",
+    },
+    options: {
+      title: "Only if you turn them on",
+      text: "Notifications, music controls and the full Phone app, with your contacts and recent calls.",
+    },
+  },
   limitsTitle: "What no lock app can stop",
   limits: {
     bypass: {
@@ -23,15 +38,15 @@ export const privacy = {
     },
     encryption: {
       title: "Paraph doesn’t encrypt",
-      text: "Keep Android’s own screen lock as well if your data is sensitive. You will then unlock twice.",
+      text: "Keep Android’s own screen lock as well if your data is sensitive. With Fingerprint on, one unlock opens both.",
     },
     onlookers: {
       title: "Someone who watched you",
-      text: "Anyone who knows your shape or your PIN pattern can get in.",
+      text: "Anyone who knows your shape or your PIN pattern can get in. A signature is harder to copy, but not impossible.",
     },
     signs: {
-      title: "What an intruder can see",
-      text: "The dialler shows your contacts. Android shows a dot while the camera is on, and some regions force a shutter sound.",
+      title: "What an intruder can notice",
+      text: "Android shows a dot while the camera is on, and some regions force a shutter sound.",
     },
   },
 }

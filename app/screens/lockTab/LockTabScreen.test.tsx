@@ -1,16 +1,74 @@
 import { screen } from "@testing-library/react-native"
 
+import { durationsMs } from "@/theme"
 import { ALL_GRANTS } from "@dev/samples/sampleOwner"
+import { createProtectedStatus } from "@dev/samples/systemStatus"
 import {
+  advanceTime,
   changeDevice,
   doubleTap,
+  drawShape,
   openTab,
   pressButtons,
   pressControl,
   recordSamples,
+  turnScreenOffAndOn,
 } from "@test/support/input"
 import { captureLoggedErrors } from "@test/support/loggedErrors"
+import { START_TIME } from "@test/support/ownerState"
 import { renderHome } from "@test/support/renderApp"
+
+describe("the headline", () => {
+  const systemStatus = createProtectedStatus(START_TIME)
+
+  it.each([
+    ["Protected", { systemStatus }],
+    ["Needs attention", { systemStatus: { ...systemStatus, isServiceBound: false } }],
+    ["Off", { systemStatus, isLockEnabled: false }],
+    ["Checking…", { systemStatus, behaviors: { protection: "hang" } }],
+  ])("can be %s", async (name, options) => {
+    await renderHome(options)
+
+    expect(screen.getByRole("heading", { name })).toBeOnTheScreen()
+  })
+
+  it("becomes Protected after the first real unlock", async () => {
+    const app = await renderHome({ systemStatus: { ...systemStatus, lockTest: null } })
+
+    await turnScreenOffAndOn(app)
+    await drawShape("Z")
+    await advanceTime(durationsMs.unlock)
+
+    expect(screen.getByRole("heading", { name: "Protected" })).toBeOnTheScreen()
+  })
+})
+
+it("turns the lock on from the last row of the set-up list", async () => {
+  const app = await renderHome({ isLockEnabled: false })
+
+  await pressButtons("Turn the lock on")
+
+  expect(app.device.isLockEnabled).toBe(true)
+})
+
+describe("the permission banner", () => {
+  it.each([
+    ["Camera", "See who tried to get in"],
+    ["Notifications", "Know if the lock stops"],
+  ])("leads to %s when two permissions are missing", async (buttonName, name) => {
+    await renderHome({ grants: { ...ALL_GRANTS, camera: false, notifications: false } })
+
+    await pressButtons(buttonName)
+
+    expect(screen.getByRole("heading", { name })).toBeOnTheScreen()
+  })
+
+  it.each(["location", "notificationAccess"])("does not ask for %s", async (permission) => {
+    await renderHome({ grants: { ...ALL_GRANTS, [permission]: false } })
+
+    expect(screen.queryByRole("button", { name: "Turn on" })).toBeNull()
+  })
+})
 
 describe("the master switch", () => {
   it.each([

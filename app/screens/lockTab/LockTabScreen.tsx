@@ -2,26 +2,24 @@ import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { Screen, showToast } from "@/components/base"
-import { PermissionBanner } from "@/components/permissions/PermissionBanner"
+import { ProblemBanner } from "@/components/protection/ProblemBanner"
 import { LinkRow, Section } from "@/components/settings"
 import { StorageBanners } from "@/components/storage/StorageBanners"
 import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 import { useServices } from "@/services/useServices"
 
-import { MasterSwitch } from "./MasterSwitch"
+import { MissingPermissionsBanner } from "./MissingPermissionsBanner"
+import { ProtectionCheckRow } from "./ProtectionCheckRow"
 import { SetupChecklist } from "./SetupChecklist"
+import { StatusCard } from "./StatusCard"
 import { UnlockMethodSection } from "./UnlockMethodSection"
 
 export const LockTabScreen = observer(function LockTabScreen() {
   const { t } = useTranslation()
-  const { intruderSettings } = useRootStore().intruder
-  const { lockStore, permissionStore } = useRootStore().lock
+  const { lockStore, protectionStore } = useRootStore().lock
   const { lock } = useServices()
   const navigation = useStackNavigation()
-  const missingPermission = permissionStore.missingPermissions.find(
-    (permission) => permission !== "camera" || intruderSettings.value.enabled
-  )
 
   function handleLockNow(): void {
     if (lockStore.isEnabled) lock.requestLock()
@@ -30,16 +28,17 @@ export const LockTabScreen = observer(function LockTabScreen() {
 
   return (
     <Screen tabTitle={t("home.tabs.LockTab")}>
+      <StatusCard />
       <StorageBanners />
-      {missingPermission && (
-        <PermissionBanner
-          permission={missingPermission}
-          onTurnOn={() => navigation.navigate("Permission", { permission: missingPermission })}
-        />
+      {protectionStore.verdict === "needsAttention" && (
+        <ProblemBanner onReview={() => navigation.navigate("ProtectionCheck")} />
       )}
-      <MasterSwitch />
-      <SetupChecklist />
+      {!lockStore.isEnabled && <SetupChecklist />}
+      <MissingPermissionsBanner />
       <UnlockMethodSection />
+      <Section>
+        <ProtectionCheckRow />
+      </Section>
       <Section>
         <LinkRow icon="deviceMobile" label={t("home.lockNow")} onPress={handleLockNow} />
         <LinkRow

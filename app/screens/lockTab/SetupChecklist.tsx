@@ -9,11 +9,15 @@ import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 import { useUnlockModeSetup } from "@/navigators/useUnlockModeSetup"
 
+import { useLockToggle } from "./useLockToggle"
+
+/** What is left to do while the lock is off. */
 export const SetupChecklist = observer(function SetupChecklist() {
   const { t } = useTranslation()
-  const { lockStore, recoveryPinStore, lockSettings } = useRootStore().lock
+  const { lockStore, lockSettings } = useRootStore().lock
   const navigation = useStackNavigation()
   const setUpUnlockMode = useUnlockModeSetup()
+  const toggleLock = useLockToggle()
   const isTimePinMode = lockSettings.value.unlockMode === "timePin"
 
   function renderRequirement(requirement: LockRequirement): ReactNode {
@@ -48,11 +52,10 @@ export const SetupChecklist = observer(function SetupChecklist() {
     }
   }
 
-  // When only permissions are missing, their banner is enough.
-  if (recoveryPinStore.isPinSet && lockStore.activeMethods.length > 0) return null
   return (
     <Section title={t("home.setupTitle")}>
       {lockStore.missingRequirements.map(renderRequirement)}
+      <LinkRow icon="power" label={t("home.setup.enable")} onPress={toggleLock} />
     </Section>
   )
 })

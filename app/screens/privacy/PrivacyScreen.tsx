@@ -8,20 +8,28 @@ import { PERMISSIONS } from "@/services/permissions/PermissionService"
 
 const TRANSFERS = [
   { key: "privacy.transfers.mail", icon: "envelopeSimple" },
+  { key: "privacy.transfers.sharing", icon: "shareNetwork" },
   { key: "privacy.transfers.unsplash", icon: "image" },
+] as const
+
+const STRANGER_ACCESS = [
+  { key: "privacy.strangers.shortcuts", icon: "phone" },
+  { key: "privacy.strangers.options", icon: "eyeSlash" },
 ] as const
 
 const LIMITS = [
   { key: "privacy.limits.bypass", icon: "shieldWarning" },
   { key: "privacy.limits.encryption", icon: "lockKey" },
   { key: "privacy.limits.onlookers", icon: "eye" },
-  { key: "privacy.limits.signs", icon: "phone" },
+  { key: "privacy.limits.signs", icon: "camera" },
 ] as const
+
+type Topic = (typeof TRANSFERS | typeof STRANGER_ACCESS | typeof LIMITS)[number]
 
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation()
 
-  function renderTopic({ key, icon }: (typeof TRANSFERS | typeof LIMITS)[number]): ReactNode {
+  function renderTopic({ key, icon }: Topic): ReactNode {
     return <Row key={key} icon={icon} label={t(`${key}.title`)} description={t(`${key}.text`)} />
   }
 
@@ -43,6 +51,7 @@ export function PrivacyScreen(): ReactNode {
           />
         ))}
       </Section>
+      <Section title={t("privacy.strangersTitle")}>{STRANGER_ACCESS.map(renderTopic)}</Section>
       <Section title={t("privacy.limitsTitle")}>{LIMITS.map(renderTopic)}</Section>
     </Screen>
   )
