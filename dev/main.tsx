@@ -4,6 +4,7 @@ import { createRoot } from "react-dom/client"
 
 import { BundledAdBanner } from "@/components/ads/BundledAdBanner"
 import { createRootStore, type RootStore } from "@/models/RootStore"
+import { RootStoreContext } from "@/models/useRootStore"
 import type { Services } from "@/services/Services"
 import { ServicesContext } from "@/services/useServices"
 
@@ -61,7 +62,11 @@ function renderInto(parentElement: HTMLElement | null, content: ReactNode): void
   if (!parentElement) return
   const container = parentElement.ownerDocument.createElement("div")
   parentElement.replaceChildren(container)
-  createRoot(container).render(<ServicesContext value={services}>{content}</ServicesContext>)
+  createRoot(container).render(
+    <ServicesContext value={services}>
+      <RootStoreContext value={rootStore}>{content}</RootStoreContext>
+    </ServicesContext>
+  )
 }
 
 function updateFrame(): void {

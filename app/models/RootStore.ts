@@ -7,11 +7,13 @@ import { createLockDomain, type LockDomain } from "./lock/lockDomain"
 import { Persistence } from "./persistence/Persistence"
 import { createStartup, type Startup } from "./startup"
 import { createStorageStatusStore, type StorageStatusStore } from "./StorageStatusStore"
+import { createWidgetsDomain, type WidgetsDomain } from "./widgets/widgetsDomain"
 
 export type RootStore = {
   lock: LockDomain
   intruder: IntruderDomain
   appearance: AppearanceDomain
+  widgets: WidgetsDomain
   storageStatusStore: StorageStatusStore
   startup: Startup
 }
@@ -27,13 +29,21 @@ export function createRootStore(services: Services): RootStore {
     recordFailure: intruder.captureStore.recordFailure,
     consumeNotice: intruder.noticeStore.consumeNotice,
     playSound: appearance.soundStore.playEventSound,
+    playSuccessHaptic: () => widgets.playHaptic("success"),
+    openSelectedNotification: () => widgets.notificationStore.openSelectedNotification(),
+  })
+  const widgets: WidgetsDomain = createWidgetsDomain(environment, {
+    getLockStatus: () => lock.lockStore.status,
+    hasNotificationAccess: () => lock.permissionStore.isGranted("notificationAccess"),
+    isVibrationEnabled: () => appearance.appearanceSettings.value.vibration,
   })
 
   return {
     lock,
     intruder,
     appearance,
+    widgets,
     storageStatusStore: createStorageStatusStore({ ...environment, settings: lock.lockSettings }),
-    startup: createStartup({ lock, intruder, appearance }),
+    startup: createStartup({ lock, intruder, appearance, widgets }),
   }
 }

@@ -5,8 +5,14 @@ import { logError, logRejection } from "@/utils/logger"
 import type { AppearanceDomain } from "./appearance/appearanceDomain"
 import type { IntruderDomain } from "./intruder/intruderDomain"
 import type { LockDomain } from "./lock/lockDomain"
+import type { WidgetsDomain } from "./widgets/widgetsDomain"
 
-type Domains = { lock: LockDomain; intruder: IntruderDomain; appearance: AppearanceDomain }
+type Domains = {
+  lock: LockDomain
+  intruder: IntruderDomain
+  appearance: AppearanceDomain
+  widgets: WidgetsDomain
+}
 type StartupStatus = "loading" | "ready" | "failed"
 
 const StartupModel = types
@@ -21,7 +27,7 @@ const StartupModel = types
     },
   }))
   .actions((self) => {
-    const { lock, intruder, appearance } = getEnv<Domains>(self)
+    const { lock, intruder, appearance, widgets } = getEnv<Domains>(self)
 
     /** Loads what unlocking needs, and nothing else. It can be called again after "failed". */
     async function loadLock(): Promise<void> {
@@ -41,6 +47,7 @@ const StartupModel = types
       // The lock does not wait for them.
       const earlyLoads = [
         logRejection("Loading the appearance", appearance.loadAppearance()),
+        logRejection("Loading the widget settings", widgets.widgetSettings.loadValue()),
         logRejection("Loading the intruder settings", intruder.loadCaptureData()),
         logRejection("Reading the permissions", lock.permissionStore.refreshGrants()),
         logRejection("Removing unreferenced photos", intruder.removeUnreferencedPhotos()),

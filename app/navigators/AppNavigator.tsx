@@ -10,6 +10,7 @@ import { GestureTestScreen } from "@/screens/gestureTest/GestureTestScreen"
 import { IntruderEventScreen } from "@/screens/intruderEvent/IntruderEventScreen"
 import { IntruderLogScreen } from "@/screens/intruderLog/IntruderLogScreen"
 import { LockPreviewScreen } from "@/screens/lockPreview/LockPreviewScreen"
+import { LockWidgetsScreen } from "@/screens/lockWidgets/LockWidgetsScreen"
 import { MailAccountScreen } from "@/screens/mailAccount/MailAccountScreen"
 import { OnboardingPermissionScreen } from "@/screens/onboarding/OnboardingPermissionScreen"
 import { OnboardingPinScreen } from "@/screens/onboarding/OnboardingPinScreen"
@@ -52,6 +53,7 @@ export const AppNavigator = observer(function AppNavigator() {
             <Stack.Screen name="MailAccount" component={MailAccountScreen} />
             <Stack.Screen name="WallpaperPicker" component={WallpaperPickerScreen} />
             <Stack.Screen name="ClockSettings" component={ClockSettingsScreen} />
+            <Stack.Screen name="LockWidgets" component={LockWidgetsScreen} />
             <Stack.Screen name="SoundPicker" component={SoundPickerScreen} />
             <Stack.Screen
               name="LockPreview"

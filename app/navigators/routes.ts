@@ -33,6 +33,7 @@ export type StackRoutes = {
   ClockSettings: undefined
   SoundPicker: { event: SoundEvent }
   LockPreview: undefined
+  LockWidgets: undefined
   ProtectionCheck: undefined
   Privacy: undefined
 }

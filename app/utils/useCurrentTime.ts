@@ -1,29 +1,35 @@
 import { useCallback, useSyncExternalStore } from "react"
+import { reaction } from "mobx"
 
+import { useRootStore } from "@/models/useRootStore"
 import { useServices } from "@/services/useServices"
 
 const UNIT_MS = { second: 1_000, minute: 60_000 }
 
-/** Returns the device time, truncated to `unit`, and re-renders when that changes. */
+/**
+ * Returns the device time, truncated to `unit`, and re-renders when that changes. It runs no timer
+ * while the screen is off.
+ */
 export function useCurrentTime(unit: keyof typeof UNIT_MS): Date {
-  const { clock, lock } = useServices()
+  const { clock } = useServices()
+  const { lockStore } = useRootStore().lock
 
   const subscribe = useCallback(
     (onChange: () => void) => {
-      let timer: ReturnType<typeof setTimeout>
+      let timer: ReturnType<typeof setTimeout> | undefined
       function handleTick(): void {
+        clearTimeout(timer)
+        if (!lockStore.isScreenOn) return
         timer = setTimeout(handleTick, UNIT_MS.second - (clock.getTime() % UNIT_MS.second))
         onChange()
       }
-      handleTick()
-      // Timers stop while the screen is off, so the time is also read when it comes on.
-      const removeListener = lock.addStatusListener(onChange)
+      const dispose = reaction(() => lockStore.isScreenOn, handleTick, { fireImmediately: true })
       return () => {
         clearTimeout(timer)
-        removeListener()
+        dispose()
       }
     },
-    [clock, lock]
+    [clock, lockStore]
   )
 
   const unitCount = useSyncExternalStore(subscribe, () =>

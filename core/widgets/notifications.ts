@@ -46,11 +46,11 @@ export function selectVisibleNotifications(
 }
 
 /** Returns the first notification of each app, for at most `maxCount` apps. */
-export function selectIconNotifications(
-  notifications: VisibleNotification[],
+export function selectIconNotifications<T extends VisibleNotification>(
+  notifications: T[],
   maxCount: number
-): VisibleNotification[] {
-  const firstByPackage = new Map<string, VisibleNotification>()
+): T[] {
+  const firstByPackage = new Map<string, T>()
   for (const notification of notifications) {
     if (firstByPackage.size === maxCount) break
     if (!firstByPackage.has(notification.packageName)) {
@@ -58,6 +58,17 @@ export function selectIconNotifications(
     }
   }
   return [...firstByPackage.values()]
+}
+
+/** Returns the few `notifications` that get a card or an icon in at least one arrangement. */
+export function selectDisplayCandidates(
+  notifications: VisibleNotification[]
+): VisibleNotification[] {
+  const olderNotifications = notifications.slice(MAX_NOTIFICATION_CARD_COUNT)
+  return [
+    ...notifications.slice(0, MAX_NOTIFICATION_CARD_COUNT),
+    ...selectIconNotifications(olderNotifications, MAX_NOTIFICATION_ICON_COUNT),
+  ]
 }
 
 /** A summary repeats the members of its group, the secret ones included. */

@@ -17,6 +17,7 @@ import { SAMPLE_RECOVERY_PIN } from "../samples/sampleOwner"
 import { Checkbox } from "./Checkbox"
 import { ProtectionFieldset } from "./ProtectionFieldset"
 import { Select } from "./Select"
+import { WidgetControls } from "./WidgetControls"
 
 type Flag = "isDarkMode" | "isAirplaneMode"
 
@@ -86,6 +87,7 @@ export const DevicePanel = observer(function DevicePanel({ device }: { device: D
         />
       </fieldset>
       <ProtectionFieldset device={device} />
+      <WidgetControls device={device} />
       <fieldset>
         <legend>Faults</legend>
         {CONFIGURABLE_SERVICES.map((service) => (

@@ -21,6 +21,7 @@ export function createWidgetServices(device: Device): WidgetServices {
   }
 
   function requirePlayer(): Player | null {
+    if (!device.grants.notificationAccess) throw new Error("grants.notificationAccess is false")
     return device.player
   }
 
@@ -48,7 +49,9 @@ export function createWidgetServices(device: Device): WidgetServices {
     },
     notifications: {
       getNotifications: () =>
-        callService("notifications", () => device.notifications.map((item) => ({ ...item }))),
+        callService("notifications", () =>
+          device.grants.notificationAccess ? device.notifications.map((item) => ({ ...item })) : []
+        ),
       getSender: (key) =>
         callService("notifications", () => {
           const notification = device.notifications.find((item) => item.key === key)

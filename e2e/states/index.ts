@@ -4,6 +4,7 @@ import { intruderStates } from "./intruderStates"
 import { lockStates } from "./lockStates"
 import { setupStates } from "./setupStates"
 import { wallpaperStates } from "./wallpaperStates"
+import { widgetStates } from "./widgetStates"
 
 /** Every screen in every state. The screenshots and the accessibility tests both walk this list. */
 export const SCREEN_STATES = [
@@ -13,4 +14,5 @@ export const SCREEN_STATES = [
   ...appearanceStates,
   ...wallpaperStates,
   ...lockStates,
+  ...widgetStates,
 ]

@@ -8,6 +8,7 @@ import {
   type IntruderSettings,
 } from "@/models/intruder/intruderSettings"
 import { DEFAULT_LOCK_SETTINGS, type LockSettings } from "@/models/lock/lockSettings"
+import { DEFAULT_WIDGET_SETTINGS, type WidgetSettings } from "@/models/widgets/widgetSettings"
 import type { PersistentState } from "@dev/device"
 import { createSamples, type ShapeName } from "@dev/samples/drawings"
 import { ALL_GRANTS, SAMPLE_ACCOUNT, SAMPLE_RECOVERY_PIN_RECORD } from "@dev/samples/sampleOwner"
@@ -24,6 +25,7 @@ export type OwnerOptions = Partial<PersistentState> & {
   timePin?: Partial<TimePinConfig>
   intruderSettings?: Partial<IntruderSettings>
   appearance?: Partial<Appearance>
+  widgets?: Partial<WidgetSettings>
   events?: Partial<IntruderEvent>[]
 }
 
@@ -35,6 +37,7 @@ export function createOwnerState({
   timePin,
   intruderSettings,
   appearance,
+  widgets,
   events = [],
   storage,
   ...deviceState
@@ -46,6 +49,7 @@ export function createOwnerState({
     ["timePin", { config: timePin ? { ...INITIAL_TIME_PIN_CONFIG, ...timePin } : null }],
     ["intruderSettings", { ...DEFAULT_INTRUDER_SETTINGS, ...intruderSettings }],
     ["appearance", { ...DEFAULT_APPEARANCE, ...appearance }],
+    ["widgets", { ...DEFAULT_WIDGET_SETTINGS, ...widgets }],
     ["gestureIndex", { ids: gestures.map((gesture) => gesture.id) }],
     ...gestures.map((gesture) => [`gesture/${gesture.id}`, gesture]),
     ...events.map(createEvent).map((event) => [`intruderEvent/${event.id}`, event]),

@@ -28,6 +28,7 @@ export function createTestApp(state: Partial<PersistentState>) {
     ...rootStore.lock,
     ...rootStore.intruder,
     ...rootStore.appearance,
+    ...rootStore.widgets,
     storageStatusStore: rootStore.storageStatusStore,
     rootStore,
     services,

@@ -1,9 +1,12 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native"
-import type { ReactNode } from "react"
+import { type ReactNode, use } from "react"
+import { Pressable, type PressableProps, type StyleProp, View, type ViewStyle } from "react-native"
 
 import { createThemedStyles } from "@/theme"
 
-export type TouchableProps = Omit<PressableProps, "style"> & {
+import { InertContext } from "./InertContext"
+
+export type TouchableProps = Omit<PressableProps, "style" | "children"> & {
+  children?: ReactNode
   style?: StyleProp<ViewStyle>
   /** "highlight" suits a row that spans its card, and "scale" a control that stands alone. */
   feedback?: "highlight" | "scale"
@@ -16,6 +19,7 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactNode {
   const styles = useStyles()
+  if (use(InertContext)) return <View style={style}>{pressableProps.children}</View>
   return (
     <Pressable
       {...pressableProps}

@@ -9,12 +9,13 @@ import { useServices } from "@/services/useServices"
 
 import type { DrawingBuffer } from "./DrawingBuffer"
 import { Trail } from "./Trail"
+import { useControlPress } from "./useControlPress"
 
 export type CanvasInput = {
   buffer: DrawingBuffer
   onStrokeStart: () => void
   onStrokeEnd: (drawing: Drawing) => void
-  /** The system cancelled the touch, or the screen rotated during it. The buffer is cleared. */
+  /** The touch was cancelled, pressed a control or spanned a rotation. The buffer is cleared. */
   onCancel: (completedStrokes: Drawing) => void
 }
 
@@ -25,6 +26,8 @@ type GestureCanvasProps = CanvasInput & {
   trailWidth: number
   /** Animates the trail alone. Moving the canvas would shift the touches too. */
   trailStyle?: AnimatedStyle<ViewStyle>
+  /** Controls on the canvas. A stroke can start on one. */
+  children?: ReactNode
 }
 
 /** Fills its parent and writes touches to `buffer`. A touch move re-renders only the trail. */
@@ -37,11 +40,13 @@ export function GestureCanvas({
   trailColor,
   trailWidth,
   trailStyle,
+  children,
 }: GestureCanvasProps): ReactNode {
   const { t } = useTranslation()
   const { clock } = useServices()
   const canvasWidth = useRef(0)
   const hasActivated = useRef(false)
+  const { controlsProps, surfaceProps, isControlPress } = useControlPress()
 
   function cancelDrawing(): void {
     const completedStrokes = buffer.getCompletedStrokes()
@@ -75,7 +80,7 @@ export function GestureCanvas({
     onFinalize: ({ canceled }) => {
       if (!buffer.isStrokeActive) return
       // A dot never activates the pan and is reported as cancelled, but it is a valid stroke.
-      if (canceled && hasActivated.current) {
+      if ((canceled && hasActivated.current) || isControlPress()) {
         cancelDrawing()
         return
       }
@@ -86,20 +91,30 @@ export function GestureCanvas({
 
   return (
     <GestureDetector gesture={panGesture}>
-      <View
-        accessible
-        role="img"
-        aria-label={t("gestures.canvas")}
-        testID={testID}
-        onLayout={handleLayout}
-        style={StyleSheet.absoluteFill}
-      >
-        {trailColor !== null && (
-          <Animated.View style={[StyleSheet.absoluteFill, trailStyle]}>
-            <Trail buffer={buffer} color={trailColor} width={trailWidth} />
-          </Animated.View>
-        )}
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <View
+          {...surfaceProps}
+          accessible
+          role="img"
+          aria-label={t("gestures.canvas")}
+          testID={testID}
+          onLayout={handleLayout}
+          style={StyleSheet.absoluteFill}
+        >
+          {trailColor !== null && (
+            <Animated.View style={[StyleSheet.absoluteFill, trailStyle]}>
+              <Trail buffer={buffer} color={trailColor} width={trailWidth} />
+            </Animated.View>
+          )}
+        </View>
+        <View {...controlsProps} style={styles.controls}>
+          {children}
+        </View>
       </View>
     </GestureDetector>
   )
 }
+
+const styles = StyleSheet.create({
+  controls: { position: "absolute", inset: 0, pointerEvents: "box-none" },
+})

@@ -4,17 +4,18 @@ import { useTranslation } from "react-i18next"
 
 import { KEYPAD_DIGITS } from "@core/pin/pin"
 import { sizes } from "@/theme"
+import { useContentSize } from "@/utils/useContentSize"
 
 import { Icon, Text } from "../base"
 import { KeypadKey } from "./KeypadKey"
 
-const ROW_COUNT = 4
-const COLUMN_COUNT = 3
-const MAX_ROW_HEIGHT = 86
-const MIN_COLUMN_WIDTH = 76
-/** From this size a digit is large text, for which a contrast of 3:1 on its key is enough. */
-const MIN_DIGIT_SIZE = 24
-const COLUMN_EXTRA_WIDTH = 12
+/** From 24 dp a digit is large text, for which a contrast of 3:1 on its key is enough. */
+const FULL_SIZES = {
+  short: { width: 240, height: 288, fontSize: 24 },
+  tall: { width: 288, height: 344, fontSize: 30 },
+}
+const MIN_HEIGHT = 4 * sizes.touchTarget
+const ICON_SIZE = 24
 
 export type PinEntry = {
   digitCount: number
@@ -25,34 +26,25 @@ export type PinEntry = {
 
 type KeypadProps = {
   entry: PinEntry
-  /** The keypad shrinks to this height, down to the minimum touch target. */
-  availableHeight: number
   /** The ten digits in reading order. */
   digits?: string[]
+  /** For a parent that scrolls, and therefore sets no limit. */
+  maxHeight?: number
 }
 
-export function Keypad({ entry, availableHeight, digits = KEYPAD_DIGITS }: KeypadProps): ReactNode {
+/** Shrinks to fit its parent, down to the minimum touch target. */
+export function Keypad({
+  entry,
+  digits = KEYPAD_DIGITS,
+  maxHeight = Infinity,
+}: KeypadProps): ReactNode {
   const { t } = useTranslation()
-  const fittingRowHeight = Math.floor(availableHeight / ROW_COUNT)
-  const rowHeight = Math.max(sizes.touchTarget, Math.min(fittingRowHeight, MAX_ROW_HEIGHT))
-  const keySize = Math.round(rowHeight * 0.85)
-  const fontSize = Math.max(keySize * 0.42, MIN_DIGIT_SIZE)
-  const digitStyle = { fontSize, lineHeight: fontSize * 1.3 }
-  const keypadSize = {
-    width: Math.max(rowHeight + COLUMN_EXTRA_WIDTH, MIN_COLUMN_WIDTH) * COLUMN_COUNT,
-    height: rowHeight * ROW_COUNT,
-  }
+  const { width, height, fontSize } = FULL_SIZES[useContentSize().isTall ? "tall" : "short"]
 
   function renderDigit(digit: string): ReactNode {
     return (
-      <KeypadKey
-        key={digit}
-        label={digit}
-        size={keySize}
-        isFilled
-        onPress={() => entry.appendDigit(digit)}
-      >
-        <Text allowFontScaling={false} style={digitStyle}>
+      <KeypadKey key={digit} label={digit} isFilled onPress={() => entry.appendDigit(digit)}>
+        <Text allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.3 }}>
           {digit}
         </Text>
       </KeypadKey>
@@ -60,19 +52,24 @@ export function Keypad({ entry, availableHeight, digits = KEYPAD_DIGITS }: Keypa
   }
 
   return (
-    <View style={[styles.keypad, keypadSize]}>
-      {digits.slice(0, -1).map(renderDigit)}
-      <KeypadKey label={t("keypad.delete")} size={keySize} onPress={entry.deleteDigit}>
-        <Icon name="backspace" size={MIN_DIGIT_SIZE} />
-      </KeypadKey>
-      {digits.slice(-1).map(renderDigit)}
-      <KeypadKey label={t("keypad.submit")} size={keySize} onPress={entry.submitPin}>
-        <Icon name="arrowRight" size={MIN_DIGIT_SIZE} />
-      </KeypadKey>
+    <View style={[styles.keypad, { width, height: Math.min(height, maxHeight) }]}>
+      <View style={styles.row}>{digits.slice(0, 3).map(renderDigit)}</View>
+      <View style={styles.row}>{digits.slice(3, 6).map(renderDigit)}</View>
+      <View style={styles.row}>{digits.slice(6, 9).map(renderDigit)}</View>
+      <View style={styles.row}>
+        <KeypadKey label={t("keypad.delete")} onPress={entry.deleteDigit}>
+          <Icon name="backspace" size={ICON_SIZE} />
+        </KeypadKey>
+        {renderDigit(digits[9])}
+        <KeypadKey label={t("keypad.submit")} onPress={entry.submitPin}>
+          <Icon name="arrowRight" size={ICON_SIZE} />
+        </KeypadKey>
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  keypad: { alignSelf: "center", flexDirection: "row", flexWrap: "wrap" },
+  keypad: { flexShrink: 1, alignSelf: "center", minHeight: MIN_HEIGHT },
+  row: { flex: 1, flexDirection: "row" },
 })

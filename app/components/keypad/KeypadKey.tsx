@@ -1,29 +1,44 @@
-import { type ReactNode, useState } from "react"
+import { type ReactNode, use, useState } from "react"
 import { View } from "react-native"
 import { GestureDetector, useTapGesture } from "react-native-gesture-handler"
 
-import { createThemedStyles, radius } from "@/theme"
+import { useRootStore } from "@/models/useRootStore"
+import { createThemedStyles, radius, spacing } from "@/theme"
 
+import { InertContext } from "../base/InertContext"
+
+const MAX_KEY_SIZE = 72
 const ACCESSIBILITY_ACTIONS = [{ name: "activate" }]
 
 type KeypadKeyProps = {
   label: string
-  size: number
   isFilled?: boolean
   onPress: () => void
   children: ReactNode
+}
+
+export function KeypadKey(props: KeypadKeyProps): ReactNode {
+  const styles = useStyles()
+  if (!use(InertContext)) return <InteractiveKey {...props} />
+  return (
+    <View style={styles.touchTarget}>
+      <View style={[styles.key, props.isFilled && styles.filledKey]}>{props.children}</View>
+    </View>
+  )
 }
 
 /**
  * Responds on touch down. It is a gesture handler and not a Pressable, because React Native has one
  * touch responder at a time and would drop a key pressed before the previous one is released.
  */
-export function KeypadKey({ label, size, isFilled, onPress, children }: KeypadKeyProps): ReactNode {
+function InteractiveKey({ label, isFilled, onPress, children }: KeypadKeyProps): ReactNode {
   const styles = useStyles()
+  const { playHaptic } = useRootStore().widgets
   const [isPressed, setIsPressed] = useState(false)
 
   function handleTouchDown(): void {
     setIsPressed(true)
+    playHaptic("key")
     onPress()
   }
 
@@ -44,7 +59,7 @@ export function KeypadKey({ label, size, isFilled, onPress, children }: KeypadKe
         onAccessibilityAction={onPress}
         style={styles.touchTarget}
       >
-        <View style={[styles.key, { width: size, height: size }, isFilled && styles.filledKey]}>
+        <View style={[styles.key, isFilled && styles.filledKey]}>
           {isPressed && <View style={styles.highlight} />}
           {children}
         </View>
@@ -54,8 +69,16 @@ export function KeypadKey({ label, size, isFilled, onPress, children }: KeypadKe
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  touchTarget: { width: "33.3%", height: "25%", alignItems: "center", justifyContent: "center" },
+  touchTarget: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingVertical: spacing.xxs,
+  },
   key: {
+    flex: 1,
+    aspectRatio: 1,
+    maxHeight: MAX_KEY_SIZE,
     alignItems: "center",
     justifyContent: "center",
     overflow: "hidden",

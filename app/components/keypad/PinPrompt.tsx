@@ -55,7 +55,7 @@ export function PinPrompt({
         <PinDots digitCount={entry.digitCount} />
         {isLandscape && skipButton}
       </Animated.View>
-      <Keypad entry={entry} availableHeight={height - reservedHeight} />
+      <Keypad entry={entry} maxHeight={height - reservedHeight} />
       {!isLandscape && <View style={styles.skip}>{skipButton}</View>}
     </View>
   )

@@ -1,80 +1,79 @@
 import { StyleSheet, View } from "react-native"
-import { observer } from "mobx-react-lite"
 import type { ReactNode } from "react"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { useRootStore } from "@/models/useRootStore"
 import { spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 
-import { Icon } from "../base"
-import { type ClockSize, LockClock } from "./LockClock"
-
-/** The height of the padlock and the small clock above a keypad. */
-export const COMPACT_HEADER_HEIGHT = 120
+import { LockBody, type LockContent, MIN_PANEL_SIZE } from "./LockBody"
+import { LeftShortcuts, RightShortcuts } from "./LockShortcuts"
+import { MethodActions } from "./MethodActions"
 
 type LockLayoutProps = {
-  /** A keypad, countdown or notice: under the clock in portrait, and beside it in landscape. */
-  panel?: ReactNode
-  /** Sits at the bottom of the space for `panel`, which is otherwise free for drawing. */
+  content: LockContent
+  /** A LockPrompt, which goes under the panel. */
   prompt?: ReactNode
-  footer?: ReactNode
-  hasKeypad?: boolean
-  isMessageHidden?: boolean
-  isUnlocked?: boolean
+  /** Fills the panel, which is otherwise free for drawing. */
+  children?: ReactNode
 }
 
-/** Places the clock and the controls. Touches outside a control reach the canvas underneath. */
-export const LockLayout = observer(function LockLayout({
-  panel,
-  prompt,
-  footer,
-  hasKeypad,
-  isMessageHidden,
-  isUnlocked,
-}: LockLayoutProps) {
-  const { appearanceSettings } = useRootStore().appearance
-  const { top, right, bottom, left } = useSafeAreaInsets()
+/**
+ * Places the clock, the cards, the panel and the controls. The panel is under the clock in portrait
+ * and beside it in landscape. Touches outside a card or a control pass through.
+ */
+export function LockLayout({ content, prompt, children }: LockLayoutProps): ReactNode {
+  const insets = useSafeAreaInsets()
   const { isLandscape, isTall } = useContentSize()
-  const isClockCentered =
-    appearanceSettings.value.clock.position === "center" && (isLandscape || !panel)
-  const isHeaderCompact = hasKeypad && !isLandscape
+  const hasShortcuts = content !== "notice"
+  const actions = hasShortcuts && content !== "lockout" && <MethodActions method={content} />
+  const panel = (
+    <View testID="lock-panel" style={styles.panel}>
+      {children}
+    </View>
+  )
 
-  function getClockSize(): ClockSize {
-    if (isHeaderCompact) return "small"
-    return isTall || (isLandscape && appearanceSettings.value.message === "") ? "large" : "medium"
+  if (isLandscape) {
+    return (
+      <View style={[styles.layout, styles.landscapeLayout, insets]}>
+        <View style={styles.column}>
+          <LockBody content={content} />
+          <View style={styles.footer}>
+            {hasShortcuts && <LeftShortcuts />}
+            <View style={styles.column}>{actions}</View>
+          </View>
+        </View>
+        <View style={[styles.column, styles.panelColumn]}>
+          {panel}
+          {prompt !== undefined && <View style={styles.landscapePrompt}>{prompt}</View>}
+        </View>
+        <View style={styles.footer}>{hasShortcuts && <RightShortcuts />}</View>
+      </View>
+    )
   }
 
   return (
-    <View
-      style={[styles.layout, { top, right, bottom, left }, isLandscape && styles.landscapeLayout]}
-    >
-      <View style={styles.column}>
-        <View style={[styles.header, isClockCentered && styles.centeredHeader]}>
-          {isTall && (
-            <Icon name={isUnlocked ? "lockSimpleOpen" : "lockSimple"} size={20} weight="fill" />
-          )}
-          <LockClock size={getClockSize()} isMessageHidden={isMessageHidden} />
-        </View>
-        {!isClockCentered && <View style={styles.panel}>{!isLandscape && panel}</View>}
-        {!isLandscape && prompt}
-        {footer}
-      </View>
-      {isLandscape && (
-        <View style={styles.column}>
-          <View style={styles.panel}>{panel}</View>
+    <View style={[styles.layout, isTall && styles.tallLayout, insets]}>
+      <LockBody content={content} panel={panel} />
+      <View style={styles.footer}>
+        {hasShortcuts && <LeftShortcuts />}
+        <View style={[styles.column, isTall && styles.spacedColumn]}>
           {prompt}
+          {actions}
         </View>
-      )}
+        {hasShortcuts && <RightShortcuts />}
+      </View>
     </View>
   )
-})
+}
 
 const styles = StyleSheet.create({
-  layout: { position: "absolute", pointerEvents: "box-none" },
+  layout: { position: "absolute", paddingHorizontal: spacing.xs, pointerEvents: "box-none" },
+  tallLayout: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
   landscapeLayout: { flexDirection: "row" },
   column: { flex: 1, pointerEvents: "box-none" },
-  header: { alignItems: "center", gap: spacing.sm, paddingTop: spacing.sm, pointerEvents: "none" },
-  centeredHeader: { flex: 1, justifyContent: "center" },
+  spacedColumn: { gap: spacing.sm },
+  panelColumn: { minWidth: MIN_PANEL_SIZE },
   panel: { flex: 1, justifyContent: "center", pointerEvents: "box-none" },
+  landscapePrompt: { marginBottom: spacing.sm, pointerEvents: "none" },
+  footer: { flexDirection: "row", alignItems: "flex-end", pointerEvents: "box-none" },
 })

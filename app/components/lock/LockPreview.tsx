@@ -9,7 +9,7 @@ import { useContentSize } from "@/utils/useContentSize"
 
 import { Flourish } from "../gesture/Flourish"
 import { Wallpaper } from "../wallpaper/Wallpaper"
-import { LockLayout } from "./LockLayout"
+import { LockContentPreview } from "./LockContentPreview"
 
 type LockPreviewProps = {
   /** Shown instead of the saved wallpaper. */
@@ -39,7 +39,8 @@ export const LockPreview = observer(function LockPreview({ wallpaper, footer }: 
           <Flourish size={flourishSize} color={trailColor} lineWidth={trailWidth} hasHalo />
         </View>
       )}
-      <LockLayout footer={footer} />
+      <LockContentPreview />
+      {footer}
     </ColorsContext>
   )
 })

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, Vibration, type ViewStyle } from "react-native"
+import { AccessibilityInfo, type ViewStyle } from "react-native"
 import {
   type AnimatedStyle,
   useAnimatedStyle,
@@ -11,7 +11,6 @@ import { useRootStore } from "@/models/useRootStore"
 import { durationsMs } from "@/theme"
 
 const SHAKE_OFFSETS = [-12, 12, -8, 8, 0]
-const VIBRATION_MS = 60
 
 export type FailureFeedback = {
   shakeStyle: AnimatedStyle<ViewStyle>
@@ -20,14 +19,14 @@ export type FailureFeedback = {
 }
 
 export function useFailureFeedback(): FailureFeedback {
-  const { appearanceSettings } = useRootStore().appearance
+  const { playHaptic } = useRootStore().widgets
   const offset = useSharedValue(0)
   const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }))
 
   function signalFailure(message: string): void {
     const duration = durationsMs.shake / SHAKE_OFFSETS.length
     offset.set(withSequence(...SHAKE_OFFSETS.map((target) => withTiming(target, { duration }))))
-    if (appearanceSettings.value.vibration) Vibration.vibrate(VIBRATION_MS)
+    playHaptic("failure")
     AccessibilityInfo.announceForAccessibility(message)
   }
 

@@ -42,6 +42,7 @@ export const storage = {
     timePin: "time PIN",
     attempts: "count of wrong attempts",
     appearance: "appearance settings",
+    widgets: "lock screen contents",
     intruderSettings: "intruder settings",
     capture: "latest intruder record",
     gesture: "gestures",

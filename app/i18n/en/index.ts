@@ -9,6 +9,7 @@ import { onboarding, permissions } from "./onboarding"
 import { privacy } from "./privacy"
 import { protection } from "./protection"
 import { builder, timePin } from "./timePin"
+import { widgets } from "./widgets"
 
 export const en = {
   ads,
@@ -37,4 +38,5 @@ export const en = {
   timePin,
   unsplash,
   wallpaper,
+  widgets,
 }

@@ -33,6 +33,9 @@ export type UnlockCallbacks = {
   /** Called once at each authentication. Returns whether there is an intruder notice to show. */
   consumeNotice(): boolean
   playSound(sound: UnlockSound): Promise<void>
+  playSuccessHaptic(): void
+  /** Opens the notification that was tapped on the lock screen, if one was. */
+  openSelectedNotification(): Promise<void>
 }
 
 type Dependencies = Environment & {
@@ -119,9 +122,12 @@ const UnlockModel = types
         case "reportAuthentication":
           lock.reportAuthentication(effect.lockId)
           if (callbacks.consumeNotice()) sendEvent({ type: "noticeShown" })
+          callbacks.playSuccessHaptic()
           return
         case "requestDismiss":
-          return lock.requestDismiss({ shouldOpenSettings: effect.shouldOpenSettings })
+          lock.requestDismiss({ shouldOpenSettings: effect.shouldOpenSettings })
+          if (!effect.shouldOpenSettings) await callbacks.openSelectedNotification()
+          return
         case "openShortcut":
           return lock.openShortcut(effect.shortcut)
         case "playSound":

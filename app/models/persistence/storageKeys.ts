@@ -6,12 +6,14 @@ import type { Instant } from "@core/time/deadline"
 import { APPEARANCE_SCHEMAS } from "./schemas/appearanceSchemas"
 import { INTRUDER_SCHEMAS } from "./schemas/intruderSchemas"
 import { LOCK_SCHEMAS } from "./schemas/lockSchemas"
+import { WIDGET_SCHEMAS } from "./schemas/widgetSchemas"
 
 /** The schema of each kind of key, in the current format. */
 const SCHEMAS = {
   ...LOCK_SCHEMAS,
   ...INTRUDER_SCHEMAS,
   ...APPEARANCE_SCHEMAS,
+  ...WIDGET_SCHEMAS,
 }
 
 export type KeyKind = keyof typeof SCHEMAS

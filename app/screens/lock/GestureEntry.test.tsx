@@ -1,4 +1,3 @@
-import { Vibration } from "react-native"
 import { screen } from "@testing-library/react-native"
 import { State } from "react-native-gesture-handler"
 
@@ -106,11 +105,10 @@ it.each([
 ])(
   "with vibration %s, vibrates %i times after a wrong attempt",
   async (vibration, expectedCount) => {
-    const vibrate = jest.spyOn(Vibration, "vibrate")
-    await renderLockScreen({ appearance: { vibration } })
+    const app = await renderLockScreen({ appearance: { vibration } })
 
     await drawShape("O")
 
-    expect(vibrate).toHaveBeenCalledTimes(expectedCount)
+    expect(app.device.playedHaptics).toHaveLength(expectedCount)
   }
 )

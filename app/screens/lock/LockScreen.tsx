@@ -3,11 +3,13 @@ import { observer } from "mobx-react-lite"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import { LockFooter } from "@/components/lock/LockFooter"
+import { LockHintProvider } from "@/components/lock/LockHint"
 import { LockLayout } from "@/components/lock/LockLayout"
 import { LockoutCountdown } from "@/components/lock/LockoutCountdown"
+import { LockPrompt } from "@/components/lock/LockPrompt"
 import { UnlockTransition } from "@/components/lock/UnlockTransition"
 import { Wallpaper } from "@/components/wallpaper/Wallpaper"
+import { WallpaperRegion } from "@/components/wallpaper/WallpaperRegion"
 import { useRootStore } from "@/models/useRootStore"
 import { useServices } from "@/services/useServices"
 import { ColorsContext, useColors, wallpaperColors } from "@/theme"
@@ -32,23 +34,24 @@ export const LockScreen = observer(function LockScreen({ lockId }: { lockId: num
           <IntruderNoticeCard notice={noticeStore.notice} />
         </ColorsContext>
       )
-      return <LockLayout panel={noticeCard} isUnlocked />
+      return <LockLayout content="notice">{noticeCard}</LockLayout>
     }
     if (lockout) {
       return (
-        <LockLayout
-          panel={<LockoutCountdown lockout={lockout} message={t("lock.lockoutMessage")} />}
-          footer={
-            <LockFooter
-              onOpenShortcut={(shortcut) => sendEvent({ type: "shortcutPressed", shortcut })}
-            />
-          }
-        />
+        <LockLayout content="lockout" prompt={<LockPrompt />}>
+          <WallpaperRegion name="panel" isTextOnly style={styles.countdown}>
+            <LockoutCountdown lockout={lockout} message={t("lock.lockoutMessage")} />
+          </WallpaperRegion>
+        </LockLayout>
       )
     }
     if (method === "gesture") return <GestureEntry />
-    // The key shuffles the keypad again when the method changes or the screen turns off.
-    return <KeypadEntry key={`${method}-${lockStore.isScreenOn}`} />
+    return (
+      <LockLayout content={method}>
+        {/* The key shuffles the keypad again when the method changes or the screen turns off. */}
+        <KeypadEntry key={`${method}-${lockStore.isScreenOn}`} />
+      </LockLayout>
+    )
   }
 
   return (
@@ -68,7 +71,7 @@ export const LockScreen = observer(function LockScreen({ lockId }: { lockId: num
             hasPanel={method !== "gesture" || lockout !== null}
           />
           {(phase === "notice" || lockout !== null) && <View style={styles.dimmer} />}
-          {renderContent()}
+          <LockHintProvider>{renderContent()}</LockHintProvider>
         </UnlockTransition>
       </View>
     </ColorsContext>
@@ -77,5 +80,6 @@ export const LockScreen = observer(function LockScreen({ lockId }: { lockId: num
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: "hidden", backgroundColor: wallpaperColors.background },
+  countdown: { alignSelf: "center" },
   dimmer: { position: "absolute", inset: 0, backgroundColor: wallpaperColors.card },
 })

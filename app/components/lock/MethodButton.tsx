@@ -1,7 +1,8 @@
 import type { ReactNode } from "react"
 
-import { Icon, type IconName, Text, Touchable } from "@/components/base"
 import { createThemedStyles, maxFontScales, radius, sizes, spacing } from "@/theme"
+
+import { Icon, type IconName, Text, Touchable } from "../base"
 
 type MethodButtonProps = { icon: IconName; label: string; onPress: () => void }
 
@@ -11,7 +12,7 @@ export function MethodButton({ icon, label, onPress }: MethodButtonProps): React
   return (
     <Touchable onPress={onPress} style={styles.button}>
       <Icon name={icon} size={18} weight="bold" />
-      <Text variant="secondary" weight="medium" maxFontSizeMultiplier={maxFontScales.medium}>
+      <Text variant="secondary" weight="medium" maxFontSizeMultiplier={maxFontScales.small}>
         {label}
       </Text>
     </Touchable>
@@ -25,10 +26,8 @@ const useStyles = createThemedStyles((colors) => ({
     alignSelf: "center",
     gap: spacing.xs,
     height: sizes.touchTarget,
-    paddingHorizontal: spacing.lg,
-    borderWidth: 1,
-    borderColor: colors.track,
+    paddingHorizontal: spacing.md,
     borderRadius: radius.round,
-    backgroundColor: colors.card,
+    backgroundColor: colors.controlBackground,
   },
 }))

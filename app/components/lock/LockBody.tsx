@@ -1,0 +1,83 @@
+import { StyleSheet, View } from "react-native"
+import { observer } from "mobx-react-lite"
+import type { ReactNode } from "react"
+
+import type { LockScreenMethod } from "@core/unlock/attempt"
+import type { HeaderSize } from "@core/widgets/headerSize"
+import { useRootStore } from "@/models/useRootStore"
+import { areCardsEnabled } from "@/models/widgets/widgetSettings"
+import { useContentSize } from "@/utils/useContentSize"
+import { useLayoutSize } from "@/utils/useLayoutSize"
+
+import { LockSummary } from "./LockSummary"
+
+/** The width and height that stay free for drawing, or for a countdown or a notice. */
+export const MIN_PANEL_SIZE = 240
+
+const MIN_KEYPAD_PANEL_HEIGHTS = { short: 256, tall: 328 }
+
+export type LockContent = LockScreenMethod | "lockout" | "notice"
+
+type LockBodyProps = {
+  content: LockContent
+  /** Goes under the clock and the cards. Landscape has it beside them instead. */
+  panel?: ReactNode
+}
+
+/** Everything above the footer. The clock and the cards get the height that `panel` can spare. */
+export const LockBody = observer(function LockBody({ content, panel }: LockBodyProps) {
+  const { clock, message } = useRootStore().appearance.appearanceSettings.value
+  const { lockStore } = useRootStore().lock
+  const widgetSettings = useRootStore().widgets.widgetSettings.value
+  const { width, isLandscape, isTall } = useContentSize()
+  const [size, handleLayout] = useLayoutSize()
+
+  const hasKeypad = content === "timePin" || content === "recovery"
+  const isAboveKeypad = hasKeypad && !isLandscape
+  // A keypad makes room for the message and the cards only when no canvas shows them.
+  const hasDetails = !hasKeypad || !lockStore.activeMethods.includes("gesture")
+  const hasCards = hasDetails && content !== "notice" && areCardsEnabled(widgetSettings)
+  const minPanelHeight = getMinPanelHeight()
+
+  function getMinPanelHeight(): number {
+    if (isLandscape) return 0
+    return hasKeypad ? MIN_KEYPAD_PANEL_HEIGHTS[isTall ? "tall" : "short"] : MIN_PANEL_SIZE
+  }
+
+  function getMaxHeaderSize(): HeaderSize {
+    if (isAboveKeypad) return "small"
+    return isTall ? "large" : "medium"
+  }
+
+  return (
+    <View testID="lock-body" onLayout={handleLayout} style={styles.body}>
+      {clock.position === "center" && !isAboveKeypad && <View style={styles.flexibleSpace} />}
+      <LockSummary
+        // The key discards the header's measured heights when something that sets them changes.
+        key={JSON.stringify([width, clock, message, widgetSettings.isStatusLineEnabled])}
+        availableWidth={size?.width ?? 0}
+        availableHeight={size ? size.height - minPanelHeight : Infinity}
+        maxHeaderSize={getMaxHeaderSize()}
+        message={hasDetails ? message : ""}
+        hasCards={hasCards}
+        isUnlocked={content === "notice"}
+      />
+      <View
+        style={
+          // A card that arrives must not move the keys under a finger.
+          isAboveKeypad && hasCards
+            ? [styles.fixedSpace, { height: minPanelHeight }]
+            : [styles.flexibleSpace, { minHeight: minPanelHeight }]
+        }
+      >
+        {panel}
+      </View>
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  body: { flex: 1, pointerEvents: "box-none" },
+  flexibleSpace: { flex: 1, pointerEvents: "box-none" },
+  fixedSpace: { marginTop: "auto" },
+})

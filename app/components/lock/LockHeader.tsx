@@ -1,0 +1,64 @@
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native"
+import type { ReactNode } from "react"
+
+import type { HeaderSize } from "@core/widgets/headerSize"
+import { maxFontScales, spacing } from "@/theme"
+import { useContentSize } from "@/utils/useContentSize"
+
+import { ErrorBoundary, Text } from "../base"
+import { CLOCK_REGION, WallpaperRegion } from "../wallpaper/WallpaperRegion"
+import { StatusLine } from "../widgets/StatusLine"
+import { LockClock } from "./LockClock"
+import { Padlock } from "./Padlock"
+
+type LockHeaderProps = {
+  size: HeaderSize
+  message: string
+  isUnlocked: boolean
+  onLayout: (event: LayoutChangeEvent) => void
+}
+
+/** The padlock, the clock, the status line and the owner's message. */
+export function LockHeader({ size, message, isUnlocked, onLayout }: LockHeaderProps): ReactNode {
+  const { isTall } = useContentSize()
+  const isMinimal = size === "minimal"
+  return (
+    <WallpaperRegion
+      name={CLOCK_REGION}
+      isTextOnly
+      onLayout={onLayout}
+      style={[styles.header, isTall && styles.tallHeader]}
+    >
+      {isTall && (
+        <View style={styles.padlock}>
+          <Padlock isOpen={isUnlocked} />
+        </View>
+      )}
+      <LockClock size={isMinimal ? "small" : size} />
+      {!isMinimal && (
+        <ErrorBoundary fallback={null}>
+          <StatusLine />
+        </ErrorBoundary>
+      )}
+      {message !== "" && (
+        <Text
+          variant="secondary"
+          weight="medium"
+          isCentered
+          numberOfLines={isMinimal ? 2 : undefined}
+          maxFontSizeMultiplier={maxFontScales.small}
+          style={styles.message}
+        >
+          {message}
+        </Text>
+      )}
+    </WallpaperRegion>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: "center", maxWidth: "100%", pointerEvents: "none" },
+  tallHeader: { paddingVertical: spacing.xs },
+  padlock: { marginBottom: spacing.xs },
+  message: { maxWidth: "100%", marginTop: spacing.xxs, paddingHorizontal: spacing.xs },
+})

@@ -1,0 +1,43 @@
+import type { ReactNode } from "react"
+
+import { createThemedStyles, radius, sizes } from "@/theme"
+import { useContentSize } from "@/utils/useContentSize"
+
+import { Icon, type IconName, Touchable, type TouchableProps } from "../base"
+
+type ShortcutButtonProps = TouchableProps & {
+  icon: IconName
+  label: string
+  /** Inverts the colours. */
+  isActive?: boolean
+}
+
+/** A round button in a corner of the lock screen. */
+export function ShortcutButton({
+  icon,
+  label,
+  isActive,
+  ...touchableProps
+}: ShortcutButtonProps): ReactNode {
+  const styles = useStyles()
+  const size = useContentSize().isTall ? sizes.row : sizes.touchTarget
+  return (
+    <Touchable
+      {...touchableProps}
+      aria-label={label}
+      style={[styles.button, { width: size, height: size }, isActive && styles.activeButton]}
+    >
+      <Icon name={icon} size={24} weight="fill" color={isActive ? "background" : "text"} />
+    </Touchable>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.round,
+    backgroundColor: colors.controlBackground,
+  },
+  activeButton: { backgroundColor: colors.text },
+}))

@@ -1,0 +1,91 @@
+import { Image, View } from "react-native"
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+
+import type { MusicCommand, MusicSession } from "@core/widgets/music"
+import { useRootStore } from "@/models/useRootStore"
+import { createThemedStyles, radius, sizes, spacing } from "@/theme"
+
+import { Icon, type IconName, Touchable } from "../base"
+import { useLockHint } from "../lock/LockHint"
+import { useCardStyles } from "./cardStyles"
+import { CardTexts } from "./CardTexts"
+
+const ARTWORK_SIZE = 40
+
+const COMMAND_ICONS: Record<MusicCommand, { name: IconName; size: number }> = {
+  previous: { name: "skipBack", size: 20 },
+  play: { name: "play", size: 26 },
+  pause: { name: "pause", size: 26 },
+  next: { name: "skipForward", size: 20 },
+}
+
+type MusicCardProps = {
+  session: MusicSession
+  /** Leaves out Previous and Next. */
+  isCompact: boolean
+}
+
+export function MusicCard({ session, isCompact }: MusicCardProps): ReactNode {
+  const { t } = useTranslation()
+  const cardStyles = useCardStyles()
+  const styles = useStyles()
+  const { musicStore } = useRootStore().widgets
+  const { showHint } = useLockHint()
+
+  async function sendCommand(command: MusicCommand): Promise<void> {
+    const isSuccess = await musicStore.sendCommand(session.id, command)
+    if (!isSuccess) showHint(t("widgets.music.failed"))
+  }
+
+  function renderButton(command: MusicCommand, isEnabled: boolean): ReactNode {
+    return (
+      <Touchable
+        aria-label={t(`widgets.music.command.${command}`)}
+        disabled={!isEnabled}
+        feedback="highlight"
+        onPress={() => sendCommand(command)}
+        style={styles.button}
+      >
+        <Icon {...COMMAND_ICONS[command]} weight="fill" />
+      </Touchable>
+    )
+  }
+
+  return (
+    <View style={[cardStyles.card, styles.card]}>
+      <View aria-hidden style={styles.artwork}>
+        <Icon name="musicNotes" size={20} weight="fill" />
+        {session.artworkUri !== null && (
+          <Image source={{ uri: session.artworkUri }} style={styles.image} />
+        )}
+      </View>
+      <CardTexts title={session.title} subtitle={session.artist} />
+      {!isCompact && renderButton("previous", session.canSkipToPrevious)}
+      {renderButton(session.playback === "playing" ? "pause" : "play", true)}
+      {!isCompact && renderButton("next", session.canSkipToNext)}
+    </View>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { paddingRight: spacing.xxs },
+  artwork: {
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    width: ARTWORK_SIZE,
+    height: ARTWORK_SIZE,
+    marginHorizontal: spacing.sm,
+    borderRadius: radius.button,
+    backgroundColor: colors.controlBackground,
+  },
+  image: { position: "absolute", inset: 0 },
+  button: {
+    alignItems: "center",
+    justifyContent: "center",
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    borderRadius: radius.round,
+  },
+}))

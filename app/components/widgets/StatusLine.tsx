@@ -1,0 +1,94 @@
+import { StyleSheet, View } from "react-native"
+import { format } from "date-fns/format"
+import { observer } from "mobx-react-lite"
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+
+import { selectAlarmFormat } from "@core/widgets/nextAlarm"
+import { useRootStore } from "@/models/useRootStore"
+import type { BatteryStatus } from "@/services/battery/Battery"
+import { maxFontScales, spacing, typography } from "@/theme"
+import { formatTime } from "@/utils/formatDate"
+import { useCurrentTime } from "@/utils/useCurrentTime"
+
+import { Icon, type IconName, Text } from "../base"
+
+/** The battery and the next alarm. It has its height before they are read, so nothing moves. */
+export const StatusLine = observer(function StatusLine() {
+  const { widgetSettings } = useRootStore().widgets
+  if (!widgetSettings.value.isStatusLineEnabled) return null
+  return (
+    <View style={styles.line}>
+      <BatteryItem />
+      <AlarmItem />
+    </View>
+  )
+})
+
+const BatteryItem = observer(function BatteryItem() {
+  const { t } = useTranslation()
+  const { batteryStatus } = useRootStore().widgets.statusLineStore
+  if (!batteryStatus) return null
+  const state = getChargeState(batteryStatus)
+  const level = batteryStatus.levelPercent
+  return (
+    <StatusItem
+      icon={getBatteryIcon(batteryStatus)}
+      text={t(`widgets.status.battery.${state}`, { level })}
+      label={t(`widgets.status.batteryLabel.${state}`, { level })}
+    />
+  )
+})
+
+const AlarmItem = observer(function AlarmItem() {
+  const { t } = useTranslation()
+  const { alarm } = useRootStore().widgets.statusLineStore
+  const { clock } = useRootStore().appearance.appearanceSettings.value
+  const now = useCurrentTime("minute")
+  const alarmFormat = alarm && selectAlarmFormat(alarm, now.getTime())
+  if (!alarmFormat) return null
+  const text = t(`widgets.status.alarm.${alarmFormat}`, {
+    weekday: format(alarm.triggerTime, "EEE"),
+    time: formatTime(alarm.triggerTime, clock.h24),
+  })
+  return (
+    <StatusItem icon="alarm" text={text} label={t("widgets.status.alarmLabel", { time: text })} />
+  )
+})
+
+type StatusItemProps = { icon: IconName; text: string; label: string }
+
+function StatusItem({ icon, text, label }: StatusItemProps): ReactNode {
+  return (
+    <View accessible role="img" aria-label={label} style={styles.item}>
+      <Icon name={icon} size={18} weight="fill" />
+      <Text variant="secondary" weight="medium" maxFontSizeMultiplier={maxFontScales.small}>
+        {text}
+      </Text>
+    </View>
+  )
+}
+
+function getChargeState(status: BatteryStatus): "discharging" | "charging" | "charged" {
+  if (!status.isCharging) return "discharging"
+  return status.levelPercent < 100 ? "charging" : "charged"
+}
+
+function getBatteryIcon({ levelPercent, isCharging }: BatteryStatus): IconName {
+  if (isCharging) return "batteryCharging"
+  if (levelPercent >= 90) return "batteryFull"
+  if (levelPercent >= 60) return "batteryHigh"
+  if (levelPercent >= 35) return "batteryMedium"
+  return levelPercent > 15 ? "batteryLow" : "batteryWarning"
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    columnGap: spacing.md,
+    minHeight: typography.secondary.lineHeight,
+  },
+  item: { flexDirection: "row", alignItems: "center", gap: spacing.xxs },
+})

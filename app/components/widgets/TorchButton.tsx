@@ -1,0 +1,40 @@
+import { observer } from "mobx-react-lite"
+import { useTranslation } from "react-i18next"
+
+import { useRootStore } from "@/models/useRootStore"
+
+import { useLockHint } from "../lock/LockHint"
+import { ShortcutButton } from "../lock/ShortcutButton"
+
+const ACCESSIBILITY_ACTIONS = [{ name: "activate" }]
+
+/** It takes a long press, so that a pocket does not switch it. TalkBack needs only a double tap. */
+export const TorchButton = observer(function TorchButton() {
+  const { t } = useTranslation()
+  const { playHaptic, torchStore, widgetSettings } = useRootStore().widgets
+  const { showHint } = useLockHint()
+  if (!widgetSettings.value.isTorchEnabled || !torchStore.isPresent) return null
+  const { isOn } = torchStore
+
+  async function toggleTorch(): Promise<void> {
+    playHaptic("longPress")
+    const isSuccess = await torchStore.toggleTorch()
+    if (!isSuccess) showHint(t("widgets.torch.failed"))
+  }
+
+  return (
+    <ShortcutButton
+      icon="flashlight"
+      label={t("widgets.torch.label")}
+      role="switch"
+      aria-checked={isOn}
+      isActive={isOn}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={toggleTorch}
+      onLongPress={toggleTorch}
+      onPress={() =>
+        showHint(t(isOn ? "widgets.torch.holdToTurnOff" : "widgets.torch.holdToTurnOn"))
+      }
+    />
+  )
+})

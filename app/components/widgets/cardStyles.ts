@@ -1,0 +1,20 @@
+import { createThemedStyles, radius, spacing } from "@/theme"
+
+export const useCardStyles = createThemedStyles((colors) => ({
+  card: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    overflow: "hidden",
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  pill: {
+    flexDirection: "row",
+    alignItems: "center",
+    maxWidth: "100%",
+    paddingHorizontal: spacing.xxs,
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+  },
+}))

@@ -1,0 +1,87 @@
+import { compareShallow, reaction } from "mobx"
+import { getEnv, type Instance, types } from "mobx-state-tree"
+
+import {
+  selectDisplayCandidates,
+  selectVisibleNotifications,
+  type VisibleNotification,
+} from "@core/widgets/notifications"
+import type { NotificationSender } from "@/services/notifications/Notifications"
+
+import { createLiveValue } from "./liveValue"
+import type { WidgetDependencies } from "./widgetDependencies"
+
+export type LockNotification = VisibleNotification & { sender: NotificationSender | null }
+
+/** `notifications` holds only those that can get a card or an icon, newest first. */
+type NotificationSummary = { totalCount: number; notifications: LockNotification[] }
+
+const EMPTY_SUMMARY: NotificationSummary = { totalCount: 0, notifications: [] }
+
+/** Holds notifications in memory, and only while the lock screen displays them. */
+const NotificationModel = types
+  .model("NotificationStore")
+  .volatile(() => ({
+    /** The key of the notification to open after the unlock. */
+    selectedKey: null as string | null,
+  }))
+  .views((self) => {
+    const dependencies = getEnv<WidgetDependencies>(self)
+    const { notifications: service, queries, widgetSettings } = dependencies
+
+    async function addSender(notification: VisibleNotification): Promise<LockNotification> {
+      return { ...notification, sender: await service.getSender(notification.key) }
+    }
+
+    async function readSummary(): Promise<NotificationSummary> {
+      const { notificationMode } = widgetSettings.value
+      const visible = selectVisibleNotifications(await service.getNotifications(), notificationMode)
+      const notifications = await Promise.all(selectDisplayCandidates(visible).map(addSender))
+      return { totalCount: visible.length, notifications }
+    }
+
+    const summary = createLiveValue(dependencies, {
+      name: "notifications",
+      source: service,
+      isEnabled: () =>
+        widgetSettings.value.notificationMode !== "off" && queries.hasNotificationAccess(),
+      readValue: readSummary,
+    })
+
+    return {
+      get summary(): NotificationSummary {
+        return summary.get() ?? EMPTY_SUMMARY
+      },
+    }
+  })
+  .actions((self) => {
+    const { notifications: service, queries } = getEnv<WidgetDependencies>(self)
+
+    return {
+      selectNotification(key: string | null): void {
+        self.selectedKey = key
+      },
+      /** Requires an authentication, without which the native side refuses. */
+      async openSelectedNotification(): Promise<void> {
+        const key = self.selectedKey
+        self.selectedKey = null
+        if (key !== null) await service.openNotification(key)
+      },
+      afterCreate(): void {
+        // A selection survives the unlock, but neither the screen turning off nor a new lock.
+        reaction(
+          queries.getLockStatus,
+          ({ lockId, isScreenOn }) => {
+            if (lockId !== null || !isScreenOn) this.selectNotification(null)
+          },
+          { equals: compareShallow }
+        )
+      },
+    }
+  })
+
+export type NotificationStore = Instance<typeof NotificationModel>
+
+export function createNotificationStore(dependencies: WidgetDependencies): NotificationStore {
+  return NotificationModel.create({}, dependencies)
+}

@@ -1,0 +1,10 @@
+import { useState } from "react"
+import type { LayoutChangeEvent } from "react-native"
+
+type Size = { width: number; height: number }
+
+/** Returns a view's size, which is null before its first layout, and its onLayout handler. */
+export function useLayoutSize(): [Size | null, (event: LayoutChangeEvent) => void] {
+  const [size, setSize] = useState<Size | null>(null)
+  return [size, ({ nativeEvent }) => setSize(nativeEvent.layout)]
+}
