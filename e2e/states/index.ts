@@ -2,6 +2,7 @@ import { appearanceStates } from "./appearanceStates"
 import { gestureStates } from "./gestureStates"
 import { intruderStates } from "./intruderStates"
 import { lockStates } from "./lockStates"
+import { protectionStates } from "./protectionStates"
 import { setupStates } from "./setupStates"
 import { wallpaperStates } from "./wallpaperStates"
 import { widgetStates } from "./widgetStates"
@@ -9,6 +10,7 @@ import { widgetStates } from "./widgetStates"
 /** Every screen in every state. The screenshots and the accessibility tests both walk this list. */
 export const SCREEN_STATES = [
   ...setupStates,
+  ...protectionStates,
   ...gestureStates,
   ...intruderStates,
   ...appearanceStates,

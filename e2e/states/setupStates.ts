@@ -76,12 +76,12 @@ export const setupStates: ScreenState[] = [
     navigate: (phone) => skipSteps(phone, 4, "1", "Submit"),
     expectedText: "4–8 digits",
   },
-  { name: "home-enabled", expectedText: "Locks when the screen is off" },
+  { name: "home-enabled", expectedText: "Protected" },
   {
     name: "home-empty",
     isFirstRun: true,
     navigate: (phone) => skipSteps(phone, 5),
-    expectedText: "Display over apps is off",
+    expectedText: "Left to set up",
   },
   {
     name: "home-refusal",
@@ -128,7 +128,7 @@ export const setupStates: ScreenState[] = [
   {
     name: "privacy-limits",
     navigate: (phone) => phone.tapControl("Privacy"),
-    expectedText: "What an intruder can see",
+    expectedText: "What an intruder can notice",
   },
   {
     name: "recovery-pin",
