@@ -4,12 +4,18 @@ import type { MailFailureKind } from "@core/mail/mailFailure"
 import type { SystemStatus } from "@core/protection/checks"
 import type { PromptResult } from "@core/protection/promptStatus"
 import type { RecoveryPinRecord } from "@core/recoveryPin/recoveryPin"
-import type { Instant } from "@core/time/deadline"
+import {
+  computeRemainingMs,
+  createDeadline,
+  type Deadline,
+  type Instant,
+} from "@core/time/deadline"
 import type { FallbackAttempt } from "@core/unlock/attempt"
 import type { Shortcut } from "@core/unlock/lockStatus"
 import type { PermissionGrants } from "@/services/permissions/PermissionService"
 
 import { FACTORY_SYSTEM_STATUS } from "./samples/systemStatus"
+import { FACTORY_LOCK_SERVICE_STATE, type LockServiceState } from "./standIns/lockServiceState"
 import { FACTORY_WIDGET_STATE, WIDGET_SERVICES, type WidgetState } from "./standIns/widgetState"
 
 export const BEHAVIORS = ["succeed", "fail", "hang"] as const
@@ -34,30 +40,31 @@ export type SentMessage = {
 }
 
 /** The part of the simulated phone that survives a reboot. */
-export type PersistentState = WidgetState & {
-  storage: Record<string, string>
-  secrets: Record<string, string>
-  /** The URI of each file's content, by path. */
-  files: Record<string, string>
-  isLockEnabled: boolean
-  recoveryPin: RecoveryPinRecord | null
-  fallbackAttempts: FallbackAttempt[]
-  bootCount: number
-  grants: PermissionGrants
-  /** How the owner answers a permission's prompt or Settings page. */
-  promptResult: PromptResult
-  systemStatus: SystemStatus
-  isAirplaneMode: boolean
-  /** Whether Android reports no internet access on a connected network, as on some VPNs. */
-  isInternetUnverified: boolean
-  isDarkMode: boolean
-  isLandscape: boolean
-  clockOffsetMs: number
-  behaviors: Partial<Record<ConfigurableService, Behavior>>
-  /** How the mailer fails when it is set to. */
-  mailFailureKind: MailFailureKind
-  outbox: SentMessage[]
-}
+export type PersistentState = LockServiceState &
+  WidgetState & {
+    storage: Record<string, string>
+    secrets: Record<string, string>
+    /** The URI of each file's content, by path. */
+    files: Record<string, string>
+    isLockEnabled: boolean
+    recoveryPin: RecoveryPinRecord | null
+    fallbackAttempts: FallbackAttempt[]
+    bootCount: number
+    grants: PermissionGrants
+    /** How the owner answers a permission's prompt or Settings page. */
+    promptResult: PromptResult
+    systemStatus: SystemStatus
+    isAirplaneMode: boolean
+    /** Whether Android reports no internet access on a connected network, as on some VPNs. */
+    isInternetUnverified: boolean
+    isDarkMode: boolean
+    isLandscape: boolean
+    clockOffsetMs: number
+    behaviors: Partial<Record<ConfigurableService, Behavior>>
+    /** How the mailer fails when it is set to. */
+    mailFailureKind: MailFailureKind
+    outbox: SentMessage[]
+  }
 
 /** The simulated phone, as one observable object that the stand-ins read and write. */
 export type Device = PersistentState & {
@@ -66,6 +73,8 @@ export type Device = PersistentState & {
   isScreenOn: boolean
   isLocked: boolean
   lockCount: number
+  /** The end of the lock delay, between the screen-off that locked the phone and the next wake. */
+  releaseDeadline: Deadline | null
   isLockVisible: boolean
   isPortraitLocked: boolean
   openShortcut: Shortcut | null
@@ -73,6 +82,7 @@ export type Device = PersistentState & {
 }
 
 const FACTORY_STATE: PersistentState = {
+  ...FACTORY_LOCK_SERVICE_STATE,
   ...FACTORY_WIDGET_STATE,
   storage: {},
   secrets: {},
@@ -110,6 +120,7 @@ export function bootDevice(state: Partial<PersistentState> = {}): Device {
     isScreenOn: true,
     isLocked: false,
     lockCount: 0,
+    releaseDeadline: null,
     isLockVisible: false,
     isPortraitLocked: false,
     openShortcut: null,
@@ -129,11 +140,29 @@ export function updateDevice(device: Device, changes: Partial<Device>): void {
 }
 
 export function engageLock(device: Device): void {
+  updateDevice(device, { releaseDeadline: null })
   if (!device.isLockEnabled || device.isLocked) return
   updateDevice(device, { isLocked: true, isLockVisible: true, lockCount: device.lockCount + 1 })
 }
 
 export function pressPowerButton(device: Device): void {
-  updateDevice(device, { isScreenOn: !device.isScreenOn, openShortcut: null })
+  runInAction(() => (device.isScreenOn ? turnScreenOff(device) : turnScreenOn(device)))
+}
+
+function turnScreenOff(device: Device): void {
+  const releaseDeadline = device.isLocked
+    ? null
+    : createDeadline(getDeviceInstant(device), device.lockOptions.lockDelayMs)
   engageLock(device)
+  updateDevice(device, { isScreenOn: false, openShortcut: null, releaseDeadline })
+}
+
+function turnScreenOn(device: Device): void {
+  const { releaseDeadline, reportedFailedCount } = device
+  const isWithinDelay =
+    releaseDeadline !== null && computeRemainingMs(releaseDeadline, getDeviceInstant(device)) > 0
+  updateDevice(device, { isScreenOn: true, releaseDeadline: null })
+  if (isWithinDelay && reportedFailedCount === 0) {
+    updateDevice(device, { isLocked: false, isLockVisible: false })
+  }
 }

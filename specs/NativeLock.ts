@@ -7,6 +7,13 @@ export type NativeLockStatus = {
   isScreenOn: boolean
 }
 
+/** `lockDelayMs` is 0, 5000, 30000 or 60000. */
+export type NativeLockOptions = {
+  isPhoneAppAllowed: boolean
+  isFingerprintEnabled: boolean
+  lockDelayMs: number
+}
+
 /** `hash` is PBKDF2-HMAC-SHA256 of the PIN, 32 bytes. `hash` and `salt` are lowercase hex. */
 export type NativeRecoveryPin = {
   hash: string
@@ -39,6 +46,17 @@ export interface Spec extends TurboModule {
   /** `shortcut` is "call" or "alarm". */
   openShortcut(shortcut: string): void
   setPortraitLocked(isPortraitLocked: boolean): void
+  getLockOptions(): Promise<NativeLockOptions>
+  /** Rejects while the phone is locked, and when `options` were not written to disk. */
+  setLockOptions(options: NativeLockOptions): Promise<void>
+  /** Resolves with "available", "noSensor", "notEnrolled" or "unavailable". */
+  getFingerprintAvailability(): Promise<string>
+  /**
+   * Shows Android's prompt, and resolves with "accepted", "cancelled", "lockedOut" or "unavailable".
+   * A screen-off, the end of the lock, a second request and a 60 s timeout each cancel it. It does
+   * not unlock: the caller follows "accepted" with reportAuthentication.
+   */
+  requestFingerprint(lockId: number): Promise<string>
   getRecoveryPin(): Promise<NativeRecoveryPin | null>
   /** Rejects when the record was not written to disk. */
   setRecoveryPin(recoveryPin: NativeRecoveryPin): Promise<void>

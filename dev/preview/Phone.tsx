@@ -13,7 +13,6 @@ import { StatusBar } from "./StatusBar"
 const PORTRAIT_INSETS = { top: 32, right: 0, bottom: 20, left: 0 }
 /** The camera cut-out is on the left. */
 const LANDSCAPE_INSETS = { top: 24, right: 0, bottom: 16, left: 32 }
-const SHORTCUT_APP_NAMES = { call: "Phone", alarm: "Clock" }
 
 /** Stacks the two roots as Android stacks their Activities. */
 export const Phone = observer(function Phone({
@@ -23,6 +22,7 @@ export const Phone = observer(function Phone({
   const { width, height } = useWindowDimensions()
   const insets = width > height ? LANDSCAPE_INSETS : PORTRAIT_INSETS
   const { isLockVisible, isScreenOn, openShortcut } = device
+  const dialerName = device.lockOptions.isPhoneAppAllowed ? "Phone" : "Emergency dialer"
 
   return (
     <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
@@ -39,7 +39,7 @@ export const Phone = observer(function Phone({
           )}
           {openShortcut && (
             <div className="window above-sheets system-app">
-              <h1>{SHORTCUT_APP_NAMES[openShortcut]}</h1>
+              <h1>{openShortcut === "call" ? dialerName : "Clock"}</h1>
               This app is open above the lock.
               <button onClick={() => updateDevice(device, { openShortcut: null })}>Back</button>
             </div>

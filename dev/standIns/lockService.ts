@@ -1,11 +1,14 @@
-import { autorun, compareShallow, reaction, toJS } from "mobx"
+import { autorun, compareShallow, reaction, toJS, when } from "mobx"
 
 import { computePinHash } from "@core/recoveryPin/recoveryPin"
+import { computeRemainingMs, createDeadline } from "@core/time/deadline"
+import type { FingerprintResult } from "@core/unlock/lockOptions"
 import type { LockStatus } from "@core/unlock/lockStatus"
 import type { LockService } from "@/services/lock/LockService"
 import { LOCK_PERMISSIONS } from "@/services/permissions/PermissionService"
 
-import { type Device, engageLock, updateDevice } from "../device"
+import { type Device, engageLock, getDeviceInstant, updateDevice } from "../device"
+import { simulateBehavior } from "./simulateBehavior"
 
 /** Kotlin runs on another thread, so no call and no event takes effect synchronously. */
 function runAsynchronously(action: () => void): void {
@@ -20,6 +23,23 @@ export function createLockService(device: Device): LockService {
 
   function hasPermissions(): boolean {
     return LOCK_PERMISSIONS.every((permission) => device.grants[permission])
+  }
+
+  function isLockedOut(): boolean {
+    const lockout = device.reportedLockout
+    return lockout !== null && computeRemainingMs(lockout, getDeviceInstant(device)) > 0
+  }
+
+  async function requestFingerprint(lockId: number): Promise<FingerprintResult> {
+    const isUsable =
+      device.lockOptions.isFingerprintEnabled && device.fingerprintAvailability === "available"
+    if (!isUsable || lockId !== readLockStatus().lockId) return "unavailable"
+    if (isLockedOut()) return "lockedOut"
+
+    const isCancelled = (): boolean => !device.isScreenOn || lockId !== readLockStatus().lockId
+    await when(() => isCancelled() || device.fingerprintResult !== "pending")
+    if (isCancelled() || device.fingerprintResult === "pending") return "cancelled"
+    return isLockedOut() ? "lockedOut" : device.fingerprintResult
   }
 
   // A revoked permission turns the lock off, after the next unlock if it is engaged.
@@ -52,6 +72,14 @@ export function createLockService(device: Device): LockService {
     openShortcut: (openShortcut) => runAsynchronously(() => updateDevice(device, { openShortcut })),
     setPortraitLocked: (isPortraitLocked) =>
       runAsynchronously(() => updateDevice(device, { isPortraitLocked })),
+    getLockOptions: async () => toJS(device.lockOptions),
+    async setLockOptions(lockOptions) {
+      if (device.isLocked) throw new Error("options cannot change while the phone is locked")
+      await simulateBehavior(device, "storage")
+      updateDevice(device, { lockOptions })
+    },
+    getFingerprintAvailability: async () => device.fingerprintAvailability,
+    requestFingerprint,
     getRecoveryPin: async () => device.recoveryPin,
     setRecoveryPin: async (recoveryPin) => updateDevice(device, { recoveryPin }),
     async verifyRecoveryPin(pin) {
@@ -60,7 +88,11 @@ export function createLockService(device: Device): LockService {
         record !== null && computePinHash(pin, record.salt, record.iterationCount) === record.hash
       )
     },
-    reportFailedCount: () => undefined,
+    reportFailedCount: (reportedFailedCount, lockoutRemainingMs) =>
+      runAsynchronously(() => {
+        const reportedLockout = createDeadline(getDeviceInstant(device), lockoutRemainingMs)
+        updateDevice(device, { reportedFailedCount, reportedLockout })
+      }),
     getFallbackAttempts: async () => toJS(device.fallbackAttempts),
     async removeFallbackAttempts(lastId) {
       const lastIndex = device.fallbackAttempts.findIndex(({ id }) => id === lastId)

@@ -1,5 +1,10 @@
 import type { RecoveryPinRecord } from "@core/recoveryPin/recoveryPin"
 import type { FallbackAttempt } from "@core/unlock/attempt"
+import type {
+  FingerprintAvailability,
+  FingerprintResult,
+  LockOptions,
+} from "@core/unlock/lockOptions"
 import type { LockStatus, Shortcut } from "@core/unlock/lockStatus"
 
 /** The Kotlin side, which decides when the lock is on screen. specs/NativeLock.ts has the details. */
@@ -15,6 +20,10 @@ export interface LockService {
   requestDismiss(options: { shouldOpenSettings: boolean }): void
   openShortcut(shortcut: Shortcut): void
   setPortraitLocked(isPortraitLocked: boolean): void
+  getLockOptions(): Promise<LockOptions>
+  setLockOptions(options: LockOptions): Promise<void>
+  getFingerprintAvailability(): Promise<FingerprintAvailability>
+  requestFingerprint(lockId: number): Promise<FingerprintResult>
   getRecoveryPin(): Promise<RecoveryPinRecord | null>
   setRecoveryPin(record: RecoveryPinRecord): Promise<void>
   verifyRecoveryPin(pin: string): Promise<boolean>

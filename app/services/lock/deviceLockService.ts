@@ -1,3 +1,8 @@
+import type {
+  FingerprintAvailability,
+  FingerprintResult,
+  LockOptions,
+} from "@core/unlock/lockOptions"
 import NativeLock from "@specs/NativeLock"
 
 import type { LockService } from "./LockService"
@@ -16,6 +21,13 @@ export const deviceLockService: LockService = {
   requestDismiss: ({ shouldOpenSettings }) => NativeLock.requestDismiss(shouldOpenSettings),
   openShortcut: (shortcut) => NativeLock.openShortcut(shortcut),
   setPortraitLocked: (isPortraitLocked) => NativeLock.setPortraitLocked(isPortraitLocked),
+  // Kotlin restricts these results to the values of the narrower types.
+  getLockOptions: () => NativeLock.getLockOptions() as Promise<LockOptions>,
+  setLockOptions: (options) => NativeLock.setLockOptions(options),
+  getFingerprintAvailability: () =>
+    NativeLock.getFingerprintAvailability() as Promise<FingerprintAvailability>,
+  requestFingerprint: (lockId) =>
+    NativeLock.requestFingerprint(lockId) as Promise<FingerprintResult>,
   getRecoveryPin: () => NativeLock.getRecoveryPin(),
   setRecoveryPin: (record) => NativeLock.setRecoveryPin(record),
   verifyRecoveryPin: (pin) => NativeLock.verifyRecoveryPin(pin),

@@ -9,6 +9,10 @@
     <string name="permission_title">Paraph needs a permission</string>
     <string name="permission_overlay_text">Your lock screen can’t stay on without “Display over other apps”. Tap to allow it again.</string>
     <string name="permission_accessibility_text">Your lock screen can’t stay on without Paraph’s accessibility service. Tap to turn it back on.</string>
+    <string name="service_stopped_title">Your lock screen needs attention</string>
+    <string name="service_stopped_text">Android stopped Paraph’s accessibility service, so your lock screen is easier to get past. Tap to fix it.</string>
+
+    <string name="fingerprint_title">Unlock your phone</string>
 
     <string name="overlay_locked">Locked by Paraph</string>
     <string name="overlay_date_format">EEEE, d MMMM</string>
@@ -17,7 +21,7 @@
     <string name="overlay_call">Emergency call</string>
     <string name="overlay_alarm">Alarms</string>
     <string name="overlay_unpin_hint">An app is pinned. Unpin it to make a call.</string>
-    <string name="shortcut_unavailable">This phone has no app for that shortcut.</string>
+    <string name="shortcut_unavailable">That app can’t open from the lock screen right now.</string>
 
     <string name="keypad_title">Enter recovery PIN</string>
     <string name="keypad_detail">Paraph couldn’t open your lock screen.</string>
