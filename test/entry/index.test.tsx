@@ -1,0 +1,80 @@
+import { AppRegistry } from "react-native"
+import { render } from "@testing-library/react-native"
+
+import { bootDevice, engageLock, updateDevice } from "@dev/device"
+
+import { advanceTime, drawShape, runAndSettle } from "../support/input"
+import { createOwnerState, EMAIL_SETTINGS, MINUTE_MS, START_TIME } from "../support/ownerState"
+import { installNativeModules } from "./nativeModules"
+
+/** Hermes has only Collator, DateTimeFormat, NumberFormat and getCanonicalLocales. */
+const MISSING_INTL_APIS = [
+  "DisplayNames",
+  "DurationFormat",
+  "ListFormat",
+  "Locale",
+  "PluralRules",
+  "RelativeTimeFormat",
+  "Segmenter",
+  "supportedValuesOf",
+]
+
+const device = bootDevice(
+  createOwnerState({ intruderSettings: { ...EMAIL_SETTINGS, notifyOnUnlock: false } })
+)
+const nativeModules = installNativeModules(device)
+let entryPoint: ReturnType<typeof loadEntryPoint>
+
+/** Runs index.ts, as a process does once, and returns what it has registered. */
+function loadEntryPoint() {
+  const registerComponent = jest.spyOn(AppRegistry, "registerComponent")
+  const registerHeadlessTask = jest.spyOn(AppRegistry, "registerHeadlessTask")
+  const setWrapper = jest.spyOn(AppRegistry, "setWrapperComponentProvider")
+  jest.requireActual("../../index")
+  return {
+    Wrapper: setWrapper.mock.lastCall[0](),
+    LockRoot: Object.fromEntries(registerComponent.mock.calls).ParaphLock(),
+    runMailTask: Object.fromEntries(registerHeadlessTask.mock.calls).MailQueue(),
+  }
+}
+
+async function renderLockRoot() {
+  const { Wrapper, LockRoot } = entryPoint
+  engageLock(device)
+  render(
+    <Wrapper>
+      <LockRoot />
+    </Wrapper>
+  )
+  await advanceTime(0)
+}
+
+beforeAll(() => {
+  for (const name of MISSING_INTL_APIS) Reflect.deleteProperty(Intl, name)
+  jest.useFakeTimers({ now: START_TIME })
+  entryPoint = loadEntryPoint()
+})
+
+it("unlocks by drawing", async () => {
+  await renderLockRoot()
+
+  await drawShape("Z")
+  await advanceTime(1_000)
+
+  expect(nativeModules.ParaphLock.requestDismiss).toHaveBeenCalledWith(false)
+})
+
+it("sends an alert that was queued offline when the mail task runs", async () => {
+  updateDevice(device, { isAirplaneMode: true })
+  await renderLockRoot()
+  for (const shape of ["O", "O", "O"] as const) await drawShape(shape)
+  await advanceTime(MINUTE_MS)
+  updateDevice(device, { isAirplaneMode: false })
+
+  await runAndSettle(entryPoint.runMailTask)
+
+  expect(nativeModules.ParaphMail.send).toHaveBeenCalledWith(
+    expect.objectContaining({ host: "smtp.gmail.com" }),
+    expect.objectContaining({ subject: "Someone tried to unlock your phone (3 attempts)" })
+  )
+})
