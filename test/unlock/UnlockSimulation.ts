@@ -1,0 +1,189 @@
+import { format } from "date-fns/format"
+
+import { pressPowerButton } from "@dev/device"
+import { SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
+
+import {
+  flushPromises,
+  lockPhone,
+  rebootDevice,
+  restartStores,
+  sendDrawing,
+  startStores,
+  submitFallbackPin,
+  type TestApp,
+} from "../support/stores"
+import { type Action, STROKES } from "./unlockActions"
+
+const VERIFICATION_DELAY_MS = 50
+
+/** What one action did. `endedInput` is worked out from the actions, not read from the machine. */
+export type Step = {
+  action: Action
+  startMs: number
+  endMs: number
+  /** The input of the attempt that was in progress, if this action ended it. */
+  endedInput: { isCompared: boolean; isCorrect: boolean } | null
+  isAccepted: boolean
+  /** The result of a PIN that the native keypad checked. */
+  fallbackResult: "accepted" | "rejected" | null
+  previousFailedCount: number
+  failedCount: number
+  isLockedOut: boolean
+  isScreenOn: boolean
+}
+
+/** Applies actions to the real stores of a phone with Z, X, the Normal time PIN and a recovery PIN. */
+export class UnlockSimulation {
+  app: TestApp
+  private input = createEmptyInput()
+
+  static async runActions(actions: Action[]) {
+    jest.clearAllTimers()
+    const simulation = new UnlockSimulation()
+    const options = { shapes: ["Z", "X"], timePin: {}, settings: { unlockMode: "both" } }
+    simulation.attachApp(await startStores(options))
+    const steps: Step[] = []
+    for (const action of actions) steps.push(await simulation.runStep(action))
+    return { steps, app: simulation.app }
+  }
+
+  /** The verification is slow enough for other actions to come before its result. */
+  private attachApp(app: TestApp) {
+    this.app = app
+    app.services.lock.verifyRecoveryPin = (pin) =>
+      app.services.clock.waitFor(VERIFICATION_DELAY_MS).then(() => pin === SAMPLE_RECOVERY_PIN)
+  }
+
+  private async runStep(action: Action): Promise<Step> {
+    const { device, unlockStore } = this.app
+    const { failedCount: previousFailedCount, isPinChangeAuthorized: wasAuthorized } = unlockStore
+    const wasLocked = device.isLocked
+    const startMs = performance.now()
+    const isFallbackChecked = action.type === "submitFallbackPin" && this.isEntryOpen()
+
+    await this.applyAction(action)
+    await flushPromises()
+
+    const { isLocked, isScreenOn } = this.app.device
+    const { failedCount, hasAttempt, isPinChangeAuthorized, lockout } = this.app.unlockStore
+    const endedInput = hasAttempt ? null : this.input
+    if (endedInput) this.input = createEmptyInput()
+    const fallbackResult = action.isAccepted ? "accepted" : "rejected"
+    const hasUnlocked = wasLocked && !isLocked && !isFallbackChecked
+    return {
+      action,
+      startMs,
+      endMs: performance.now(),
+      endedInput,
+      isAccepted: hasUnlocked || (isPinChangeAuthorized && !wasAuthorized),
+      fallbackResult: isFallbackChecked ? fallbackResult : null,
+      previousFailedCount,
+      failedCount,
+      isLockedOut: lockout !== null,
+      isScreenOn,
+    }
+  }
+
+  private async applyAction(action: Action) {
+    const { app } = this
+    const { sendEvent } = app.unlockStore
+    switch (action.type) {
+      case "drawStroke":
+        return this.drawStroke(action.name)
+      case "pressDigit":
+        return this.pressDigit(action.digit)
+      case "pressTimeDigit":
+        return this.pressDigit(this.getTimePins()[0][action.index])
+      case "pressDelete":
+        return this.pressDelete()
+      case "pressSubmit":
+        return this.pressSubmit()
+      case "submitCurrentPin":
+        return this.submitCurrentPin(action.pin)
+      case "submitFallbackPin":
+        return this.isEntryOpen() && submitFallbackPin(app, action)
+      case "selectMethod":
+        return sendEvent({ type: "methodSelected", method: action.method })
+      case "touchDown":
+        return sendEvent({ type: "strokeStarted" })
+      case "cancelTouch":
+        return sendEvent({ type: "strokeCancelled" })
+      case "pressShortcut":
+        return sendEvent({ type: "shortcutPressed", shortcut: "call" })
+      case "pressPower":
+        return pressPowerButton(app.device)
+      case "lockPhone":
+        return lockPhone(app)
+      case "wait":
+        return jest.advanceTimersByTimeAsync(action.durationMs)
+      case "moveClock":
+        return app.updateDevice({ clockOffsetMs: app.device.clockOffsetMs + action.durationMs })
+      case "restartProcess":
+        return this.attachApp(await restartStores(app))
+      case "reboot":
+        return this.attachApp(await rebootDevice(app))
+    }
+  }
+
+  private drawStroke(name: keyof typeof STROKES) {
+    if (this.isEntryOpen() && this.app.unlockStore.method === "gesture") {
+      const { strokeNames } = this.input
+      strokeNames.push(name)
+      this.input.isCompared ||= name !== "tap"
+      this.input.isCorrect ||=
+        name === "Z" || (strokeNames.includes("firstOfX") && strokeNames.includes("secondOfX"))
+    }
+    return sendDrawing(this.app, [STROKES[name]])
+  }
+
+  private pressDigit(digit: string) {
+    const { method, sendEvent } = this.app.unlockStore
+    if (this.isEntryOpen() && method !== "gesture" && !this.input.isSubmitted) {
+      const digits = this.input.digits + digit
+      this.input.digits = digits.slice(0, 9)
+      if (method === "timePin") {
+        this.input.isCompared ||= digits.length === 4
+        this.input.isSubmitted = digits.length === SAMPLE_RECOVERY_PIN.length
+        this.input.isCorrect = [...this.getTimePins(), SAMPLE_RECOVERY_PIN].includes(digits)
+      }
+    }
+    sendEvent({ type: "digitPressed", digit })
+  }
+
+  private pressDelete() {
+    if (!this.input.isSubmitted) this.input.digits = this.input.digits.slice(0, -1)
+    this.app.unlockStore.sendEvent({ type: "deletePressed" })
+  }
+
+  private pressSubmit() {
+    if (this.input.digits !== "") this.submitDigits(this.input.digits)
+    this.app.unlockStore.sendEvent({ type: "submitPressed" })
+  }
+
+  private submitCurrentPin(pin: string) {
+    const { device, unlockStore } = this.app
+    const isFormOpen = !device.isLocked && !unlockStore.lockout && !this.input.isSubmitted
+    if (isFormOpen) this.submitDigits(pin)
+    unlockStore.sendEvent({ type: "currentPinSubmitted", pin })
+  }
+
+  private submitDigits(digits: string) {
+    const isCorrect = digits === SAMPLE_RECOVERY_PIN
+    Object.assign(this.input, { isCompared: true, isSubmitted: true, isCorrect })
+  }
+
+  private isEntryOpen() {
+    const { device, unlockStore } = this.app
+    return device.isLocked && device.isScreenOn && unlockStore.lockout === null
+  }
+
+  private getTimePins() {
+    const epochMs = this.app.services.clock.getTime()
+    return [format(epochMs, "hhmm"), format(epochMs - 60_000, "hhmm")]
+  }
+}
+
+function createEmptyInput() {
+  return { strokeNames: [], digits: "", isCompared: false, isSubmitted: false, isCorrect: false }
+}

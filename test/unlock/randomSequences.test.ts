@@ -1,0 +1,62 @@
+import fc from "fast-check"
+
+import { actionSequences } from "./unlockActions"
+import { type Step, UnlockSimulation } from "./UnlockSimulation"
+
+const LOCKOUTS_MS = [30_000, 60_000, 120_000, 240_000]
+const TEST_TIMEOUT_MS = 300_000
+
+jest.setTimeout(TEST_TIMEOUT_MS)
+
+/** Runs 100 sequences from `seed`. A failure prints the shortest sequence that still fails. */
+function checkSequences(seed: number, checkRun) {
+  const property = fc.asyncProperty(actionSequences, async (actions) => {
+    checkRun(await UnlockSimulation.runActions(actions))
+  })
+  return fc.assert(property, { seed, numRuns: 100 })
+}
+
+function countFailures({ endedInput, isAccepted, fallbackResult }: Step) {
+  return (
+    Number(Boolean(endedInput?.isCompared) && !isAccepted) + Number(fallbackResult === "rejected")
+  )
+}
+
+function isCountReset({ isAccepted, fallbackResult }: Step) {
+  return isAccepted || fallbackResult === "accepted"
+}
+
+it("unlocks only with a correct secret, while the screen is on", () =>
+  checkSequences(1, ({ steps }) => {
+    const wrongUnlocks = steps.filter(
+      (step) => step.isAccepted && !(step.endedInput?.isCorrect && step.isScreenOn)
+    )
+
+    expect(wrongUnlocks).toEqual([])
+  }))
+
+it("counts every compared attempt once", () =>
+  checkSequences(2, ({ steps }) => {
+    const miscountedSteps = steps.filter((step) => {
+      const expectedCount = isCountReset(step) ? 0 : step.previousFailedCount + countFailures(step)
+      return step.failedCount !== expectedCount
+    })
+
+    expect(miscountedSteps).toEqual([])
+  }))
+
+it("shortens no lockout", () =>
+  checkSequences(3, ({ steps }) => {
+    let lockoutEndMs = 0
+    const openSteps = steps.filter(
+      ({ previousFailedCount, failedCount, startMs, endMs, isLockedOut }) => {
+        if (failedCount > previousFailedCount && failedCount >= 10) {
+          // A timeout counts its failure during a wait, so the wait's start is a lower bound.
+          lockoutEndMs = startMs + (LOCKOUTS_MS[failedCount - 10] ?? 300_000)
+        }
+        return endMs < lockoutEndMs && !isLockedOut
+      }
+    )
+
+    expect(openSteps).toEqual([])
+  }))
