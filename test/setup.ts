@@ -6,7 +6,7 @@ jest.mock("react-native-keyboard-controller", () =>
 )
 
 // A warning or a logged error fails its test. A test that expects one calls captureLoggedErrors.
-let unexpectedMessages: string[]
+let unexpectedMessages: string[] = []
 
 beforeEach(() => {
   unexpectedMessages = []

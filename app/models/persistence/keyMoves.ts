@@ -21,15 +21,17 @@ export async function findKeyMoves(
   storedKeys: string[],
   now: Instant
 ): Promise<KeyMove[]> {
-  const sourceKeys = storedKeys.filter(
-    (key) => RENAMED_KEYS.has(key) || key.startsWith(QUARANTINE_PREFIX)
-  )
+  // Renamed keys come first, because a value in use takes precedence over a quarantined one.
+  const sourceKeys = [
+    ...[...RENAMED_KEYS.keys()].filter((key) => storedKeys.includes(key)),
+    ...storedKeys.filter((key) => key.startsWith(QUARANTINE_PREFIX)),
+  ]
   const moves: KeyMove[] = []
   for (const sourceKey of sourceKeys) {
     const targetKey = RENAMED_KEYS.get(sourceKey) ?? getOriginalKey(sourceKey)
     const values = await storage.getMany([sourceKey, targetKey])
     const { [sourceKey]: json, [targetKey]: targetJson } = values
-    if (json === null) continue
+    if (json === null || moves.some((move) => move.targetKey === targetKey)) continue
     const isRenamed = RENAMED_KEYS.has(sourceKey)
     if (targetJson !== null) {
       if (isRenamed || targetJson === json) moves.push({ sourceKey, targetKey, json: null })

@@ -1,7 +1,13 @@
 import { screen } from "@testing-library/react-native"
 
 import { SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
-import { pressButtons, submitPin } from "@test/support/input"
+import {
+  advanceTime,
+  drawShape,
+  pressButtons,
+  submitPin,
+  turnScreenOffAndOn,
+} from "@test/support/input"
 import { captureLoggedErrors } from "@test/support/loggedErrors"
 import { renderHome } from "@test/support/renderApp"
 
@@ -21,6 +27,16 @@ it("replaces the PIN after the current one is entered", async () => {
 
 it("keeps asking for the current PIN after a wrong one", async () => {
   await submitPins("0000")
+
+  expect(screen.getByRole("heading", { name: "Enter your current PIN" })).toBeOnTheScreen()
+})
+
+it("asks for the current PIN again after the phone has been locked", async () => {
+  const app = await submitPins(SAMPLE_RECOVERY_PIN, "2580")
+  await turnScreenOffAndOn(app)
+
+  await drawShape("Z")
+  await advanceTime(1_000)
 
   expect(screen.getByRole("heading", { name: "Enter your current PIN" })).toBeOnTheScreen()
 })
