@@ -22,6 +22,8 @@ import { RecoveryPinScreen } from "@/screens/recoveryPin/RecoveryPinScreen"
 import { SoundPickerScreen } from "@/screens/soundPicker/SoundPickerScreen"
 import { TimePinScreen } from "@/screens/timePin/TimePinScreen"
 import { TimePinBuilderScreen } from "@/screens/timePinBuilder/TimePinBuilderScreen"
+import { TrailSettingsScreen } from "@/screens/trailSettings/TrailSettingsScreen"
+import { WallpaperFramingScreen } from "@/screens/wallpaperFraming/WallpaperFramingScreen"
 import { WallpaperPickerScreen } from "@/screens/wallpaperPicker/WallpaperPickerScreen"
 import { useColors } from "@/theme"
 
@@ -52,13 +54,19 @@ export const AppNavigator = observer(function AppNavigator() {
             <Stack.Screen name="IntruderEvent" component={IntruderEventScreen} />
             <Stack.Screen name="MailAccount" component={MailAccountScreen} />
             <Stack.Screen name="WallpaperPicker" component={WallpaperPickerScreen} />
+            <Stack.Screen
+              name="WallpaperFraming"
+              component={WallpaperFramingScreen}
+              options={{ animation: "fade" }}
+            />
             <Stack.Screen name="ClockSettings" component={ClockSettingsScreen} />
+            <Stack.Screen name="TrailSettings" component={TrailSettingsScreen} />
             <Stack.Screen name="LockWidgets" component={LockWidgetsScreen} />
             <Stack.Screen name="SoundPicker" component={SoundPickerScreen} />
             <Stack.Screen
               name="LockPreview"
               component={LockPreviewScreen}
-              options={{ animation: "fade" }}
+              options={{ animation: "fade", presentation: "transparentModal" }}
             />
             <Stack.Screen name="ProtectionCheck" component={ProtectionCheckScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
 import type { UnlockMode } from "@core/unlock/unlockMode"
 import type { SoundEvent } from "@/config/sounds"
+import type { PhotoDraft } from "@/models/appearance/appearanceSettings"
 import type { Permission, SetupPermission } from "@/services/permissions/PermissionService"
 
 /** `targetMode` is the unlock mode to apply once all of its methods are set up. */
@@ -30,7 +31,9 @@ export type StackRoutes = {
   IntruderEvent: { eventId: string }
   MailAccount: undefined
   WallpaperPicker: undefined
+  WallpaperFraming: { draft: PhotoDraft }
   ClockSettings: undefined
+  TrailSettings: undefined
   SoundPicker: { event: SoundEvent }
   LockPreview: undefined
   LockWidgets: undefined

@@ -8,6 +8,14 @@ export const fonts = {
   bold: "Inter-Bold",
 }
 
+/** By clock style. Fraunces has no tabular figures, so its seconds would shift the time. */
+export const clockFonts = {
+  classic: { digits: fonts.semiBold, seconds: fonts.semiBold },
+  light: { digits: fonts.regular, seconds: fonts.regular },
+  stacked: { digits: fonts.bold, seconds: fonts.bold },
+  serif: { digits: "Fraunces-SemiBold", seconds: fonts.semiBold },
+}
+
 export const typography = {
   display: { fontFamily: fonts.bold, fontSize: 42, lineHeight: 52, letterSpacing: -1.2 },
   title: { fontFamily: fonts.bold, fontSize: 30, lineHeight: 38, letterSpacing: -0.6 },

@@ -1,3 +1,5 @@
+import { z } from "zod"
+
 import { removeWhitespace } from "../text/text"
 
 /** sRGB channels from 0 to 255. */
@@ -5,7 +7,7 @@ export type Rgb = [red: number, green: number, blue: number]
 
 export const LUMINANCE_WEIGHTS = { red: 0.2126, green: 0.7152, blue: 0.0722 }
 
-const MIN_TEXT_CONTRAST = 4.5
+export const HexColorSchema = z.string().regex(/^#[0-9A-F]{6}$/)
 
 /** Returns `input` as "#RRGGBB", or null. It accepts 3 or 6 digits, any case and an optional #. */
 export function parseHexColor(input: string): string | null {
@@ -25,13 +27,6 @@ export function computeContrast(firstColor: string, secondColor: string): number
     computeLuminance(convertHexToRgb(firstColor)),
     computeLuminance(convertHexToRgb(secondColor))
   )
-}
-
-/** Returns the lowest opacity of black over `backgroundColor` that keeps white text readable. */
-export function computeScrimOpacity(backgroundColor: string): number {
-  const brightness = encodeGamma(computeLuminance(convertHexToRgb(backgroundColor)))
-  const maxBrightness = encodeGamma(1.05 / MIN_TEXT_CONTRAST - 0.05)
-  return Math.ceil(Math.max(1 - maxBrightness / brightness, 0) * 100) / 100
 }
 
 export function computeLuminanceRatio(first: number, second: number): number {

@@ -1,21 +1,26 @@
+import { z } from "zod"
+
 import { decodeGamma, encodeGamma, LUMINANCE_WEIGHTS } from "../color/color"
 import { type Brightness, mergeBrightness } from "./brightness"
 import { clamp, type Rect } from "./geometry"
-
-/** `min` and `max` of Brightness for each cell of a grid over a picture, row by row. */
-export type BrightnessMap = { min: number[]; max: number[] }
 
 /** A picture is measured after it has been resized to a square with this many pixels a side. */
 export const SAMPLE_SIZE = 128
 
 const COLUMN_COUNT = 16
 const ROW_COUNT = 32
-export const CELL_COUNT = COLUMN_COUNT * ROW_COUNT
+const CELL_COUNT = COLUMN_COUNT * ROW_COUNT
 
 const CELL_WIDTH = SAMPLE_SIZE / COLUMN_COUNT
 const CELL_HEIGHT = SAMPLE_SIZE / ROW_COUNT
 const BYTES_PER_PIXEL = 4
 const LINEAR_CHANNELS = Array.from({ length: 256 }, (_, channel) => decodeGamma(channel))
+
+const CellLevelsSchema = z.array(z.number().min(0).max(255)).length(CELL_COUNT)
+
+/** `min` and `max` of Brightness for each cell of a grid over a picture, row by row. */
+export const BrightnessMapSchema = z.object({ min: CellLevelsSchema, max: CellLevelsSchema })
+type BrightnessMap = z.infer<typeof BrightnessMapSchema>
 
 /** `pixels` holds SAMPLE_SIZE rows of SAMPLE_SIZE pixels, as RGBA bytes. */
 export function computeBrightnessMap(pixels: Uint8Array): BrightnessMap {

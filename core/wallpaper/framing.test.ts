@@ -1,6 +1,6 @@
 import fc from "fast-check"
 
-import { computeFraming, computePictureRect, DEFAULT_FRAMING } from "./framing"
+import { applyTransform, computePictureRect, computeTransform, DEFAULT_FRAMING } from "./framing"
 
 const PORTRAIT = { width: 360, height: 780 }
 const LANDSCAPE = { width: 780, height: 360 }
@@ -15,16 +15,33 @@ it("centres an unframed picture at the smallest size that covers the screen", ()
   })
 })
 
-it.each([PORTRAIT, LANDSCAPE])("keeps the chosen centre and zoom on a screen of %j", (screen) => {
-  const framing = { centerX: 0.7, centerY: 0.3, zoom: 2, dim: 0 }
+describe.each([PORTRAIT, LANDSCAPE])("on a screen of %j", (screen) => {
+  const framing = { centerX: 0.7, centerY: 0.3, zoom: 2, dim: 0.1 }
 
-  const pictureRect = computePictureRect(PICTURE, framing, screen)
+  it("puts the chosen centre at the centre of the screen", () => {
+    const { left, top, width, height } = computePictureRect(PICTURE, framing, screen)
 
-  expect(computeFraming(pictureRect, screen)).toEqual({
-    centerX: expect.closeTo(0.7),
-    centerY: expect.closeTo(0.3),
-    zoom: expect.closeTo(2),
+    expect([left + 0.7 * width, top + 0.3 * height]).toEqual([screen.width / 2, screen.height / 2])
   })
+
+  it("restores a framing from its transform", () => {
+    const transform = computeTransform(PICTURE, framing, screen)
+
+    expect(applyTransform(PICTURE, { ...DEFAULT_FRAMING, dim: 0.1 }, screen, transform)).toEqual({
+      centerX: expect.closeTo(0.7),
+      centerY: expect.closeTo(0.3),
+      zoom: expect.closeTo(2),
+      dim: 0.1,
+    })
+  })
+})
+
+it("keeps the zoom when a tall picture is only dragged in landscape", () => {
+  const transform = { scale: 1, translateX: 0, translateY: 169 }
+
+  const framing = applyTransform(PORTRAIT, { ...DEFAULT_FRAMING, zoom: 1.5 }, LANDSCAPE, transform)
+
+  expect(framing).toMatchObject({ centerY: expect.closeTo(0.4), zoom: 1.5 })
 })
 
 it("covers the screen with any picture and framing", () => {

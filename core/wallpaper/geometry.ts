@@ -25,3 +25,7 @@ export function hasOverlap(first: Rect, second: Rect): boolean {
     second.top < first.top + first.height
   )
 }
+
+export function rotateToPortrait({ width, height }: Size): Size {
+  return { width: Math.min(width, height), height: Math.max(width, height) }
+}

@@ -1,9 +1,19 @@
-import { convertHexToRgb, type Rgb } from "../color/color"
+import { z } from "zod"
+
+import { convertHexToRgb, HexColorSchema, type Rgb } from "../color/color"
 import { type Brightness, computeColorBrightness, mergeBrightness } from "./brightness"
 import type { Rect, Size } from "./geometry"
 
-/** `angle` is in degrees clockwise, as in CSS: 0 points up. */
-export type Gradient = { from: string; to: string; angle: number }
+export const MAX_GRADIENT_ANGLE = 360
+
+export const GradientSchema = z.object({
+  from: HexColorSchema,
+  to: HexColorSchema,
+  /** Degrees clockwise, as in CSS: 0 points up. */
+  angle: z.int().min(0).max(MAX_GRADIENT_ANGLE),
+})
+
+export type Gradient = z.infer<typeof GradientSchema>
 
 /** `offset` runs from 0 to 1, and `color` is "#RRGGBB". */
 export type ColorStop = [offset: number, color: string]

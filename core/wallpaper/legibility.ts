@@ -89,7 +89,8 @@ function computeScrimCost(regions: TextRegion[], textShade: TextShade): number {
   }, 0)
 }
 
-function applyScrim(region: TextRegion, textShade: TextShade): Legibility {
+/** Returns the least scrim that gives `textShade` 4.5:1 in `region`. */
+export function applyScrim(region: TextRegion, textShade: TextShade): Legibility {
   const { area, brightness } = region
   const scrimOpacity = Math.max(computeRequiredOpacity(region, textShade), 0)
   const background = blendBrightness(brightness, textShade === "light" ? 0 : 255, scrimOpacity)

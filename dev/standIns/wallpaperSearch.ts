@@ -29,6 +29,7 @@ function createPhoto(seed: number): WallpaperPhoto {
     id: `sample-${seed}`,
     thumbnailUrl: uri,
     imageUrl: uri,
+    size: null,
     color: null,
     photographerName: PHOTOGRAPHER_NAMES[seed % PHOTOGRAPHER_NAMES.length],
     photographerUrl: "https://example.com/photographer",

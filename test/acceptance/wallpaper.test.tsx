@@ -24,7 +24,7 @@ describe("acceptance check 11: offline wallpaper", () => {
     jest.spyOn(app.services.pickers, "pickImage").mockResolvedValue(createFile(app.device, "photo"))
 
     await pressControl("radio", "Gallery")
-    await pressButtons("Your photos")
+    await pressButtons("Your photos", "Set wallpaper")
 
     expect(app.wallpaperStore.source.kind).toBe("image")
   })

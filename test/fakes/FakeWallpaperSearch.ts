@@ -10,6 +10,7 @@ export function createPhoto(photographerName: string): WallpaperPhoto {
     id,
     thumbnailUrl: `https://images.example.com/${id}-small`,
     imageUrl: `https://images.example.com/${id}`,
+    size: null,
     color: null,
     photographerName,
     photographerUrl: `https://example.com/${id}`,

@@ -77,6 +77,7 @@ import { ShieldWarningIcon } from "phosphor-react-native/src/icons/ShieldWarning
 import { ShuffleIcon } from "phosphor-react-native/src/icons/Shuffle"
 import { SkipBackIcon } from "phosphor-react-native/src/icons/SkipBack"
 import { SkipForwardIcon } from "phosphor-react-native/src/icons/SkipForward"
+import { SparkleIcon } from "phosphor-react-native/src/icons/Sparkle"
 import { SpeakerHighIcon } from "phosphor-react-native/src/icons/SpeakerHigh"
 import { SquaresFourIcon } from "phosphor-react-native/src/icons/SquaresFour"
 import { StackIcon } from "phosphor-react-native/src/icons/Stack"
@@ -174,6 +175,7 @@ export const ICONS = {
   shuffle: ShuffleIcon,
   skipBack: SkipBackIcon,
   skipForward: SkipForwardIcon,
+  sparkle: SparkleIcon,
   speakerHigh: SpeakerHighIcon,
   squaresFour: SquaresFourIcon,
   stack: StackIcon,

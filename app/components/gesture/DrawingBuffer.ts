@@ -1,32 +1,23 @@
 import { computed, observable, runInAction } from "mobx"
 
-import {
-  type Bounds,
-  computeBounds,
-  type Drawing,
-  MAX_POINT_COUNT,
-  type Point,
-  type Stroke,
-} from "@core/gesture/drawing"
-import { buildSegmentPath } from "@core/gesture/trailPath"
+import { type Drawing, MAX_POINT_COUNT, type Point, type Stroke } from "@core/gesture/drawing"
+import { StrokeTrail, type TrailSegment } from "@core/gesture/strokeTrail"
 
 type Position = Pick<Point, "x" | "y">
-type TrailSegment = { path: string; bounds: Bounds }
 
-/** A touch move rebuilds the path of at most this many points, however long the drawing is. */
-const SEGMENT_POINT_COUNT = 48
-
-/** Collects touches as a drawing, and as the SVG paths of its trail. */
+/** Collects touches as a drawing, and as the segments of its trail. */
 export class DrawingBuffer {
-  readonly completedPaths = observable.array<string>()
+  readonly completedSegments = observable.array<TrailSegment>([], { deep: false })
   readonly activeSegment = observable.box<TrailSegment | null>(null, {
     deep: false,
   })
-  readonly isEmpty = computed(() => this.completedPaths.length === 0 && !this.activeSegment.get())
+  readonly isEmpty = computed(
+    () => this.completedSegments.length === 0 && !this.activeSegment.get()
+  )
 
   private completedStrokes: Drawing = []
   private activeStroke: Stroke | null = null
-  private segmentStartIndex = 0
+  private activeTrail: StrokeTrail | null = null
   private pointCount = 0
   private startTime = 0
 
@@ -41,9 +32,10 @@ export class DrawingBuffer {
   beginStroke(position: Position, time: number): void {
     if (this.pointCount === 0) this.startTime = time
     this.activeStroke = [this.createPoint(position, time)]
-    this.segmentStartIndex = 0
     this.pointCount += 1
-    this.updateTrail(this.activeStroke)
+    const trail = new StrokeTrail(position)
+    this.activeTrail = trail
+    runInAction(() => this.activeSegment.set(trail.buildActiveSegment()))
   }
 
   /** Keeps one point past MAX_POINT_COUNT, which marks the drawing as too long, and no more. */
@@ -55,7 +47,7 @@ export class DrawingBuffer {
     if (point.x === lastPoint.x && point.y === lastPoint.y) return
     stroke.push(point)
     this.pointCount += 1
-    this.updateTrail(stroke)
+    if (this.activeTrail) this.extendTrail(this.activeTrail, point)
   }
 
   endStroke(): void {
@@ -64,7 +56,7 @@ export class DrawingBuffer {
     this.completedStrokes = [...this.completedStrokes, this.activeStroke]
     this.activeStroke = null
     runInAction(() => {
-      this.completedPaths.push(segment.path)
+      this.completedSegments.push(segment)
       this.activeSegment.set(null)
     })
   }
@@ -74,7 +66,7 @@ export class DrawingBuffer {
     this.activeStroke = null
     this.pointCount = 0
     runInAction(() => {
-      this.completedPaths.clear()
+      this.completedSegments.clear()
       this.activeSegment.set(null)
     })
   }
@@ -84,22 +76,11 @@ export class DrawingBuffer {
     return { x: Math.round(x * 10) / 10, y: Math.round(y * 10) / 10, t: time - this.startTime }
   }
 
-  private updateTrail(stroke: Stroke): void {
+  private extendTrail(trail: StrokeTrail, point: Point): void {
+    const completedSegment = trail.addTouch(point)
     runInAction(() => {
-      if (stroke.length - this.segmentStartIndex >= SEGMENT_POINT_COUNT) {
-        this.completedPaths.push(this.buildSegment(stroke, false).path)
-        this.segmentStartIndex = stroke.length - 2
-      }
-      this.activeSegment.set(this.buildSegment(stroke, true))
+      if (completedSegment) this.completedSegments.push(completedSegment)
+      this.activeSegment.set(trail.buildActiveSegment())
     })
-  }
-
-  private buildSegment(stroke: Stroke, isStrokeEnd: boolean): TrailSegment {
-    const points = stroke.slice(this.segmentStartIndex)
-    const isStrokeStart = this.segmentStartIndex === 0
-    return {
-      path: buildSegmentPath(points, { isStrokeStart, isStrokeEnd }),
-      bounds: computeBounds([points]),
-    }
   }
 }

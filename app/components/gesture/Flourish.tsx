@@ -4,10 +4,9 @@ import Svg, { Path } from "react-native-svg"
 
 import { durationsMs } from "@/theme"
 
+import { FLOURISH_PATH } from "./flourishPath"
 import { HALO_EXTRA_WIDTH, HALO_OPACITY, ROUND_STROKE } from "./trailStyle"
 
-const FLOURISH_PATH =
-  "M8 72 C26 66 46 38 48 20 C49 6 33 8 31 28 C29 50 33 84 46 80 C56 77 62 52 68 52 C73 52 68 72 76 72 C82 72 88 64 94 58"
 /** The length of FLOURISH_PATH, rounded up. */
 const PATH_LENGTH = 260
 const VIEW_BOX_SIZE = 110

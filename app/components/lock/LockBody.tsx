@@ -26,7 +26,7 @@ type LockBodyProps = {
 
 /** Everything above the footer. The clock and the cards get the height that `panel` can spare. */
 export const LockBody = observer(function LockBody({ content, panel }: LockBodyProps) {
-  const { clock, message } = useRootStore().appearance.appearanceSettings.value
+  const { clock, clockStyle, message } = useRootStore().appearance.appearanceSettings.value
   const { lockStore } = useRootStore().lock
   const widgetSettings = useRootStore().widgets.widgetSettings.value
   const { width, isLandscape, isTall } = useContentSize()
@@ -54,7 +54,13 @@ export const LockBody = observer(function LockBody({ content, panel }: LockBodyP
       {clock.position === "center" && !isAboveKeypad && <View style={styles.flexibleSpace} />}
       <LockSummary
         // The key discards the header's measured heights when something that sets them changes.
-        key={JSON.stringify([width, clock, message, widgetSettings.isStatusLineEnabled])}
+        key={JSON.stringify([
+          width,
+          clock,
+          clockStyle,
+          message,
+          widgetSettings.isStatusLineEnabled,
+        ])}
         availableWidth={size?.width ?? 0}
         availableHeight={size ? size.height - minPanelHeight : Infinity}
         maxHeaderSize={getMaxHeaderSize()}

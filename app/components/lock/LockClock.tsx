@@ -1,62 +1,60 @@
+import { use } from "react"
 import { StyleSheet, View } from "react-native"
 import { format } from "date-fns/format"
 import { observer } from "mobx-react-lite"
 
 import { useRootStore } from "@/models/useRootStore"
-import { maxFontScales, spacing } from "@/theme"
+import { maxFontScales, spacing, useColors } from "@/theme"
+import { findReadableClockColor } from "@/theme/clockColors"
 import { useCurrentTime } from "@/utils/useCurrentTime"
 
 import { Text } from "../base"
+import { LegibilityContext } from "../wallpaper/LegibilityContext"
+import { CLOCK_REGION } from "../wallpaper/WallpaperRegion"
+import { ClockFace } from "./ClockFace"
 
 const DATE_PATTERNS = { long: "EEEE, d MMMM", short: "EEE d MMM" }
 
-/** The font size of the time. */
 const FONT_SIZES = { large: 92, medium: 64, small: 48 }
+/** The small clock has no room to stack. */
+const STACKED_FONT_SIZES = { large: 128, medium: 76, small: null }
+
+/** The seconds have to fit beside the time on a 320 dp screen. */
+const SCALE_WITH_SECONDS = 0.86
 
 export type ClockSize = keyof typeof FONT_SIZES
 
-type LockClockProps = { size: ClockSize; isMessageHidden?: boolean }
-
-export const LockClock = observer(function LockClock({ size, isMessageHidden }: LockClockProps) {
-  const { clock, message } = useRootStore().appearance.appearanceSettings.value
+/** The date and the time. It belongs in the WallpaperRegion named CLOCK_REGION. */
+export const LockClock = observer(function LockClock({ size }: { size: ClockSize }) {
+  const { clock, clockColor, clockStyle } = useRootStore().appearance.appearanceSettings.value
+  const { autoClockColor, getLegibility } = use(LegibilityContext)
+  const colors = useColors()
   const now = useCurrentTime(clock.showSeconds ? "second" : "minute")
-  // The seconds have to fit beside the time on a 320 dp screen.
-  const fontSize = FONT_SIZES[size] * (clock.showSeconds ? 0.88 : 1)
-  const timeStyle = { fontSize, lineHeight: fontSize * 1.12, letterSpacing: fontSize * -0.03 }
-  const secondsStyle = { fontSize: fontSize * 0.4, letterSpacing: 0 }
+  const color = findReadableClockColor(clockColor ?? autoClockColor, getLegibility(CLOCK_REGION))
+  const stackedFontSize = clockStyle === "stacked" ? STACKED_FONT_SIZES[size] : null
+  const isStacked = stackedFontSize !== null
 
   return (
-    <View accessible style={styles.clock}>
+    <View accessible style={[styles.clock, isStacked && styles.stackedClock]}>
       <Text weight="medium" isCentered maxFontSizeMultiplier={maxFontScales.small}>
         {format(now, DATE_PATTERNS[clock.dateStyle])}
       </Text>
-      <Text weight="semiBold" isTabular allowFontScaling={false} style={timeStyle}>
-        {format(now, clock.h24 ? "HH:mm" : "h:mm")}
-        {clock.showSeconds && (
-          <Text
-            weight="semiBold"
-            isTabular
-            allowFontScaling={false}
-            style={[timeStyle, secondsStyle]}
-          >
-            {format(now, ":ss")}
-          </Text>
-        )}
-      </Text>
-      {message !== "" && !isMessageHidden && (
-        <Text
-          variant="secondary"
-          weight="medium"
-          isCentered
-          maxFontSizeMultiplier={maxFontScales.small}
-        >
-          {message}
-        </Text>
-      )}
+      <ClockFace
+        time={now}
+        clockStyle={clockStyle}
+        fontSize={
+          (stackedFontSize ?? FONT_SIZES[size]) * (clock.showSeconds ? SCALE_WITH_SECONDS : 1)
+        }
+        color={color ?? colors.text}
+        is24Hour={clock.h24}
+        isStacked={isStacked}
+        hasSeconds={clock.showSeconds}
+      />
     </View>
   )
 })
 
 const styles = StyleSheet.create({
-  clock: { alignItems: "center", paddingHorizontal: spacing.md },
+  clock: { alignItems: "center" },
+  stackedClock: { gap: spacing.xxs },
 })

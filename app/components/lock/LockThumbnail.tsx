@@ -1,69 +1,71 @@
-import { StyleSheet, View } from "react-native"
+import { View } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
-import { SafeAreaFrameContext, SafeAreaInsetsContext } from "react-native-safe-area-context"
+import { useSafeAreaFrame } from "react-native-safe-area-context"
 
+import { rotateToPortrait } from "@core/wallpaper/geometry"
 import type { WallpaperSource } from "@/config/appearance"
 import { useRootStore } from "@/models/useRootStore"
-import { radius, wallpaperColors } from "@/theme"
+import { createThemedStyles, radius } from "@/theme"
 
 import { LockPreview } from "./LockPreview"
+import { ScaledScreen } from "./ScaledScreen"
 import { UnlockTransition } from "./UnlockTransition"
-
-/** The thumbnail is the lock screen of a phone this size, scaled down. */
-const FRAME = { x: 0, y: 0, width: 320, height: 590 }
-const INSETS = { top: 24, right: 0, bottom: 24, left: 0 }
 
 export type ThumbnailTransition = { isExiting: boolean; onExited: () => void }
 
 type LockThumbnailProps = {
-  width: number
+  height: number
   wallpaper?: WallpaperSource
   /** Plays the unlock animation. */
   transition?: ThumbnailTransition
 }
 
+/** This phone's lock screen in portrait, scaled down to `height`. */
 export const LockThumbnail = observer(function LockThumbnail({
-  width,
+  height,
   wallpaper,
   transition,
 }: LockThumbnailProps) {
   const { t } = useTranslation()
   const { animation } = useRootStore().appearance.appearanceSettings.value
-  const scale = width / FRAME.width
+  const styles = useStyles()
+  const screen = rotateToPortrait(useSafeAreaFrame())
+  const scale = height / screen.height
   const preview = <LockPreview wallpaper={wallpaper} />
   return (
     <View
       accessible
       role="img"
       aria-label={t("appearance.thumbnail")}
-      style={[styles.thumbnail, { width, height: Math.floor(FRAME.height * scale) }]}
+      style={[styles.thumbnail, { width: Math.floor(screen.width * scale), height }]}
     >
-      <View aria-hidden style={[styles.phone, { transform: [{ scale }] }]}>
-        <SafeAreaFrameContext value={FRAME}>
-          <SafeAreaInsetsContext value={INSETS}>
-            {transition ? (
-              <UnlockTransition animation={animation} {...transition}>
-                {preview}
-              </UnlockTransition>
-            ) : (
-              preview
-            )}
-          </SafeAreaInsetsContext>
-        </SafeAreaFrameContext>
-      </View>
+      <ScaledScreen {...screen} scale={scale}>
+        {transition ? (
+          <UnlockTransition animation={animation} {...transition}>
+            {preview}
+          </UnlockTransition>
+        ) : (
+          preview
+        )}
+      </ScaledScreen>
+      <View style={styles.outline} />
     </View>
   )
 })
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   thumbnail: {
     alignSelf: "center",
-    alignItems: "center",
-    justifyContent: "center",
     overflow: "hidden",
-    borderRadius: radius.card,
-    backgroundColor: wallpaperColors.background,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
   },
-  phone: { width: FRAME.width, height: FRAME.height },
-})
+  outline: {
+    position: "absolute",
+    inset: 0,
+    borderWidth: 1,
+    borderColor: colors.pressed,
+    borderRadius: radius.sheet,
+  },
+}))

@@ -51,7 +51,12 @@ export function UnlockTransition({
   }))
 
   return (
-    <Animated.View testID="unlock-transition" style={[StyleSheet.absoluteFill, exitStyle]}>
+    <Animated.View
+      testID="unlock-transition"
+      // Android otherwise fades each child on its own, and the backdrop shows through the picture.
+      needsOffscreenAlphaCompositing
+      style={[StyleSheet.absoluteFill, exitStyle]}
+    >
       {children}
     </Animated.View>
   )

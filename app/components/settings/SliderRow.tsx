@@ -4,11 +4,12 @@ import type { ReactNode } from "react"
 
 import { sizes, useColors } from "@/theme"
 
-import { Text } from "../base"
+import { Icon, type IconName, Text } from "../base"
 import { ROW_STYLE } from "./rowStyle"
 
 type SliderRowProps = {
   label: string
+  icon?: IconName
   value: number
   valueLabel: string
   min: number
@@ -19,6 +20,7 @@ type SliderRowProps = {
 
 export function SliderRow({
   label,
+  icon,
   value,
   valueLabel,
   min,
@@ -29,6 +31,7 @@ export function SliderRow({
   const colors = useColors()
   return (
     <View style={ROW_STYLE}>
+      {icon && <Icon name={icon} />}
       <Text>{label}</Text>
       <Slider
         accessibilityLabel={label}

@@ -1,3 +1,4 @@
+export * from "./ChoiceRow"
 export * from "./LinkRow"
 export * from "./RadioRow"
 export * from "./Row"

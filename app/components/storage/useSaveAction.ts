@@ -11,7 +11,7 @@ type SaveOptions<Arguments extends unknown[]> = {
   save: AsyncAction<Arguments>
   successMessage: string
   /** It is not called if the owner has left the screen during the save. */
-  onSaved: () => void
+  onSaved?: () => void
 }
 
 /** Returns an action that reports success only after its write, and whether it is pending. */
@@ -39,6 +39,6 @@ export function useSaveAction<Arguments extends unknown[]>({
       return
     }
     showToast("success", successMessage)
-    if (isMounted.current) onSaved()
+    if (isMounted.current) onSaved?.()
   })
 }

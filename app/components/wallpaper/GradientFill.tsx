@@ -1,6 +1,6 @@
 import type { ReactNode } from "react"
 
-import type { Gradient } from "@/config/appearance"
+import type { Gradient } from "@core/wallpaper/gradient"
 import { useServices } from "@/services/useServices"
 
 export function GradientFill({ gradient }: { gradient: Gradient }): ReactNode {

@@ -1,45 +1,50 @@
-import { Image, StyleSheet, View } from "react-native"
-import { observer } from "mobx-react-lite"
+import { type ImageStyle, StyleSheet, View } from "react-native"
+import type { ReactNode } from "react"
 
+import { computePictureRect } from "@core/wallpaper/framing"
+import { normalizeRect, type Size } from "@core/wallpaper/geometry"
+import type { Photo } from "@core/wallpaper/photo"
 import type { WallpaperSource } from "@/config/appearance"
-import { useRootStore } from "@/models/useRootStore"
-import { useServices } from "@/services/useServices"
-import { useContentSize } from "@/utils/useContentSize"
 
-import { Dunes } from "./Dunes"
+import { BlackOverlay } from "./BlackOverlay"
+import { BundledWallpaper } from "./BundledWallpaper"
 import { GradientFill } from "./GradientFill"
-import { computeScrimOpacities, SCRIM_LOCATIONS } from "./scrim"
+import { PhotoImage } from "./PhotoImage"
 
 type WallpaperProps = {
   source: WallpaperSource
-  /** Whether a keypad or a countdown covers the middle of the screen. */
-  hasPanel?: boolean
+  /** The proportions of the parent. */
+  size: Size
 }
 
-/** The lock screen's background, under a scrim that keeps white text readable. */
-export const Wallpaper = observer(function Wallpaper({ source, hasPanel = false }: WallpaperProps) {
-  const { appearanceSettings, wallpaperStore } = useRootStore().appearance
-  const { fileStore, LinearGradient } = useServices()
-  const { isTall } = useContentSize()
-  const hasCenterText = hasPanel || !isTall || appearanceSettings.value.clock.position === "center"
-  const scrimColors = computeScrimOpacities(source, hasCenterText).map(
-    (opacity) => `rgba(0, 0, 0, ${opacity})`
-  )
-
+/** Fills its parent, with no scrim. */
+export function Wallpaper({ source, size }: WallpaperProps): ReactNode {
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      {source.kind === "bundled" && <Dunes name={source.name} />}
+    <View aria-hidden style={styles.wallpaper}>
+      {source.kind === "bundled" && <BundledWallpaper name={source.name} size={size} />}
       {source.kind === "gradient" && <GradientFill gradient={source.gradient} />}
       {source.kind === "image" && (
-        <Image
-          testID="wallpaper-image"
-          source={{ uri: fileStore.getUri(source.path) }}
-          fadeDuration={0}
-          onError={() => wallpaperStore.markImageUnreadable(source.path)}
-          style={StyleSheet.absoluteFill}
-        />
+        <>
+          <PhotoImage photo={source.photo} style={computePhotoStyle(source.photo, size)} />
+          <BlackOverlay opacity={source.photo.framing.dim} />
+        </>
       )}
-      <LinearGradient colors={scrimColors} locations={SCRIM_LOCATIONS} angle={180} />
     </View>
   )
+}
+
+function computePhotoStyle({ measurement, framing }: Photo, size: Size): ImageStyle {
+  if (!measurement) return {}
+  const pictureRect = computePictureRect(measurement.size, framing, size)
+  const { left, top, width, height } = normalizeRect(pictureRect, { ...size, left: 0, top: 0 })
+  return {
+    left: `${left * 100}%`,
+    top: `${top * 100}%`,
+    width: `${width * 100}%`,
+    height: `${height * 100}%`,
+  }
+}
+
+const styles = StyleSheet.create({
+  wallpaper: { position: "absolute", inset: 0, overflow: "hidden" },
 })

@@ -2,7 +2,7 @@ import { type ReactNode, use, useLayoutEffect, useRef } from "react"
 import { type LayoutChangeEvent, View, type ViewProps } from "react-native"
 
 import { ColorsContext } from "@/theme"
-import { WALLPAPER_COLORS } from "@/theme/wallpaperColors"
+import { REGION_COLORS } from "@/theme/regionColors"
 
 import { LegibilityContext } from "./LegibilityContext"
 
@@ -41,9 +41,7 @@ export function WallpaperRegion({
 
   return (
     <View {...viewProps} ref={viewRef} onLayout={handleLayout}>
-      <ColorsContext value={WALLPAPER_COLORS[getLegibility(name).textShade]}>
-        {children}
-      </ColorsContext>
+      <ColorsContext value={REGION_COLORS[getLegibility(name).textShade]}>{children}</ColorsContext>
     </View>
   )
 }

@@ -6,7 +6,7 @@ import type { Rect } from "@core/wallpaper/geometry"
 
 import type { LegibilityState, RegionView } from "./LegibilityContext"
 
-type MeasuredRegion = { name: string; area: Rect; hasControls: boolean }
+export type MeasuredRegion = { name: string; area: Rect; hasControls: boolean }
 
 type RegionAreas = Pick<LegibilityState, "addRegion" | "measureRegions"> & {
   /** Goes on the view that the areas are relative to. */

@@ -1,15 +1,16 @@
 import { pressPowerButton } from "@dev/device"
 import { SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
-import { createFile } from "@dev/standIns/fileStore"
-import { flushPromises, sendPin, startStores, type TestApp } from "@test/support/stores"
+import { captureLoggedErrors } from "@test/support/loggedErrors"
+import { createOwnerState } from "@test/support/ownerState"
+import {
+  createPendingPromise,
+  createTestApp,
+  flushPromises,
+  sendPin,
+  startStores,
+} from "@test/support/stores"
 
-function importFile(app: TestApp, sizeBytes = 1_000) {
-  const copyToCache = async () => createFile(app.device, "audio")
-  jest
-    .spyOn(app.services.pickers, "pickAudio")
-    .mockResolvedValue({ name: "bell.mp3", sizeBytes, copyToCache })
-  return app.soundStore.importSoundFile("unlock")
-}
+import { SOUND_LOAD_TIMEOUT_MS } from "./SoundStore"
 
 it("plays the unlock and lock sounds once each over a cycle", async () => {
   const app = await startStores()
@@ -24,7 +25,7 @@ it("plays the unlock and lock sounds once each over a cycle", async () => {
 
 it("plays nothing for an event with no sound", async () => {
   const app = await startStores()
-  app.soundStore.selectSound("error", null)
+  app.soundPickerStore.selectSound("error", null)
 
   await app.soundStore.playEventSound("error")
 
@@ -44,47 +45,42 @@ it("stops a sound 5 s after the latest one started", async () => {
   expect(stopSound.mock.results.map(({ value }) => value - startTime)).toEqual([5_000])
 })
 
-it("plays the default when the chosen file has become unreadable", async () => {
-  const app = await startStores()
-  await importFile(app)
-  jest
-    .spyOn(app.services.soundPlayer, "playSound")
-    .mockRejectedValueOnce(new Error("decoding failed"))
+it("plays nothing before the appearance has loaded", async () => {
+  const app = createTestApp(createOwnerState())
 
-  await app.soundStore.playEventSound("unlock")
+  await app.soundStore.playEventSound("error")
 
-  expect(app.device.playedSounds.at(-1)).toBe("unlock_chime")
+  expect(app.device.playedSounds).toEqual([])
 })
 
-describe("importSoundFile", () => {
-  it.each([
-    [20_000_000, "imported"],
-    [20_000_001, "tooLarge"],
-  ])("reports a file of %i bytes as %s", async (sizeBytes, expectedResult) => {
-    expect(await importFile(await startStores(), sizeBytes)).toBe(expectedResult)
+describe.each([
+  ["fails", () => Promise.reject(new Error("decoding failed"))],
+  ["never calls back", createPendingPromise],
+])("when the load of the chosen file %s", (_description, playSound) => {
+  async function startWithBrokenFile() {
+    captureLoggedErrors()
+    const sounds = { lock: "lock_click", unlock: "/sounds/bell.mp3", error: null }
+    const app = await startStores({ appearance: { sounds } })
+    jest.spyOn(app.services.soundPlayer, "playSound").mockImplementationOnce(playSound)
+    return app
+  }
+
+  it("plays the default", async () => {
+    const app = await startWithBrokenFile()
+
+    void app.soundStore.playEventSound("unlock")
+    await jest.advanceTimersByTimeAsync(SOUND_LOAD_TIMEOUT_MS)
+
+    expect(app.device.playedSounds).toEqual(["unlock_chime"])
   })
 
-  it("keeps no copy of a file that cannot be played", async () => {
-    const app = await startStores()
-    jest
-      .spyOn(app.services.soundPlayer, "playSound")
-      .mockRejectedValue(new Error("decoding failed"))
+  it("does not interrupt a later sound with the default", async () => {
+    const app = await startWithBrokenFile()
 
-    await importFile(app)
+    void app.soundStore.playEventSound("unlock")
+    void app.soundStore.playEventSound("lock")
+    await jest.advanceTimersByTimeAsync(SOUND_LOAD_TIMEOUT_MS)
 
-    expect(Object.keys(app.device.files)).toEqual([])
-  })
-
-  it("reports a copy that fails", async () => {
-    expect(await importFile(await startStores({ behaviors: { files: "fail" } }))).toBe("copyFailed")
-  })
-
-  it("removes the file that it replaces", async () => {
-    const app = await startStores()
-    await importFile(app)
-
-    await importFile(app)
-
-    expect(Object.keys(app.device.files)).toEqual([app.appearanceSettings.value.sounds.unlock])
+    expect(app.device.playedSounds).toEqual(["lock_click"])
   })
 })

@@ -1,4 +1,5 @@
 import { createPhoto } from "@test/fakes/FakeWallpaperSearch"
+import { captureLoggedErrors } from "@test/support/loggedErrors"
 import { createPendingPromise, flushPromises, startStores } from "@test/support/stores"
 
 import { SEARCH_TIMEOUT_MS } from "./WallpaperSearchStore"
@@ -59,6 +60,7 @@ it.each([
   ["hangs", createPendingPromise, "timeout"],
   ["rejects", () => Promise.reject(new Error("search failed")), "badResponse"],
 ])("reports a search that %s", async (_name, implementation, expectedFailure) => {
+  captureLoggedErrors()
   const { store, searchPhotos } = await startSearchStore()
   searchPhotos.mockImplementation(implementation)
 

@@ -7,23 +7,40 @@ import type {
   SearchResult,
   WallpaperPhoto,
 } from "@/services/wallpaperSearch/WallpaperSearch"
+import { logError } from "@/utils/logger"
 
 import type { Environment } from "../environment"
+import { createRequestTracker } from "./createRequestTracker"
 
 /** Longer than the client's own 10 s timeout, so it ends only a call that never settles. */
 export const SEARCH_TIMEOUT_MS = 11_000
 
+/** The latest search. It outlives the screen, so that the owner can return to its results. */
 const WallpaperSearchModel = types
   .model("WallpaperSearchStore")
   .volatile(() => ({
+    /** The text in the search field, submitted or not. */
+    input: "",
     query: "",
     photos: [] as WallpaperPhoto[],
     loadedPageCount: 0,
     hasNextPage: false,
     isLoading: false,
     failure: null as SearchFailure["kind"] | null,
+    /** The result of the latest refreshConnection. */
+    isOffline: false,
+    failedThumbnailIds: [] as string[],
   }))
   .actions((self) => ({
+    setInput(input: string): void {
+      self.input = input
+    },
+    setOffline(isOffline: boolean): void {
+      self.isOffline = isOffline
+    },
+    markThumbnailFailed(photoId: string): void {
+      self.failedThumbnailIds = [...self.failedThumbnailIds, photoId]
+    },
     applyResult(result: SearchResult): void {
       self.isLoading = false
       if (result.kind !== "ok") {
@@ -35,52 +52,70 @@ const WallpaperSearchModel = types
       self.photos = [...self.photos, ...result.photos.filter((photo) => !knownIds.has(photo.id))]
       self.loadedPageCount += 1
       self.hasNextPage = self.loadedPageCount < result.pageCount
+      self.failedThumbnailIds = []
     },
   }))
   .actions((self) => {
     const { clock, network, wallpaperSearch } = getEnv<Environment>(self)
-    let latestRequestId = 0
+    const beginPageRequest = createRequestTracker()
+    const beginConnectionCheck = createRequestTracker()
 
     async function requestPage(query: string, page: number): Promise<SearchResult> {
-      try {
-        if (!(await network.isOnline())) return { kind: "offline" }
-        if (query === "") return { kind: "ok", photos: [], pageCount: 0 }
-        return await applyTimeout(
-          wallpaperSearch.searchPhotos(query, page),
-          SEARCH_TIMEOUT_MS,
-          clock
-        )
-      } catch (error) {
-        return { kind: error instanceof TimeoutError ? "timeout" : "badResponse" }
-      }
+      if (!(await network.isOnline())) return { kind: "offline" }
+      if (query === "") return { kind: "ok", photos: [], pageCount: 0 }
+      return wallpaperSearch.searchPhotos(query, page)
     }
 
     async function loadPage(): Promise<void> {
-      latestRequestId += 1
-      const requestId = latestRequestId
+      const isLatest = beginPageRequest()
       self.isLoading = true
       self.failure = null
-      const result = await requestPage(self.query, self.loadedPageCount + 1)
-      if (requestId === latestRequestId) self.applyResult(result)
+      const request = requestPage(self.query, self.loadedPageCount + 1)
+      const result = await applyTimeout(request, SEARCH_TIMEOUT_MS, clock).catch(convertToFailure)
+      if (isLatest()) self.applyResult(result)
+    }
+
+    async function checkConnection(): Promise<void> {
+      const isLatest = beginConnectionCheck()
+      try {
+        const isOnline = await network.isOnline()
+        if (isLatest()) self.setOffline(!isOnline)
+      } catch (error) {
+        logError("Reading the network status", error)
+      }
+    }
+
+    async function retryPage(): Promise<void> {
+      self.failedThumbnailIds = []
+      if (self.failure !== null) await loadPage()
     }
 
     return {
-      /** An empty `query` clears the results and only checks the connection. */
-      searchPhotos(query: string): Promise<void> {
-        self.query = collapseWhitespace(query)
+      retryPage,
+      /** An empty `input` clears the results. */
+      searchPhotos(input: string): Promise<void> {
+        self.input = input
+        self.query = collapseWhitespace(input)
         self.photos = []
         self.loadedPageCount = 0
         self.hasNextPage = false
+        self.isOffline = false
         return loadPage()
       },
       async loadNextPage(): Promise<void> {
         if (self.hasNextPage && !self.isLoading && self.failure === null) await loadPage()
       },
-      async retryPage(): Promise<void> {
-        if (self.failure !== null) await loadPage()
+      /** Updates `isOffline`, and retries the page and the thumbnails that failed. */
+      async refreshConnection(): Promise<void> {
+        await Promise.all([checkConnection(), retryPage()])
       },
     }
   })
+
+function convertToFailure(error: unknown): SearchFailure {
+  logError("Searching Unsplash", error)
+  return { kind: error instanceof TimeoutError ? "timeout" : "badResponse" }
+}
 
 export type WallpaperSearchStore = Instance<typeof WallpaperSearchModel>
 

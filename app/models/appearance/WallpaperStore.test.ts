@@ -1,11 +1,19 @@
+import formatV1 from "@dev/samples/formatV1.json"
 import { createPhoto } from "@test/fakes/FakeWallpaperSearch"
 import { captureLoggedErrors } from "@test/support/loggedErrors"
-import { flushPromises, restartStores, startStores } from "@test/support/stores"
+import {
+  createPendingPromise,
+  createTestApp,
+  flushPromises,
+  loadTestApp,
+  restartStores,
+  startStores,
+} from "@test/support/stores"
+import { importUnsplashPhoto, mockPictureLevel, setUnsplashPhoto } from "@test/support/wallpapers"
 
 async function startWithPhoto() {
   const app = await startStores()
-  await app.wallpaperStore.selectUnsplashPhoto(createPhoto("Jane Doe"))
-  await flushPromises()
+  await setUnsplashPhoto(app)
   return app
 }
 
@@ -18,52 +26,98 @@ it("keeps the photographer's credit across a restart", async () => {
   })
 })
 
-it("tracks a download once for a double tap", async () => {
+it("keeps the framing across a restart", async () => {
   const app = await startStores()
-  const photo = createPhoto("Jane Doe")
+  const framing = { centerX: 0.2, centerY: 0.7, zoom: 1.5, dim: 0.3 }
+  await app.wallpaperStore.savePhoto({ ...(await importUnsplashPhoto(app)), framing })
 
-  await Promise.all([photo, photo].map(app.wallpaperStore.selectUnsplashPhoto))
+  const { wallpaperStore } = await restartStores(app)
 
-  expect(app.services.wallpaperSearch.trackedPhotoIds).toEqual(["jane-doe"])
+  expect(wallpaperStore.source.photo.framing).toEqual(framing)
 })
 
-it("removes the file of a replaced wallpaper", async () => {
-  const app = await startWithPhoto()
+it("returns to the last photo after a bundled wallpaper", async () => {
+  const { wallpaperStore } = await startWithPhoto()
+  const expectedSource = wallpaperStore.source
+  wallpaperStore.selectBundledWallpaper("dusk")
 
+  wallpaperStore.selectLastPhoto()
+
+  expect(wallpaperStore.source).toEqual(expectedSource)
+})
+
+it("keeps the last photo's file across a restart with a bundled wallpaper", async () => {
+  const app = await startWithPhoto()
   app.wallpaperStore.selectBundledWallpaper("dusk")
   await flushPromises()
 
-  expect(Object.keys(app.device.files)).toEqual([])
+  const { device, wallpaperStore } = await restartStores(app)
+
+  expect(Object.keys(device.files)).toEqual([wallpaperStore.lastPhoto.path])
+})
+
+it("removes the file of a replaced photo", async () => {
+  const app = await startWithPhoto()
+
+  await setUnsplashPhoto(app, createPhoto("John Roe"))
+
+  expect(Object.keys(app.device.files)).toEqual([app.wallpaperStore.lastPhoto.path])
 })
 
 it("keeps the previous file when the change cannot be written", async () => {
   captureLoggedErrors()
   const app = await startWithPhoto()
+  const previousPath = app.wallpaperStore.lastPhoto.path
   app.updateDevice({ behaviors: { storage: "fail" } })
 
-  app.wallpaperStore.selectBundledWallpaper("dusk")
-  await flushPromises()
+  await expect(setUnsplashPhoto(app, createPhoto("John Roe"))).rejects.toThrow("not written")
 
-  expect(Object.keys(app.device.files)).toHaveLength(1)
+  expect(Object.keys(app.device.files)).toContain(previousPath)
 })
 
-it("keeps the current wallpaper when a download fails", async () => {
-  const app = await startWithPhoto()
-  const expectedSource = app.wallpaperStore.source
-  app.updateDevice({ behaviors: { files: "fail" } })
+describe("a photo that format 1 stored", () => {
+  function createUpgradedApp() {
+    return createTestApp({ ...formatV1, files: { "/wallpapers/photo": "photo" } })
+  }
 
-  await expect(app.wallpaperStore.selectUnsplashPhoto(createPhoto("John Roe"))).rejects.toThrow()
+  it("is measured at the first start", async () => {
+    const app = createUpgradedApp()
+    mockPictureLevel(app, 240)
 
-  expect(app.wallpaperStore.source).toEqual(expectedSource)
-})
+    await loadTestApp(app)
 
-it("does not let a slow download replace a later choice", async () => {
-  const app = await startStores({ behaviors: { files: "hang" } })
-  const download = app.wallpaperStore.selectUnsplashPhoto(createPhoto("Jane Doe"))
-  app.wallpaperStore.selectBundledWallpaper("dusk")
+    expect(app.wallpaperStore.source.photo.measurement.brightnessMap.min[0]).toBe(240)
+  })
 
-  app.updateDevice({ behaviors: {} })
-  await download
+  it("is not measured again at the next start", async () => {
+    const app = createUpgradedApp()
+    mockPictureLevel(app, 240)
+    await loadTestApp(app)
 
-  expect(app.wallpaperStore.source).toEqual({ kind: "bundled", name: "dusk" })
+    const { wallpaperStore } = await restartStores(app)
+
+    expect(wallpaperStore.source).toEqual(app.wallpaperStore.source)
+  })
+
+  it("does not delay the lock while its measurement hangs", async () => {
+    const app = createUpgradedApp()
+    jest.spyOn(app.services.imageReader, "sampleImage").mockImplementation(createPendingPromise)
+
+    void app.rootStore.startup.loadStores()
+    await flushPromises()
+
+    expect(app.rootStore.startup.status).toBe("ready")
+  })
+
+  it("stays the wallpaper when its measurement fails", async () => {
+    captureLoggedErrors()
+    const app = createUpgradedApp()
+    jest
+      .spyOn(app.services.imageReader, "sampleImage")
+      .mockRejectedValue(new Error("out of memory"))
+
+    await loadTestApp(app)
+
+    expect(app.wallpaperStore.source.photo.path).toBe("/wallpapers/photo")
+  })
 })

@@ -1,101 +1,106 @@
 import { getEnv, type Instance, types } from "mobx-state-tree"
 
-import type { BundledWallpaperName, Gradient, WallpaperSource } from "@/config/appearance"
-import type { WallpaperPhoto } from "@/services/wallpaperSearch/WallpaperSearch"
+import type { Gradient } from "@core/wallpaper/gradient"
+import type { Photo } from "@core/wallpaper/photo"
+import type { BundledWallpaperName, WallpaperSource } from "@/config/appearance"
 
-import type { Environment } from "../environment"
 import { removeUnusedFile } from "../persistence/fileCleanup"
-import type { StoredValue } from "../persistence/StoredValue"
-import type { Appearance } from "./appearanceSettings"
+import type { Appearance, AppearanceEnvironment, PhotoDraft } from "./appearanceSettings"
+import { measurePhoto } from "./measurePhoto"
 
-type Download = { photoId: string; progress: number }
-type Dependencies = Environment & { appearanceSettings: StoredValue<Appearance> }
+type Dependencies = AppearanceEnvironment & {
+  /** Called for every choice, so that a photo that is still being imported cannot replace it. */
+  cancelImport(): void
+}
 
-/** Changes the wallpaper and manages its file. An action that rejects keeps the current one. */
+/** Chooses the wallpaper. The last photo and its file stay while another wallpaper is shown. */
 const WallpaperModel = types
   .model("WallpaperStore")
-  .volatile(() => ({
-    download: null as Download | null,
-    unreadablePath: null as string | null,
-  }))
+  .volatile(() => ({ unreadablePath: null as string | null }))
   .views((self) => {
-    const { appearanceSettings } = getEnv<Dependencies>(self)
+    const settings = getEnv<Dependencies>(self).appearanceSettings.value
     return {
+      /** null when there is none, or its file cannot be read. */
+      get lastPhoto(): Photo | null {
+        const path = settings.wallpaperPath
+        if (path === null || path === self.unreadablePath) return null
+        return { path, measurement: settings.photoMeasurement, framing: settings.photoFraming }
+      },
+      get isPhotoSelected(): boolean {
+        return settings.wallpaperType === "gallery" || settings.wallpaperType === "unsplash"
+      },
       get isImageUnreadable(): boolean {
-        return (
-          self.unreadablePath !== null &&
-          self.unreadablePath === appearanceSettings.value.wallpaperPath
-        )
+        return this.isPhotoSelected && this.lastPhoto === null
       },
       get source(): WallpaperSource {
-        const { wallpaperType, wallpaperPath, bundledWallpaper, gradient } =
-          appearanceSettings.value
+        const { wallpaperType, gradient, bundledWallpaper } = settings
         if (wallpaperType === "gradient") return { kind: "gradient", gradient }
-        if (wallpaperPath && !this.isImageUnreadable) return { kind: "image", path: wallpaperPath }
+        if (this.isPhotoSelected && this.lastPhoto) return { kind: "image", photo: this.lastPhoto }
         return { kind: "bundled", name: bundledWallpaper }
       },
     }
   })
   .actions((self) => ({
-    setDownload(download: Download | null): void {
-      self.download = download
-    },
     markImageUnreadable(path: string): void {
       self.unreadablePath = path
     },
   }))
   .actions((self) => {
     const environment = getEnv<Dependencies>(self)
-    const { appearanceSettings, fileStore, pickers, wallpaperSearch } = environment
+    const { appearanceSettings, cancelImport, fileStore } = environment
+    const settings = appearanceSettings.value
 
-    function replaceWallpaper(changes: Partial<Appearance>): void {
-      const previousPath = appearanceSettings.value.wallpaperPath
-      self.setDownload(null)
-      appearanceSettings.updateValue({ wallpaperPath: null, unsplashCredit: null, ...changes })
-      if (previousPath) void removeUnusedFile(environment, previousPath)
+    function applyChoice(changes: Partial<Appearance>): void {
+      cancelImport()
+      appearanceSettings.updateValue(changes)
     }
 
-    /** Resolves with false when the owner cancels the picker. */
-    async function selectGalleryImage(): Promise<boolean> {
-      const temporaryPath = await pickers.pickImage()
-      if (temporaryPath === null) return false
-      const wallpaperPath = await fileStore.importFile(temporaryPath, "wallpapers")
-      replaceWallpaper({ wallpaperType: "gallery", wallpaperPath })
-      return true
+    /** Resolves once the choice is stored. It applies at once, so that a later choice wins. */
+    async function saveChoice(changes: Partial<Appearance>): Promise<void> {
+      if (!appearanceSettings.isLoaded) throw new Error("appearanceSettings has not been loaded")
+      applyChoice(changes)
+      const isWritten = await appearanceSettings.flushValue()
+      if (!isWritten) throw new Error(`wallpaperType "${changes.wallpaperType}" was not written`)
     }
 
-    /** Resolves with false when the owner has chosen another wallpaper in the meantime. */
-    async function selectUnsplashPhoto(photo: WallpaperPhoto): Promise<boolean> {
-      const { id: photoId, photographerName: name, photographerUrl: profileUrl } = photo
-      const isLatestChoice = (): boolean => self.download?.photoId === photoId
-      if (isLatestChoice()) return false
-      self.setDownload({ photoId, progress: 0 })
-      void wallpaperSearch.trackDownload(photo)
-      try {
-        const temporaryPath = await fileStore.downloadFile(photo.imageUrl, (progress) => {
-          if (isLatestChoice()) self.setDownload({ photoId, progress })
-        })
-        const wallpaperPath = await fileStore.importFile(temporaryPath, "wallpapers")
-        if (!isLatestChoice()) {
-          await fileStore.removeFile(wallpaperPath)
-          return false
-        }
-        const unsplashCredit = { name, photoId, profileUrl }
-        replaceWallpaper({ wallpaperType: "unsplash", wallpaperPath, unsplashCredit })
-        return true
-      } finally {
-        if (isLatestChoice()) self.setDownload(null)
-      }
+    async function savePhoto({ path, measurement, framing, credit }: PhotoDraft): Promise<void> {
+      const previousPath = settings.wallpaperPath
+      await saveChoice({
+        wallpaperType: credit ? "unsplash" : "gallery",
+        wallpaperPath: path,
+        photoMeasurement: measurement,
+        photoFraming: framing,
+        unsplashCredit: credit,
+      })
+      if (previousPath !== null) void releasePhoto(previousPath)
+    }
+
+    /** Removes the file at `path`, unless it is the last photo's. It never rejects. */
+    async function releasePhoto(path: string): Promise<void> {
+      if (path !== settings.wallpaperPath) await removeUnusedFile(environment, path)
+    }
+
+    /** Measures a photo that format 1 stored. Until that succeeds, it gets the darkest scrim. */
+    async function measureLastPhoto(): Promise<void> {
+      const path = settings.wallpaperPath
+      if (path === null || settings.photoMeasurement !== null) return
+      if (!(await fileStore.hasFile(path))) return self.markImageUnreadable(path)
+      const photoMeasurement = await measurePhoto(environment, path)
+      if (path === settings.wallpaperPath) appearanceSettings.updateValue({ photoMeasurement })
     }
 
     return {
-      selectGalleryImage,
-      selectUnsplashPhoto,
-      selectBundledWallpaper(bundledWallpaper: BundledWallpaperName): void {
-        replaceWallpaper({ wallpaperType: "default", bundledWallpaper })
+      savePhoto,
+      releasePhoto,
+      measureLastPhoto,
+      saveGradient(gradient: Gradient): Promise<void> {
+        return saveChoice({ wallpaperType: "gradient", gradient })
       },
-      selectGradient(gradient: Gradient): void {
-        replaceWallpaper({ wallpaperType: "gradient", gradient })
+      selectLastPhoto(): void {
+        applyChoice({ wallpaperType: settings.unsplashCredit ? "unsplash" : "gallery" })
+      },
+      selectBundledWallpaper(bundledWallpaper: BundledWallpaperName): void {
+        applyChoice({ wallpaperType: "default", bundledWallpaper })
       },
     }
   })

@@ -1,26 +1,59 @@
+import { useState } from "react"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { Header, Screen } from "@/components/base"
-import { LockThumbnail } from "@/components/lock/LockThumbnail"
-import { Section, SegmentedSection, SwitchRow } from "@/components/settings"
-import { CLOCK_POSITIONS, type ClockSettings, DATE_STYLES } from "@/config/appearance"
+import { LockContentPreview } from "@/components/lock/LockContentPreview"
+import { LockCrop } from "@/components/lock/LockCrop"
+import { ChoiceRow, Section, SwitchRow } from "@/components/settings"
+import { DEFAULT_LEGIBILITY } from "@/components/wallpaper/LegibilityContext"
+import { LockBackdrop } from "@/components/wallpaper/LockBackdrop"
+import { CLOCK_POSITIONS, DATE_STYLES } from "@/config/appearance"
+import type { Appearance } from "@/models/appearance/appearanceSettings"
 import { useRootStore } from "@/models/useRootStore"
+import { spacing } from "@/theme"
+import { useContentSize } from "@/utils/useContentSize"
+
+import { ClockColorPicker } from "./ClockColorPicker"
+import { ClockStylePicker } from "./ClockStylePicker"
 
 export const ClockSettingsScreen = observer(function ClockSettingsScreen() {
   const { t } = useTranslation()
   const { appearanceSettings } = useRootStore().appearance
+  const { lockStore } = useRootStore().lock
+  const { isTall, isLandscape } = useContentSize()
+  const [clockRegion, setClockRegion] = useState(DEFAULT_LEGIBILITY)
   const { clock } = appearanceSettings.value
+  const { top, height } = clockRegion.area
 
-  function updateClock(changes: Partial<ClockSettings>): void {
+  function updateClock(changes: Partial<Appearance["clock"]>): void {
     appearanceSettings.updateValue({ clock: { ...clock, ...changes } })
   }
 
+  function getPositionNote(): string | undefined {
+    if (lockStore.activeMethods.at(0) === "timePin") return t("clock.timePinNote")
+    return clock.position === "center" ? t("clock.keypadNote") : undefined
+  }
+
+  const preview = (
+    <LockCrop
+      height={isTall || isLandscape ? 192 : 144}
+      band={{ top: top - spacing.xs, height: height + 2 * spacing.xs }}
+    >
+      <LockBackdrop onClockRegionChange={setClockRegion}>
+        <LockContentPreview />
+      </LockBackdrop>
+    </LockCrop>
+  )
+
   return (
-    <Screen leading={<LockThumbnail width={136} />} header={<Header title={t("clock.title")} />}>
-      <Section note={t("clock.note")}>
+    <Screen leading={preview} header={<Header title={t("clock.title")} />}>
+      <ClockStylePicker />
+      <ClockColorPicker clockRegion={clockRegion} />
+      <Section title={t("clock.formatLabel")} note={getPositionNote()}>
         <SwitchRow
           label={t("clock.h24")}
+          description={lockStore.activeMethods.includes("timePin") ? t("clock.note") : undefined}
           value={clock.h24}
           onChange={(h24) => updateClock({ h24 })}
         />
@@ -29,21 +62,21 @@ export const ClockSettingsScreen = observer(function ClockSettingsScreen() {
           value={clock.showSeconds}
           onChange={(showSeconds) => updateClock({ showSeconds })}
         />
+        <ChoiceRow
+          label={t("clock.dateStyleLabel")}
+          options={DATE_STYLES}
+          value={clock.dateStyle}
+          getOptionLabel={(dateStyle) => t(`clock.dateStyle.${dateStyle}`)}
+          onSelect={(dateStyle) => updateClock({ dateStyle })}
+        />
+        <ChoiceRow
+          label={t("clock.positionLabel")}
+          options={CLOCK_POSITIONS}
+          value={clock.position}
+          getOptionLabel={(position) => t(`clock.position.${position}`)}
+          onSelect={(position) => updateClock({ position })}
+        />
       </Section>
-      <SegmentedSection
-        label={t("clock.dateStyleLabel")}
-        options={DATE_STYLES}
-        value={clock.dateStyle}
-        getOptionLabel={(dateStyle) => t(`clock.dateStyle.${dateStyle}`)}
-        onSelect={(dateStyle) => updateClock({ dateStyle })}
-      />
-      <SegmentedSection
-        label={t("clock.positionLabel")}
-        options={CLOCK_POSITIONS}
-        value={clock.position}
-        getOptionLabel={(position) => t(`clock.position.${position}`)}
-        onSelect={(position) => updateClock({ position })}
-      />
     </Screen>
   )
 })

@@ -5,8 +5,8 @@ import { GestureCanvas } from "@/components/gesture/GestureCanvas"
 import { LockLayout } from "@/components/lock/LockLayout"
 import { LockPrompt } from "@/components/lock/LockPrompt"
 import { useRejectionFeedback } from "@/components/lock/useRejectionFeedback"
+import { useTrailColor } from "@/components/lock/useTrailColor"
 import { useRootStore } from "@/models/useRootStore"
-import { wallpaperColors } from "@/theme"
 
 import { useLockCanvas } from "./useLockCanvas"
 
@@ -17,14 +17,13 @@ export const GestureEntry = observer(function GestureEntry() {
   const shakeStyle = useRejectionFeedback("gesture", t("lock.wrongGesture"))
   const canvasInput = useLockCanvas()
   const { trailWidth } = appearanceSettings.value
-  // The stored trail may be invisible, so the default one is not shown before it has loaded.
-  const trailColor = appearanceSettings.isLoaded ? appearanceSettings.value.trailColor : null
+  const trailColor = useTrailColor(rejection !== null)
 
   return (
     <GestureCanvas
       {...canvasInput}
       testID="lock-canvas"
-      trailColor={trailColor !== null && rejection ? wallpaperColors.error : trailColor}
+      trailColor={trailColor}
       trailWidth={trailWidth}
       trailStyle={shakeStyle}
     >

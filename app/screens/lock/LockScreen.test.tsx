@@ -8,6 +8,7 @@ import {
   runAndSettle,
   turnScreenOffAndOn,
 } from "@test/support/input"
+import { captureLoggedErrors } from "@test/support/loggedErrors"
 import { MINUTE_MS, START_TIME } from "@test/support/ownerState"
 import { renderApp, renderLockScreen } from "@test/support/renderApp"
 import { failAttempts, startStores } from "@test/support/stores"
@@ -114,11 +115,13 @@ describe("the unlock animation", () => {
 })
 
 it("shows the default wallpaper when the chosen image cannot be read", async () => {
+  captureLoggedErrors()
   await renderLockScreen({
-    appearance: { wallpaperType: "gallery", wallpaperPath: "/wallpapers/missing" },
+    files: { "/wallpapers/corrupt": "photo" },
+    appearance: { wallpaperType: "gallery", wallpaperPath: "/wallpapers/corrupt" },
   })
 
-  await runAndSettle(() => fireEvent(getWallpaper("image"), "error"))
+  await runAndSettle(() => fireEvent(getWallpaper("image"), "error", { nativeEvent: {} }))
 
   expect(getWallpaper("forest")).toBeOnTheScreen()
 })

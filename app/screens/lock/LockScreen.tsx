@@ -8,11 +8,11 @@ import { LockLayout } from "@/components/lock/LockLayout"
 import { LockoutCountdown } from "@/components/lock/LockoutCountdown"
 import { LockPrompt } from "@/components/lock/LockPrompt"
 import { UnlockTransition } from "@/components/lock/UnlockTransition"
-import { Wallpaper } from "@/components/wallpaper/Wallpaper"
+import { LockBackdrop } from "@/components/wallpaper/LockBackdrop"
 import { WallpaperRegion } from "@/components/wallpaper/WallpaperRegion"
 import { useRootStore } from "@/models/useRootStore"
 import { useServices } from "@/services/useServices"
-import { ColorsContext, useColors, wallpaperColors } from "@/theme"
+import { ColorsContext, useColors } from "@/theme"
 
 import { GestureEntry } from "./GestureEntry"
 import { IntruderNoticeCard } from "./IntruderNoticeCard"
@@ -20,7 +20,7 @@ import { KeypadEntry } from "./KeypadEntry"
 
 export const LockScreen = observer(function LockScreen({ lockId }: { lockId: number }) {
   const { t } = useTranslation()
-  const { appearanceSettings, wallpaperStore } = useRootStore().appearance
+  const { appearanceSettings } = useRootStore().appearance
   const { lockStore, unlockStore } = useRootStore().lock
   const { noticeStore } = useRootStore().intruder
   const { lock } = useServices()
@@ -55,31 +55,26 @@ export const LockScreen = observer(function LockScreen({ lockId }: { lockId: num
   }
 
   return (
-    <ColorsContext value={wallpaperColors}>
-      <View
-        testID="lock-screen"
-        onLayout={() => lock.reportContentReady(lockId)}
-        style={styles.screen}
+    <View
+      testID="lock-screen"
+      onLayout={() => lock.reportContentReady(lockId)}
+      style={styles.screen}
+    >
+      <UnlockTransition
+        animation={appearanceSettings.value.animation}
+        isExiting={phase === "dismissing"}
+        onExited={() => sendEvent({ type: "unlockAnimationEnded" })}
       >
-        <UnlockTransition
-          animation={appearanceSettings.value.animation}
-          isExiting={phase === "dismissing"}
-          onExited={() => sendEvent({ type: "unlockAnimationEnded" })}
-        >
-          <Wallpaper
-            source={wallpaperStore.source}
-            hasPanel={method !== "gesture" || lockout !== null}
-          />
-          {(phase === "notice" || lockout !== null) && <View style={styles.dimmer} />}
+        <LockBackdrop>
           <LockHintProvider>{renderContent()}</LockHintProvider>
-        </UnlockTransition>
-      </View>
-    </ColorsContext>
+        </LockBackdrop>
+      </UnlockTransition>
+    </View>
   )
 })
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, overflow: "hidden", backgroundColor: wallpaperColors.background },
+  // Only LockBackdrop is opaque, so that the unlock animation uncovers the app behind the lock.
+  screen: { flex: 1, overflow: "hidden" },
   countdown: { alignSelf: "center" },
-  dimmer: { position: "absolute", inset: 0, backgroundColor: wallpaperColors.card },
 })

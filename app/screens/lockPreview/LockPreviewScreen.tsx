@@ -1,23 +1,29 @@
-import { useState } from "react"
-import { StatusBar } from "react-native"
+import { useLayoutEffect, useState } from "react"
+import { Pressable, StyleSheet } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import { LockFooter } from "@/components/lock/LockFooter"
+import { CloseButton } from "@/components/lock/CloseButton"
 import { LockPreview } from "@/components/lock/LockPreview"
 import { UnlockTransition } from "@/components/lock/UnlockTransition"
 import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
 
-/** Closing the preview plays the unlock sound and animation. */
+/** A tap anywhere closes the preview, with the unlock sound and animation. */
 export const LockPreviewScreen = observer(function LockPreviewScreen({
   navigation,
 }: ScreenProps<"LockPreview">) {
   const { t } = useTranslation()
   const { appearanceSettings, soundStore } = useRootStore().appearance
+  const { orientationLock } = useRootStore().lock.lockSettings.value
   const [isExiting, setIsExiting] = useState(false)
 
+  useLayoutEffect(() => {
+    if (orientationLock) navigation.setOptions({ orientation: "portrait_up" })
+  }, [navigation, orientationLock])
+
   function closePreview(): void {
+    if (isExiting) return
     void soundStore.playEventSound("unlock")
     setIsExiting(true)
   }
@@ -28,15 +34,15 @@ export const LockPreviewScreen = observer(function LockPreviewScreen({
       isExiting={isExiting}
       onExited={navigation.goBack}
     >
-      <StatusBar barStyle="light-content" />
-      <LockPreview
-        footer={
-          <LockFooter
-            link={{ label: t("appearance.closePreview"), onPress: closePreview }}
-            onOpenShortcut={closePreview}
-          />
-        }
-      />
+      <LockPreview>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={closePreview}
+          style={StyleSheet.absoluteFill}
+        />
+        <CloseButton label={t("appearance.closePreview")} onPress={closePreview} />
+      </LockPreview>
     </UnlockTransition>
   )
 })

@@ -3,7 +3,7 @@ import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { Icon, SwitchIndicator, Text, Touchable } from "@/components/base"
-import { Wallpaper } from "@/components/wallpaper/Wallpaper"
+import { DimmedWallpaper } from "@/components/wallpaper/DimmedWallpaper"
 import type { Verdict } from "@/models/lock/ProtectionStore"
 import { useRootStore } from "@/models/useRootStore"
 import { ColorsContext, maxFontScales, radius, spacing, wallpaperColors } from "@/theme"
@@ -31,7 +31,7 @@ export const StatusCard = observer(function StatusCard() {
   return (
     <ColorsContext value={wallpaperColors}>
       <View style={styles.card}>
-        <Wallpaper source={{ kind: "bundled", name: wallpaper }} hasPanel />
+        <DimmedWallpaper name={wallpaper} />
         <View style={styles.outline} />
         <View style={styles.row}>
           <Icon name={icon} size={28} weight="fill" />

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Button, Text } from "@/components/base"
 import { Flourish } from "@/components/gesture/Flourish"
 import { StorageBanners } from "@/components/storage/StorageBanners"
-import { Dunes } from "@/components/wallpaper/Dunes"
+import { BundledWallpaper } from "@/components/wallpaper/BundledWallpaper"
 import type { ScreenProps } from "@/navigators/routes"
 import { SETUP_PERMISSIONS } from "@/services/permissions/PermissionService"
 import { ColorsContext, maxFontScales, spacing, wallpaperColors } from "@/theme"
@@ -22,7 +22,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode
   return (
     <ColorsContext value={wallpaperColors}>
       {isFocused && <StatusBar barStyle="light-content" />}
-      <Dunes name="forest" />
+      <BundledWallpaper name="forest" />
       <ScrollView
         style={[styles.screen, { top, right, bottom, left }]}
         contentContainerStyle={[styles.content, isLandscape && styles.landscapeContent]}

@@ -1,6 +1,5 @@
 import { screen } from "@testing-library/react-native"
 
-import { createFile } from "@dev/standIns/fileStore"
 import {
   drawShape,
   openTab,
@@ -8,7 +7,9 @@ import {
   pressControl,
   turnScreenOffAndOn,
 } from "@test/support/input"
+import { captureLoggedErrors } from "@test/support/loggedErrors"
 import { renderHome } from "@test/support/renderApp"
+import { mockAudioFile } from "@test/support/sounds"
 
 async function openErrorSounds() {
   const app = await renderHome()
@@ -17,10 +18,7 @@ async function openErrorSounds() {
 }
 
 function chooseFile(app, sizeBytes: number) {
-  const copyToCache = async () => createFile(app.device, "audio")
-  jest
-    .spyOn(app.services.pickers, "pickAudio")
-    .mockResolvedValue({ name: "bell.mp3", sizeBytes, copyToCache })
+  mockAudioFile(app, { sizeBytes })
   return pressButtons("Choose a file")
 }
 
@@ -60,10 +58,47 @@ it("says why a large file is refused", async () => {
 })
 
 it("says why an undecodable file is refused", async () => {
+  captureLoggedErrors()
   const app = await openErrorSounds()
   jest.spyOn(app.services.soundPlayer, "playSound").mockRejectedValue(new Error("decoding failed"))
 
   await chooseFile(app, 1_000)
 
   expect(screen.getByText(/^That file can’t be played/)).toBeOnTheScreen()
+})
+
+it.each(["None", "Buzz"])("clears a refusal when %s is chosen", async (optionName) => {
+  const app = await openErrorSounds()
+  await chooseFile(app, 25_000_000)
+
+  await pressControl("radio", optionName)
+
+  expect(screen.queryByText(/^That file is over/)).not.toBeOnTheScreen()
+})
+
+it("does not carry a refusal to another event's screen", async () => {
+  const app = await openErrorSounds()
+  await chooseFile(app, 25_000_000)
+
+  await pressButtons("Back", "Lock sound")
+
+  expect(screen.queryByText(/^That file is over/)).not.toBeOnTheScreen()
+})
+
+it("removes an imported file from the list", async () => {
+  const app = await openErrorSounds()
+  await chooseFile(app, 1_000)
+
+  await pressButtons("Remove bell.mp3")
+
+  expect(screen.queryByRole("radio", { name: "bell.mp3" })).not.toBeOnTheScreen()
+})
+
+it("returns to the default when the chosen file is removed", async () => {
+  const app = await openErrorSounds()
+  await chooseFile(app, 1_000)
+
+  await pressButtons("Remove bell.mp3")
+
+  expect(screen.getByRole("radio", { name: "Knock" })).toBeChecked()
 })

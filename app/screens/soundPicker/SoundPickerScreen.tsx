@@ -1,16 +1,13 @@
-import { useEffect, useState } from "react"
+import { useEffect } from "react"
 import { StyleSheet, View } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { Banner, Header, IconButton, Screen } from "@/components/base"
 import { LinkRow, RadioRow, Section } from "@/components/settings"
-import type { SoundImportError } from "@/models/appearance/SoundStore"
 import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
-import { useServices } from "@/services/useServices"
 import { spacing } from "@/theme"
-import { useAsyncAction } from "@/utils/useAsyncAction"
 
 import { getSoundOptions } from "./soundOptions"
 
@@ -18,27 +15,12 @@ export const SoundPickerScreen = observer(function SoundPickerScreen({
   route,
 }: ScreenProps<"SoundPicker">) {
   const { t } = useTranslation()
-  const { appearanceSettings, soundStore } = useRootStore().appearance
-  const { soundPlayer } = useServices()
-  const [error, setError] = useState<SoundImportError | null>(null)
+  const { appearanceSettings, soundPickerStore } = useRootStore().appearance
+  const { error, importPhase } = soundPickerStore
   const { event } = route.params
+  const importedPath = appearanceSettings.value.soundFiles[event]?.path
 
-  useEffect(() => () => soundPlayer.stopSound(), [soundPlayer])
-
-  async function previewSound(source: string): Promise<void> {
-    setError((await soundStore.playSound(source)) ? null : "unplayable")
-  }
-
-  function selectSound(source: string | null): void {
-    soundStore.selectSound(event, source)
-    if (source === null) soundPlayer.stopSound()
-    else void previewSound(source)
-  }
-
-  const [importFile, isImporting] = useAsyncAction(async () => {
-    const result = await soundStore.importSoundFile(event)
-    setError(result === "imported" || result === "cancelled" ? null : result)
-  })
+  useEffect(() => () => soundPickerStore.resetPicker(), [soundPickerStore])
 
   return (
     <Screen
@@ -49,14 +31,26 @@ export const SoundPickerScreen = observer(function SoundPickerScreen({
         {getSoundOptions(appearanceSettings.value, event).map(({ name, source, isSelected }) => (
           <View key={source} style={styles.option}>
             <View style={styles.radio}>
-              <RadioRow label={name} isSelected={isSelected} onPress={() => selectSound(source)} />
+              <RadioRow
+                label={name}
+                isSelected={isSelected}
+                onPress={() => soundPickerStore.selectSound(event, source)}
+              />
             </View>
+            {source === importedPath && (
+              <IconButton
+                icon="trash"
+                color="textSecondary"
+                label={t("sounds.remove", { name })}
+                onPress={() => soundPickerStore.removeSoundFile(event)}
+              />
+            )}
             {source !== null && (
               <IconButton
                 icon="play"
                 color="primary"
                 label={t("sounds.play", { name })}
-                onPress={() => previewSound(source)}
+                onPress={() => soundPickerStore.previewSound(source)}
               />
             )}
           </View>
@@ -66,8 +60,8 @@ export const SoundPickerScreen = observer(function SoundPickerScreen({
         <LinkRow
           icon="fileAudio"
           label={t("sounds.chooseFile")}
-          isBusy={isImporting}
-          onPress={importFile}
+          isBusy={importPhase !== "idle"}
+          onPress={() => soundPickerStore.importSoundFile(event)}
         />
       </Section>
     </Screen>

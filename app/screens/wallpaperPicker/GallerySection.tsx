@@ -1,58 +1,40 @@
-import { Image, StyleSheet, View } from "react-native"
 import { observer } from "mobx-react-lite"
-import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import { Grid, Icon, showToast, Spinner, Text, Touchable } from "@/components/base"
-import { Dunes } from "@/components/wallpaper/Dunes"
+import { Grid, Icon, Spinner, Touchable } from "@/components/base"
+import { BundledWallpaper } from "@/components/wallpaper/BundledWallpaper"
 import { BUNDLED_WALLPAPER_NAMES } from "@/config/appearance"
 import { useRootStore } from "@/models/useRootStore"
-import { useServices } from "@/services/useServices"
-import { maxFontScales, spacing, useColors } from "@/theme"
-import { useAsyncAction } from "@/utils/useAsyncAction"
+import { useColors } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 
-import { WallpaperTile } from "./WallpaperTile"
+import { LastPhotoTile } from "./LastPhotoTile"
+import { TileCaption } from "./TileCaption"
+import { usePhotoImport } from "./usePhotoImport"
+import { TILE_SIZE, WallpaperTile } from "./WallpaperTile"
 
 export const GallerySection = observer(function GallerySection() {
   const { t } = useTranslation()
-  const { wallpaperStore } = useRootStore().appearance
-  const { fileStore } = useServices()
+  const { photoImportStore, wallpaperStore } = useRootStore().appearance
+  const { chooseGalleryPhoto } = usePhotoImport()
   const colors = useColors()
   const { isLandscape } = useContentSize()
-  const { source } = wallpaperStore
-
-  const [pickPhoto, isPicking] = useAsyncAction(async () => {
-    try {
-      if (await wallpaperStore.selectGalleryImage()) showToast("success", t("wallpaper.applied"))
-    } catch {
-      showToast("error", t("wallpaper.importFailed"))
-    }
-  })
+  const { lastPhoto, source } = wallpaperStore
+  const isImporting = photoImportStore.activeImport?.photoId === null
 
   return (
     <Grid columnCount={isLandscape ? 6 : 3}>
-      <Touchable aria-busy={isPicking} onPress={() => pickPhoto()}>
+      <Touchable aria-busy={isImporting} onPress={chooseGalleryPhoto}>
         <WallpaperTile color={colors.primaryTint}>
-          {isPicking ? (
+          {isImporting ? (
             <Spinner />
           ) : (
             <Icon name="images" size={36} color="primary" weight="duotone" />
           )}
         </WallpaperTile>
-        <Caption text={t("wallpaper.choosePhoto")} />
+        <TileCaption text={t("wallpaper.choosePhoto")} />
       </Touchable>
-      {source.kind === "image" && (
-        <View>
-          <WallpaperTile isSelected>
-            <Image
-              source={{ uri: fileStore.getUri(source.path) }}
-              style={StyleSheet.absoluteFill}
-            />
-          </WallpaperTile>
-          <Caption text={t("wallpaper.currentPhoto")} />
-        </View>
-      )}
+      {lastPhoto && <LastPhotoTile photo={lastPhoto} />}
       {BUNDLED_WALLPAPER_NAMES.map((name) => {
         const isSelected = source.kind === "bundled" && source.name === name
         return (
@@ -63,29 +45,12 @@ export const GallerySection = observer(function GallerySection() {
             onPress={() => wallpaperStore.selectBundledWallpaper(name)}
           >
             <WallpaperTile isSelected={isSelected}>
-              <Dunes name={name} />
+              <BundledWallpaper name={name} size={TILE_SIZE} />
             </WallpaperTile>
-            <Caption text={t(`wallpaper.bundled.${name}`)} />
+            <TileCaption text={t(`wallpaper.bundled.${name}`)} />
           </Touchable>
         )
       })}
     </Grid>
   )
-})
-
-function Caption({ text }: { text: string }): ReactNode {
-  return (
-    <Text
-      variant="secondary"
-      isCentered
-      maxFontSizeMultiplier={maxFontScales.medium}
-      style={styles.caption}
-    >
-      {text}
-    </Text>
-  )
-}
-
-const styles = StyleSheet.create({
-  caption: { marginTop: spacing.xxs },
 })

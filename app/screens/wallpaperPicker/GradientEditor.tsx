@@ -1,14 +1,14 @@
 import { type ReactNode, useState } from "react"
-import { StyleSheet, View } from "react-native"
+import { View } from "react-native"
 import { useTranslation } from "react-i18next"
 
-import { Text } from "@/components/base"
+import { type Gradient, MAX_GRADIENT_ANGLE } from "@core/wallpaper/gradient"
+import { Grid, Text } from "@/components/base"
 import { ColorDot } from "@/components/color/ColorDot"
 import { ColorSheet } from "@/components/color/ColorSheet"
 import { Swatch } from "@/components/color/Swatch"
 import { Row, Section, SliderRow } from "@/components/settings"
 import { GradientFill } from "@/components/wallpaper/GradientFill"
-import { type Gradient, MAX_GRADIENT_ANGLE } from "@/config/appearance"
 import { GRADIENT_PRESETS } from "@/theme/wallpapers"
 
 const COLOR_STOPS = ["from", "to"] as const
@@ -21,17 +21,19 @@ export function GradientEditor({ gradient, onChange }: GradientEditorProps): Rea
 
   return (
     <>
-      <View role="radiogroup" aria-label={t("wallpaper.presets")} style={styles.presets}>
-        {GRADIENT_PRESETS.map(({ name, gradient: preset }) => (
-          <Swatch
-            key={name}
-            label={t(`wallpaper.preset.${name}`)}
-            isSelected={preset.from === gradient.from && preset.to === gradient.to}
-            onPress={() => onChange({ ...preset, angle: gradient.angle })}
-          >
-            <GradientFill gradient={preset} />
-          </Swatch>
-        ))}
+      <View role="radiogroup" aria-label={t("wallpaper.presets")}>
+        <Grid columnCount={5}>
+          {GRADIENT_PRESETS.map(({ name, gradient: preset }) => (
+            <Swatch
+              key={name}
+              label={t(`wallpaper.preset.${name}`)}
+              isSelected={preset.from === gradient.from && preset.to === gradient.to}
+              onPress={() => onChange({ ...preset, angle: gradient.angle })}
+            >
+              <GradientFill gradient={preset} />
+            </Swatch>
+          ))}
+        </Grid>
       </View>
       <Section>
         {COLOR_STOPS.map((stop) => (
@@ -67,7 +69,3 @@ export function GradientEditor({ gradient, onChange }: GradientEditorProps): Rea
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  presets: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
-})

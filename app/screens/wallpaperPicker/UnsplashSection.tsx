@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from "react"
+import { type ReactNode, useEffect } from "react"
 import { Keyboard, ScrollView, StyleSheet } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
@@ -15,18 +15,18 @@ export const UnsplashSection = observer(function UnsplashSection() {
   const { t } = useTranslation()
   const { wallpaperSearchStore } = useRootStore().appearance
   const { network } = useServices()
-  const { query, photos, isLoading, failure, searchPhotos, retryPage } = wallpaperSearchStore
-  const [input, setInput] = useState("")
+  const { input, query, photos, isLoading, isOffline, refreshConnection } = wallpaperSearchStore
+  const failure = isOffline ? "offline" : wallpaperSearchStore.failure
+  const hasGrid = !isOffline && (photos.length > 0 || (isLoading && query !== ""))
 
   useEffect(() => {
-    void wallpaperSearchStore.searchPhotos("")
-    return network.addReconnectListener(wallpaperSearchStore.retryPage)
-  }, [network, wallpaperSearchStore])
+    void refreshConnection()
+    return network.addReconnectListener(refreshConnection)
+  }, [network, refreshConnection])
 
   function submitQuery(nextQuery: string): void {
     Keyboard.dismiss()
-    setInput(nextQuery)
-    void searchPhotos(nextQuery)
+    void wallpaperSearchStore.searchPhotos(nextQuery)
   }
 
   function renderPlaceholder(): ReactNode {
@@ -36,7 +36,9 @@ export const UnsplashSection = observer(function UnsplashSection() {
           illustration={{ icon: "wifiSlash" }}
           title={t("unsplash.offline")}
           message={failure === "offline" ? undefined : t(`unsplash.cause.${failure}`)}
-          action={<Button variant="outlined" label={t("common.tryAgain")} onPress={retryPage} />}
+          action={
+            <Button variant="outlined" label={t("common.tryAgain")} onPress={refreshConnection} />
+          }
         />
       )
     }
@@ -62,10 +64,10 @@ export const UnsplashSection = observer(function UnsplashSection() {
       <SearchField
         label={t("unsplash.search")}
         value={input}
-        onChangeText={setInput}
+        onChangeText={wallpaperSearchStore.setInput}
         onSearch={submitQuery}
       />
-      {photos.length > 0 || (isLoading && query !== "") ? (
+      {hasGrid ? (
         <PhotoGrid />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.placeholder}>

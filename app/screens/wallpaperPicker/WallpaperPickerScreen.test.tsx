@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native"
 
+import { createFile } from "@dev/standIns/fileStore"
 import {
   changeDevice,
   fillField,
@@ -8,8 +9,10 @@ import {
   pressControl,
   runAndSettle,
 } from "@test/support/input"
+import { captureLoggedErrors } from "@test/support/loggedErrors"
 import type { OwnerOptions } from "@test/support/ownerState"
 import { renderHome } from "@test/support/renderApp"
+import { mockGalleryPhoto } from "@test/support/wallpapers"
 
 async function openSource(name: string, options?: OwnerOptions) {
   const app = await renderHome(options)
@@ -27,6 +30,7 @@ it("sets a bundled wallpaper", async () => {
 })
 
 it("reports a gallery photo that cannot be read", async () => {
+  captureLoggedErrors()
   const app = await openSource("Gallery")
   jest.spyOn(app.services.pickers, "pickImage").mockRejectedValue(new Error("decoding failed"))
 
@@ -49,6 +53,30 @@ it("sets an edited gradient", async () => {
     kind: "gradient",
     gradient: { from: "#050F2B", to: "#FFFFFF", angle: 45 },
   })
+})
+
+it.each(["Gradient", "Gallery", "Unsplash"])(
+  "asks before Back from %s discards an edited gradient",
+  async (sectionName) => {
+    await openSource("Gradient")
+    await pressControl("radio", "Tide")
+    await pressControl("radio", sectionName)
+
+    await pressButtons("Back")
+
+    expect(screen.getByText("Discard changes?")).toBeOnTheScreen()
+  }
+)
+
+it("offers the last photo after a bundled wallpaper is tried", async () => {
+  const app = await openSource("Gallery")
+  mockGalleryPhoto(app)
+  await pressButtons("Your photos", "Set wallpaper")
+  await pressControl("radio", "Aurora")
+
+  await pressControl("radio", "Last photo")
+
+  expect(app.wallpaperStore.source.kind).toBe("image")
 })
 
 describe("Unsplash", () => {
@@ -84,12 +112,95 @@ describe("Unsplash", () => {
     expect(screen.getByText("Try a topic")).toBeOnTheScreen()
   })
 
+  async function visitGallery() {
+    await pressControl("radio", "Gallery")
+    await pressControl("radio", "Unsplash")
+  }
+
+  it("keeps the results after a visit to another section", async () => {
+    await openSource("Unsplash")
+    await pressButtons("Mountains")
+
+    await visitGallery()
+
+    expect(screen.getByRole("radio", { name: "Photo by Jane Doe" })).toBeOnTheScreen()
+  })
+
+  it("keeps typed text after a visit to another section", async () => {
+    await openSource("Unsplash")
+    fillField("Search photos", "northern li")
+
+    await visitGallery()
+
+    expect(screen.getByLabelText("Search photos")).toHaveDisplayValue("northern li")
+  })
+
+  it("shows the offline message in place of earlier results", async () => {
+    const app = await openSource("Unsplash")
+    await pressButtons("Mountains")
+    await changeDevice(app, { isAirplaneMode: true })
+
+    await visitGallery()
+
+    expect(screen.getByText("Offline – choose from gallery or gradients.")).toBeOnTheScreen()
+  })
+
+  it("requests a failed thumbnail again after reconnecting", async () => {
+    captureLoggedErrors()
+    const app = await openSource("Unsplash")
+    await pressButtons("Mountains")
+    await changeDevice(app, { isAirplaneMode: true })
+    const failedThumbnail = screen.getByTestId("thumbnail-jane-doe")
+    fireEvent(failedThumbnail, "error", { nativeEvent: { error: "Unable to resolve host" } })
+
+    await changeDevice(app, { isAirplaneMode: false })
+
+    const isRemounted = screen.getByTestId("thumbnail-jane-doe") !== failedThumbnail
+    expect(isRemounted).toBe(true)
+  })
+
+  describe("a download that answers with HTML", () => {
+    async function downloadHtml() {
+      captureLoggedErrors()
+      const app = await openSource("Unsplash")
+      jest
+        .spyOn(app.services.fileStore, "downloadFile")
+        .mockResolvedValue(createFile(app.device, "data:text/html,<h1>Sign in to Wi-Fi</h1>"))
+      await pressButtons("Mountains")
+      await pressControl("radio", "Photo by Jane Doe")
+      return app
+    }
+
+    it("is reported", async () => {
+      await downloadHtml()
+
+      expect(screen.getByText(/^That photo couldn’t be downloaded/)).toBeOnTheScreen()
+    })
+
+    it("leaves the wallpaper unchanged", async () => {
+      const app = await downloadHtml()
+
+      expect(app.wallpaperStore.source).toEqual({ kind: "bundled", name: "forest" })
+    })
+  })
+
+  it("does not open the framing step after the owner has left", async () => {
+    const app = await openSource("Unsplash", { behaviors: { files: "hang" } })
+    await pressButtons("Mountains")
+    await pressControl("radio", "Photo by Jane Doe")
+    await pressButtons("Back")
+
+    await changeDevice(app, { behaviors: {} })
+
+    expect(screen.queryByText("Drag and pinch to frame")).not.toBeOnTheScreen()
+  })
+
   it("credits the chosen photo on the Appearance tab", async () => {
     await openSource("Unsplash")
     await pressButtons("Mountains")
 
     await pressControl("radio", "Photo by Jane Doe")
-    await pressButtons("Back")
+    await pressButtons("Set wallpaper", "Back")
 
     expect(screen.getByRole("link", { name: "Photo by Jane Doe" })).toBeOnTheScreen()
   })

@@ -1,11 +1,12 @@
-import { useState } from "react"
+import { useEffect, useState } from "react"
 import { StyleSheet, View } from "react-native"
 import { compareShallow } from "mobx"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import { Button, Header, Screen, SegmentedControl, showToast } from "@/components/base"
+import { Button, Header, Screen, SegmentedControl } from "@/components/base"
 import { LockThumbnail } from "@/components/lock/LockThumbnail"
+import { useSaveAction } from "@/components/storage/useSaveAction"
 import { useRootStore } from "@/models/useRootStore"
 import { useDiscardGuard } from "@/navigators/useDiscardGuard"
 import { spacing } from "@/theme"
@@ -19,20 +20,23 @@ const TABS = ["gallery", "gradient", "unsplash"] as const
 
 export const WallpaperPickerScreen = observer(function WallpaperPickerScreen() {
   const { t } = useTranslation()
-  const { appearanceSettings, wallpaperStore } = useRootStore().appearance
+  const { appearanceSettings, photoImportStore, wallpaperStore } = useRootStore().appearance
   const { isLandscape, isTall } = useContentSize()
   const [selectedTab, setSelectedTab] = useState<(typeof TABS)[number]>(
     appearanceSettings.value.wallpaperType === "gradient" ? "gradient" : "gallery"
   )
   const [gradient, setGradient] = useState(appearanceSettings.value.gradient)
-  const isGradientEdited =
-    selectedTab === "gradient" && !compareShallow(gradient, appearanceSettings.value.gradient)
-  const { discardSheet } = useDiscardGuard(isGradientEdited)
+  const { discardSheet } = useDiscardGuard(
+    !compareShallow(gradient, appearanceSettings.value.gradient)
+  )
 
-  function applyGradient(): void {
-    wallpaperStore.selectGradient(gradient)
-    showToast("success", t("wallpaper.applied"))
-  }
+  // Otherwise a slow import would open the framing step over another screen.
+  useEffect(() => photoImportStore.cancelImport, [photoImportStore])
+
+  const [saveGradient, isSaving] = useSaveAction({
+    save: () => wallpaperStore.saveGradient(gradient),
+    successMessage: t("wallpaper.applied"),
+  })
 
   const tabControl = (
     <SegmentedControl
@@ -56,12 +60,12 @@ export const WallpaperPickerScreen = observer(function WallpaperPickerScreen() {
       }
       leading={
         selectedTab === "gradient" && (
-          <LockThumbnail width={isTall ? 136 : 100} wallpaper={{ kind: "gradient", gradient }} />
+          <LockThumbnail height={isTall ? 248 : 168} wallpaper={{ kind: "gradient", gradient }} />
         )
       }
       footer={
         selectedTab === "gradient" && (
-          <Button label={t("wallpaper.apply")} onPress={applyGradient} />
+          <Button label={t("wallpaper.apply")} isBusy={isSaving} onPress={saveGradient} />
         )
       }
       isScrollable={selectedTab !== "unsplash"}

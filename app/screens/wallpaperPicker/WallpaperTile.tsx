@@ -4,6 +4,9 @@ import type { ReactNode } from "react"
 import { Icon } from "@/components/base"
 import { createThemedStyles, radius, spacing } from "@/theme"
 
+/** The proportions of a tile. */
+export const TILE_SIZE = { width: 9, height: 16 }
+
 type WallpaperTileProps = { isSelected?: boolean; color?: string | null; children?: ReactNode }
 
 /** A frame in the shape of a phone's screen, with a tick when it is the current wallpaper. */
@@ -29,7 +32,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: "center",
     overflow: "hidden",
     width: "100%",
-    aspectRatio: 0.62,
+    aspectRatio: TILE_SIZE.width / TILE_SIZE.height,
     borderRadius: radius.card,
     backgroundColor: colors.controlBackground,
   },

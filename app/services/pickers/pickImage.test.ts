@@ -37,12 +37,23 @@ it("requests the image with no conversion by the picker", async () => {
   })
 })
 
-it("scales the image down to cover the screen's physical pixels", async () => {
+it("scales the image down to cover the screen's physical pixels in both orientations", async () => {
   await pickImage()
 
   const resizerArguments = ImageResizer.createResizedImage.mock.lastCall
-  expect(resizerArguments.slice(0, 4)).toEqual([PICKED_URI, 1080, 2400, "JPEG"])
+  expect(resizerArguments.slice(0, 4)).toEqual([PICKED_URI, 2400, 2400, "JPEG"])
   expect(resizerArguments.at(-1)).toEqual({ mode: "cover", onlyScaleDown: true })
+})
+
+it("keeps a panorama within 32 MB of decoded pixels", async () => {
+  launchImageLibrary.mockResolvedValue({
+    assets: [{ uri: PICKED_URI, width: 16_000, height: 4000 }],
+  })
+
+  await pickImage()
+
+  const height = ImageResizer.createResizedImage.mock.lastCall[2]
+  expect(height * (4 * height) * 4).toBeLessThanOrEqual(32_000_000)
 })
 
 it("leaves only the returned file", async () => {

@@ -1,10 +1,9 @@
-import { Dimensions } from "react-native"
 import ImageResizer from "@bam.tech/react-native-image-resizer"
 import { type Asset, launchImageLibrary } from "react-native-image-picker"
 
+import { computePhotoSize } from "@core/wallpaper/photoSize"
 import { removeCacheFiles } from "@/services/fileStore/fileRemoval"
-
-import { computeCoverSize } from "./computeCoverSize"
+import { getScreenPixelSize } from "@/utils/getScreenPixelSize"
 
 const JPEG_QUALITY = 90
 
@@ -32,14 +31,17 @@ async function scaleToScreen({ uri, width = 0, height = 0 }: Asset): Promise<str
   if (!uri || width <= 0 || height <= 0) {
     throw new Error(`The image at uri ${uri} cannot be decoded: width ${width}, height ${height}`)
   }
-  const screen = Dimensions.get("screen")
-  const screenSize = { width: screen.width * screen.scale, height: screen.height * screen.scale }
-  const coverSize = computeCoverSize(screenSize, width / height)
+  const screen = getScreenPixelSize()
+  // Covering a square keeps the photo sharp in landscape too, and leaves room to zoom in.
+  const sideLength = Math.max(screen.width, screen.height)
+  const size = computePhotoSize({ width, height }, { width: sideLength, height: sideLength })
+  // The target is a square, so that it holds whichever way the EXIF orientation turns the photo.
+  const shortSideLength = Math.min(size.width, size.height)
 
   const { path } = await ImageResizer.createResizedImage(
     uri,
-    coverSize.width,
-    coverSize.height,
+    shortSideLength,
+    shortSideLength,
     "JPEG",
     JPEG_QUALITY,
     0, // rotation

@@ -1,7 +1,11 @@
+import type { Size } from "@core/wallpaper/geometry"
+
 export type WallpaperPhoto = {
   id: string
   thumbnailUrl: string
   imageUrl: string
+  /** The size of the original in pixels. */
+  size: Size | null
   /** The dominant colour as hex, shown while the thumbnail loads. */
   color: string | null
   photographerName: string
@@ -20,6 +24,6 @@ export type SearchResult =
 export interface WallpaperSearch {
   /** `page` starts at 1. */
   searchPhotos(query: string, page: number): Promise<SearchResult>
-  /** Reports a chosen photo to the provider, as its guidelines require. It never rejects. */
+  /** Reports a chosen photo to the provider, as its guidelines require. */
   trackDownload(photo: WallpaperPhoto): Promise<void>
 }

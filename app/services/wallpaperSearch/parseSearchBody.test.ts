@@ -18,6 +18,7 @@ it("parses a record that has only the required fields", () => {
       id: "abc123",
       thumbnailUrl: MINIMAL_RECORD.urls.regular,
       imageUrl: MINIMAL_RECORD.urls.regular,
+      size: null,
       color: null,
       photographerName: "Jane Doe",
       photographerUrl: "https://unsplash.com/?utm_source=paraph&utm_medium=referral",
@@ -29,12 +30,15 @@ it("parses a record that has only the required fields", () => {
 it("parses the optional fields", () => {
   const [photo] = parseRecords({
     ...MINIMAL_RECORD,
+    width: 6000,
+    height: 4000,
     color: "#0C2640",
     urls: { ...MINIMAL_RECORD.urls, small: "https://images.unsplash.com/photo?w=400" },
     links: { download_location: "https://api.unsplash.com/photos/abc123/download?ixid=1" },
   })
 
   expect(photo).toMatchObject({
+    size: { width: 6000, height: 4000 },
     color: "#0C2640",
     thumbnailUrl: "https://images.unsplash.com/photo?w=400",
     downloadLocation: "https://api.unsplash.com/photos/abc123/download?ixid=1",
@@ -48,6 +52,12 @@ it.each([
   const [photo] = parseRecords({ ...MINIMAL_RECORD, user: { name: "Jane", links: { html } } })
 
   expect(photo.photographerUrl).toBe(`${html}${separator}utm_source=paraph&utm_medium=referral`)
+})
+
+it("keeps a record whose optional fields are invalid", () => {
+  const record = { ...MINIMAL_RECORD, width: "wide", height: 0, color: "teal", links: 7 }
+
+  expect(parseRecords(record)).toEqual(parseRecords(MINIMAL_RECORD))
 })
 
 it("parses an empty result", () => {

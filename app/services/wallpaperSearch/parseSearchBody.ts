@@ -1,43 +1,54 @@
+import { z } from "zod"
+
 import { addReferralParameters, UNSPLASH_HOME_URL } from "./unsplashLinks"
 import type { SearchResult, WallpaperPhoto } from "./WallpaperSearch"
 
-const HTTP_URL_PATTERN = /^https?:\/\/\S+$/
-const HEX_COLOR_PATTERN = /^#[0-9a-f]{6}$/i
+const HttpUrlSchema = z.string().regex(/^https?:\/\/\S+$/)
+const PixelCountSchema = z.int().positive().nullable().catch(null)
+
+/** Requires only `id`, `urls.regular` and `user.name`. Any other field is null when invalid. */
+const PhotoSchema = z.object({
+  id: z.string(),
+  width: PixelCountSchema,
+  height: PixelCountSchema,
+  color: z
+    .string()
+    .regex(/^#[0-9a-f]{6}$/i)
+    .nullable()
+    .catch(null),
+  urls: z.object({ regular: HttpUrlSchema, small: HttpUrlSchema.nullable().catch(null) }),
+  links: z.object({ download_location: HttpUrlSchema }).nullable().catch(null),
+  user: z.object({
+    name: z.string(),
+    links: z.object({ html: HttpUrlSchema }).nullable().catch(null),
+  }),
+})
+
+const SearchBodySchema = z.object({
+  results: z.array(PhotoSchema.nullable().catch(null)),
+  total_pages: z.number(),
+})
 
 /** Parses the body of /search/photos. Invalid records are skipped, unless every record is invalid. */
 export function parseSearchBody(body: unknown): SearchResult {
-  const { results, total_pages: pageCount } = readObject(body)
-  if (!Array.isArray(results) || typeof pageCount !== "number") return { kind: "badResponse" }
+  const { data } = SearchBodySchema.safeParse(body)
+  if (!data) return { kind: "badResponse" }
 
-  const photos = results.map(parsePhoto).filter((photo) => photo !== null)
-  if (results.length > 0 && photos.length === 0) return { kind: "badResponse" }
-  return { kind: "ok", photos, pageCount }
+  const photos = data.results.filter((record) => record !== null).map(convertRecord)
+  if (data.results.length > 0 && photos.length === 0) return { kind: "badResponse" }
+  return { kind: "ok", photos, pageCount: data.total_pages }
 }
 
-/** Requires only `id`, `urls.regular` and `user.name`. */
-function parsePhoto(record: unknown): WallpaperPhoto | null {
-  const photo = readObject(record)
-  const urls = readObject(photo.urls)
-  const user = readObject(photo.user)
-  const imageUrl = readString(urls.regular, HTTP_URL_PATTERN)
-  if (typeof photo.id !== "string" || typeof user.name !== "string" || !imageUrl) return null
-
-  const profileUrl = readString(readObject(user.links).html, HTTP_URL_PATTERN)
+function convertRecord(record: z.infer<typeof PhotoSchema>): WallpaperPhoto {
+  const { id, width, height, color, urls, links, user } = record
   return {
-    id: photo.id,
-    thumbnailUrl: readString(urls.small, HTTP_URL_PATTERN) ?? imageUrl,
-    imageUrl,
-    color: readString(photo.color, HEX_COLOR_PATTERN),
+    id,
+    thumbnailUrl: urls.small ?? urls.regular,
+    imageUrl: urls.regular,
+    size: width && height ? { width, height } : null,
+    color,
     photographerName: user.name,
-    photographerUrl: profileUrl ? addReferralParameters(profileUrl) : UNSPLASH_HOME_URL,
-    downloadLocation: readString(readObject(photo.links).download_location, HTTP_URL_PATTERN),
+    photographerUrl: user.links ? addReferralParameters(user.links.html) : UNSPLASH_HOME_URL,
+    downloadLocation: links?.download_location ?? null,
   }
-}
-
-function readObject(value: unknown): Record<string, unknown> {
-  return typeof value === "object" ? { ...value } : {}
-}
-
-function readString(value: unknown, pattern: RegExp): string | null {
-  return typeof value === "string" && pattern.test(value) ? value : null
 }

@@ -1,6 +1,8 @@
 import { once } from "node:events"
 import { createServer } from "node:http"
 
+import { captureLoggedErrors } from "@test/support/loggedErrors"
+
 import { createUnsplashSearch } from "./unsplashSearch"
 
 let api
@@ -93,6 +95,7 @@ describe("searchPhotos", () => {
     ["badResponse", 200, "<html>Sign in to Wi-Fi</html>"],
     ["badResponse", 200, ""],
   ])("reports %s for status %d with body %j", async (kind, status, body) => {
+    captureLoggedErrors()
     api.setResponse(status, body)
 
     expect(await createSearch().searchPhotos("forest", 1)).toEqual({ kind })
@@ -102,6 +105,7 @@ describe("searchPhotos", () => {
     ["before the headers", () => {}],
     ["during the body", (response) => response.write('{"results":')],
   ])("reports timeout when the server stalls %s", async (_description, handler) => {
+    captureLoggedErrors()
     api.setHandler(handler)
 
     const result = await createSearch({ timeoutMs: 100 }).searchPhotos("forest", 1)
@@ -110,9 +114,20 @@ describe("searchPhotos", () => {
   })
 
   it("reports offline when the connection drops", async () => {
+    captureLoggedErrors()
     api.setHandler((response) => response.destroy())
 
     expect(await createSearch().searchPhotos("forest", 1)).toEqual({ kind: "offline" })
+  })
+
+  it("logs a refusal without the access key or the query", async () => {
+    const loggedErrors = captureLoggedErrors()
+    api.setResponse(403, "Rate Limit Exceeded")
+
+    await createSearch().searchPhotos("forest", 1)
+
+    expect(loggedErrors).toEqual([expect.stringContaining("status 403")])
+    expect(loggedErrors[0]).not.toMatch(/test-key|forest/)
   })
 
   it("sends no Authorization header when accessKey is empty", async () => {
@@ -122,6 +137,7 @@ describe("searchPhotos", () => {
   })
 
   it("reports noAccessKey for status 401 when accessKey is empty", async () => {
+    captureLoggedErrors()
     api.setResponse(401, '{"errors":["The access token is invalid"]}')
 
     const result = await createSearch({ accessKey: "" }).searchPhotos("forest", 1)
@@ -166,11 +182,11 @@ describe("trackDownload", () => {
     expect(api.requests).toEqual([])
   })
 
-  it("resolves when the request fails", async () => {
+  it("rejects when the request fails", async () => {
     api.setHandler((response) => response.destroy())
 
     const result = createSearch().trackDownload({ downloadLocation: api.origin + DOWNLOAD_PATH })
 
-    await expect(result).resolves.toBeUndefined()
+    await expect(result).rejects.toThrow("problem")
   })
 })

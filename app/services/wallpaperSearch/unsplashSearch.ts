@@ -1,5 +1,7 @@
 import { type ApiErrorResponse, type ApiResponse, create } from "apisauce"
 
+import { logError } from "@/utils/logger"
+
 import { parseSearchBody } from "./parseSearchBody"
 import { isAccessKeyMissing, type UnsplashAccess } from "./unsplashAccess"
 import type {
@@ -43,14 +45,25 @@ export function createUnsplashSearch({
     if (isAccessKeyMissing({ apiUrl, accessKey })) return { kind: "noAccessKey" }
 
     const response = await sendRequest("/search/photos", { query, page, per_page: PAGE_SIZE })
-    return response.ok ? parseSearchBody(response.data) : classifyFailure(response, hasAccessKey)
+    const result = response.ok
+      ? parseSearchBody(response.data)
+      : classifyFailure(response, hasAccessKey)
+    if (result.kind !== "ok") logError("Searching Unsplash", createResponseError(response))
+    return result
   }
 
   async function trackDownload({ downloadLocation }: WallpaperPhoto): Promise<void> {
-    if (downloadLocation) await sendRequest(downloadLocation.replace(ORIGIN_PATTERN, ""))
+    if (!downloadLocation) return
+    const response = await sendRequest(downloadLocation.replace(ORIGIN_PATTERN, ""))
+    if (!response.ok) throw createResponseError(response)
   }
 
   return { searchPhotos, trackDownload }
+}
+
+/** The message leaves out the request, which holds the access key and the owner's query. */
+function createResponseError({ problem, status }: ApiResponse<unknown>): Error {
+  return new Error(`The response has status ${status} and problem ${problem ?? "INVALID_BODY"}`)
 }
 
 function classifyFailure(

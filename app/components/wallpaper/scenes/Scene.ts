@@ -1,6 +1,6 @@
 import type { ComponentType } from "react"
 
-import type { Rect } from "@core/wallpaper/geometry"
+import type { Rect, Size } from "@core/wallpaper/geometry"
 import type { ColorStop } from "@core/wallpaper/gradient"
 
 export type Orientation = "portrait" | "landscape"
@@ -25,4 +25,8 @@ export type Scene = {
   isLight: boolean
   /** A small bright shape that `profile` leaves out, in fractions of the screen. */
   highlight?: { color: string; areas: Record<Orientation, Rect> }
+}
+
+export function getOrientation({ width, height }: Size): Orientation {
+  return width > height ? "landscape" : "portrait"
 }

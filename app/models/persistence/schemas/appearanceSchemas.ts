@@ -1,35 +1,39 @@
 import { z } from "zod"
 
-import { parseHexColor } from "@core/color/color"
+import { HexColorSchema } from "@core/color/color"
+import { DEFAULT_FRAMING, FramingSchema } from "@core/wallpaper/framing"
+import { GradientSchema } from "@core/wallpaper/gradient"
+import { PhotoMeasurementSchema } from "@core/wallpaper/photo"
 import {
   BUNDLED_WALLPAPER_NAMES,
+  CLOCK_COLOR_NAMES,
   CLOCK_POSITIONS,
+  CLOCK_STYLES,
   DATE_STYLES,
-  MAX_GRADIENT_ANGLE,
   MAX_TRAIL_WIDTH,
   MIN_TRAIL_WIDTH,
   UNLOCK_ANIMATIONS,
 } from "@/config/appearance"
 import { SOUND_EVENTS } from "@/config/sounds"
 
-const HexColorSchema = z.string().refine((color) => parseHexColor(color) === color)
-
 export const APPEARANCE_SCHEMAS = {
   appearance: z.object({
     /** "default" shows `bundledWallpaper`. "gallery" and "unsplash" show `wallpaperPath`. */
     wallpaperType: z.enum(["default", "gallery", "gradient", "unsplash"]),
     bundledWallpaper: z.enum(BUNDLED_WALLPAPER_NAMES),
+    /** The last photo. It stays, with its framing and credit, while another wallpaper is shown. */
     wallpaperPath: z.string().nullable(),
-    gradient: z.object({
-      from: HexColorSchema,
-      to: HexColorSchema,
-      angle: z.int().min(0).max(MAX_GRADIENT_ANGLE),
-    }),
+    photoFraming: FramingSchema.default(DEFAULT_FRAMING),
+    /** Derived from the file, so an absent or invalid one is measured again. */
+    photoMeasurement: PhotoMeasurementSchema.nullable().catch(null),
+    gradient: GradientSchema,
     unsplashCredit: z
       .object({ name: z.string(), photoId: z.string(), profileUrl: z.string() })
       .nullable(),
     /** null is an invisible trail. */
     trailColor: HexColorSchema.nullable(),
+    /** The colour last mixed for the trail. It remains an option while another is chosen. */
+    customTrailColor: HexColorSchema.nullable().default(null),
     trailWidth: z.int().min(MIN_TRAIL_WIDTH).max(MAX_TRAIL_WIDTH),
     clock: z.object({
       h24: z.boolean(),
@@ -37,6 +41,9 @@ export const APPEARANCE_SCHEMAS = {
       dateStyle: z.enum(DATE_STYLES),
       position: z.enum(CLOCK_POSITIONS),
     }),
+    clockStyle: z.enum(CLOCK_STYLES).default("classic"),
+    /** null follows the wallpaper. */
+    clockColor: z.enum(CLOCK_COLOR_NAMES).nullable().default(null),
     animation: z.enum(UNLOCK_ANIMATIONS),
     /** For each event: a bundled sound, the path of its entry in `soundFiles`, or null for none. */
     sounds: z.record(z.enum(SOUND_EVENTS), z.string().nullable()),

@@ -9,7 +9,7 @@ const DARK_TEXT_FILL = "rgba(255, 255, 255, 0.6)"
  * For content over a wallpaper, by the shade of its text. The scrim is the least that `text` needs,
  * so every other text colour equals it.
  */
-export const WALLPAPER_COLORS: Record<TextShade, Colors> = {
+export const REGION_COLORS: Record<TextShade, Colors> = {
   light: {
     ...wallpaperColors,
     text: TEXT_COLORS.light,

@@ -1,0 +1,53 @@
+import { View } from "react-native"
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { useSafeAreaFrame } from "react-native-safe-area-context"
+
+import { clamp, rotateToPortrait } from "@core/wallpaper/geometry"
+import { createThemedStyles, radius } from "@/theme"
+import { useLayoutSize } from "@/utils/useLayoutSize"
+
+import { ScaledScreen } from "./ScaledScreen"
+
+type LockCropProps = {
+  height: number
+  /** The part of the lock screen that has to be visible. It is centred unless it has a `top`. */
+  band: { top?: number; height: number }
+  children: ReactNode
+}
+
+/** A card that shows a horizontal band of the lock screen in `children`. */
+export function LockCrop({ height, band, children }: LockCropProps): ReactNode {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const screen = rotateToPortrait(useSafeAreaFrame())
+  const [size, handleLayout] = useLayoutSize()
+  const width = size?.width || screen.width
+  const scale = Math.min(width / screen.width, height / band.height)
+  const centerY = band.top === undefined ? screen.height / 2 : band.top + band.height / 2
+  const offsetY = clamp(centerY - height / scale / 2, 0, screen.height - height / scale)
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t("appearance.thumbnail")}
+      onLayout={handleLayout}
+      style={[styles.card, { height }]}
+    >
+      {/* A tall band is scaled further, and the screen is widened so that it still fills the card. */}
+      <ScaledScreen
+        width={Math.ceil(width / scale)}
+        height={screen.height}
+        scale={scale}
+        offsetY={offsetY}
+      >
+        {children}
+      </ScaledScreen>
+    </View>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { overflow: "hidden", borderRadius: radius.hero, backgroundColor: colors.card },
+}))

@@ -1,0 +1,46 @@
+import { useMemo, useState } from "react"
+import { type LayoutChangeEvent, StyleSheet } from "react-native"
+import { observer } from "mobx-react-lite"
+import Svg from "react-native-svg"
+
+import { useRootStore } from "@/models/useRootStore"
+
+import { buildFlourishTrail } from "../gesture/flourishPath"
+import { TrailGlow } from "../gesture/TrailGlow"
+import { TrailSegmentPaths } from "../gesture/TrailSegmentPaths"
+import { useTrailColor } from "./useTrailColor"
+
+const MAX_SIZE = 240
+
+/** Fills its parent, and draws the flourish there as the lock screen would draw a gesture. */
+export const PreviewTrail = observer(function PreviewTrail() {
+  const { trailWidth } = useRootStore().appearance.appearanceSettings.value
+  const color = useTrailColor()
+  const [size, setSize] = useState(MAX_SIZE)
+  const segments = useMemo(() => buildFlourishTrail(size), [size])
+  if (color === null) return null
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setSize(Math.min(layout.width, layout.height, MAX_SIZE))
+  }
+
+  return (
+    <TrailGlow color={color} onLayout={handleLayout} style={styles.trail}>
+      <Svg testID="preview-trail" width={size} height={size}>
+        {segments.map((segment, index) => (
+          <TrailSegmentPaths key={index} segment={segment} color={color} width={trailWidth} />
+        ))}
+      </Svg>
+    </TrailGlow>
+  )
+})
+
+const styles = StyleSheet.create({
+  trail: {
+    position: "absolute",
+    inset: 0,
+    alignItems: "center",
+    justifyContent: "center",
+    pointerEvents: "none",
+  },
+})

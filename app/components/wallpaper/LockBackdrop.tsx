@@ -1,0 +1,84 @@
+import { type ReactNode, useEffect, useMemo } from "react"
+import { StyleSheet, View } from "react-native"
+import { observer } from "mobx-react-lite"
+import { useSafeAreaFrame } from "react-native-safe-area-context"
+
+import type { Legibility } from "@core/wallpaper/legibility"
+import { buildScrimGradient } from "@core/wallpaper/scrim"
+import type { WallpaperSource } from "@/config/appearance"
+import { useRootStore } from "@/models/useRootStore"
+import { useServices } from "@/services/useServices"
+import { ColorsContext } from "@/theme"
+import { AUTO_CLOCK_COLORS } from "@/theme/clockColors"
+import { REGION_COLORS } from "@/theme/regionColors"
+
+import { computeScreenLegibility } from "./computeScreenLegibility"
+import { LegibilityContext, type LegibilityState } from "./LegibilityContext"
+import { useRegionAreas } from "./useRegionAreas"
+import { Wallpaper } from "./Wallpaper"
+import { CLOCK_REGION } from "./WallpaperRegion"
+
+export type LockBackdropProps = {
+  /** Shown instead of the saved wallpaper. */
+  wallpaper?: WallpaperSource
+  /** Draws the wallpaper in place of the default component, so that the owner can move it. */
+  picture?: ReactNode
+  onClockRegionChange?: (region: Legibility) => void
+  children: ReactNode
+}
+
+/** The opaque wallpaper, with a scrim behind each WallpaperRegion in `children` that needs one. */
+export const LockBackdrop = observer(function LockBackdrop({
+  wallpaper,
+  picture,
+  onClockRegionChange,
+  children,
+}: LockBackdropProps) {
+  const { wallpaperStore } = useRootStore().appearance
+  const { LinearGradient } = useServices()
+  const frame = useSafeAreaFrame()
+  const { rootRef, regions, addRegion, measureRegions } = useRegionAreas()
+  const source = wallpaper ?? wallpaperStore.source
+
+  const { drawingArea, regionsByName } = useMemo(
+    () => computeScreenLegibility(source, regions, frame),
+    [source, regions, frame]
+  )
+  const state = useMemo<LegibilityState>(
+    () => ({
+      autoClockColor: (source.kind === "bundled" && AUTO_CLOCK_COLORS[source.name]) || "neutral",
+      isDrawingAreaDark: drawingArea.textShade === "light",
+      getLegibility: (name) => regionsByName.get(name) ?? drawingArea,
+      addRegion,
+      measureRegions,
+    }),
+    [source, drawingArea, regionsByName, addRegion, measureRegions]
+  )
+  const clockRegion = state.getLegibility(CLOCK_REGION)
+  useEffect(() => onClockRegionChange?.(clockRegion), [clockRegion, onClockRegionChange])
+
+  const scrim = buildScrimGradient([...regionsByName.values()], frame.height)
+  const colors = REGION_COLORS[drawingArea.textShade]
+
+  return (
+    <View
+      ref={rootRef}
+      testID="lock-backdrop"
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}
+    >
+      {picture ?? <Wallpaper source={source} size={frame} />}
+      {scrim && (
+        <View testID="scrim" style={styles.scrim}>
+          <LinearGradient {...scrim} angle={180} />
+        </View>
+      )}
+      <LegibilityContext value={state}>
+        <ColorsContext value={colors}>{children}</ColorsContext>
+      </LegibilityContext>
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  scrim: { position: "absolute", inset: 0, pointerEvents: "none" },
+})

@@ -1,0 +1,85 @@
+import { useState } from "react"
+import { StyleSheet, View } from "react-native"
+import { observer } from "mobx-react-lite"
+import { useTranslation } from "react-i18next"
+
+import { Grid, Icon } from "@/components/base"
+import { ColorDot } from "@/components/color/ColorDot"
+import { ColorSheet } from "@/components/color/ColorSheet"
+import { Swatch } from "@/components/color/Swatch"
+import { useRootStore } from "@/models/useRootStore"
+import { useServices } from "@/services/useServices"
+import { spacing } from "@/theme"
+import {
+  AUTO_COLOR_GRADIENT,
+  CUSTOM_COLOR_GRADIENT,
+  DEFAULT_TRAIL_COLORS,
+  isCustomTrailColor,
+  TRAIL_COLORS,
+} from "@/theme/trailColors"
+
+export const TrailColorPicker = observer(function TrailColorPicker() {
+  const { t } = useTranslation()
+  const { appearanceSettings } = useRootStore().appearance
+  const { LinearGradient } = useServices()
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
+  const { trailColor } = appearanceSettings.value
+  const isCustom = isCustomTrailColor(trailColor)
+  const customTrailColor = isCustom ? trailColor : appearanceSettings.value.customTrailColor
+
+  function selectColor(color: string | null): void {
+    appearanceSettings.updateValue({ trailColor: color, customTrailColor })
+  }
+
+  return (
+    <>
+      <View role="radiogroup" aria-label={t("appearance.trailColor")} style={styles.swatches}>
+        <Grid columnCount={4}>
+          <Swatch
+            label={t("appearance.trailSwatch.invisible")}
+            isSelected={trailColor === null}
+            onPress={() => selectColor(null)}
+          >
+            <Icon name="eyeSlash" size={20} color="textSecondary" />
+          </Swatch>
+          <Swatch
+            label={t("color.auto")}
+            isSelected={trailColor === DEFAULT_TRAIL_COLORS.light}
+            onPress={() => selectColor(DEFAULT_TRAIL_COLORS.light)}
+          >
+            <LinearGradient {...AUTO_COLOR_GRADIENT} />
+          </Swatch>
+          {TRAIL_COLORS.map(({ name, color }) => (
+            <Swatch
+              key={name}
+              label={t(`appearance.trailSwatch.${name}`)}
+              color={color}
+              isSelected={color === trailColor}
+              onPress={() => selectColor(color)}
+            />
+          ))}
+          <Swatch
+            label={t("appearance.trailSwatch.custom")}
+            isSelected={isCustom}
+            onPress={() => setIsSheetOpen(true)}
+          >
+            <LinearGradient {...CUSTOM_COLOR_GRADIENT} />
+            {customTrailColor !== null && <ColorDot color={customTrailColor} />}
+          </Swatch>
+        </Grid>
+      </View>
+      {isSheetOpen && (
+        <ColorSheet
+          title={t("appearance.trailColor")}
+          initialColor={customTrailColor ?? trailColor ?? DEFAULT_TRAIL_COLORS.light}
+          onSave={selectColor}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  )
+})
+
+const styles = StyleSheet.create({
+  swatches: { padding: spacing.sm },
+})
