@@ -1,7 +1,7 @@
 import type { Drawing } from "./drawing"
 import { createPaths } from "./path"
-import { type CloudPoint, getInkLength, resamplePaths } from "./resampling"
-import { computeSum } from "./sum"
+import { type CloudPoint, getEffectiveLength, resamplePaths } from "./resampling"
+import { computeSum } from "./math"
 
 /** A shorter path counts as part of a stroke, because writers add and omit short strokes. */
 const FULL_STROKE_LENGTH = 0.6
@@ -13,7 +13,7 @@ export type Cloud = {
   /** Centred on the centroid and sorted by x. */
   points: CloudPoint[]
   /** The total length of the strokes in the unit box. */
-  inkLength: number
+  pathLength: number
   /** At least 1, and fractional when a stroke is shorter than FULL_STROKE_LENGTH. */
   strokeCount: number
 }
@@ -27,7 +27,7 @@ export function createCloud(drawing: Drawing): Cloud {
   const strokeCount = computeSum(paths, ({ length }) => Math.min(length / FULL_STROKE_LENGTH, 1))
   return {
     points: points.sort((first, second) => first.x - second.x),
-    inkLength: computeSum(paths, getInkLength),
+    pathLength: computeSum(paths, getEffectiveLength),
     strokeCount: Math.max(strokeCount, 1),
   }
 }

@@ -1,14 +1,14 @@
 import type { Drawing } from "./drawing"
 import { createPaths, getPosition, type Path } from "./path"
-import { computeSum } from "./sum"
+import { computeSum } from "./math"
 
-/** Turning is measured between chords of this length, which is longer than finger jitter. */
+/** Turning is measured between chords of this length, which is long enough to ignore input noise. */
 const CHORD_LENGTH = 0.1
 
 /** Bounds the work on a dense scribble. A path that needs more chords is complex by length. */
 const MAX_CHORD_COUNT = 100
 
-/** Counts 1 for each box length of ink, for each half turn and for each stroke after the first. */
+/** Counts 1 for each unit of path length, for each half turn and for each stroke after the first. */
 export function computeComplexity(drawing: Drawing): number {
   const paths = createPaths(drawing)
   return (

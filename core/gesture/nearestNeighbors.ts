@@ -1,8 +1,5 @@
 import type { CloudPoint } from "./resampling"
 
-/** Costs this close are a tie, as in a symmetric drawing. It is far above their rounding error. */
-const TIE_TOLERANCE = 1e-12
-
 export type Neighbors = {
   /** For each source point, the index of the nearest target point. */
   indices: number[]
@@ -27,33 +24,29 @@ export function findNearestNeighbors(
 
   for (const { x, y, orientationX, orientationY, curvatureX, curvatureY } of sources) {
     while (startIndex < targetCount && targets[startIndex].x < x) startIndex++
-    let costLimit = maxCostSum - costSum
-    let minCost = Infinity
+    let minCost = maxCostSum - costSum
     let nearestIndex = -1
 
-    // Scans right and then left from x, each time until the x difference alone costs too much.
+    // Scans right and then left from x, each time until the x difference alone reaches minCost.
     for (let step = 1; step >= -1; step -= 2) {
       const firstIndex = step > 0 ? startIndex : startIndex - 1
       for (let index = firstIndex; index >= 0 && index < targetCount; index += step) {
         const target = targets[index]
         const dx = target.x - x
         let cost = dx * dx
-        if (cost >= costLimit) break
+        if (cost >= minCost) break
         const dy = target.y - y
         cost += dy * dy
-        if (cost >= costLimit) continue
+        if (cost >= minCost) continue
         const orientationDx = target.orientationX - orientationX
         const orientationDy = target.orientationY - orientationY
         cost += orientationDx * orientationDx + orientationDy * orientationDy
-        if (cost >= costLimit) continue
+        if (cost >= minCost) continue
         const curvatureDx = target.curvatureX - curvatureX
         const curvatureDy = target.curvatureY - curvatureY
         cost += curvatureDx * curvatureDx + curvatureDy * curvatureDy
-        if (cost < costLimit) {
-          const isTie = cost > minCost - TIE_TOLERANCE
-          if (isTie && computeTieRank(target) > computeTieRank(targets[nearestIndex])) continue
+        if (cost < minCost) {
           minCost = cost
-          costLimit = cost + TIE_TOLERANCE
           nearestIndex = index
         }
       }
@@ -64,11 +57,4 @@ export function findNearestNeighbors(
     costSum += minCost
   }
   return { indices, cost: costSum / sources.length }
-}
-
-/** Keeps rounding error from deciding a tie. Irrational weights give each point its own rank. */
-function computeTieRank(point: CloudPoint): number {
-  const rankX = point.x + Math.SQRT2 * point.orientationX + Math.E * point.curvatureX
-  const rankY = point.y + Math.SQRT2 * point.orientationY + Math.E * point.curvatureY
-  return rankX + Math.PI * rankY
 }

@@ -1,30 +1,19 @@
 import { getPosition, type Path } from "./path"
-import { computeSum } from "./sum"
+import { computeSum } from "./math"
 
 const CLOUD_POINT_COUNT = 64
 
 /**
  * A shorter path is a dot. It gets the points of a path of this length, so that the dot of "!"
- * carries weight, and its orientation fades with its length, because it is mostly finger jitter.
+ * affects the cost, and its orientation is scaled by its length, because it is mostly input noise.
  */
 const DOT_LENGTH = 0.2
 
 /** At this weight, 30 degrees of orientation cost as much as 0.17 of the box in position. */
 const ORIENTATION_WEIGHT = 0.17
 
-/** The arc length on each side of a point that gives its curvature: a corner, not a tremor. */
+/** The arc length on each side of a point that gives its curvature. It exceeds input noise. */
 const CURVATURE_SPAN = 0.2
-
-/** Priorities this close are a tie. It is far above the rounding error of a path's length. */
-const TIE_TOLERANCE = 1e-9
-
-/** Pairs of fractions of a path's length. The set is the same from either end of the path. */
-const SORT_KEY_CHORDS = [
-  [0, 0.3],
-  [0.13, 0.43],
-  [0.57, 0.87],
-  [0.7, 1],
-]
 
 /** Three 2-D features, none of which depends on the direction of the stroke. */
 export type CloudPoint = {
@@ -38,34 +27,14 @@ export type CloudPoint = {
   curvatureY: number
 }
 
-export function getInkLength(path: Path): number {
+export function getEffectiveLength(path: Path): number {
   return Math.max(path.length, DOT_LENGTH)
 }
 
-/** Returns 64 points, shared among `paths` in proportion to their ink length. */
+/** Returns 64 points, shared among `paths` in proportion to their effective length. */
 export function resamplePaths(paths: Path[]): CloudPoint[] {
-  const sortedPaths = sortByGeometry(paths)
-  const pointCounts = allocatePoints(sortedPaths.map(getInkLength))
-  return sortedPaths.flatMap((path, index) => resamplePath(path, pointCounts[index]))
-}
-
-/** Keeps stroke order from deciding which of two equally long paths gets a remaining point. */
-function sortByGeometry(paths: Path[]): Path[] {
-  return paths
-    .map((path) => ({ path, key: computeSortKey(path) }))
-    .sort((first, second) => first.key - second.key)
-    .map(({ path }) => path)
-}
-
-/** Combines distances to a point with irrational coordinates, which is on no axis of symmetry. */
-function computeSortKey(path: Path): number {
-  return computeSum(SORT_KEY_CHORDS, (fractions) => {
-    const [startDistance, endDistance] = fractions.map((fraction) => {
-      const { x, y } = getPosition(path, fraction * path.length)
-      return Math.hypot(x + Math.SQRT2, y + Math.PI)
-    })
-    return startDistance * endDistance
-  })
+  const pointCounts = allocatePoints(paths.map(getEffectiveLength))
+  return paths.flatMap((path, index) => resamplePath(path, pointCounts[index]))
 }
 
 /** Apportions CLOUD_POINT_COUNT by the Sainte-Laguë (highest averages) method. */
@@ -75,7 +44,7 @@ function allocatePoints(lengths: number[]): number[] {
   for (let total = 0; total < CLOUD_POINT_COUNT; total++) {
     let bestIndex = 0
     for (let index = 1; index < lengths.length; index++) {
-      if (priorities[index] > priorities[bestIndex] + TIE_TOLERANCE) bestIndex = index
+      if (priorities[index] > priorities[bestIndex]) bestIndex = index
     }
     pointCounts[bestIndex]++
     priorities[bestIndex] = lengths[bestIndex] / (2 * pointCounts[bestIndex] + 1)

@@ -1,0 +1,98 @@
+import { clampValue, computeSum } from "./math"
+import type { Motion, MotionPoint } from "./motion"
+
+/** Half the angle between the rotations that the shape search tries. */
+const MAX_ROTATION_RADIANS = (9 * Math.PI) / 180
+const ROTATION_WEIGHT = 0.15
+
+/** Time warping may shift a point by this fraction of the drawing's duration. */
+const MAX_WARP_FRACTION = 0.15
+
+/** Limits the effect of outliers, such as the high velocity between two strokes. */
+const MAX_POINT_DISTANCE = 1
+const MAX_POINT_SQUARE = MAX_POINT_DISTANCE ** 2
+
+/** Imitations tend to be slower than the original, and the owner gets faster with practice. */
+const SLOWER_WEIGHT = 0.3
+const FASTER_WEIGHT = 0.1
+
+const LENGTH_RATIO_WEIGHT = 0.3
+
+/** Returns the distance between motions, or Infinity if it reaches `maxDistance`. */
+export function computeMotionDistance(
+  attempt: Motion,
+  sample: Motion,
+  maxDistance: number
+): number {
+  const logDurationRatio = Math.log(attempt.durationMs / sample.durationMs)
+  const logLengthRatio = Math.log(attempt.relativeLength / sample.relativeLength)
+  const radians = estimateRotation(attempt.points, sample.points)
+  const penalty =
+    (logDurationRatio > 0 ? SLOWER_WEIGHT : FASTER_WEIGHT) * Math.abs(logDurationRatio) +
+    LENGTH_RATIO_WEIGHT * Math.abs(logLengthRatio) +
+    ROTATION_WEIGHT * Math.abs(radians)
+  // A drawing without movement or without duration gives NaN.
+  if (Number.isNaN(penalty) || penalty >= maxDistance) return Infinity
+  const alignedPoints = rotatePoints(attempt.points, radians)
+  return penalty + computeWarpDistance(alignedPoints, sample.points, maxDistance - penalty)
+}
+
+/** Returns the least-squares angle from `points` to `targets`, up to MAX_ROTATION_RADIANS. */
+function estimateRotation(points: MotionPoint[], targets: MotionPoint[]): number {
+  const cross = computeSum(points, ({ x, y }, index) => x * targets[index].y - y * targets[index].x)
+  const dot = computeSum(points, ({ x, y }, index) => x * targets[index].x + y * targets[index].y)
+  return clampValue(Math.atan2(cross, dot), -MAX_ROTATION_RADIANS, MAX_ROTATION_RADIANS)
+}
+
+function rotatePoints(points: MotionPoint[], radians: number): MotionPoint[] {
+  const cosine = Math.cos(radians)
+  const sine = Math.sin(radians)
+  return points.map(({ x, y, velocityX, velocityY }) => ({
+    x: x * cosine - y * sine,
+    y: x * sine + y * cosine,
+    velocityX: velocityX * cosine - velocityY * sine,
+    velocityY: velocityX * sine + velocityY * cosine,
+  }))
+}
+
+/**
+ * Dynamic time warping of two sequences of equal length, over that length. This is an inner loop
+ * and Hermes inlines no calls, so the minimums are written out.
+ */
+function computeWarpDistance(
+  rowPoints: MotionPoint[],
+  columnPoints: MotionPoint[],
+  maxDistance: number
+): number {
+  const pointCount = rowPoints.length
+  const bandWidth = Math.round(MAX_WARP_FRACTION * pointCount)
+  const maxCost = maxDistance * pointCount
+  // One row of the cost matrix, which each iteration overwrites from left to right.
+  const costs: number[] = Array(pointCount).fill(Infinity)
+
+  for (let row = 0; row < pointCount; row++) {
+    const { x, y, velocityX, velocityY } = rowPoints[row]
+    const firstColumn = Math.max(row - bandWidth, 0)
+    const lastColumn = Math.min(row + bandWidth, pointCount - 1)
+    let diagonalCost = row === 0 ? 0 : (costs[firstColumn - 1] ?? Infinity)
+    let cost = Infinity
+    let minRowCost = Infinity
+    for (let column = firstColumn; column <= lastColumn; column++) {
+      const upperCost = costs[column]
+      if (upperCost < cost) cost = upperCost
+      if (diagonalCost < cost) cost = diagonalCost
+      const point = columnPoints[column]
+      const dx = point.x - x
+      const dy = point.y - y
+      const velocityDx = point.velocityX - velocityX
+      const velocityDy = point.velocityY - velocityY
+      const square = dx * dx + dy * dy + velocityDx * velocityDx + velocityDy * velocityDy
+      cost += square < MAX_POINT_SQUARE ? Math.sqrt(square) : MAX_POINT_DISTANCE
+      costs[column] = cost
+      diagonalCost = upperCost
+      if (cost < minRowCost) minRowCost = cost
+    }
+    if (minRowCost >= maxCost) return Infinity
+  }
+  return costs[pointCount - 1] < maxCost ? costs[pointCount - 1] / pointCount : Infinity
+}

@@ -1,0 +1,32 @@
+import { computeCloudCost } from "./cloudCost"
+import type { Drawing } from "./drawing"
+import { createMotion, type Motion } from "./motion"
+import { computeMotionDistance } from "./motionDistance"
+import { createShape, type Shape } from "./shapeSearch"
+
+/** A drawing with the features that comparisons use. */
+export type Sample = Shape & { motion: Motion }
+
+/** Returns the distance, or any value from `maxDistance` up if the distance reaches it. */
+export type ComputeDistance = (attempt: Sample, sample: Sample, maxDistance: number) => number
+
+/** `drawing` must contain at least one point. */
+export function createSample(drawing: Drawing): Sample {
+  return attachMotion(createShape(drawing))
+}
+
+export function attachMotion({ drawing, cloud, histogram }: Shape): Sample {
+  return { drawing, cloud, histogram, motion: createMotion(drawing) }
+}
+
+export const computeShapeDistance: ComputeDistance = (attempt, sample, maxDistance) =>
+  Math.sqrt(computeCloudCost(attempt.cloud, sample.cloud, maxDistance ** 2))
+
+/** The sum separates imitations from the owner's drawings better than the motion distance alone. */
+export const computeSignatureDistance: ComputeDistance = (attempt, sample, maxDistance) => {
+  const shapeDistance = computeShapeDistance(attempt, sample, maxDistance)
+  return (
+    shapeDistance +
+    computeMotionDistance(attempt.motion, sample.motion, maxDistance - shapeDistance)
+  )
+}

@@ -1,0 +1,75 @@
+import { type Cloud, createCloud } from "./cloud"
+import { computeCloudCost } from "./cloudCost"
+import { countPoints, type Drawing } from "./drawing"
+import { computeHistogramDistance, createHistogram, type Histogram } from "./histogram"
+import { downsampleDrawing, rotateDrawing } from "./transforms"
+
+/** An attempt is also compared after a rotation by this angle, in each direction. */
+const TILT_DEGREES = 18
+
+/** A rotated attempt must be closer by this factor, because it is two more chances to match. */
+const TILT_PENALTY = 1.15
+
+/** Few matching clouds have more distant histograms, and few unrelated ones have closer ones. */
+const MAX_HISTOGRAM_DISTANCE = 0.17
+
+/** The most cloud comparisons in one search. It bounds the time that a mismatch takes. */
+const MAX_COMPARISON_COUNT = 8
+
+/** Bounds the time of a comparison, and the stored size of a learned sample. */
+const MAX_SHAPE_POINT_COUNT = 500
+
+export type Shape = { drawing: Drawing; cloud: Cloud; histogram: Histogram }
+
+/** An attempt at one rotation. Its distances are multiplied by `penalty`. */
+export type ShapeVariant = Shape & { penalty: number }
+
+export type ShapeMatch = { variant: ShapeVariant; distance: number }
+
+/** `strokes` must contain at least one point. */
+export function createShape(strokes: Drawing): Shape {
+  const drawing = downsampleDrawing(strokes, MAX_SHAPE_POINT_COUNT)
+  const cloud = createCloud(drawing)
+  return { drawing, cloud, histogram: createHistogram(cloud.points) }
+}
+
+/** Returns `strokes` as drawn, and rotated in each direction. Without points there is no variant. */
+export function createVariants(strokes: Drawing): ShapeVariant[] {
+  if (countPoints(strokes) === 0) return []
+  const shape = createShape(strokes)
+  const rotatedVariants = [TILT_DEGREES, -TILT_DEGREES].map((degrees) => ({
+    ...createShape(rotateDrawing(shape.drawing, degrees)),
+    penalty: TILT_PENALTY,
+  }))
+  return [{ ...shape, penalty: 1 }, ...rotatedVariants]
+}
+
+/**
+ * Returns a variant within `maxDistance` of one of `samples`, or null. Pairs are compared in the
+ * order of their histogram distance, and the first match ends the search.
+ */
+export function findShapeMatch(
+  variants: ShapeVariant[],
+  samples: Shape[],
+  maxDistance: number
+): ShapeMatch | null {
+  const pairs = variants
+    .flatMap((variant) =>
+      samples.map((sample) => ({
+        variant,
+        sample,
+        estimate: computeHistogramDistance(variant.histogram, sample.histogram),
+      }))
+    )
+    .filter(({ estimate }) => estimate < MAX_HISTOGRAM_DISTANCE)
+    .sort(
+      (first, second) =>
+        first.estimate * first.variant.penalty - second.estimate * second.variant.penalty
+    )
+  for (const { variant, sample } of pairs.slice(0, MAX_COMPARISON_COUNT)) {
+    const maxCost = (maxDistance / variant.penalty) ** 2
+    const cost = computeCloudCost(variant.cloud, sample.cloud, maxCost)
+    if (cost < maxCost) return { variant, distance: Math.sqrt(cost) * variant.penalty }
+  }
+  return null
+}
