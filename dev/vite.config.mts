@@ -18,7 +18,7 @@ const workletsPlugin: Plugin = {
   transform: {
     filter: {
       id: { include: /\.tsx?$/, exclude: /node_modules/ },
-      code: "react-native-reanimated",
+      code: /react-native-(reanimated|worklets)/,
     },
     async handler(code, filename) {
       const result = await transformAsync(code, {

@@ -2,3 +2,6 @@
 declare const crypto: {
   getRandomValues<T extends Uint8Array | Uint32Array>(array: T): T
 }
+
+/** A monotonic clock in milliseconds, which the worklet runtime provides too. */
+declare const performance: { now(): number }

@@ -1,7 +1,7 @@
 import type { Drawing } from "./drawing"
+import { computeSum } from "./math"
 import { createPaths } from "./path"
 import { type CloudPoint, getEffectiveLength, resamplePaths } from "./resampling"
-import { computeSum } from "./math"
 
 /** A shorter path counts as part of a stroke, because writers add and omit short strokes. */
 const FULL_STROKE_LENGTH = 0.6

@@ -1,6 +1,6 @@
 import type { Cloud } from "./cloud"
-import { findNearestNeighbors, type Neighbors } from "./nearestNeighbors"
 import { computeSum } from "./math"
+import { findNearestNeighbors, type Neighbors } from "./nearestNeighbors"
 
 /** A lower weight accepts more near shapes, and a higher one rejects long signatures. */
 const ROUND_TRIP_WEIGHT = 0.7

@@ -1,6 +1,6 @@
 import type { Drawing } from "./drawing"
-import { createPaths, getPosition, type Path } from "./path"
 import { computeSum } from "./math"
+import { createPaths, getPosition, type Path } from "./path"
 
 /** Turning is measured between chords of this length, which is long enough to ignore input noise. */
 const CHORD_LENGTH = 0.1

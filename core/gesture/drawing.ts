@@ -6,13 +6,14 @@ export type Drawing = Stroke[]
 export const STROKE_MODES = ["single", "multi"] as const
 export type StrokeMode = (typeof STROKE_MODES)[number]
 
-export type Bounds = { left: number; top: number; width: number; height: number }
+export type Size = { width: number; height: number }
+export type Bounds = Size & { left: number; top: number }
 export type DrawingLimit = "strokeCount" | "pointCount"
 
 export const MAX_STROKE_COUNT = 32
 export const MAX_POINT_COUNT = 4_000
 export const MIN_POINT_COUNT = 10
-const MAX_TAP_SIZE_DP = 24
+export const MAX_TAP_SIZE_DP = 24
 
 export function countPoints(drawing: Drawing): number {
   return drawing.reduce((pointCount, stroke) => pointCount + stroke.length, 0)
@@ -34,11 +35,20 @@ export function computeBounds(drawing: Pick<Point, "x" | "y">[][]): Bounds {
   return { left, top, width: right - left, height: bottom - top }
 }
 
+/** Returns the longer side of the bounds. */
+export function computeSize(drawing: Drawing): number {
+  const { width, height } = computeBounds(drawing)
+  return Math.max(width, height)
+}
+
 /** A tap has fewer than 10 points or fits in 24 dp. The rule applies to the whole drawing. */
 export function isTap(drawing: Drawing): boolean {
-  if (countPoints(drawing) < MIN_POINT_COUNT) return true
-  const { width, height } = computeBounds(drawing)
-  return Math.max(width, height) <= MAX_TAP_SIZE_DP
+  return countPoints(drawing) < MIN_POINT_COUNT || computeSize(drawing) <= MAX_TAP_SIZE_DP
+}
+
+/** Unlike isTap, this is false for a fast stroke that has few points. */
+export function isDot(stroke: Stroke): boolean {
+  return computeSize([stroke]) <= MAX_TAP_SIZE_DP
 }
 
 export function findExceededLimit(drawing: Drawing): DrawingLimit | null {

@@ -1,7 +1,7 @@
 import { createCloud } from "./cloud"
 import { COMMON_SHAPES } from "./commonShapes"
-import { findNearestNeighbors } from "./nearestNeighbors"
 import { computeSum } from "./math"
+import { findNearestNeighbors } from "./nearestNeighbors"
 
 function computeExhaustiveCost(sources, targets) {
   const computeCost = (source, target) =>

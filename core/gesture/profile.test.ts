@@ -113,7 +113,7 @@ describe("updateProfile", () => {
   const profile = createShapeProfile(createSamples("Z"))
 
   it("accepts a variation that is near a learned drawing", () => {
-    const [learned, attempt] = [0.3, 0.45].map((step) => interpolatePolyline(Z, SEVEN, step))
+    const [learned, attempt] = [0.45, 0.62].map((step) => interpolatePolyline(Z, SEVEN, step))
 
     const updatedProfile = submitDrawings(profile, [learned])
 

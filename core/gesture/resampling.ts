@@ -1,5 +1,4 @@
 import { getPosition, type Path } from "./path"
-import { computeSum } from "./math"
 
 const CLOUD_POINT_COUNT = 64
 

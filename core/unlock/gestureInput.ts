@@ -27,6 +27,12 @@ export function endStroke(state: UnlockState, stroke: Stroke, context: UnlockCon
   return startTimer(pendingState, STROKE_TIMEOUT_MS)
 }
 
+/** Restarts the timer that startStroke stopped. */
+export function discardStroke(state: UnlockState): Transition {
+  if (state.attempt?.method !== "gesture") return createTransition(state)
+  return startTimer(state, STROKE_TIMEOUT_MS)
+}
+
 export function cancelStroke(state: UnlockState, now: Instant): Transition {
   return state.attempt?.method === "gesture" ? abortAttempt(state, now) : createTransition(state)
 }

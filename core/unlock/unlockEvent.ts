@@ -21,6 +21,8 @@ export type UnlockEvent =
   | { type: "shortcutPressed"; shortcut: Shortcut }
   | { type: "strokeStarted" }
   | { type: "strokeEnded"; stroke: Stroke }
+  /** The started stroke was a resting finger. */
+  | { type: "strokeDiscarded" }
   | { type: "strokeCancelled" }
   | { type: "digitPressed"; digit: string }
   | { type: "deletePressed" }

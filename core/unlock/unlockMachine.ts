@@ -4,7 +4,13 @@ import type { LockScreenMethod } from "./attempt"
 import { type AttemptCounter, computeLockoutRemainingMs } from "./attemptCounter"
 import { abortAttempt, startLockoutTimer } from "./attemptOutcome"
 import { replayFallbackAttempts } from "./fallbackReplay"
-import { applyGestureResult, cancelStroke, endStroke, startStroke } from "./gestureInput"
+import {
+  applyGestureResult,
+  cancelStroke,
+  discardStroke,
+  endStroke,
+  startStroke,
+} from "./gestureInput"
 import type { LockStatus, Shortcut } from "./lockStatus"
 import {
   appendDigit,
@@ -55,6 +61,8 @@ function handleEvent(state: UnlockState, event: UnlockEvent, context: UnlockCont
       return startStroke(state, context)
     case "strokeEnded":
       return endStroke(state, event.stroke, context)
+    case "strokeDiscarded":
+      return discardStroke(state)
     case "strokeCancelled":
       return cancelStroke(state, now)
     case "digitPressed":

@@ -29,3 +29,12 @@ test("a stroke that rotation cuts off is not a failure", async ({ page, panel, p
 
   await expect(phone.getText("Draw to unlock")).toBeVisible()
 })
+
+test("a gesture unlocks while another finger rests on the edge", async ({ panel, phone }) => {
+  await panel.loadSampleOwner()
+  await phone.tapControl("Lock now")
+
+  await phone.drawShape("Z", { hasRestingFinger: true })
+
+  await expect(phone.getText(/^Someone tried/)).toBeVisible()
+})

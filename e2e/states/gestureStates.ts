@@ -132,10 +132,10 @@ export const gestureStates: ScreenState[] = [
   },
   {
     name: "gestures-limit",
-    prepare() {
+    async prepare() {
       const { gestureStore } = preview.rootStore.lock
       const { strokeMode, samples } = gestureStore.gestures[1]
-      while (!gestureStore.isFull) gestureStore.addGesture("Z", { strokeMode, samples })
+      while (!gestureStore.isFull) await gestureStore.addGesture("Z", { strokeMode, samples })
     },
     navigate: (phone) => openRecorder(phone),
     expectedText: /^You can keep 20/,

@@ -77,8 +77,14 @@ export class Phone {
     await this.tapButtons(...pin, "Submit")
   }
 
-  async drawShape(shape: ShapeName, { variant = 3, shouldEndTouch = true } = {}) {
+  async drawShape(
+    shape: ShapeName,
+    { variant = 3, shouldEndTouch = true, hasRestingFinger = false } = {}
+  ) {
     const canvas = await this.measureControl("Drawing area", "img")
+    const edgePoint = { id: 1, x: canvas.x + 4, y: canvas.y + canvas.height / 2 }
+    const restingPoints = hasRestingFinger ? [edgePoint] : []
+    if (hasRestingFinger) await this.dispatchTouch("touchStart", restingPoints)
     // In landscape, the lock screen keeps its right half free for drawing.
     const centerX = canvas.x + canvas.width * (canvas.width > 2 * canvas.height ? 0.75 : 0.5)
     const scale = Math.min(1, canvas.height / SHAPE_SIZE)
@@ -87,7 +93,7 @@ export class Phone {
         const x = centerX + (point.x - SHAPE_SIZE / 2) * scale
         const y = canvas.y + canvas.height / 2 + (point.y - SHAPE_SIZE / 2) * scale
         const type = index === 0 ? "touchStart" : "touchMove"
-        await this.dispatchTouch(type, [{ x, y }])
+        await this.dispatchTouch(type, [...restingPoints, { id: 0, x, y }])
       }
       if (!shouldEndTouch) return
       await this.endTouch()
@@ -101,7 +107,7 @@ export class Phone {
 
   private async dispatchTouch(
     type: "touchStart" | "touchMove" | "touchEnd",
-    touchPoints: { x: number; y: number }[]
+    touchPoints: { id?: number; x: number; y: number }[]
   ) {
     this.session ??= await this.page.context().newCDPSession(this.page)
     await this.session.send("Input.dispatchTouchEvent", { type, touchPoints })

@@ -6,6 +6,7 @@ import type { Drawing, Stroke } from "@core/gesture/drawing"
 import { type Device, pressPowerButton } from "@dev/device"
 import { createDrawing, type ShapeName } from "@dev/samples/drawings"
 
+import { fireCanvasTouch } from "./canvasTouch"
 import type { TestApp } from "./stores"
 
 export function advanceTime(durationMs: number) {
@@ -59,16 +60,21 @@ export function submitPin(pin: string) {
   return pressKeys(...pin, "Submit")
 }
 
+/** Puts a finger down and moves it along `stroke`, without lifting it. */
+export async function startTouch([firstPoint, ...laterPoints]: Stroke, pointerId = 0) {
+  await runAndSettle(() => {
+    fireCanvasTouch("down", { ...firstPoint, id: pointerId })
+    laterPoints.forEach((point, index) => {
+      const delayMs = point.t - (laterPoints[index - 1] ?? firstPoint).t
+      fireCanvasTouch("move", { ...point, id: pointerId }, delayMs)
+    })
+  })
+}
+
 export async function drawStroke(stroke: Stroke, finalState: State = State.END) {
-  const { testID } = screen.getByRole("img", { name: "Drawing area" }).props
-  const positions = stroke.map(({ x, y }) => ({ x, y }))
-  await runAndSettle(() =>
-    fireGestureHandler(getByGestureTestId(testID), [
-      { state: State.BEGAN, ...positions[0] },
-      ...positions.slice(1).map((position) => ({ state: State.ACTIVE, ...position })),
-      { state: finalState, ...positions.at(-1) },
-    ])
-  )
+  await startTouch(stroke)
+  const type = finalState === State.END ? "up" : "cancel"
+  await runAndSettle(() => fireCanvasTouch(type, { ...stroke.at(-1), id: 0 }))
 }
 
 export async function drawStrokes(drawing: Drawing) {

@@ -28,12 +28,12 @@ it("stops collecting one point past the limit", () => {
   expect(countPoints(buffer.getCompletedStrokes())).toBe(MAX_POINT_COUNT + 1)
 })
 
-it("keeps three of the longest drawings under 1 MB of JSON", () => {
+it("keeps five of the longest drawings under 1 MB of JSON", () => {
   const buffer = createBuffer(MAX_POINT_COUNT)
 
   buffer.endStroke()
 
-  expect(3 * JSON.stringify(buffer.getCompletedStrokes()).length).toBeLessThan(1_000_000)
+  expect(5 * JSON.stringify(buffer.getCompletedStrokes()).length).toBeLessThan(1_000_000)
 })
 
 it("times each point from the start of the drawing", () => {
@@ -42,4 +42,22 @@ it("times each point from the start of the drawing", () => {
   buffer.endStroke()
 
   expect(buffer.getCompletedStrokes()[0].map((point) => point.t)).toEqual([0, 16, 32])
+})
+
+it("removes the whole trail of a discarded stroke", () => {
+  const buffer = createBuffer(200)
+
+  buffer.discardStroke()
+
+  expect(buffer.isEmpty.get()).toBe(true)
+})
+
+it("keeps the completed strokes when it discards a stroke", () => {
+  const buffer = createBuffer(3)
+  buffer.endStroke()
+  buffer.beginStroke({ x: 0, y: 0 }, 2_000)
+
+  buffer.discardStroke()
+
+  expect([buffer.getCompletedStrokes().length, buffer.isEmpty.get()]).toEqual([1, false])
 })

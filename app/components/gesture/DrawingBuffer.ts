@@ -1,6 +1,12 @@
 import { computed, observable, runInAction } from "mobx"
 
-import { type Drawing, MAX_POINT_COUNT, type Point, type Stroke } from "@core/gesture/drawing"
+import {
+  type Drawing,
+  isDot,
+  MAX_POINT_COUNT,
+  type Point,
+  type Stroke,
+} from "@core/gesture/drawing"
 import { StrokeTrail, type TrailSegment } from "@core/gesture/strokeTrail"
 
 type Position = Pick<Point, "x" | "y">
@@ -18,11 +24,16 @@ export class DrawingBuffer {
   private completedStrokes: Drawing = []
   private activeStroke: Stroke | null = null
   private activeTrail: StrokeTrail | null = null
+  private firstActiveSegmentIndex = 0
   private pointCount = 0
   private startTime = 0
 
   get isStrokeActive(): boolean {
     return this.activeStroke !== null
+  }
+
+  get isActiveStrokeDot(): boolean {
+    return this.activeStroke !== null && isDot(this.activeStroke)
   }
 
   getCompletedStrokes(): Drawing {
@@ -32,6 +43,7 @@ export class DrawingBuffer {
   beginStroke(position: Position, time: number): void {
     if (this.pointCount === 0) this.startTime = time
     this.activeStroke = [this.createPoint(position, time)]
+    this.firstActiveSegmentIndex = this.completedSegments.length
     this.pointCount += 1
     const trail = new StrokeTrail(position)
     this.activeTrail = trail
@@ -61,6 +73,30 @@ export class DrawingBuffer {
     })
   }
 
+  /** Removes the active stroke, and keeps the completed ones. */
+  discardStroke(): void {
+    if (!this.activeStroke) return
+    this.pointCount -= this.activeStroke.length
+    this.activeStroke = null
+    runInAction(() => {
+      this.completedSegments.splice(this.firstActiveSegmentIndex)
+      this.activeSegment.set(null)
+    })
+  }
+
+  /** `drawing` must derive from the completed strokes, because its timestamps are kept. */
+  replaceDrawing(drawing: Drawing): void {
+    const { startTime } = this
+    runInAction(() => {
+      this.clearDrawing()
+      for (const [firstPoint, ...laterPoints] of drawing) {
+        this.beginStroke(firstPoint, startTime + firstPoint.t)
+        for (const point of laterPoints) this.addPoint(point, startTime + point.t)
+        this.endStroke()
+      }
+    })
+  }
+
   clearDrawing(): void {
     this.completedStrokes = []
     this.activeStroke = null
@@ -71,9 +107,10 @@ export class DrawingBuffer {
     })
   }
 
-  /** Rounds to 0.1 dp, which keeps three samples of 4,000 points well under 1 MB of JSON. */
+  /** Rounds to 0.1 dp and 1 ms, which keeps five samples of 4,000 points under 1 MB of JSON. */
   private createPoint({ x, y }: Position, time: number): Point {
-    return { x: Math.round(x * 10) / 10, y: Math.round(y * 10) / 10, t: time - this.startTime }
+    const t = Math.round(time - this.startTime)
+    return { x: Math.round(x * 10) / 10, y: Math.round(y * 10) / 10, t }
   }
 
   private extendTrail(trail: StrokeTrail, point: Point): void {

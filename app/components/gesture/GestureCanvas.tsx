@@ -1,22 +1,25 @@
 import { type ReactNode, useRef } from "react"
 import { type LayoutChangeEvent, StyleSheet, View, type ViewStyle } from "react-native"
 import { useTranslation } from "react-i18next"
-import { GestureDetector, usePanGesture } from "react-native-gesture-handler"
+import { GestureDetector } from "react-native-gesture-handler"
 import Animated, { type AnimatedStyle } from "react-native-reanimated"
 
-import type { Drawing } from "@core/gesture/drawing"
-import { useServices } from "@/services/useServices"
+import type { Drawing, Size } from "@core/gesture/drawing"
 
 import type { DrawingBuffer } from "./DrawingBuffer"
 import { Trail } from "./Trail"
 import { useControlPress } from "./useControlPress"
+import { useStrokeGesture } from "./useStrokeGesture"
 
 export type CanvasInput = {
   buffer: DrawingBuffer
   onStrokeStart: () => void
   onStrokeEnd: (drawing: Drawing) => void
-  /** The touch was cancelled, pressed a control or spanned a rotation. The buffer is cleared. */
-  onCancel: (completedStrokes: Drawing) => void
+  /** The stroke was a resting finger, and has been removed from the buffer. */
+  onStrokeDiscard?: () => void
+  /** The stroke was cancelled, pressed a control or spanned a rotation, and has been removed. */
+  onCancel?: () => void
+  onWidthChange?: (size: Size) => void
 }
 
 type GestureCanvasProps = CanvasInput & {
@@ -35,7 +38,9 @@ export function GestureCanvas({
   buffer,
   onStrokeStart,
   onStrokeEnd,
+  onStrokeDiscard,
   onCancel,
+  onWidthChange,
   testID,
   trailColor,
   trailWidth,
@@ -43,51 +48,37 @@ export function GestureCanvas({
   children,
 }: GestureCanvasProps): ReactNode {
   const { t } = useTranslation()
-  const { clock } = useServices()
   const canvasWidth = useRef(0)
-  const hasActivated = useRef(false)
   const { controlsProps, surfaceProps, isControlPress } = useControlPress()
 
-  function cancelDrawing(): void {
-    const completedStrokes = buffer.getCompletedStrokes()
-    buffer.clearDrawing()
-    onCancel(completedStrokes)
-  }
-
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.width !== canvasWidth.current && buffer.isStrokeActive) cancelDrawing()
-    canvasWidth.current = layout.width
-  }
-
-  const panGesture = usePanGesture({
-    testID,
-    disableReanimated: true,
-    minDistance: 0,
-    // A pan reports the mean position of its pointers, so a second contact cancels the stroke.
-    maxPointers: 1,
-    // A finger that slips on a button above the canvas must still press it.
-    cancelsJSResponder: false,
-    onBegin: (event) => {
-      hasActivated.current = false
-      onStrokeStart()
-      buffer.beginStroke(event, clock.getTime())
-    },
-    onActivate: (event) => {
-      hasActivated.current = true
-      buffer.addPoint(event, clock.getTime())
-    },
-    onUpdate: (event) => buffer.addPoint(event, clock.getTime()),
-    onFinalize: ({ canceled }) => {
-      if (!buffer.isStrokeActive) return
-      // A dot never activates the pan and is reported as cancelled, but it is a valid stroke.
-      if ((canceled && hasActivated.current) || isControlPress()) {
-        cancelDrawing()
-        return
-      }
+  function finishStroke(type: "end" | "discard" | "cancel"): void {
+    if (type === "end" && !(buffer.isActiveStrokeDot && isControlPress())) {
       buffer.endStroke()
       onStrokeEnd(buffer.getCompletedStrokes())
-    },
+      return
+    }
+    buffer.discardStroke()
+    if (type === "discard") onStrokeDiscard?.()
+    else onCancel?.()
+  }
+
+  const { panGesture, cancelStroke } = useStrokeGesture(testID, (event) => {
+    if (event.type === "begin") {
+      onStrokeStart()
+      buffer.beginStroke(event.point, event.point.t)
+    } else if (event.type === "move") {
+      buffer.addPoint(event.point, event.point.t)
+    } else if (buffer.isStrokeActive) {
+      finishStroke(event.type)
+    }
   })
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width === canvasWidth.current) return
+    canvasWidth.current = layout.width
+    cancelStroke()
+    onWidthChange?.(layout)
+  }
 
   return (
     <GestureDetector gesture={panGesture}>

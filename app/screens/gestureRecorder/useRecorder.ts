@@ -76,7 +76,6 @@ export function useRecorder(initialStrokeMode: StrokeMode): Recorder {
       if (exceededLimit || isComplete) resetCanvas(exceededLimit)
       else setDrawing(strokes)
     },
-    onCancel: () => resetCanvas(null),
   }
 
   return {

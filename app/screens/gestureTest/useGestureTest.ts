@@ -53,6 +53,11 @@ export function useGestureTest(
     void runWhenIdle(resetAttempt, durationsMs.gestureResult)
   }
 
+  function startStrokeTimer(): void {
+    const drawing = buffer.getCompletedStrokes()
+    void runWhenIdle(() => finishAttempt(evaluateTimeout(drawing, gestures)), STROKE_TIMEOUT_MS)
+  }
+
   const canvasInput: CanvasInput = {
     buffer,
     onStrokeStart() {
@@ -61,12 +66,10 @@ export function useGestureTest(
     },
     onStrokeEnd(drawing) {
       const result = evaluateStrokeEnd(drawing, gestures)
-      if (result.kind !== "pending") {
-        finishAttempt(result)
-        return
-      }
-      void runWhenIdle(() => finishAttempt(evaluateTimeout(drawing, gestures)), STROKE_TIMEOUT_MS)
+      if (result.kind === "pending") startStrokeTimer()
+      else finishAttempt(result)
     },
+    onStrokeDiscard: startStrokeTimer,
     onCancel: () => finishAttempt({ kind: "ignored" }),
   }
 

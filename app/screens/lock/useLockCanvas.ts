@@ -36,6 +36,7 @@ export function useLockCanvas(): CanvasInput {
     },
     onStrokeEnd: (drawing) =>
       unlockStore.sendEvent({ type: "strokeEnded", stroke: drawing[drawing.length - 1] }),
+    onStrokeDiscard: () => unlockStore.sendEvent({ type: "strokeDiscarded" }),
     onCancel: () => unlockStore.sendEvent({ type: "strokeCancelled" }),
   }
 }
