@@ -100,6 +100,18 @@ export class Phone {
     }
   }
 
+  async findCenter(name: string, role: Role = "button") {
+    const { x, y, width, height } = await this.measureControl(name, role)
+    return { x: x + width / 2, y: y + height / 2 }
+  }
+
+  async drawStroke(positions: { x: number; y: number }[], { shouldEndTouch = true } = {}) {
+    for (const [index, position] of positions.entries()) {
+      await this.dispatchTouch(index === 0 ? "touchStart" : "touchMove", [position])
+    }
+    if (shouldEndTouch) await this.endTouch()
+  }
+
   async endTouch() {
     await this.page.waitForTimeout(FLING_WINDOW_MS)
     await this.dispatchTouch("touchEnd", [])

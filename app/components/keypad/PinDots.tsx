@@ -30,6 +30,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.sm,
+    flexShrink: 1,
     height: PIN_DOTS_HEIGHT,
   },
   dot: { width: 12, height: 12, borderRadius: radius.round, backgroundColor: colors.text },

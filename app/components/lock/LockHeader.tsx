@@ -26,6 +26,7 @@ export function LockHeader({ size, message, isUnlocked, onLayout }: LockHeaderPr
     <WallpaperRegion
       name={CLOCK_REGION}
       isTextOnly
+      testID="lock-header"
       onLayout={onLayout}
       style={[styles.header, isTall && styles.tallHeader]}
     >
