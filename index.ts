@@ -19,6 +19,7 @@ import { deviceFileStore } from "@/services/fileStore/deviceFileStore"
 import { deviceHaptics } from "@/services/haptics/deviceHaptics"
 import { deviceImageReader } from "@/services/imageReader/deviceImageReader"
 import { DeviceLinearGradient } from "@/services/linearGradient/DeviceLinearGradient"
+import { deviceLocationService } from "@/services/location/deviceLocationService"
 import { deviceLockService } from "@/services/lock/deviceLockService"
 import { createDeviceMailer } from "@/services/mailer/deviceMailer"
 import { deviceMailScheduler } from "@/services/mailScheduler/deviceMailScheduler"
@@ -31,6 +32,7 @@ import { devicePickers } from "@/services/pickers/devicePickers"
 import { deviceProtectionService } from "@/services/protection/deviceProtectionService"
 import { deviceSecretStore } from "@/services/secretStore/deviceSecretStore"
 import type { Services } from "@/services/Services"
+import { deviceSharingService } from "@/services/sharing/deviceSharingService"
 import { deviceSoundPlayer } from "@/services/soundPlayer/deviceSoundPlayer"
 import { deviceStorage } from "@/services/storage/deviceStorage"
 import { deviceTorch } from "@/services/torch/deviceTorch"
@@ -46,6 +48,7 @@ const services: Services = {
   fileStore: deviceFileStore,
   imageReader: deviceImageReader,
   haptics: deviceHaptics,
+  location: deviceLocationService,
   lock: deviceLockService,
   mailer: createDeviceMailer(deviceSecretStore, deviceClock),
   mailScheduler: deviceMailScheduler,
@@ -57,6 +60,7 @@ const services: Services = {
   pickers: devicePickers,
   protection: deviceProtectionService,
   secretStore: deviceSecretStore,
+  sharing: deviceSharingService,
   soundPlayer: deviceSoundPlayer,
   storage: deviceStorage,
   torch: deviceTorch,

@@ -13,6 +13,7 @@ import {
 import type { FallbackAttempt } from "@core/unlock/attempt"
 import type { Shortcut } from "@core/unlock/lockStatus"
 import type { PermissionGrants } from "@/services/permissions/PermissionService"
+import type { SharedContent } from "@/services/sharing/SharingService"
 
 import { FACTORY_SYSTEM_STATUS } from "./samples/systemStatus"
 import { FACTORY_LOCK_SERVICE_STATE, type LockServiceState } from "./standIns/lockServiceState"
@@ -24,6 +25,7 @@ export type Behavior = (typeof BEHAVIORS)[number]
 export const CONFIGURABLE_SERVICES = [
   "mailer",
   "camera",
+  "location",
   "search",
   "files",
   "storage",
@@ -79,6 +81,8 @@ export type Device = PersistentState & {
   isPortraitLocked: boolean
   openShortcut: Shortcut | null
   playedSounds: string[]
+  /** What the share sheet last received. */
+  sharedContent: SharedContent | null
 }
 
 const FACTORY_STATE: PersistentState = {
@@ -125,6 +129,7 @@ export function bootDevice(state: Partial<PersistentState> = {}): Device {
     isPortraitLocked: false,
     openShortcut: null,
     playedSounds: [],
+    sharedContent: null,
   })
   engageLock(device)
   return device

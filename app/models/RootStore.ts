@@ -27,7 +27,7 @@ export function createRootStore(services: Services): RootStore {
   const intruder = createIntruderDomain(environment)
   const lock = createLockDomain(environment, {
     recordFailure: intruder.captureStore.recordFailure,
-    consumeNotice: intruder.noticeStore.consumeNotice,
+    consumeNotice: intruder.consumeNotice,
     playSound: appearance.soundStore.playEventSound,
     playSuccessHaptic: () => widgets.playHaptic("success"),
     openSelectedNotification: () => widgets.notificationStore.openSelectedNotification(),

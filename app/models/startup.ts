@@ -50,7 +50,6 @@ const StartupModel = types
         logRejection("Loading the widget settings", widgets.widgetSettings.loadValue()),
         logRejection("Loading the intruder settings", intruder.loadCaptureData()),
         logRejection("Reading the permissions", lock.permissionStore.refreshGrants()),
-        logRejection("Removing unreferenced photos", intruder.removeUnreferencedPhotos()),
       ]
       await loadLock()
       // These list every key, which would compete with the lock's reads when the log is long.

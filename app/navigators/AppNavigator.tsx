@@ -9,6 +9,7 @@ import { GestureRecorderScreen } from "@/screens/gestureRecorder/GestureRecorder
 import { GestureTestScreen } from "@/screens/gestureTest/GestureTestScreen"
 import { IntruderEventScreen } from "@/screens/intruderEvent/IntruderEventScreen"
 import { IntruderLogScreen } from "@/screens/intruderLog/IntruderLogScreen"
+import { IntruderPhotoScreen } from "@/screens/intruderPhoto/IntruderPhotoScreen"
 import { LockPreviewScreen } from "@/screens/lockPreview/LockPreviewScreen"
 import { LockWidgetsScreen } from "@/screens/lockWidgets/LockWidgetsScreen"
 import { MailAccountScreen } from "@/screens/mailAccount/MailAccountScreen"
@@ -52,6 +53,11 @@ export const AppNavigator = observer(function AppNavigator() {
             <Stack.Screen name="TimePinBuilder" component={TimePinBuilderScreen} />
             <Stack.Screen name="IntruderLog" component={IntruderLogScreen} />
             <Stack.Screen name="IntruderEvent" component={IntruderEventScreen} />
+            <Stack.Screen
+              name="IntruderPhoto"
+              component={IntruderPhotoScreen}
+              options={{ animation: "fade" }}
+            />
             <Stack.Screen name="MailAccount" component={MailAccountScreen} />
             <Stack.Screen name="WallpaperPicker" component={WallpaperPickerScreen} />
             <Stack.Screen

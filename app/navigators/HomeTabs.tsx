@@ -17,7 +17,7 @@ export const HomeTabs = observer(function HomeTabs({ navigation }: ScreenProps<"
   const { permissionStore, protectionStore } = useRootStore().lock
   const { noticeStore } = useRootStore().intruder
   const { requestedPermission } = permissionStore
-  const { requestedEventId } = noticeStore
+  const { openedNotice } = noticeStore
 
   useEffect(() => protectionStore.watchStatus(), [protectionStore])
 
@@ -30,10 +30,11 @@ export const HomeTabs = observer(function HomeTabs({ navigation }: ScreenProps<"
   }, [navigation, permissionStore, requestedPermission])
 
   useEffect(() => {
-    if (requestedEventId === null) return
-    noticeStore.setRequestedEventId(null)
-    navigation.navigate("IntruderEvent", { eventId: requestedEventId })
-  }, [navigation, noticeStore, requestedEventId])
+    if (openedNotice === null) return
+    noticeStore.setOpenedNotice(null)
+    if (openedNotice.eventCount > 1) navigation.navigate("IntruderLog")
+    else navigation.navigate("IntruderEvent", { eventId: openedNotice.latestEventId })
+  }, [navigation, noticeStore, openedNotice])
 
   return (
     <Tabs.Navigator

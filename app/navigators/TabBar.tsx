@@ -40,7 +40,7 @@ export const TabBar = observer(function TabBar({ state, navigation, insets }: Bo
             key={name}
             icon={icon}
             label={t(`home.tabs.${name}`)}
-            badgeCount={name === "IntruderTab" ? intruderLogStore.unseenEvents.length : 0}
+            badgeCount={name === "IntruderTab" ? intruderLogStore.newEventCount : 0}
             isSelected={state.routes[state.index].name === name}
             onPress={() => navigation.navigate(name)}
           />

@@ -29,6 +29,7 @@ export type StackRoutes = {
   TimePinBuilder: SetupParams & { use24h: boolean }
   IntruderLog: undefined
   IntruderEvent: { eventId: string }
+  IntruderPhoto: { eventId: string; initialIndex: number }
   MailAccount: undefined
   WallpaperPicker: undefined
   WallpaperFraming: { draft: PhotoDraft }

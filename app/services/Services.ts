@@ -7,6 +7,7 @@ import type { FileStore } from "./fileStore/FileStore"
 import type { Haptics } from "./haptics/Haptics"
 import type { ImageReader } from "./imageReader/ImageReader"
 import type { LinearGradient } from "./linearGradient/LinearGradient"
+import type { LocationService } from "./location/LocationService"
 import type { LockService } from "./lock/LockService"
 import type { Mailer } from "./mailer/Mailer"
 import type { MailScheduler } from "./mailScheduler/MailScheduler"
@@ -18,6 +19,7 @@ import type { PermissionService } from "./permissions/PermissionService"
 import type { Pickers } from "./pickers/Pickers"
 import type { ProtectionService } from "./protection/ProtectionService"
 import type { SecretStore } from "./secretStore/SecretStore"
+import type { SharingService } from "./sharing/SharingService"
 import type { SoundPlayer } from "./soundPlayer/SoundPlayer"
 import type { KeyValueStorage } from "./storage/KeyValueStorage"
 import type { Torch } from "./torch/Torch"
@@ -32,6 +34,7 @@ export type Services = {
   fileStore: FileStore
   imageReader: ImageReader
   haptics: Haptics
+  location: LocationService
   lock: LockService
   mailer: Mailer
   mailScheduler: MailScheduler
@@ -43,6 +46,7 @@ export type Services = {
   pickers: Pickers
   protection: ProtectionService
   secretStore: SecretStore
+  sharing: SharingService
   soundPlayer: SoundPlayer
   storage: KeyValueStorage
   torch: Torch

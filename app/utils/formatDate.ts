@@ -8,6 +8,10 @@ export function formatTime(time: Date | number, is24Hour: boolean): string {
   return format(time, is24Hour ? "HH:mm" : "h:mm aaa")
 }
 
+export function formatTimeWithSeconds(time: number, is24Hour: boolean): string {
+  return format(time, is24Hour ? "HH:mm:ss" : "h:mm:ss aaa")
+}
+
 export function formatDay(time: number, now: Date): string {
   const dayCount = differenceInCalendarDays(now, time)
   if (dayCount === 0) return i18n.t("common.today")

@@ -22,7 +22,7 @@ export function subtractCounts(counts: AttemptCounts, subtrahend: AttemptCounts)
   return createCounts((method) => (counts[method] ?? 0) - (subtrahend[method] ?? 0))
 }
 
-function createCounts(getCount: (method: AttemptMethod) => number): AttemptCounts {
+export function createCounts(getCount: (method: AttemptMethod) => number): AttemptCounts {
   const counts: AttemptCounts = {}
   for (const method of ATTEMPT_METHODS) {
     const count = getCount(method)

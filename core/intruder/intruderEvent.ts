@@ -1,27 +1,66 @@
-import type { MailAlert } from "../mail/mailAlert"
-import type { AttemptMethod } from "../unlock/attempt"
+import { z } from "zod"
+
+import { ALERT_STATUSES } from "../mail/mailAlert"
+import { MAIL_FAILURE_KINDS } from "../mail/mailFailure"
+import { TimestampSchema } from "../time/timestamp"
+import { type AttemptCounts, AttemptCountsSchema } from "./attemptCounts"
+import { EventLocationSchema } from "./location"
 
 export const MIN_CAPTURE_THRESHOLD = 1
 export const MAX_CAPTURE_THRESHOLD = 10
-const EVENT_DURATION_MS = 5 * 60_000
 
-export const PHOTO_FAILURES = ["noPermission", "cameraError", "storageError", "fallback"] as const
-export type PhotoFailure = (typeof PHOTO_FAILURES)[number]
+const PhotoFailureSchema = z.enum(["noPermission", "cameraError", "storageError", "fallback"])
+export type PhotoFailure = z.infer<typeof PhotoFailureSchema>
 
-export type IntruderEvent = {
-  id: string
-  occurredAt: number
-  method: AttemptMethod
-  attempts: number
-  photoPaths: string[]
+const PhotoSchema = z.object({
+  path: z.string(),
+  /** Null for the later photos of a format 1 event, whose times were not stored. */
+  takenAt: TimestampSchema.nullable(),
+})
+export type Photo = z.infer<typeof PhotoSchema>
+
+const MailAlertSchema = z.object({
+  id: z.string(),
+  photoPath: z.string().nullable(),
+  status: z.enum(ALERT_STATUSES),
+  tryCount: z.int(),
+  dueAt: TimestampSchema,
+  lastFailure: z.enum(MAIL_FAILURE_KINDS).nullable(),
+})
+
+/** Wrong drawings are stored apart from their event, so that nothing made from it reveals them. */
+export const IntruderEventSchema = z.object({
+  id: z.string(),
+  occurredAt: TimestampSchema,
+  attemptCounts: AttemptCountsSchema,
+  photos: z.array(PhotoSchema),
   /** Why the latest unsuccessful capture has no photo. */
-  photoFailure: PhotoFailure | null
+  photoFailure: PhotoFailureSchema.nullable(),
+  /** Null when the location setting was off. */
+  location: EventLocationSchema.nullable(),
   /** One for each capture made while e-mail was on. Together, they are the mail queue. */
-  alerts: MailAlert[]
-  seen: boolean
-}
+  alerts: z.array(MailAlertSchema),
+  /** True until the owner opens the record or the log. */
+  isNew: z.boolean(),
+  /** The number of the unlock notice that counts this event, or null until one does. */
+  noticeNumber: z.int().nullable(),
+})
+export type IntruderEvent = z.infer<typeof IntruderEventSchema>
 
-/** Whether a failure at `failedAt` is within 5 minutes of the start of `event`. */
-export function isWithinEvent(event: IntruderEvent, failedAt: number): boolean {
-  return Math.abs(failedAt - event.occurredAt) <= EVENT_DURATION_MS
+export function createEvent(
+  id: string,
+  occurredAt: number,
+  attemptCounts: AttemptCounts
+): IntruderEvent {
+  return {
+    id,
+    occurredAt,
+    attemptCounts,
+    photos: [],
+    photoFailure: null,
+    location: null,
+    alerts: [],
+    isNew: true,
+    noticeNumber: null,
+  }
 }

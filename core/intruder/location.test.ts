@@ -1,4 +1,4 @@
-import { createMapUrl, formatCoordinates, mergeLocations } from "./location"
+import { createMapUrl, formatCoordinates, mergeLocations, selectMoreAccurate } from "./location"
 
 const FIX = {
   kind: "found",
@@ -29,4 +29,11 @@ it("replaces a fix with a later one", () => {
   const laterFix = { ...FIX, latitude: 52, locatedAt: 2 }
 
   expect(mergeLocations(FIX, laterFix)).toBe(laterFix)
+})
+
+it.each([
+  ["a less accurate fix", { ...FIX, accuracyM: 900 }],
+  ["a failure", TIMEOUT],
+])("prefers a fix to %s in either order", (_name, other) => {
+  expect([selectMoreAccurate(FIX, other), selectMoreAccurate(other, FIX)]).toEqual([FIX, FIX])
 })

@@ -32,6 +32,12 @@ export function mergeLocations(previous: EventLocation | null, next: EventLocati
   return previous?.kind === "found" && next.kind === "missing" ? previous : next
 }
 
+/** Returns the fix with the smaller error radius, or `first` when neither is a fix. */
+export function selectMoreAccurate(first: EventLocation, second: EventLocation): EventLocation {
+  if (second.kind === "missing") return first
+  return first.kind === "found" && first.accuracyM < second.accuracyM ? first : second
+}
+
 export function formatCoordinates({ latitude, longitude }: LocationFix, separator = ", "): string {
   return [latitude, longitude]
     .map((degrees) => degrees.toFixed(COORDINATE_DECIMAL_COUNT))

@@ -6,8 +6,8 @@ export function createPhotoNamePrefix(eventId: string): string {
   return eventId + SEPARATOR
 }
 
-/** A photo of format 1 has no prefix, so it may belong to any event. */
-export function canPhotoBelongTo(path: string, eventIds: Set<string>): boolean {
+/** Returns null for a photo of format 1, whose name has no prefix. */
+export function getPhotoEventId(path: string): string | null {
   const name = path.slice(path.lastIndexOf("/") + 1)
-  return name.includes(SEPARATOR) ? eventIds.has(name.split(SEPARATOR)[0]) : eventIds.size > 0
+  return name.includes(SEPARATOR) ? name.split(SEPARATOR)[0] : null
 }

@@ -1,5 +1,7 @@
 import type { Instant } from "../time/deadline"
 import { migrateAttempts } from "./format2/attempts"
+import { migrateCapture } from "./format2/capture"
+import { migrateIntruderEvent } from "./format2/intruderEvent"
 
 type Migration = {
   /** The format that it produces from the previous one. */
@@ -17,6 +19,8 @@ export const MIGRATIONS: Migration[] = [
     renamedKeys: { timePassword: "timePin" },
     steps: {
       attempts: migrateAttempts,
+      capture: migrateCapture,
+      intruderEvent: migrateIntruderEvent,
     },
   },
 ]

@@ -9,6 +9,8 @@ const POINTS_PER_EDGE = 12
 const SHAPES = {
   Z: [tracePolyline([20, 20], [180, 20], [20, 180], [180, 180])],
   X: [tracePolyline([20, 20], [180, 180]), tracePolyline([180, 20], [20, 180])],
+  I: [tracePolyline([104, 20], [96, 180])],
+  L: [tracePolyline([44, 20], [40, 180], [160, 178])],
   O: [traceCurve(40, (angle) => [100 + 80 * Math.sin(angle), 100 - 80 * Math.cos(angle)])],
   loops: [
     traceCurve(90, (angle) => [

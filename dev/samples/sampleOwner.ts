@@ -7,8 +7,9 @@ import type { RootStore } from "@/models/RootStore"
 
 import { type Device, updateDevice } from "../device"
 import { createFile } from "../standIns/fileStore"
-import { createSamples } from "./drawings"
+import { createDrawing, createSamples, type ShapeName } from "./drawings"
 import { createPortraitUri } from "./pictures"
+import { SAMPLE_POSITION } from "./position"
 import { createProtectedStatus } from "./systemStatus"
 
 export const SAMPLE_RECOVERY_PIN = "482916"
@@ -39,36 +40,38 @@ export const ALL_GRANTS = {
 }
 
 const MINUTE_MS = 60_000
+const PHOTO_INTERVAL_MS = 23_000
 
-type SampleEvent = Pick<IntruderEvent, "method" | "attempts"> & {
+type SampleEvent = Pick<IntruderEvent, "attemptCounts"> & {
   ageMinutes: number
   photoCount: number
+  shapes?: ShapeName[]
+  hasLocation?: boolean
   alert?: Partial<MailAlert>
 }
 
 const SAMPLE_EVENTS: SampleEvent[] = [
   {
     ageMinutes: 203,
-    method: "gesture",
-    attempts: 3,
+    attemptCounts: { gesture: 3 },
+    shapes: ["I", "L", "O"],
+    hasLocation: true,
     photoCount: 1,
     alert: { status: "sent", tryCount: 1 },
   },
   {
     ageMinutes: 468,
-    method: "timePin",
-    attempts: 6,
+    attemptCounts: { timePin: 6 },
     photoCount: 2,
     alert: { tryCount: 5, lastFailure: "serverBusy" },
   },
   {
     ageMinutes: 4_232,
-    method: "recovery",
-    attempts: 3,
+    attemptCounts: { recovery: 3 },
     photoCount: 1,
     alert: { status: "failed", tryCount: 6, lastFailure: "wrongCredentials" },
   },
-  { ageMinutes: 5_115, method: "gesture", attempts: 4, photoCount: 0 },
+  { ageMinutes: 5_115, attemptCounts: { gesture: 4 }, photoCount: 0 },
 ]
 
 /** Sets up a new installation the way an owner would have after a few days. */
@@ -81,7 +84,8 @@ export async function loadSampleOwner(rootStore: RootStore, device: Device): Pro
     recoveryPinStore,
     timePinSettings,
   } = rootStore.lock
-  const { intruderLogStore, intruderSettings, mailAccountStore } = rootStore.intruder
+  const { intruderLogStore, intruderSettings, mailAccountStore, wrongDrawingStore } =
+    rootStore.intruder
   updateDevice(device, {
     grants: ALL_GRANTS,
     systemStatus: createProtectedStatus(Date.now() - 23 * MINUTE_MS),
@@ -99,29 +103,37 @@ export async function loadSampleOwner(rootStore: RootStore, device: Device): Pro
   timePinSettings.updateValue({ config: { ...INITIAL_TIME_PIN_CONFIG, preset: "revAll" } })
   lockSettings.updateValue({ unlockMode: "both", isOnboardingComplete: true })
   intruderSettings.updateValue({ email: "owner@example.com", emailEnabled: true })
-  SAMPLE_EVENTS.forEach((sample, index) =>
-    intruderLogStore.addEvent(createEvent(device, sample, index))
-  )
+  SAMPLE_EVENTS.forEach((sample, index) => {
+    const event = createEvent(device, sample, index)
+    const drawings = (sample.shapes ?? []).map((shape) => createDrawing(shape))
+    intruderLogStore.putEvent(event)
+    wrongDrawingStore.setDrawings(event.id, drawings)
+  })
 
   await lockStore.setEnabled(true)
   await rootStore.storageStatusStore.flushWrites()
 }
 
 function createEvent(device: Device, sample: SampleEvent, index: number): IntruderEvent {
-  const { ageMinutes, method, attempts, photoCount, alert } = sample
+  const { ageMinutes, attemptCounts, photoCount, hasLocation, alert } = sample
   const now = Date.now() + device.clockOffsetMs
+  const occurredAt = now - ageMinutes * MINUTE_MS
   const photoPaths = Array.from({ length: photoCount }, () =>
     createFile(device, createPortraitUri(index), "photos")
   )
   const queuedAlert = createAlert(`alert-${index}`, photoPaths[0], now + 90 * MINUTE_MS)
   return {
     id: `event-${index}`,
-    occurredAt: now - ageMinutes * MINUTE_MS,
-    method,
-    attempts,
-    photoPaths,
+    occurredAt,
+    attemptCounts,
+    photos: photoPaths.map((path, photoIndex) => ({
+      path,
+      takenAt: occurredAt + photoIndex * PHOTO_INTERVAL_MS,
+    })),
+    location: hasLocation ? { kind: "found", ...SAMPLE_POSITION, locatedAt: occurredAt } : null,
     photoFailure: photoCount === 0 ? "noPermission" : null,
     alerts: alert ? [{ ...queuedAlert, ...alert }] : [],
-    seen: index > 0,
+    isNew: index === 0,
+    noticeNumber: 0,
   }
 }

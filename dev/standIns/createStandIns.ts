@@ -5,6 +5,7 @@ import type { Services } from "@/services/Services"
 
 import { type Device, getDeviceInstant, updateDevice } from "../device"
 import { createPortraitUri } from "../samples/pictures"
+import { createLocationService, createSharingService } from "./evidenceServices"
 import { createFile, createFileStore } from "./fileStore"
 import { createImageReader } from "./imageReader"
 import { createLockService } from "./lockService"
@@ -37,6 +38,7 @@ export function createStandIns(device: Device, runMailTask: () => void): Service
     deviceInfo: { model: "Pixel 8" },
     fileStore: createFileStore(device),
     imageReader: createImageReader(device),
+    location: createLocationService(device),
     lock: createLockService(device),
     mailer: {
       async send(to, subject, body, attachmentPath) {
@@ -62,6 +64,7 @@ export function createStandIns(device: Device, runMailTask: () => void): Service
     pickers: { pickImage: async () => null, pickAudio: async () => null },
     protection: createProtectionService(device),
     secretStore: createSecretStore(device),
+    sharing: createSharingService(device),
     soundPlayer: {
       playSound: async (source) =>
         updateDevice(device, { playedSounds: [...device.playedSounds, source] }),

@@ -10,8 +10,13 @@ import { simulateBehavior } from "./simulateBehavior"
 const MISSING_FILE_URI = "data:,"
 
 /** Returns the path of a new file in `directory` whose content is at `uri`. */
-export function createFile(device: Device, uri: string, directory = "cache"): string {
-  const path = `/${directory}/${nanoid()}`
+export function createFile(
+  device: Device,
+  uri: string,
+  directory = "cache",
+  namePrefix = ""
+): string {
+  const path = `/${directory}/${namePrefix}${nanoid()}`
   runInAction(() => (device.files[path] = uri))
   return path
 }
@@ -26,11 +31,11 @@ export function createFileStore(device: Device): FileStore {
   }
 
   return {
-    async importFile(temporaryPath, directory) {
+    async importFile(temporaryPath, directory, namePrefix) {
       const uri = device.files[temporaryPath]
       deleteFile(temporaryPath)
       await simulateBehavior(device, "files")
-      return createFile(device, uri, directory)
+      return createFile(device, uri, directory, namePrefix)
     },
     async downloadFile(url, onProgress) {
       onProgress(0.4)
@@ -43,8 +48,8 @@ export function createFileStore(device: Device): FileStore {
       await simulateBehavior(device, "files")
       deleteFile(path)
     },
-    async removeDirectory(directory) {
-      listFiles(directory).forEach(deleteFile)
+    async removeTemporaryFiles() {
+      listFiles("cache").forEach(deleteFile)
     },
     getUri: (path) => device.files[path] ?? MISSING_FILE_URI,
   }

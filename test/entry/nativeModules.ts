@@ -72,8 +72,8 @@ export function installNativeModules(device: Device) {
       }),
     }),
     RNFSManager: createUnresponsiveModule({
-      CachesDirectoryPath: "/cache",
-      DocumentDirectoryPath: "/files",
+      RNFSCachesDirectoryPath: "/cache",
+      RNFSDocumentDirectoryPath: "/files",
       exists: async (path) => path in device.files,
     }),
     RNSound: createUnresponsiveModule({ getDirectories: () => ({}) }),

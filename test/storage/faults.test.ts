@@ -27,7 +27,8 @@ const MUTATIONS = {
   "gesture/z": (app: TestApp) =>
     app.gestureStore.updateGesture("z", { name: "Zed" }).catch(() => undefined),
   "intruderEvent/event-0": (app: TestApp) =>
-    app.intruderLogStore.updateEvent("event-0", () => ({ seen: true })),
+    app.intruderLogStore.updateEvent("event-0", () => ({ isNew: false })),
+  intruderNotice: (app: TestApp) => app.noticeStore.consumeNotice(),
 }
 
 const CORRUPTIONS = {
@@ -84,6 +85,7 @@ describe.each(Object.entries(MUTATIONS))("the key %s", (key, mutateValue) => {
       expect({ ...app.device.storage }).toEqual({
         ...validValues,
         [key]: undefined,
+        intruderNotice: expect.any(String),
         gestureIndex: expect.any(String),
         [reportedKey]: corruptJson(validValues[key]),
       })

@@ -45,13 +45,44 @@ it.each([
   ["gestures", ["gesture/z", "gesture/cross"].map(readFixtureValue)],
   ["appearance", readFixtureValue("appearance")],
   ["intruderSettings", readFixtureValue("intruderSettings")],
-  ["events", [3, 3, 6, 3, 4].map((attempts) => ({ attempts }))],
   ["account", { provider: "gmail", address: "sender@example.com" }],
   ["quarantinedKeys", []],
 ])("restores %s", async (name, expectedData) => {
   const app = await openFixture()
 
   expect(readLoadedData(app)[name]).toMatchObject(expectedData)
+})
+
+it.each(Object.keys(formatV1.storage).filter((key) => key.startsWith("intruderEvent/")))(
+  "restores %s",
+  async (key) => {
+    const { method, attempts, photoPaths, seen, ...unchangedFields } = readFixtureValue(key)
+
+    const app = await openFixture()
+
+    expect(app.intruderLogStore.findEvent(unchangedFields.id)).toMatchObject({
+      ...unchangedFields,
+      attemptCounts: { [method]: attempts },
+      photos: photoPaths.map((path) => ({ path })),
+      isNew: !seen,
+    })
+  }
+)
+
+it("shows a notice for the unseen events", async () => {
+  const app = await openFixture()
+
+  await sendDrawing(app, createDrawing("Z"))
+
+  expect(app.noticeStore.notice).toMatchObject({ eventCount: 2, attemptCounts: { gesture: 6 } })
+})
+
+it("counts the next failure in the open event", async () => {
+  const app = await openFixture()
+
+  await sendPin(app, "recovery", "0000")
+
+  expect(app.intruderLogStore.latestEvent.attemptCounts).toEqual({ gesture: 3, recovery: 1 })
 })
 
 it("unlocks with the stored gesture", async () => {

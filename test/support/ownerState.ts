@@ -84,12 +84,13 @@ function createEvent(overrides: Partial<IntruderEvent>, index: number): Intruder
   return {
     id: `event-${index}`,
     occurredAt: START_TIME - (index + 1) * 60 * MINUTE_MS,
-    method: "gesture",
-    attempts: 3,
-    photoPaths: [],
+    attemptCounts: { gesture: 3 },
+    photos: [],
     photoFailure: null,
+    location: null,
     alerts: [],
-    seen: true,
+    isNew: false,
+    noticeNumber: null,
     ...overrides,
   }
 }

@@ -1,6 +1,9 @@
 import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 
+import { logError } from "@/utils/logger"
+import { useAsyncAction } from "@/utils/useAsyncAction"
+
 import { ConfirmSheet } from "./ConfirmSheet"
 import { IconButton } from "./IconButton"
 import { showToast } from "./Toast"
@@ -24,15 +27,29 @@ export function DeleteButton({
 }: DeleteButtonProps): ReactNode {
   const { t } = useTranslation()
   const [isConfirming, setIsConfirming] = useState(false)
+  const [runDelete, isDeleting] = useAsyncAction(async () => {
+    try {
+      await onDelete()
+    } catch (error) {
+      logError("Deleting", error)
+      showToast("error", failureMessage)
+    }
+  })
+
   return (
     <>
-      <IconButton icon="trash" label={label} onPress={() => setIsConfirming(true)} />
+      <IconButton
+        icon="trash"
+        label={label}
+        isDisabled={isDeleting}
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <ConfirmSheet
           title={confirmTitle}
           message={confirmMessage}
           confirmLabel={t("common.delete")}
-          onConfirm={() => onDelete().catch(() => showToast("error", failureMessage))}
+          onConfirm={runDelete}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -7,6 +7,7 @@ import { ArrowLeftIcon } from "phosphor-react-native/src/icons/ArrowLeft"
 import { ArrowRightIcon } from "phosphor-react-native/src/icons/ArrowRight"
 import { ArrowsOutIcon } from "phosphor-react-native/src/icons/ArrowsOut"
 import { ArrowsOutCardinalIcon } from "phosphor-react-native/src/icons/ArrowsOutCardinal"
+import { ArrowsOutSimpleIcon } from "phosphor-react-native/src/icons/ArrowsOutSimple"
 import { ArrowUpIcon } from "phosphor-react-native/src/icons/ArrowUp"
 import { AtIcon } from "phosphor-react-native/src/icons/At"
 import { BackspaceIcon } from "phosphor-react-native/src/icons/Backspace"
@@ -23,6 +24,7 @@ import { BuildingsIcon } from "phosphor-react-native/src/icons/Buildings"
 import { CactusIcon } from "phosphor-react-native/src/icons/Cactus"
 import { CameraIcon } from "phosphor-react-native/src/icons/Camera"
 import { CameraSlashIcon } from "phosphor-react-native/src/icons/CameraSlash"
+import { CaretLeftIcon } from "phosphor-react-native/src/icons/CaretLeft"
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight"
 import { ChatTextIcon } from "phosphor-react-native/src/icons/ChatText"
 import { CheckIcon } from "phosphor-react-native/src/icons/Check"
@@ -105,6 +107,7 @@ export const ICONS = {
   arrowRight: ArrowRightIcon,
   arrowsOut: ArrowsOutIcon,
   arrowsOutCardinal: ArrowsOutCardinalIcon,
+  arrowsOutSimple: ArrowsOutSimpleIcon,
   arrowUp: ArrowUpIcon,
   at: AtIcon,
   backspace: BackspaceIcon,
@@ -121,6 +124,7 @@ export const ICONS = {
   cactus: CactusIcon,
   camera: CameraIcon,
   cameraSlash: CameraSlashIcon,
+  caretLeft: CaretLeftIcon,
   caretRight: CaretRightIcon,
   chatText: ChatTextIcon,
   check: CheckIcon,

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 
 import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import { spacing } from "@/theme"
+import { summarizeAttempts } from "@/utils/describeEvent"
 
 import { Badge, Text, Touchable } from "../base"
 import { IntruderPhoto } from "./IntruderPhoto"
@@ -17,21 +18,20 @@ type EventRowProps = {
 
 export function EventRow({ event, title, badge, onPress }: EventRowProps): ReactNode {
   const { t } = useTranslation()
-  const method = t(`intruder.method.${event.method}`)
   return (
     <Touchable feedback="highlight" onPress={onPress} style={styles.row}>
-      <IntruderPhoto path={event.photoPaths[0]} style={styles.photo} />
+      <IntruderPhoto path={event.photos.at(0)?.path} style={styles.photo} />
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Text weight="medium" style={styles.title}>
             {title}
           </Text>
-          {!event.seen && <Badge tone="error" isFilled label={t("intruder.new")} />}
-          {badge}
+          {event.isNew && <Badge tone="error" isFilled label={t("intruder.new")} />}
         </View>
         <Text variant="secondary" color="textSecondary">
-          {t("intruder.summary", { method, count: event.attempts })}
+          {summarizeAttempts(event.attemptCounts)}
         </Text>
+        {badge ? <View style={styles.badge}>{badge}</View> : null}
       </View>
     </Touchable>
   )
@@ -49,4 +49,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
   titleLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.xxs },
   title: { flexGrow: 1 },
+  badge: { alignSelf: "flex-start", marginTop: 2 },
 })

@@ -8,11 +8,13 @@ import { createThemedStyles, radius } from "@/theme"
 import { Icon } from "../base"
 
 export const PHOTO_ASPECT_RATIO = 3 / 4
+const BLUR_RADIUS = 24
 
 type IntruderPhotoProps = {
   path: string | undefined
   /** Gives the photo its size. */
   style: StyleProp<ViewStyle>
+  /** With "contain", a blurred copy fills the rest of the frame. */
   resizeMode?: "cover" | "contain"
 }
 
@@ -34,6 +36,14 @@ export function IntruderPhoto({
       aria-label={t(hasPhoto ? "intruder.photo" : "intruder.noPhoto")}
       style={[styles.frame, style]}
     >
+      {hasPhoto && resizeMode === "contain" && (
+        <Image
+          source={{ uri: fileStore.getUri(path) }}
+          resizeMethod="resize"
+          blurRadius={BLUR_RADIUS}
+          style={styles.backdrop}
+        />
+      )}
       {hasPhoto ? (
         <Image
           source={{ uri: fileStore.getUri(path) }}
@@ -57,4 +67,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.button,
     backgroundColor: colors.controlBackground,
   },
+  backdrop: { position: "absolute", inset: -2 * BLUR_RADIUS },
 }))

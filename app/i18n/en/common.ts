@@ -48,6 +48,9 @@ export const storage = {
     gesture: "gestures",
     gestureIndex: "gestures",
     intruderEvent: "intruder log",
+    intruderNotice: "intruder log",
+    wrongDrawings: "intruder log",
+    cameraStatus: "intruder settings",
   },
 }
 

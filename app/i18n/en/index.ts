@@ -2,7 +2,7 @@ import { appearance, clock, color, sounds, unsplash, wallpaper } from "./appeara
 import { ads, common, storage } from "./common"
 import { gestures, gestureTest, recorder } from "./gestures"
 import { home } from "./home"
-import { intruder, intruderLog } from "./intruder"
+import { intruder, intruderLog, intruderRecord } from "./intruder"
 import { keypad, lock, recoveryPin } from "./lock"
 import { mail, mailAccount } from "./mail"
 import { onboarding, permissions } from "./onboarding"
@@ -23,6 +23,7 @@ export const en = {
   home,
   intruder,
   intruderLog,
+  intruderRecord,
   keypad,
   lock,
   mail,

@@ -2,115 +2,132 @@ import { when } from "mobx"
 import { getEnv, type Instance, types } from "mobx-state-tree"
 import { nanoid } from "nanoid"
 
-import { isWithinEvent } from "@core/intruder/intruderEvent"
+import { applyFailure, EMPTY_FAILURE_RUN, type FailureRun } from "@core/intruder/failureRun"
+import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import type { FailedAttempt } from "@core/unlock/attempt"
 
 import type { Environment } from "../environment"
+import { MAX_STORAGE_WAIT_MS } from "../persistence/Persistence"
 import type { StoredValue } from "../persistence/StoredValue"
 import type { CameraStore, PhotoResult } from "./CameraStore"
 import type { IntruderLogStore } from "./IntruderLogStore"
 import type { IntruderSettings } from "./intruderSettings"
+import type { LocationStore } from "./LocationStore"
 import type { MailQueueStore } from "./MailQueueStore"
+import type { NoticeStore } from "./NoticeStore"
+import type { WrongDrawingStore } from "./WrongDrawingStore"
 
 type Dependencies = Environment & {
   cameraStore: CameraStore
   intruderLogStore: IntruderLogStore
   intruderSettings: StoredValue<IntruderSettings>
+  locationStore: LocationStore
   mailQueueStore: MailQueueStore
+  noticeStore: NoticeStore
+  wrongDrawingStore: WrongDrawingStore
 }
 
 /** Turns consecutive failures into intruder events, photos and alerts. */
 const CaptureModel = types
   .model("CaptureStore")
-  .volatile(() => ({ isLoaded: false }))
+  .volatile(() => ({
+    isLoaded: false,
+    /** While this is above 0, a file in photos/ may be about to join its event. */
+    pendingPhotoCount: 0,
+  }))
   .actions((self) => ({
     completeLoading(): void {
       self.isLoaded = true
     },
+    changePendingPhotoCount(change: number): void {
+      self.pendingPhotoCount += change
+    },
   }))
   .actions((self) => {
-    const {
-      cameraStore,
-      intruderLogStore,
-      intruderSettings,
-      mailQueueStore,
-      fileStore,
-      persistence,
-    } = getEnv<Dependencies>(self)
-    const capture = persistence.openValue("capture", { openEventId: null, recordedFailureCount: 0 })
+    const dependencies = getEnv<Dependencies>(self)
+    const { clock, intruderLogStore, intruderSettings, persistence } = dependencies
+    const { cameraStore, locationStore, mailQueueStore, noticeStore, wrongDrawingStore } =
+      dependencies
+    const storedRun = persistence.openValue("capture", EMPTY_FAILURE_RUN)
+    /** Set from the first change on, which can precede the loading of storedRun. */
+    let currentRun: FailureRun | null = null
 
     async function loadCapture(): Promise<void> {
-      await capture.loadValue()
+      await storedRun.loadValue()
       // The next failure may join this event, so it cannot wait for the rest of the log.
-      const { openEventId } = capture.value
-      if (openEventId) await intruderLogStore.loadEvent(openEventId)
+      const { openEvent } = storedRun.value
+      if (openEvent) await intruderLogStore.loadEvent(openEvent.id)
       self.completeLoading()
     }
 
-    /** The lock does not wait for this store, so a failure can precede its loading. */
+    /** The lock does not wait for this store, so an attempt can precede its loading. */
+    function waitForLoading(timeout: Promise<void>): Promise<void> {
+      return Promise.race([when(() => self.isLoaded && intruderSettings.isLoaded), timeout])
+    }
+
+    function setRun(run: FailureRun): void {
+      currentRun = run
+      storedRun.updateValue(run)
+    }
+
     async function recordFailure(attempt: FailedAttempt): Promise<void> {
-      await when(() => self.isLoaded && intruderSettings.isLoaded)
-      const { failedCount } = attempt
-      const hasCountRestarted = failedCount <= capture.value.recordedFailureCount
-      if (hasCountRestarted) capture.updateValue({ openEventId: null, recordedFailureCount: 0 })
-      if (!intruderSettings.value.enabled) return
+      const storageTimeout = clock.waitFor(MAX_STORAGE_WAIT_MS)
+      await waitForLoading(storageTimeout)
+      const { enabled, threshold } = intruderSettings.value
+      if (!enabled) return
 
-      const isCaptureDue = failedCount % intruderSettings.value.threshold === 0
-      const eventId = findOpenEventId(attempt) ?? (isCaptureDue ? createEvent(attempt) : null)
-      if (eventId === null) return
-
-      const newFailureCount = failedCount - capture.value.recordedFailureCount
-      intruderLogStore.updateEvent(eventId, ({ attempts }) => ({
-        attempts: attempts + newFailureCount,
-        seen: false,
-      }))
-      capture.updateValue({ openEventId: eventId, recordedFailureCount: failedCount })
-      if (isCaptureDue) await captureIntruder(eventId, attempt)
-    }
-
-    function findOpenEventId({ time }: FailedAttempt): string | null {
-      const event = intruderLogStore.findEvent(capture.value.openEventId)
-      return event && isWithinEvent(event, time.epochMs) ? event.id : null
-    }
-
-    function createEvent({ method, time }: FailedAttempt): string {
-      const id = nanoid()
-      intruderLogStore.addEvent({
-        id,
-        occurredAt: time.epochMs,
-        method,
-        attempts: 0,
-        photoPaths: [],
-        photoFailure: null,
-        alerts: [],
-        seen: false,
+      const { run, updates, capturedEvent } = applyFailure(currentRun ?? storedRun.value, attempt, {
+        threshold,
+        newEventId: nanoid(),
+        findEvent: intruderLogStore.findEvent,
       })
-      return id
+      for (const { event, drawings } of updates) {
+        intruderLogStore.putEvent(event)
+        wrongDrawingStore.setDrawings(event.id, drawings)
+      }
+      setRun(run)
+      if (run.openEvent) noticeStore.reportEvent(run.openEvent.id, attempt.time)
+      if (capturedEvent) await collectEvidence(capturedEvent, attempt, storageTimeout)
     }
 
-    async function captureIntruder(eventId: string, attempt: FailedAttempt): Promise<void> {
-      const alertId = intruderSettings.value.emailEnabled
-        ? mailQueueStore.enqueueAlert(eventId)
-        : null
+    async function collectEvidence(
+      { id }: IntruderEvent,
+      attempt: FailedAttempt,
+      storageTimeout: Promise<void>
+    ): Promise<void> {
+      const alertId = intruderSettings.value.emailEnabled ? mailQueueStore.enqueueAlert(id) : null
+      const locating = locationStore.locateEvent(id)
       // The event and its alert reach storage first, in case the camera crashes the process.
-      await persistence.waitForWrites()
+      await Promise.race([persistence.writer.flushWrites(), storageTimeout])
+      const photoPath = await addPhoto(id, attempt)
+      await locating
+      if (alertId) mailQueueStore.releaseAlert(id, alertId, photoPath)
+    }
 
+    async function addPhoto(eventId: string, attempt: FailedAttempt): Promise<string | null> {
+      self.changePendingPhotoCount(1)
       const photo: PhotoResult = attempt.isFromFallback
         ? { path: null, failure: "fallback" }
-        : await cameraStore.captureStoredPhoto()
-
-      intruderLogStore.updateEvent(eventId, ({ photoPaths }) =>
+        : await cameraStore.captureStoredPhoto(eventId)
+      intruderLogStore.updateEvent(eventId, ({ photos }) =>
         photo.path === null
           ? { photoFailure: photo.failure }
-          : { photoPaths: [...photoPaths, photo.path] }
+          : { photos: [...photos, { path: photo.path, takenAt: clock.getTime() }] }
       )
-      if (alertId) mailQueueStore.releaseAlert(eventId, alertId, photo.path)
+      self.changePendingPhotoCount(-1)
 
       const wasEventDeleted = !intruderLogStore.findEvent(eventId)
-      if (wasEventDeleted && photo.path) await fileStore.removeFile(photo.path)
+      if (wasEventDeleted && photo.path) await cameraStore.discardPhoto(photo.path)
+      return photo.path
     }
 
-    return { loadCapture, recordFailure }
+    /** Discards the drawings that reached no event. After an unlock, they are the owner's. */
+    async function endFailureRun(): Promise<void> {
+      await waitForLoading(clock.waitFor(MAX_STORAGE_WAIT_MS))
+      if ((currentRun ?? storedRun.value).failedCount > 0) setRun(EMPTY_FAILURE_RUN)
+    }
+
+    return { endFailureRun, loadCapture, recordFailure }
   })
 
 export type CaptureStore = Instance<typeof CaptureModel>

@@ -1,117 +1,166 @@
 import { getEnv, type Instance, types } from "mobx-state-tree"
 
+import type { EventChange } from "@core/intruder/eventOrder"
 import type { IntruderEvent } from "@core/intruder/intruderEvent"
-import type { MailAlert } from "@core/mail/mailAlert"
+import { logError } from "@/utils/logger"
 
 import type { Environment } from "../environment"
+import { EventIndex, type UnsentStatus } from "./EventIndex"
 
-const READ_BATCH_SIZE = 50
+/** The number of events that one task reads, rewrites or deletes. It has to fit in a frame. */
+const BATCH_SIZE = 40
+
+type EventUpdate = (event: IntruderEvent) => Partial<Omit<IntruderEvent, "id" | "occurredAt">>
+type ChangeListener = (changes: EventChange[]) => void
 
 const IntruderLogModel = types
   .model("IntruderLogStore")
-  .volatile(() => ({
-    /** Newest first. They are immutable plain objects, because thousands of tree nodes load slowly. */
-    events: [] as IntruderEvent[],
-    isLoaded: false,
-  }))
-  .views((self) => ({
-    get unseenEvents(): IntruderEvent[] {
-      return self.events.filter((event) => !event.seen)
+  .volatile(() => ({ index: new EventIndex(), isLoaded: false }))
+  .views(({ index }) => ({
+    /** Newest first. Until isLoaded, it holds the new events and those read so far. */
+    get events(): IntruderEvent[] {
+      return index.sortedEvents.get()
     },
-    findEvent(id: string | null): IntruderEvent | undefined {
-      return self.events.find((event) => event.id === id)
+    get latestEvent(): IntruderEvent | undefined {
+      return index.sortedEvents.get().at(0)
+    },
+    get eventCount(): number {
+      return index.eventsById.size
+    },
+    get newEventCount(): number {
+      return index.newEventCount.get()
+    },
+    findEvent(id: string): IntruderEvent | undefined {
+      return index.eventsById.get(id)
+    },
+    getEventsWithAlerts(status: UnsentStatus): IntruderEvent[] {
+      return [...index.eventsByAlertStatus[status].values()]
     },
   }))
-  .actions((self) => {
-    const collection = getEnv<Environment>(self).persistence.openCollection("intruderEvent")
-
-    /** An event that is already in memory is newer than its stored copy, so it is kept. */
-    function mergeEvents(events: IntruderEvent[]): void {
-      const eventsById = new Map([...events, ...self.events].map((event) => [event.id, event]))
-      self.events = [...eventsById.values()].sort(
-        (first, second) => second.occurredAt - first.occurredAt
-      )
-    }
-
-    /** Does nothing when the event has been deleted. */
-    function updateEvent(
-      id: string,
-      getChanges: (event: IntruderEvent) => Partial<IntruderEvent>
-    ): void {
-      const previousEvent = self.findEvent(id)
-      if (!previousEvent) return
-      const updatedEvent = { ...previousEvent, ...getChanges(previousEvent) }
-      self.events = self.events.map((event) => (event === previousEvent ? updatedEvent : event))
-      collection.writeEntry(updatedEvent)
-    }
-
-    return {
-      mergeEvents,
-      updateEvent,
-      completeLoading(events: IntruderEvent[]): void {
-        mergeEvents(events)
-        self.isLoaded = true
-      },
-      addEvent(event: IntruderEvent): void {
-        mergeEvents([event])
-        collection.writeEntry(event)
-      },
-      updateAlert(eventId: string, alertId: string, update: (alert: MailAlert) => MailAlert): void {
-        updateEvent(eventId, ({ alerts }) => ({
-          alerts: alerts.map((alert) => (alert.id === alertId ? update(alert) : alert)),
-        }))
-      },
-      markEventsSeen(events: IntruderEvent[]): void {
-        const seenEvents = new Map(events.map((event) => [event.id, { ...event, seen: true }]))
-        self.events = self.events.map((event) => seenEvents.get(event.id) ?? event)
-        seenEvents.forEach((event) => collection.writeEntry(event))
-      },
-      removeEvents(ids: Set<string>): void {
-        self.events = self.events.filter((event) => !ids.has(event.id))
-      },
-    }
-  })
+  .actions((self) => ({
+    completeLoading(): void {
+      self.isLoaded = true
+    },
+  }))
   .actions((self) => {
     const { fileStore, persistence } = getEnv<Environment>(self)
     const collection = persistence.openCollection("intruderEvent")
+    const listeners: ChangeListener[] = []
+    /** Events that are being, or have been, deleted. A late read or write must not restore them. */
+    const deletedIds = new Set<string>()
 
-    function getPhotoPaths(ids: Set<string>): string[] {
-      return self.events.flatMap((event) => (ids.has(event.id) ? event.photoPaths : []))
+    function applyChanges(changes: EventChange[]): void {
+      self.index.applyChanges(changes)
+      for (const { next } of changes) {
+        if (next && !deletedIds.has(next.id)) collection.writeEntry(next)
+      }
+      for (const listener of listeners) listener(changes)
     }
 
-    async function removePhotos(paths: Iterable<string>): Promise<void> {
-      await Promise.all(Array.from(paths, (path) => fileStore.removeFile(path)))
+    /** An event that is already in memory is newer than its stored copy, so it is kept. */
+    async function readEvents(ids: string[]): Promise<void> {
+      const events = await collection.readEntries(ids, BATCH_SIZE)
+      const absentEvents = events.filter(({ id }) => !self.findEvent(id) && !deletedIds.has(id))
+      self.index.applyChanges(absentEvents.map((next) => ({ next })))
     }
 
-    /** Rejects, and keeps the events, when a photo cannot be removed: no photo is left unlisted. */
-    async function deleteEvents(events: IntruderEvent[]): Promise<void> {
-      const ids = new Set(events.map((event) => event.id))
-      const removedPaths = new Set(getPhotoPaths(ids))
-      await removePhotos(removedPaths)
-      await collection.deleteEntries(events)
+    function findEvents(ids: string[]): IntruderEvent[] {
+      return [...new Set(ids)].flatMap((id) => self.findEvent(id) ?? [])
+    }
+
+    /** Skips the events that have been deleted. */
+    function updateEvents(ids: string[], getChanges: EventUpdate): void {
+      applyChanges(
+        findEvents(ids).map((previous) => ({
+          previous,
+          next: { ...previous, ...getChanges(previous) },
+        }))
+      )
+    }
+
+    /** Stops at a batch that is not stored, because every later write would retry them all. */
+    async function updateInBatches(
+      events: IntruderEvent[],
+      getChanges: EventUpdate
+    ): Promise<void> {
+      for (const batch of splitIntoBatches(events)) {
+        updateEvents(getIds(batch), getChanges)
+        if (!(await persistence.writer.flushWrites())) return
+      }
+    }
+
+    /** Resolves with whether it succeeded. The key goes first, so that a failure keeps the photos. */
+    async function removeFromStorage(event: IntruderEvent): Promise<boolean> {
+      deletedIds.add(event.id)
+      try {
+        await collection.deleteEntries([event])
+        await Promise.all(event.photos.map(({ path }) => fileStore.removeFile(path)))
+        return true
+      } catch (error) {
+        logError("Deleting an intruder event", error)
+        deletedIds.delete(event.id)
+        findEvents([event.id]).forEach((currentEvent) => collection.writeEntry(currentEvent))
+        return false
+      }
+    }
+
+    async function deleteBatch(ids: string[]): Promise<void> {
+      const events = findEvents(ids)
+      const results = await Promise.all(events.map(removeFromStorage))
+      const removedEvents = findEvents(getIds(events).filter((_id, index) => results[index]))
+      applyChanges(removedEvents.map((previous) => ({ previous })))
       // A capture in progress can add a photo during the removal.
-      const addedPaths = getPhotoPaths(ids).filter((path) => !removedPaths.has(path))
-      self.removeEvents(ids)
-      await removePhotos(addedPaths)
+      const changedEvents = removedEvents.filter((event) => !events.includes(event))
+      const photos = changedEvents.flatMap((event) => event.photos)
+      await Promise.all(photos.map(({ path }) => fileStore.removeFile(path)))
+      const keptEvent = events[results.indexOf(false)]
+      if (keptEvent) throw new Error(`The event with id "${keptEvent.id}" was not deleted`)
     }
 
     return {
-      async loadEvent(id: string): Promise<void> {
-        self.mergeEvents(await collection.readEntries([id], READ_BATCH_SIZE))
+      updateEvents,
+      updateInBatches,
+      /** `listener` receives every insertion, update and deletion, but not what is read. */
+      addChangeListener(listener: ChangeListener): void {
+        listeners.push(listener)
+      },
+      loadEvent(id: string): Promise<void> {
+        return readEvents([id])
       },
       async loadEvents(): Promise<void> {
-        self.completeLoading(
-          await collection.readEntries(await collection.listIds(), READ_BATCH_SIZE)
-        )
+        for (const ids of splitIntoBatches(await collection.listIds())) await readEvents(ids)
+        self.completeLoading()
       },
-      deleteEvents,
-      async deleteAllEvents(): Promise<void> {
-        await deleteEvents(self.events)
-        // A photo belongs to no event if the process ended before its path was written.
-        await fileStore.removeDirectory("photos")
+      /** Adds `event`, or replaces the one with its id. */
+      putEvent(event: IntruderEvent): void {
+        applyChanges([{ previous: self.findEvent(event.id), next: event }])
+      },
+      updateEvent(id: string, getChanges: EventUpdate): void {
+        updateEvents([id], getChanges)
+      },
+      markOpened(id: string): void {
+        if (self.findEvent(id)?.isNew) updateEvents([id], () => ({ isNew: false }))
+      },
+      markAllOpened(): Promise<void> {
+        const newEvents = self.events.filter((event) => event.isNew)
+        return updateInBatches(newEvents, () => ({ isNew: false }))
+      },
+      /** Resolves once the deletion is stored. Otherwise it rejects, and the remaining events stay. */
+      async deleteEvents(events: IntruderEvent[]): Promise<void> {
+        for (const batch of splitIntoBatches(events)) await deleteBatch(getIds(batch))
       },
     }
   })
+
+function getIds(events: IntruderEvent[]): string[] {
+  return events.map((event) => event.id)
+}
+
+function splitIntoBatches<T>(items: T[]): T[][] {
+  return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>
+    items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE)
+  )
+}
 
 export type IntruderLogStore = Instance<typeof IntruderLogModel>
 

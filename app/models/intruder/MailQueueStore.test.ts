@@ -31,7 +31,7 @@ it("sends the alert with its photo", async () => {
     "owner@example.com",
     "Someone tried to unlock your phone (3 attempts)",
     expect.stringContaining("Time: Friday, 8 January 2027, 21:35"),
-    app.intruderLogStore.events[0].photoPaths[0]
+    app.intruderLogStore.events[0].photos[0].path
   )
 })
 
@@ -41,7 +41,7 @@ it("sends one message for each capture", async () => {
   await failAttempts(app, 3)
 
   expect(app.device.outbox.map((message) => message.attachmentPath)).toEqual(
-    app.intruderLogStore.events[0].photoPaths
+    app.intruderLogStore.events[0].photos.map((photo) => photo.path)
   )
 })
 
@@ -144,7 +144,7 @@ it.each([
   await jest.advanceTimersByTimeAsync(ALL_RETRIES_MS)
 
   expect(restartedApp.intruderLogStore.events).toMatchObject([
-    { attempts: 3, alerts: [{ status: "sent" }] },
+    { attemptCounts: { gesture: 3 }, alerts: [{ status: "sent" }] },
   ])
   expect(restartedApp.device.outbox).toHaveLength(1)
 })

@@ -44,11 +44,23 @@ const MailQueueModel = types.model("MailQueueStore").actions((self) => {
   /** Not stored: after a restart the photo never arrives, and the alert is sent without it. */
   const alertIdsAwaitingPhoto = new Set<string>()
 
+  function updateAlert(
+    eventId: string,
+    alertId: string,
+    update: (alert: MailAlert) => MailAlert
+  ): void {
+    intruderLogStore.updateEvent(eventId, ({ alerts }) => ({
+      alerts: alerts.map((alert) => (alert.id === alertId ? update(alert) : alert)),
+    }))
+  }
+
   function getQueuedItems(): QueueItem[] {
     if (!intruderSettings.value.emailEnabled) return []
-    return intruderLogStore.events.flatMap((event) =>
-      event.alerts.filter((alert) => alert.status === "queued").map((alert) => ({ event, alert }))
-    )
+    return intruderLogStore
+      .getEventsWithAlerts("queued")
+      .flatMap((event) =>
+        event.alerts.filter((alert) => alert.status === "queued").map((alert) => ({ event, alert }))
+      )
   }
 
   function findDueItem(): QueueItem | undefined {
@@ -73,18 +85,14 @@ const MailQueueModel = types.model("MailQueueStore").actions((self) => {
   }
 
   async function sendAlert({ event, alert }: QueueItem): Promise<void> {
-    intruderLogStore.updateAlert(event.id, alert.id, (current) =>
-      recordTryStart(current, clock.getTime())
-    )
+    updateAlert(event.id, alert.id, (current) => recordTryStart(current, clock.getTime()))
     await persistence.waitForWrites()
     await scheduleNextRun()
     const message = composeAlertMessage(event, await findAttachmentPath(alert))
     if (!intruderLogStore.findEvent(event.id)) return
 
     const failure = await sendMessage(environment, intruderSettings.value.email, message)
-    intruderLogStore.updateAlert(event.id, alert.id, (current) =>
-      recordTryResult(current, failure, clock.getTime())
-    )
+    updateAlert(event.id, alert.id, (current) => recordTryResult(current, failure, clock.getTime()))
     await persistence.waitForWrites()
   }
 
@@ -113,7 +121,7 @@ const MailQueueModel = types.model("MailQueueStore").actions((self) => {
       return alert.id
     },
     releaseAlert(eventId: string, alertId: string, photoPath: string | null): void {
-      intruderLogStore.updateAlert(eventId, alertId, (alert) => ({ ...alert, photoPath }))
+      updateAlert(eventId, alertId, (alert) => ({ ...alert, photoPath }))
       alertIdsAwaitingPhoto.delete(alertId)
       void processQueue()
     },

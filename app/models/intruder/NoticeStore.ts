@@ -1,12 +1,24 @@
+import { compareStructural, when } from "mobx"
 import { getEnv, type Instance, types } from "mobx-state-tree"
 
+import {
+  computeUnseenTotals,
+  createEmptySummary,
+  createNotice,
+  isEventUncounted,
+  isEventUnseen,
+  type Notice,
+  type UnseenTotals,
+  updateUnseenTotals,
+} from "@core/intruder/notice"
+import type { MonotonicTime } from "@core/time/deadline"
+
+import type { Environment } from "../environment"
 import type { StoredValue } from "../persistence/StoredValue"
 import type { IntruderLogStore } from "./IntruderLogStore"
 import type { IntruderSettings } from "./intruderSettings"
 
-export type IntruderNotice = { latestEventId: string; attemptCount: number }
-
-type Dependencies = {
+type Dependencies = Environment & {
   intruderLogStore: IntruderLogStore
   intruderSettings: StoredValue<IntruderSettings>
 }
@@ -15,24 +27,67 @@ type Dependencies = {
 const NoticeModel = types
   .model("NoticeStore")
   .volatile(() => ({
-    notice: null as IntruderNotice | null,
-    /** The event that the settings should open, after View on the notice. */
-    requestedEventId: null as string | null,
+    notice: null as Notice | null,
+    /** The notice whose events the settings should open, after View. */
+    openedNotice: null as Notice | null,
   }))
   .actions((self) => {
-    const { intruderLogStore, intruderSettings } = getEnv<Dependencies>(self)
+    const { clock, intruderLogStore, intruderSettings, persistence } = getEnv<Dependencies>(self)
+    const summary = persistence.openValue("intruderNotice", createEmptySummary(0))
+
+    function findLatestEventId(): string | null {
+      const { noticeNumber, latestEventId } = summary.value
+      const event = intruderLogStore.events.find((event) => isEventUnseen(event, noticeNumber))
+      return event?.id ?? latestEventId
+    }
+
+    function setTotals(totals: UnseenTotals): void {
+      const latestEventId = totals.eventCount > 0 ? findLatestEventId() : null
+      const nextSummary = { ...summary.value, ...totals, latestEventId }
+      if (!compareStructural(nextSummary, { ...summary.value })) summary.updateValue(nextSummary)
+    }
+
     return {
+      async loadSummary(): Promise<void> {
+        await summary.loadValue()
+        intruderLogStore.addChangeListener((changes) =>
+          setTotals(updateUnseenTotals(summary.value, changes))
+        )
+        // The notice shows this event's photo.
+        const { latestEventId } = summary.value
+        if (latestEventId) await intruderLogStore.loadEvent(latestEventId)
+      },
+
+      /** Rebuilds the summary from the loaded log, which is the truth where they differ. */
+      async reconcileSummary(): Promise<void> {
+        await when(() => summary.isLoaded && intruderLogStore.isLoaded)
+        const { noticeNumber } = summary.value
+        const newEvents = intruderLogStore.events.filter((event) => event.isNew)
+        setTotals(computeUnseenTotals(newEvents, noticeNumber))
+        await intruderLogStore.updateInBatches(
+          newEvents.filter((event) => isEventUncounted(event, noticeNumber)),
+          () => ({ noticeNumber: summary.value.noticeNumber })
+        )
+      },
+
+      /** Includes the event in the next notice. `time` is that of its latest failure. */
+      reportEvent(eventId: string, { bootCount, elapsedMs }: MonotonicTime): void {
+        // reconcileSummary counts the events that precede the summary's loading.
+        if (!summary.isLoaded) return
+        intruderLogStore.updateEvent(eventId, () => ({ noticeNumber: summary.value.noticeNumber }))
+        summary.updateValue({ latestFailure: { eventId, time: { bootCount, elapsedMs } } })
+      },
+
       /** Turns the unseen events into `notice`, and returns whether there were any. */
       consumeNotice(): boolean {
-        const events = intruderSettings.value.notifyOnUnlock ? intruderLogStore.unseenEvents : []
-        if (events.length === 0) return false
-        const attemptCount = events.reduce((total, event) => total + event.attempts, 0)
-        self.notice = { latestEventId: events[0].id, attemptCount }
-        intruderLogStore.markEventsSeen(events)
-        return true
+        const { notifyOnUnlock } = intruderSettings.value
+        self.notice = notifyOnUnlock ? createNotice(summary.value, clock.getInstant()) : null
+        if (self.notice) summary.updateValue(createEmptySummary(summary.value.noticeNumber + 1))
+        return self.notice !== null
       },
-      setRequestedEventId(eventId: string | null): void {
-        self.requestedEventId = eventId
+
+      setOpenedNotice(notice: Notice | null): void {
+        self.openedNotice = notice
       },
     }
   })

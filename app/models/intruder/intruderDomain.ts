@@ -1,34 +1,42 @@
-import { reaction, when } from "mobx"
+import { reaction } from "mobx"
+
+import { logRejection } from "@/utils/logger"
 
 import type { Environment } from "../environment"
-import { removeUnreferencedFiles } from "../persistence/fileCleanup"
 import type { StoredValue } from "../persistence/StoredValue"
 import { type CameraStore, createCameraStore } from "./CameraStore"
 import { type CaptureStore, createCaptureStore } from "./CaptureStore"
+import { type CleanupStore, createCleanupStore } from "./CleanupStore"
 import { createIntruderLogStore, type IntruderLogStore } from "./IntruderLogStore"
 import { DEFAULT_INTRUDER_SETTINGS, type IntruderSettings } from "./intruderSettings"
+import { createLocationStore } from "./LocationStore"
 import { createMailAccountStore, type MailAccountStore } from "./MailAccountStore"
 import { createMailQueueStore, type MailQueueStore } from "./MailQueueStore"
 import { createNoticeStore, type NoticeStore } from "./NoticeStore"
+import { createSharingStore, type SharingStore } from "./SharingStore"
+import { createWrongDrawingStore, type WrongDrawingStore } from "./WrongDrawingStore"
 
 export type IntruderDomain = {
   intruderSettings: StoredValue<IntruderSettings>
   intruderLogStore: IntruderLogStore
   cameraStore: CameraStore
   captureStore: CaptureStore
+  cleanupStore: CleanupStore
   noticeStore: NoticeStore
+  sharingStore: SharingStore
+  wrongDrawingStore: WrongDrawingStore
   mailAccountStore: MailAccountStore
   mailQueueStore: MailQueueStore
-  /** Loads what recording a failure needs, which does not include the log. */
+  /** Loads what a failure and a notice need, which does not include the log. */
   loadCaptureData(): Promise<void>
   /** Loads every event, then starts the mail queue. */
   loadLog(): Promise<void>
-  /** Lists the photos at once, and removes the unreferenced ones after loadLog. */
-  removeUnreferencedPhotos(): Promise<void>
+  /** Call it at each authentication. Returns whether there is a notice to show. */
+  consumeNotice(): boolean
 }
 
 export function createIntruderDomain(environment: Environment): IntruderDomain {
-  const { network, persistence } = environment
+  const { fileStore, network, persistence } = environment
   const intruderSettings = persistence.openValue("intruderSettings", DEFAULT_INTRUDER_SETTINGS)
   const intruderLogStore = createIntruderLogStore(environment)
   const cameraStore = createCameraStore(environment)
@@ -36,13 +44,34 @@ export function createIntruderDomain(environment: Environment): IntruderDomain {
   const dependencies = { ...environment, intruderSettings, intruderLogStore }
   const mailQueueStore = createMailQueueStore(dependencies)
   const noticeStore = createNoticeStore(dependencies)
-  const captureStore = createCaptureStore({ ...dependencies, cameraStore, mailQueueStore })
+  const sharingStore = createSharingStore(dependencies)
+  const wrongDrawingStore = createWrongDrawingStore(dependencies)
+  const captureStore = createCaptureStore({
+    ...dependencies,
+    cameraStore,
+    locationStore: createLocationStore(dependencies),
+    mailQueueStore,
+    noticeStore,
+    wrongDrawingStore,
+  })
+  const cleanupStore = createCleanupStore({ ...dependencies, captureStore, wrongDrawingStore })
 
   async function loadCaptureData(): Promise<void> {
-    await Promise.all([intruderSettings.loadValue(), captureStore.loadCapture()])
+    // These start before any capture, so that they find only the files of an earlier process.
+    void logRejection("Removing temporary files", fileStore.removeTemporaryFiles())
+    void sharingStore.removeCopies()
+    await Promise.all([
+      intruderSettings.loadValue(),
+      captureStore.loadCapture(),
+      noticeStore.loadSummary(),
+      cameraStore.loadStatus(),
+    ])
   }
 
   async function loadLog(): Promise<void> {
+    // Both wait for the log. Nothing waits for them, because they write.
+    void logRejection("Reconciling the notice", noticeStore.reconcileSummary())
+    void logRejection("Removing orphaned photos and drawings", cleanupStore.removeOrphans())
     await Promise.all([intruderLogStore.loadEvents(), mailAccountStore.loadAccount()])
     network.addReconnectListener(mailQueueStore.processQueue)
     reaction(() => intruderSettings.value.emailEnabled, mailQueueStore.processQueue, {
@@ -50,11 +79,9 @@ export function createIntruderDomain(environment: Environment): IntruderDomain {
     })
   }
 
-  function removeUnreferencedPhotos(): Promise<void> {
-    return removeUnreferencedFiles(environment, "photos", async () => {
-      await when(() => intruderLogStore.isLoaded)
-      return intruderLogStore.events.flatMap((event) => event.photoPaths)
-    })
+  function consumeNotice(): boolean {
+    void logRejection("Ending the run of failures", captureStore.endFailureRun())
+    return noticeStore.consumeNotice()
   }
 
   return {
@@ -62,11 +89,14 @@ export function createIntruderDomain(environment: Environment): IntruderDomain {
     intruderLogStore,
     cameraStore,
     captureStore,
+    cleanupStore,
     noticeStore,
+    sharingStore,
+    wrongDrawingStore,
     mailAccountStore,
     mailQueueStore,
     loadCaptureData,
     loadLog,
-    removeUnreferencedPhotos,
+    consumeNotice,
   }
 }

@@ -8,4 +8,5 @@ export const DEFAULT_INTRUDER_SETTINGS: IntruderSettings = {
   emailEnabled: false,
   email: "",
   notifyOnUnlock: true,
+  locationEnabled: false,
 }

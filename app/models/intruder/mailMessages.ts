@@ -2,6 +2,7 @@ import { format } from "date-fns/format"
 
 import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import { i18n } from "@/i18n"
+import { describeAttempts, describeHeadline } from "@/utils/describeEvent"
 
 export type MailMessage = { subject: string; body: string; attachmentPath: string | null }
 
@@ -17,11 +18,11 @@ export function composeAlertMessage(
   event: IntruderEvent,
   attachmentPath: string | null
 ): MailMessage {
-  const subject = i18n.t("intruder.notice", { count: event.attempts })
+  const subject = describeHeadline(event.attemptCounts)
   const body = i18n.t("mail.message.alertBody", {
     summary: subject,
     time: format(event.occurredAt, "EEEE, d MMMM yyyy, HH:mm (OOOO)"),
-    method: i18n.t(`intruder.method.${event.method}`),
+    method: describeAttempts(event.attemptCounts),
     photo: i18n.t(attachmentPath ? "mail.message.photoAttached" : "mail.message.noPhoto"),
   })
   return { subject, body, attachmentPath }

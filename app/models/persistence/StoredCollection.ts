@@ -35,6 +35,11 @@ export class StoredCollection<Entry extends { id: string }> {
     this.writer.enqueueWrite(this.getKey(entry.id), entry)
   }
 
+  /** Removes in the background, and retries with later writes. */
+  removeEntry(id: string): void {
+    this.writer.enqueueWrite(this.getKey(id), undefined)
+  }
+
   /** Resolves once `entry` is stored. Otherwise it rejects, and storage keeps `previousEntry`. */
   saveEntry(entry: Entry, previousEntry: Entry | undefined): Promise<void> {
     const key = this.getKey(entry.id)

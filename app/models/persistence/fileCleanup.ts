@@ -1,15 +1,6 @@
-import type { StorageDirectory } from "@/services/fileStore/FileStore"
 import { logRejection } from "@/utils/logger"
 
 import type { Environment } from "../environment"
-import type { KeyKind } from "./storageKeys"
-
-/** The kind of key whose values refer to the files in each directory. */
-const REFERRING_KINDS: Record<StorageDirectory, KeyKind> = {
-  photos: "intruderEvent",
-  sounds: "appearance",
-  wallpapers: "appearance",
-}
 
 /**
  * Removes a file that the stores no longer refer to. The file is kept if that change cannot be
@@ -29,13 +20,13 @@ export async function removeUnusedFile(
  */
 export async function removeUnreferencedFiles(
   { fileStore, persistence }: Environment,
-  directory: StorageDirectory,
+  directory: "sounds" | "wallpapers",
   loadReferencedPaths: () => Promise<string[]>
 ): Promise<void> {
   const storedPaths = await fileStore.listFiles(directory)
   const referencedPaths = new Set(await loadReferencedPaths())
   // An unreadable value may refer to any of the files.
-  if (persistence.reader.hasUnreadableValues(REFERRING_KINDS[directory])) return
+  if (persistence.reader.hasUnreadableValues("appearance")) return
   for (const path of storedPaths) {
     if (!referencedPaths.has(path)) await fileStore.removeFile(path)
   }

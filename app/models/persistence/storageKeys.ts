@@ -20,7 +20,7 @@ export type KeyKind = keyof typeof SCHEMAS
 export type StoredData<Kind extends KeyKind> = z.infer<(typeof SCHEMAS)[Kind]>
 
 /** Each entry of a collection has its own key, "<kind>/<id>". Every other kind is one key. */
-export type CollectionKind = "gesture" | "intruderEvent"
+export type CollectionKind = "gesture" | "intruderEvent" | "wrongDrawings"
 export type ValueKey = Exclude<KeyKind, CollectionKind>
 
 /** An invalid value moves to "quarantine/<key>/<random id>". */

@@ -1,88 +1,96 @@
-import { useEffect } from "react"
+import { useEffect, useState } from "react"
+import { format } from "date-fns/format"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import type { IntruderEvent } from "@core/intruder/intruderEvent"
-import { Banner, DeleteButton, Header, Screen } from "@/components/base"
-import { EmailStatusBadge } from "@/components/intruder/EmailStatusBadge"
-import { Row, Section } from "@/components/settings"
+import { Banner, DeleteButton, Header, Screen, showToast } from "@/components/base"
 import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
-import { formatDay, formatTime } from "@/utils/formatDate"
-import { useCurrentTime } from "@/utils/useCurrentTime"
+import { logRejection } from "@/utils/logger"
 
 import { AlertStatusBanner } from "./AlertStatusBanner"
-import { PhotoViewer } from "./PhotoViewer"
+import { DetailsSection } from "./DetailsSection"
+import { DrawingsSection } from "./DrawingsSection"
+import { MissingRecord } from "./MissingRecord"
+import { PhotoSection } from "./PhotoSection"
+import { ShareButton } from "./ShareButton"
 
 export const IntruderEventScreen = observer(function IntruderEventScreen({
   navigation,
   route,
 }: ScreenProps<"IntruderEvent">) {
   const { t } = useTranslation()
-  const { appearanceSettings } = useRootStore().appearance
   const { intruderLogStore } = useRootStore().intruder
-  const now = useCurrentTime("minute")
+  const [deletedEventId, setDeletedEventId] = useState<string>()
   const { eventId } = route.params
   const event = intruderLogStore.findEvent(eventId)
+  const isDeleted = !event && deletedEventId === eventId
 
   useEffect(() => {
-    const openedEvent = intruderLogStore.findEvent(eventId)
-    if (openedEvent && !openedEvent.seen) intruderLogStore.markEventsSeen([openedEvent])
-  }, [intruderLogStore, eventId])
+    if (isDeleted && navigation.isFocused()) navigation.goBack()
+  }, [isDeleted, navigation])
 
   async function deleteEvent(deletedEvent: IntruderEvent): Promise<void> {
+    setDeletedEventId(deletedEvent.id)
     await intruderLogStore.deleteEvents([deletedEvent])
-    if (navigation.isFocused()) navigation.goBack()
+    showToast("success", t("intruderRecord.deleted"))
   }
 
-  // A deleted event is absent while its screen animates out.
-  if (!event) return null
+  if (!event) return <MissingRecord isClosing={isDeleted} />
+  // View on a notice can change eventId. The key closes any sheet that was about the last event.
+  return <EventRecord key={eventId} event={event} onDelete={() => deleteEvent(event)} />
+})
+
+type EventRecordProps = { event: IntruderEvent; onDelete: () => Promise<void> }
+
+const EventRecord = observer(function EventRecord({ event, onDelete }: EventRecordProps) {
+  const { t } = useTranslation()
+  const { intruderLogStore, wrongDrawingStore } = useRootStore().intruder
+  const { id } = event
+  const drawings = wrongDrawingStore.getDrawings(id)
+
+  useEffect(() => {
+    intruderLogStore.markOpened(id)
+    void logRejection("Loading wrong drawings", wrongDrawingStore.loadDrawings(id))
+  }, [intruderLogStore, wrongDrawingStore, id])
 
   const header = (
-    <Header title={formatDay(event.occurredAt, now)}>
+    <Header title={format(event.occurredAt, "EEEE, d MMMM")}>
+      <ShareButton event={event} />
       <DeleteButton
-        label={t("intruderLog.deleteOne")}
-        confirmTitle={t("intruderLog.deleteOneTitle")}
-        confirmMessage={t("intruderLog.deleteOneMessage")}
-        failureMessage={t("intruderLog.deleteFailed")}
-        onDelete={() => deleteEvent(event)}
+        label={t("intruderRecord.delete")}
+        confirmTitle={t("intruderRecord.deleteTitle")}
+        confirmMessage={t("intruderRecord.deleteMessage")}
+        failureMessage={t("intruderRecord.deleteFailed")}
+        onDelete={onDelete}
       />
     </Header>
   )
 
-  const hasPhotos = event.photoPaths.length > 0
+  const hasPhotos = event.photos.length > 0
   const photoFailure = (event.photoFailure !== null || !hasPhotos) && (
     <Banner
       tone="warning"
       icon="cameraSlash"
-      title={t(hasPhotos ? "intruderLog.photoMissing" : "intruder.noPhoto")}
+      title={t(hasPhotos ? "intruderRecord.photoMissing" : "intruder.noPhoto")}
       message={t(`intruder.photoFailure.${event.photoFailure ?? "unfinished"}`)}
     />
   )
 
   return (
-    <Screen
-      leading={hasPhotos ? <PhotoViewer key={eventId} paths={event.photoPaths} /> : photoFailure}
-      header={header}
-    >
-      <AlertStatusBanner event={event} />
-      <Section>
-        <Row
-          icon="clock"
-          label={t("intruderLog.time")}
-          value={formatTime(event.occurredAt, appearanceSettings.value.clock.h24)}
-        />
-        <Row
+    <Screen leading={hasPhotos ? <PhotoSection event={event} /> : photoFailure} header={header}>
+      {event.attemptCounts.pinChange !== undefined && (
+        <Banner
+          tone="error"
           icon="key"
-          label={t("intruderLog.method")}
-          value={t(`intruder.method.${event.method}`)}
+          title={t("intruderRecord.pinChangeTitle")}
+          message={t("intruderRecord.pinChangeMessage")}
         />
-        <Row icon="xCircle" label={t("intruderLog.attempts")} value={String(event.attempts)} />
-        <Row icon="envelopeSimple" label={t("intruderLog.email")}>
-          <EmailStatusBadge alerts={event.alerts} />
-        </Row>
-      </Section>
-
+      )}
+      <AlertStatusBanner event={event} />
+      {drawings.length > 0 && <DrawingsSection drawings={drawings} />}
+      <DetailsSection event={event} />
       {hasPhotos && photoFailure}
     </Screen>
   )

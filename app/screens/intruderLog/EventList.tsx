@@ -40,7 +40,7 @@ export const EventList = observer(function EventList({ onOpenEvent }: EventListP
           <EventRow
             event={event}
             title={formatTime(event.occurredAt, h24)}
-            badge={<EmailStatusBadge alerts={event.alerts} />}
+            badge={event.alerts.length > 0 && <EmailStatusBadge alerts={event.alerts} />}
             onPress={() => onOpenEvent(event.id)}
           />
         </View>

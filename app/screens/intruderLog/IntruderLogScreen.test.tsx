@@ -7,7 +7,10 @@ import { renderHome } from "@test/support/renderApp"
 
 const DAY_MS = 24 * 60 * MINUTE_MS
 const TWO_EVENTS = {
-  events: [{ attempts: 6, photoPaths: ["/photos/a", "/photos/b"] }, { photoPaths: ["/photos/c"] }],
+  events: [
+    { attemptCounts: { gesture: 6 }, photoPaths: ["/photos/a", "/photos/b"] },
+    { photoPaths: ["/photos/c"] },
+  ],
   files: { "/photos/a": "a", "/photos/b": "b", "/photos/c": "c" },
 }
 

@@ -13,16 +13,17 @@ export const IntruderLogScreen = observer(function IntruderLogScreen({
   navigation,
 }: ScreenProps<"IntruderLog">) {
   const { t } = useTranslation()
-  const { intruderLogStore, intruderSettings } = useRootStore().intruder
+  const { cleanupStore, intruderLogStore, intruderSettings } = useRootStore().intruder
+  const { lockStore } = useRootStore().lock
   const { events, isLoaded } = intruderLogStore
   const hasEvents = isLoaded && events.length > 0
 
   // The "New" badges stay for as long as the log is open.
   useEffect(
     () =>
-      navigation.addListener("beforeRemove", () =>
-        intruderLogStore.markEventsSeen(intruderLogStore.unseenEvents)
-      ),
+      navigation.addListener("beforeRemove", () => {
+        if (intruderLogStore.isLoaded) void intruderLogStore.markAllOpened()
+      }),
     [navigation, intruderLogStore]
   )
 
@@ -64,11 +65,13 @@ export const IntruderLogScreen = observer(function IntruderLogScreen({
     <Header title={t("intruderLog.title")}>
       {hasEvents && (
         <DeleteButton
+          // Locking closes the confirmation, so that it cannot delete a record made meanwhile.
+          key={lockStore.latestLockId}
           label={t("intruderLog.deleteAll")}
           confirmTitle={t("intruderLog.deleteAllTitle")}
           confirmMessage={t("intruderLog.deleteAllMessage")}
-          failureMessage={t("intruderLog.deleteFailed")}
-          onDelete={intruderLogStore.deleteAllEvents}
+          failureMessage={t("intruderLog.deleteAllFailed")}
+          onDelete={cleanupStore.deleteAllEvents}
         />
       )}
     </Header>

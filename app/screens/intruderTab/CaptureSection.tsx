@@ -3,6 +3,7 @@ import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { MAX_CAPTURE_THRESHOLD, MIN_CAPTURE_THRESHOLD } from "@core/intruder/intruderEvent"
+import { PermissionBanner } from "@/components/permissions/PermissionBanner"
 import { LinkRow, Section, StepperRow, SwitchRow } from "@/components/settings"
 import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
@@ -16,6 +17,16 @@ export const CaptureSection = observer(function CaptureSection() {
   const { permissionStore } = useRootStore().lock
   const navigation = useStackNavigation()
   const [isTestPhotoOpen, setIsTestPhotoOpen] = useState(false)
+  const isLocationGranted = permissionStore.isGranted("location")
+
+  function openLocationStep(): void {
+    navigation.navigate("Permission", { permission: "location" })
+  }
+
+  function handleLocationChange(locationEnabled: boolean): void {
+    intruderSettings.updateValue({ locationEnabled })
+    if (locationEnabled && !isLocationGranted) openLocationStep()
+  }
 
   function handleTestPhoto(): void {
     if (permissionStore.isGranted("camera")) setIsTestPhotoOpen(true)
@@ -38,6 +49,12 @@ export const CaptureSection = observer(function CaptureSection() {
           value={settings.enabled}
           onChange={(enabled) => intruderSettings.updateValue({ enabled })}
         />
+        <SwitchRow
+          icon="mapPin"
+          label={t("intruder.addLocation")}
+          value={settings.locationEnabled}
+          onChange={handleLocationChange}
+        />
         <StepperRow
           icon="xCircle"
           label={t("intruder.threshold")}
@@ -54,6 +71,9 @@ export const CaptureSection = observer(function CaptureSection() {
         />
         <LinkRow icon="userFocus" label={t("intruder.testPhoto")} onPress={handleTestPhoto} />
       </Section>
+      {settings.enabled && settings.locationEnabled && !isLocationGranted && (
+        <PermissionBanner permission="location" onTurnOn={openLocationStep} />
+      )}
       {isTestPhotoOpen && <TestPhotoSheet onClose={() => setIsTestPhotoOpen(false)} />}
     </>
   )

@@ -20,7 +20,7 @@ export function TestPhotoSheet({ onClose }: { onClose: () => void }): ReactNode 
     const capture = cameraStore.captureTemporaryPhoto()
     void capture.then(setPhoto)
     return () => {
-      void capture.then(({ path }) => path && cameraStore.discardPhoto(path))
+      void capture.then(({ path }) => (path ? cameraStore.discardPhoto(path) : undefined))
     }
   }, [cameraStore])
 

@@ -4,23 +4,23 @@ import { durationsMs } from "@/theme"
 import { advanceTime, drawShape, pressButtons, turnScreenOffAndOn } from "@test/support/input"
 import { renderLockScreen } from "@test/support/renderApp"
 
-async function unlockWithEvents(events = [{ seen: false }], intruderSettings = {}) {
+async function unlockWithEvents(events = [{ isNew: true }], intruderSettings = {}) {
   const app = await renderLockScreen({ events, intruderSettings })
   await drawShape("Z")
   return app
 }
 
 it("uses the singular for one attempt", async () => {
-  await unlockWithEvents([{ attempts: 1, seen: false }])
+  await unlockWithEvents([{ attemptCounts: { gesture: 1 }, isNew: true }])
 
   expect(screen.getByText("Someone tried to unlock your phone (1 attempt)")).toBeOnTheScreen()
 })
 
 it("totals the attempts of the unseen events only", async () => {
   await unlockWithEvents([
-    { attempts: 3, seen: false },
-    { attempts: 4, seen: false },
-    { attempts: 9 },
+    { attemptCounts: { gesture: 3 }, isNew: true },
+    { attemptCounts: { gesture: 4 }, isNew: true },
+    { attemptCounts: { gesture: 9 } },
   ])
 
   expect(screen.getByText("Someone tried to unlock your phone (7 attempts)")).toBeOnTheScreen()
@@ -51,7 +51,7 @@ it("is replaced by the canvas when the phone locks again", async () => {
 })
 
 it("leaves the event for the tab's badge when the notice is off", async () => {
-  await unlockWithEvents([{ seen: false }], { notifyOnUnlock: false })
+  await unlockWithEvents([{ isNew: true }], { notifyOnUnlock: false })
 
   await advanceTime(durationsMs.unlock)
 

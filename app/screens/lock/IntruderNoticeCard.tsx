@@ -1,20 +1,24 @@
-import { View } from "react-native"
+import { ScrollView, View } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
+import type { IntruderEvent } from "@core/intruder/intruderEvent"
+import type { Notice } from "@core/intruder/notice"
 import { Button, ButtonRow, Text, useAnnouncement } from "@/components/base"
 import { IntruderPhoto } from "@/components/intruder/IntruderPhoto"
-import type { IntruderNotice } from "@/models/intruder/NoticeStore"
 import { useRootStore } from "@/models/useRootStore"
 import { createThemedStyles, maxFontScales, radius, spacing } from "@/theme"
+import { describeHeadline } from "@/utils/describeEvent"
 import { formatDayAndTime } from "@/utils/formatDate"
 import { useContentSize } from "@/utils/useContentSize"
 import { useCurrentTime } from "@/utils/useCurrentTime"
 
+import { ThatWasMeButton } from "./ThatWasMeButton"
+
 export const IntruderNoticeCard = observer(function IntruderNoticeCard({
   notice,
 }: {
-  notice: IntruderNotice
+  notice: Notice
 }) {
   const { t } = useTranslation()
   const { appearanceSettings } = useRootStore().appearance
@@ -25,46 +29,52 @@ export const IntruderNoticeCard = observer(function IntruderNoticeCard({
   const now = useCurrentTime("minute")
   // The event is read from the log, because its photo can arrive while the notice is on screen.
   const event = intruderLogStore.findEvent(notice.latestEventId)
-  const title = t("intruder.notice", { count: notice.attemptCount })
+  const title = describeHeadline(notice.attemptCounts)
   useAnnouncement(title)
 
-  function openRecord(): void {
-    noticeStore.setRequestedEventId(notice.latestEventId)
+  function openNotice(): void {
+    noticeStore.setOpenedNotice(notice)
     unlockStore.sendEvent({ type: "noticeOpened" })
+  }
+
+  function dismissNotice(): void {
+    unlockStore.sendEvent({ type: "noticeDismissed" })
+  }
+
+  function describeTime({ occurredAt }: IntruderEvent): string {
+    const time = formatDayAndTime(occurredAt, now, appearanceSettings.value.clock.h24)
+    const count = notice.eventCount
+    return count > 1 ? t("intruder.noticeRecords", { count, time }) : time
   }
 
   return (
     <View style={[styles.card, !isLandscape && styles.portraitCard]}>
-      <View style={styles.summary}>
-        <IntruderPhoto
-          path={event?.photoPaths.at(-1)}
-          style={isTall ? styles.photo : styles.smallPhoto}
-        />
-        <View style={styles.texts}>
-          <Text weight="semiBold" maxFontSizeMultiplier={maxFontScales.small}>
-            {title}
-          </Text>
-          {event && (
-            <Text
-              variant="secondary"
-              color="textSecondary"
-              maxFontSizeMultiplier={maxFontScales.small}
-            >
-              {t("intruder.noticeDetail", {
-                time: formatDayAndTime(event.occurredAt, now, appearanceSettings.value.clock.h24),
-                method: t(`intruder.method.${event.method}`),
-              })}
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.summary}>
+          <IntruderPhoto
+            path={event?.photos.at(-1)?.path}
+            style={isTall ? styles.photo : styles.smallPhoto}
+          />
+          <View style={styles.texts}>
+            <Text weight="semiBold" maxFontSizeMultiplier={maxFontScales.small}>
+              {title}
             </Text>
-          )}
+            {event && (
+              <Text
+                variant="secondary"
+                color="textSecondary"
+                maxFontSizeMultiplier={maxFontScales.small}
+              >
+                {describeTime(event)}
+              </Text>
+            )}
+          </View>
         </View>
-      </View>
+        {event && notice.canBeOwner && <ThatWasMeButton event={event} onDeleted={dismissNotice} />}
+      </ScrollView>
       <ButtonRow>
-        <Button
-          variant="outlined"
-          label={t("common.dismiss")}
-          onPress={() => unlockStore.sendEvent({ type: "noticeDismissed" })}
-        />
-        <Button label={t("intruder.view")} onPress={openRecord} />
+        <Button variant="outlined" label={t("common.dismiss")} onPress={dismissNotice} />
+        <Button label={t("intruder.view")} onPress={openNotice} />
       </ButtonRow>
     </View>
   )
@@ -72,13 +82,15 @@ export const IntruderNoticeCard = observer(function IntruderNoticeCard({
 
 const useStyles = createThemedStyles((colors) => ({
   card: {
-    gap: spacing.md,
+    flexShrink: 1,
+    gap: spacing.sm,
     margin: spacing.sm,
     padding: spacing.md,
     borderRadius: radius.sheet,
     backgroundColor: colors.card,
   },
   portraitCard: { marginTop: "auto" },
+  content: { gap: spacing.sm },
   summary: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   photo: { width: 72, height: 88 },
   smallPhoto: { width: 56, height: 68 },

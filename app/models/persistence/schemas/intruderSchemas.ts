@@ -1,23 +1,13 @@
 import { z } from "zod"
 
+import { FailureRunSchema } from "@core/intruder/failureRun"
 import {
+  IntruderEventSchema,
   MAX_CAPTURE_THRESHOLD,
   MIN_CAPTURE_THRESHOLD,
-  PHOTO_FAILURES,
 } from "@core/intruder/intruderEvent"
-import { ALERT_STATUSES } from "@core/mail/mailAlert"
-import { MAIL_FAILURE_KINDS } from "@core/mail/mailFailure"
-import { TimestampSchema } from "@core/time/timestamp"
-import { ATTEMPT_METHODS } from "@core/unlock/attempt"
-
-const MailAlertSchema = z.object({
-  id: z.string(),
-  photoPath: z.string().nullable(),
-  status: z.enum(ALERT_STATUSES),
-  tryCount: z.int(),
-  dueAt: TimestampSchema,
-  lastFailure: z.enum(MAIL_FAILURE_KINDS).nullable(),
-})
+import { NoticeSummarySchema } from "@core/intruder/notice"
+import { WrongDrawingsSchema } from "@core/intruder/wrongDrawings"
 
 export const INTRUDER_SCHEMAS = {
   intruderSettings: z.object({
@@ -26,21 +16,12 @@ export const INTRUDER_SCHEMAS = {
     emailEnabled: z.boolean(),
     email: z.string(),
     notifyOnUnlock: z.boolean(),
+    locationEnabled: z.boolean().default(false),
   }),
-  capture: z.object({
-    /** The event of the latest failure. Later ones may join it until the count restarts. */
-    openEventId: z.string().nullable(),
-    /** How many of the consecutive failures already belong to an event. */
-    recordedFailureCount: z.int().nonnegative(),
-  }),
-  intruderEvent: z.object({
-    id: z.string(),
-    occurredAt: TimestampSchema,
-    method: z.enum(ATTEMPT_METHODS),
-    attempts: z.int(),
-    photoPaths: z.array(z.string()),
-    photoFailure: z.enum(PHOTO_FAILURES).nullable(),
-    alerts: z.array(MailAlertSchema),
-    seen: z.boolean(),
-  }),
+  capture: FailureRunSchema,
+  cameraStatus: z.object({ lastFailure: z.enum(["cameraError", "storageError"]).nullable() }),
+  intruderNotice: NoticeSummarySchema,
+  intruderEvent: IntruderEventSchema,
+  /** `id` is that of the event. */
+  wrongDrawings: z.object({ id: z.string(), drawings: WrongDrawingsSchema }),
 }

@@ -1,0 +1,112 @@
+import { captureLoggedErrors } from "@test/support/loggedErrors"
+import { EMAIL_SETTINGS } from "@test/support/ownerState"
+import { failAttempts, flushPromises, restartStores, startStores } from "@test/support/stores"
+
+import { WRITE_TIMEOUT_MS } from "../persistence/StorageWriter"
+
+const ONE_RECORD = {
+  events: [{ photos: [{ path: "/photos/a", takenAt: null }] }],
+  files: { "/photos/a": "a" },
+}
+const MANY_EVENTS = Array.from({ length: 130 }, () => ({ isNew: true }))
+
+/** Resolves with "deleted" or "failed". */
+function startDeletion({ intruderLogStore }) {
+  return intruderLogStore.deleteEvents(intruderLogStore.events).then(
+    () => "deleted",
+    () => "failed"
+  )
+}
+
+it("orders a log of several batches newest first", async () => {
+  const times = Array.from({ length: 130 }, (_, index) => (index * 7_919) % 100)
+
+  const app = await startStores({ events: times.map((occurredAt) => ({ occurredAt })) })
+
+  const expectedTimes = times.toSorted((first, second) => second - first)
+  expect(app.intruderLogStore.events.map((event) => event.occurredAt)).toEqual(expectedTimes)
+})
+
+it("stores that every event has been opened", async () => {
+  const app = await startStores({ events: MANY_EVENTS })
+
+  await app.intruderLogStore.markAllOpened()
+
+  expect((await restartStores(app)).intruderLogStore.newEventCount).toBe(0)
+})
+
+it("stores the deletion of several batches", async () => {
+  const app = await startStores({ events: MANY_EVENTS })
+
+  await startDeletion(app)
+
+  expect((await restartStores(app)).intruderLogStore.events).toEqual([])
+})
+
+it("does not mail a deleted event after a restart", async () => {
+  const app = await startStores({ intruderSettings: EMAIL_SETTINGS, isAirplaneMode: true })
+  await failAttempts(app, 3)
+  await startDeletion(app)
+
+  const restartedApp = await restartStores(app, { isAirplaneMode: false })
+
+  expect(restartedApp.device.outbox).toEqual([])
+})
+
+describe.each([
+  ["storage fails", { storage: "fail" }],
+  ["storage hangs", { storage: "hang" }],
+  ["the photo cannot be removed", { files: "fail" }],
+])("a deletion while %s", (_name, behaviors) => {
+  async function failDeletion() {
+    captureLoggedErrors()
+    const app = await startStores(ONE_RECORD)
+    app.updateDevice({ behaviors })
+    const deletion = startDeletion(app)
+    await jest.advanceTimersByTimeAsync(WRITE_TIMEOUT_MS)
+    app.updateDevice({ behaviors: {} })
+    await flushPromises()
+    return { app, result: await deletion }
+  }
+
+  it("is reported as failed", async () => {
+    expect((await failDeletion()).result).toBe("failed")
+  })
+
+  it("keeps the record in the log", async () => {
+    expect((await failDeletion()).app.intruderLogStore.eventCount).toBe(1)
+  })
+
+  it("keeps the record with its photo after a restart", async () => {
+    const { app } = await failDeletion()
+
+    const restartedApp = await restartStores(app)
+
+    expect(restartedApp.intruderLogStore.events).toMatchObject(ONE_RECORD.events)
+    expect(restartedApp.device.files).toEqual(ONE_RECORD.files)
+  })
+})
+
+describe("a photo that joins an event during its deletion", () => {
+  async function deleteDuringCapture() {
+    const app = await startStores({ behaviors: { camera: "hang" } })
+    await failAttempts(app, 3)
+    app.updateDevice({ behaviors: { camera: "hang", storage: "hang" } })
+    const deletion = startDeletion(app)
+    app.updateDevice({ behaviors: { storage: "hang" } })
+    await flushPromises()
+    app.updateDevice({ behaviors: {} })
+    await deletion
+    return app
+  }
+
+  it("is removed", async () => {
+    expect((await deleteDuringCapture()).device.files).toEqual({})
+  })
+
+  it("does not restore the event", async () => {
+    const restartedApp = await restartStores(await deleteDuringCapture())
+
+    expect(restartedApp.intruderLogStore.events).toEqual([])
+  })
+})

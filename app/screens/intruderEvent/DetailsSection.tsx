@@ -1,0 +1,68 @@
+import { format } from "date-fns/format"
+import { observer } from "mobx-react-lite"
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+
+import { sumAttempts } from "@core/intruder/attemptCounts"
+import type { IntruderEvent } from "@core/intruder/intruderEvent"
+import { createMapUrl, type EventLocation, formatCoordinates } from "@core/intruder/location"
+import { ExternalLink, Text } from "@/components/base"
+import { EmailStatusBadge } from "@/components/intruder/EmailStatusBadge"
+import { Row, Section } from "@/components/settings"
+import { useRootStore } from "@/models/useRootStore"
+import { describeAttempts, formatDistance } from "@/utils/describeEvent"
+import { formatTime } from "@/utils/formatDate"
+
+export const DetailsSection = observer(function DetailsSection({
+  event,
+}: {
+  event: IntruderEvent
+}) {
+  const { t } = useTranslation()
+  const { h24 } = useRootStore().appearance.appearanceSettings.value.clock
+  const { attemptCounts, location, occurredAt } = event
+  return (
+    <Section>
+      <Row
+        icon="clock"
+        label={t("intruderRecord.time")}
+        description={format(occurredAt, "d MMMM yyyy")}
+      >
+        <Text variant="secondary" color="textSecondary">
+          {formatTime(occurredAt, h24)}
+        </Text>
+      </Row>
+      <Row
+        icon="xCircle"
+        label={t("intruderRecord.attempts")}
+        description={describeAttempts(attemptCounts)}
+      >
+        <Text variant="secondary" color="textSecondary">
+          {sumAttempts(attemptCounts)}
+        </Text>
+      </Row>
+      {location && <LocationRow location={location} />}
+      <Row icon="envelopeSimple" label={t("intruderRecord.email")}>
+        <EmailStatusBadge alerts={event.alerts} />
+      </Row>
+    </Section>
+  )
+})
+
+function LocationRow({ location }: { location: EventLocation }): ReactNode {
+  const { t } = useTranslation()
+  const label = t("intruderRecord.location")
+  if (location.kind === "missing") {
+    const reason = t(`intruder.locationFailure.${location.reason}`)
+    return <Row icon="mapPin" label={label} description={reason} />
+  }
+  const position = t("intruderRecord.position", {
+    coordinates: formatCoordinates(location),
+    distance: formatDistance(location.accuracyM),
+  })
+  return (
+    <Row icon="mapPin" label={label} description={position}>
+      <ExternalLink label={t("intruderRecord.openMap")} url={createMapUrl(location)} />
+    </Row>
+  )
+}

@@ -1,0 +1,50 @@
+import { type ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import { observer } from "mobx-react-lite"
+import { useTranslation } from "react-i18next"
+
+import { Button, EmptyState, Header, Screen, Spinner } from "@/components/base"
+import { useRootStore } from "@/models/useRootStore"
+import { useStackNavigation } from "@/navigators/useStackNavigation"
+
+/** Stands in for a record that is still loading, or that the log does not have. */
+export const MissingRecord = observer(function MissingRecord({
+  isClosing,
+}: {
+  isClosing: boolean
+}) {
+  const { t } = useTranslation()
+  const { intruderLogStore } = useRootStore().intruder
+  const navigation = useStackNavigation()
+
+  function renderContent(): ReactNode {
+    if (isClosing) return null
+    if (!intruderLogStore.isLoaded) {
+      return (
+        <View style={styles.loading}>
+          <Spinner size="large" />
+        </View>
+      )
+    }
+    return (
+      <EmptyState
+        illustration={{ icon: "tray" }}
+        title={t("intruderRecord.missingTitle")}
+        message={t("intruderRecord.missingMessage")}
+        action={
+          <Button
+            variant="outlined"
+            label={t("intruderRecord.openLog")}
+            onPress={() => navigation.popTo("IntruderLog")}
+          />
+        }
+      />
+    )
+  }
+
+  return <Screen header={<Header />}>{renderContent()}</Screen>
+})
+
+const styles = StyleSheet.create({
+  loading: { flexGrow: 1, justifyContent: "center" },
+})
