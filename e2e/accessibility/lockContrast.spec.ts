@@ -31,7 +31,10 @@ const GRADIENTS = [
 ]
 
 function updateAppearance(page: Page, changes: object) {
-  return page.evaluate((values) => preview.rootStore.appearance.appearanceSettings.updateValue(values), changes)
+  return page.evaluate(
+    (values) => preview.rootStore.appearance.appearanceSettings.updateValue(values),
+    changes
+  )
 }
 
 const WALLPAPERS: [name: string, setWallpaper: (page: Page) => Promise<void>][] = [
@@ -54,8 +57,11 @@ async function listUnreadableTexts(page: Page, wallpaperName: string) {
   const lines = await measureTextContrasts(page, page.getByTestId("lock-screen"))
   expect(lines.length).toBeGreaterThan(3)
   return lines.flatMap(({ text, isClock, contrasts }) => {
-    const contrast = contrasts[Math.floor(contrasts.length * (STAR_PIXEL_SHARES[wallpaperName] ?? 0))]
-    return contrast >= (isClock ? 3 : 4.5) ? [] : `${wallpaperName}: "${text}" has ${contrast.toFixed(2)}:1`
+    const contrast =
+      contrasts[Math.floor(contrasts.length * (STAR_PIXEL_SHARES[wallpaperName] ?? 0))]
+    return contrast >= (isClock ? 3 : 4.5)
+      ? []
+      : `${wallpaperName}: "${text}" has ${contrast.toFixed(2)}:1`
   })
 }
 
@@ -67,7 +73,10 @@ for (const viewport of VIEWPORTS) {
 
     for (const stateName of STATE_NAMES) {
       test(`every text of ${stateName} is readable on every wallpaper`, async ({ page }) => {
-        await openState(page, SCREEN_STATES.find((state) => state.name === stateName))
+        await openState(
+          page,
+          SCREEN_STATES.find((state) => state.name === stateName)
+        )
         // Of the clock's colours, this one is the nearest to mid-grey.
         await updateAppearance(page, { clockColor: "orange" })
 

@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test"
 
 import type { Phone } from "../support/Phone"
+import { BEACH_URI, stubGalleryPhoto } from "../support/pictures"
 import type { ScreenState } from "./ScreenState"
 
 const OFFLINE_MESSAGE = "Offline – choose from gallery or gradients."
@@ -20,6 +21,11 @@ async function selectFirstPhoto(phone: Phone) {
   await phone.screen.getByRole("radio", { name: "Photo by" }).first().tap()
 }
 
+async function pickBeachPhoto(phone: Phone) {
+  await stubGalleryPhoto(phone.page, BEACH_URI)
+  await phone.openTab("Appearance", "Wallpaper", "Your photos")
+}
+
 async function scrollUntilVisible(phone: Phone, text: string | RegExp) {
   await phone.screen.getByRole("radio", { name: "Photo by" }).first().hover()
   await expect(async () => {
@@ -29,7 +35,16 @@ async function scrollUntilVisible(phone: Phone, text: string | RegExp) {
 }
 
 export const wallpaperStates: ScreenState[] = [
-  { name: "wallpaper-gallery", navigate: openSource("Gallery"), expectedText: "Forest" },
+  { name: "wallpaper-gallery", navigate: openSource("Gallery"), expectedText: "Aurora" },
+  { name: "wallpaper-framing", navigate: pickBeachPhoto, expectedText: "Drag and pinch to frame" },
+  {
+    name: "wallpaper-last-photo",
+    async navigate(phone) {
+      await pickBeachPhoto(phone)
+      await phone.tapControl("Set wallpaper")
+    },
+    expectedText: "Last photo",
+  },
   { name: "wallpaper-gradient", navigate: openSource("Gradient"), expectedText: "Set wallpaper" },
   {
     name: "wallpaper-gradient-error",
@@ -60,11 +75,24 @@ export const wallpaperStates: ScreenState[] = [
     navigate: selectFirstPhoto,
     expectedText: /couldn’t be downloaded/,
   },
+  { name: "unsplash-framing", navigate: selectFirstPhoto, expectedText: "Drag and pinch to frame" },
+  {
+    name: "unsplash-thumbnail-error",
+    async navigate(phone) {
+      await searchTopic(phone)
+      await phone.screen.getByRole("radio", { name: "Photo by" }).first().waitFor()
+      await phone.page.evaluate(() => {
+        const { markThumbnailFailed, photos } = preview.rootStore.appearance.wallpaperSearchStore
+        markThumbnailFailed(photos[1].id)
+      })
+    },
+    expectedText: "Unsplash",
+  },
   {
     name: "unsplash-credit",
     async navigate(phone) {
       await selectFirstPhoto(phone)
-      await phone.tapControl("Back")
+      await phone.tapButtons("Set wallpaper", "Back")
     },
     expectedText: "on Unsplash",
   },

@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test"
+import type { Frame, Page } from "@playwright/test"
 
 const BEACH_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="1040" height="780">
   <linearGradient id="sky" x2="0" y2="1"><stop stop-color="#8EC8F8"/><stop offset="1" stop-color="#EAF6FE"/></linearGradient>
@@ -44,7 +44,9 @@ export function createPatternUri(page: Page, pattern: (typeof TEST_PATTERNS)[num
 
     const pixels = new Uint8ClampedArray(size * size * 4).map((_, offset) => {
       const [pixelIndex, channel] = [offset >> 2, offset % 4]
-      return channel === 3 ? 255 : getChannel(pixelIndex % size, Math.floor(pixelIndex / size), channel)
+      return channel === 3
+        ? 255
+        : getChannel(pixelIndex % size, Math.floor(pixelIndex / size), channel)
     })
     const canvas = Object.assign(document.createElement("canvas"), { width: size, height: size })
     canvas.getContext("2d").putImageData(new ImageData(pixels, size), 0, 0)
@@ -62,7 +64,7 @@ export function setPhotoWallpaper(page: Page, uri: string) {
 }
 
 /** Makes the gallery picker return the picture at `uri`. */
-export function stubGalleryPhoto(page: Page, uri: string) {
+export function stubGalleryPhoto(page: Frame | Page, uri: string) {
   return page.evaluate((imageUrl) => {
     const { fileStore, pickers } = preview.services
     pickers.pickImage = () => fileStore.downloadFile(imageUrl, () => undefined)

@@ -21,7 +21,9 @@ export async function measureTextContrasts(page: Page, root: Locator) {
     const pixels = Buffer.from(backgrounds[index], "base64")
     const contrasts = Float64Array.from({ length: pixels.length / 4 }, (_, pixelIndex) => {
       const background = [...pixels.subarray(pixelIndex * 4, pixelIndex * 4 + 3)]
-      const foreground = background.map((level, channel) => level + (color[channel] - level) * opacity)
+      const foreground = background.map(
+        (level, channel) => level + (color[channel] - level) * opacity
+      )
       return computeLuminanceRatio(computeLuminance(foreground), computeLuminance(background))
     })
     return { text, isClock, contrasts: contrasts.sort() }
@@ -39,7 +41,9 @@ function listTextLines(root: Element) {
   const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT)
   while (walker.nextNode()) {
     const { parentElement, textContent: text } = walker.currentNode
-    const color = getComputedStyle(parentElement).color.match(/[\d.]+/g).map(Number)
+    const color = getComputedStyle(parentElement)
+      .color.match(/[\d.]+/g)
+      .map(Number)
     let opacity = color[3] ?? 1
     for (let element = parentElement; element; element = element.parentElement) {
       opacity *= Number(getComputedStyle(element).opacity)
@@ -70,6 +74,8 @@ async function readPixels({ png, boxes }) {
   const context = canvas.getContext("2d", { willReadFrequently: true })
   context.drawImage(image, 0, 0)
   return boxes.map((box) =>
-    btoa(Array.from(context.getImageData(...box).data, (byte) => String.fromCharCode(byte)).join(""))
+    btoa(
+      Array.from(context.getImageData(...box).data, (byte) => String.fromCharCode(byte)).join("")
+    )
   )
 }

@@ -11,21 +11,23 @@ import { ScaledScreen } from "./ScaledScreen"
 
 type LockCropProps = {
   height: number
-  /** The part of the lock screen that has to be visible. It is centred unless it has a `top`. */
-  band: { top?: number; height: number }
+  /** The point of the lock screen that lies at the card's centre. By default, its own centre. */
+  centerY?: number
+  /** The card shows at least this much of the lock screen's height. */
+  minBandHeight: number
   children: ReactNode
 }
 
 /** A card that shows a horizontal band of the lock screen in `children`. */
-export function LockCrop({ height, band, children }: LockCropProps): ReactNode {
+export function LockCrop({ height, centerY, minBandHeight, children }: LockCropProps): ReactNode {
   const { t } = useTranslation()
   const styles = useStyles()
   const screen = rotateToPortrait(useSafeAreaFrame())
   const [size, handleLayout] = useLayoutSize()
   const width = size?.width || screen.width
-  const scale = Math.min(width / screen.width, height / band.height)
-  const centerY = band.top === undefined ? screen.height / 2 : band.top + band.height / 2
-  const offsetY = clamp(centerY - height / scale / 2, 0, screen.height - height / scale)
+  const scale = Math.min(width / screen.width, height / minBandHeight)
+  const bandHeight = height / scale
+  const bandTop = (centerY ?? screen.height / 2) - bandHeight / 2
 
   return (
     <View
@@ -40,7 +42,7 @@ export function LockCrop({ height, band, children }: LockCropProps): ReactNode {
         width={Math.ceil(width / scale)}
         height={screen.height}
         scale={scale}
-        offsetY={offsetY}
+        offsetY={clamp(bandTop, 0, screen.height - bandHeight)}
       >
         {children}
       </ScaledScreen>

@@ -10,18 +10,19 @@ import { TrailGlow } from "../gesture/TrailGlow"
 import { TrailSegmentPaths } from "../gesture/TrailSegmentPaths"
 import { useTrailColor } from "./useTrailColor"
 
-const MAX_SIZE = 240
+/** In dp. The flourish is smaller only where its parent is. */
+export const FLOURISH_SIZE = 240
 
 /** Fills its parent, and draws the flourish there as the lock screen would draw a gesture. */
 export const PreviewTrail = observer(function PreviewTrail() {
   const { trailWidth } = useRootStore().appearance.appearanceSettings.value
   const color = useTrailColor()
-  const [size, setSize] = useState(MAX_SIZE)
+  const [size, setSize] = useState(FLOURISH_SIZE)
   const segments = useMemo(() => buildFlourishTrail(size), [size])
   if (color === null) return null
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setSize(Math.min(layout.width, layout.height, MAX_SIZE))
+    setSize(Math.min(layout.width, layout.height, FLOURISH_SIZE))
   }
 
   return (

@@ -40,7 +40,7 @@ export const LockBackdrop = observer(function LockBackdrop({
   const { rootRef, regions, addRegion, measureRegions } = useRegionAreas()
   const source = wallpaper ?? wallpaperStore.source
 
-  const { drawingArea, regionsByName } = useMemo(
+  const { drawingArea, measuredRegions, getLegibility } = useMemo(
     () => computeScreenLegibility(source, regions, frame),
     [source, regions, frame]
   )
@@ -48,16 +48,16 @@ export const LockBackdrop = observer(function LockBackdrop({
     () => ({
       autoClockColor: (source.kind === "bundled" && AUTO_CLOCK_COLORS[source.name]) || "neutral",
       isDrawingAreaDark: drawingArea.textShade === "light",
-      getLegibility: (name) => regionsByName.get(name) ?? drawingArea,
+      getLegibility,
       addRegion,
       measureRegions,
     }),
-    [source, drawingArea, regionsByName, addRegion, measureRegions]
+    [source, drawingArea, getLegibility, addRegion, measureRegions]
   )
-  const clockRegion = state.getLegibility(CLOCK_REGION)
+  const clockRegion = getLegibility(CLOCK_REGION)
   useEffect(() => onClockRegionChange?.(clockRegion), [clockRegion, onClockRegionChange])
 
-  const scrim = buildScrimGradient([...regionsByName.values()], frame.height)
+  const scrim = buildScrimGradient(measuredRegions, frame.height)
   const colors = REGION_COLORS[drawingArea.textShade]
 
   return (

@@ -21,6 +21,11 @@ export function UnsplashCreditLinks({ credit }: { credit: UnsplashCredit }): Rea
 }
 
 const styles = StyleSheet.create({
-  credit: { flexDirection: "row", gap: spacing.xxs, paddingHorizontal: spacing.md },
+  credit: {
+    flexDirection: "row",
+    gap: spacing.xxs,
+    maxWidth: "100%",
+    paddingHorizontal: spacing.md,
+  },
   photographer: { flexShrink: 1 },
 })

@@ -4,11 +4,14 @@ import type { WallpaperSource } from "@/config/appearance"
 
 import { computeWallpaperBrightness } from "./computeWallpaperBrightness"
 import type { MeasuredRegion } from "./useRegionAreas"
+import { CLOCK_REGION } from "./WallpaperRegion"
 
 type ScreenLegibility = {
-  /** The middle of the screen. It gets no scrim, and stands in for a region not yet measured. */
+  /** The middle of the screen, which gets no scrim. */
   drawingArea: Legibility
-  regionsByName: Map<string, Legibility>
+  measuredRegions: Legibility[]
+  /** Returns an estimate for a region that has not been measured yet. */
+  getLegibility(regionName: string): Legibility
 }
 
 export function computeScreenLegibility(
@@ -20,14 +23,25 @@ export function computeScreenLegibility(
     return { area, hasControls, brightness: computeWallpaperBrightness(source, area, screen) }
   }
 
-  const { width, height } = screen
-  const middleArea = { left: 0, top: 0.3 * height, width, height: 0.4 * height }
+  function computeBandLegibility(topRatio: number, heightRatio: number): Legibility {
+    const { width, height } = screen
+    const area = { left: 0, top: topRatio * height, width, height: heightRatio * height }
+    return computeLegibility([createTextRegion(area, false)])[0]
+  }
+
+  const topArea = computeBandLegibility(0.04, 0.24)
+  const drawingArea = computeBandLegibility(0.3, 0.4)
   const visibleRegions = regions.filter(({ area }) => area.width > 0 && area.height > 0)
-  const results = computeLegibility(
+  const measuredRegions = computeLegibility(
     visibleRegions.map(({ area, hasControls }) => createTextRegion(area, hasControls))
   )
   return {
-    drawingArea: computeLegibility([createTextRegion(middleArea, false)])[0],
-    regionsByName: new Map(visibleRegions.map(({ name }, index) => [name, results[index]])),
+    drawingArea,
+    measuredRegions,
+    getLegibility(regionName) {
+      const index = visibleRegions.findIndex(({ name }) => name === regionName)
+      if (index !== -1) return measuredRegions[index]
+      return regionName === CLOCK_REGION ? topArea : drawingArea
+    },
   }
 }

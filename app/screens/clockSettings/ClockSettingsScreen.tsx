@@ -11,11 +11,13 @@ import { LockBackdrop } from "@/components/wallpaper/LockBackdrop"
 import { CLOCK_POSITIONS, DATE_STYLES } from "@/config/appearance"
 import type { Appearance } from "@/models/appearance/appearanceSettings"
 import { useRootStore } from "@/models/useRootStore"
-import { spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 
 import { ClockColorPicker } from "./ClockColorPicker"
 import { ClockStylePicker } from "./ClockStylePicker"
+
+/** The height of the padlock, the date, the large clock and the status line. */
+const BAND_HEIGHTS = { oneLine: 200, stacked: 324 }
 
 export const ClockSettingsScreen = observer(function ClockSettingsScreen() {
   const { t } = useTranslation()
@@ -23,7 +25,11 @@ export const ClockSettingsScreen = observer(function ClockSettingsScreen() {
   const { lockStore } = useRootStore().lock
   const { isTall, isLandscape } = useContentSize()
   const [clockRegion, setClockRegion] = useState(DEFAULT_LEGIBILITY)
-  const { clock } = appearanceSettings.value
+  const { clock, clockStyle } = appearanceSettings.value
+  const hasLargePreview = isTall || isLandscape
+  const isKeypadFirst = lockStore.activeMethods.at(0) === "timePin"
+  const isClockTall = clockStyle === "stacked" && hasLargePreview && !isKeypadFirst
+  const bandHeight = isClockTall ? BAND_HEIGHTS.stacked : BAND_HEIGHTS.oneLine
   const { top, height } = clockRegion.area
 
   function updateClock(changes: Partial<Appearance["clock"]>): void {
@@ -31,14 +37,15 @@ export const ClockSettingsScreen = observer(function ClockSettingsScreen() {
   }
 
   function getPositionNote(): string | undefined {
-    if (lockStore.activeMethods.at(0) === "timePin") return t("clock.timePinNote")
+    if (isKeypadFirst) return t("clock.timePinNote")
     return clock.position === "center" ? t("clock.keypadNote") : undefined
   }
 
   const preview = (
     <LockCrop
-      height={isTall || isLandscape ? 192 : 144}
-      band={{ top: top - spacing.xs, height: height + 2 * spacing.xs }}
+      height={hasLargePreview ? 192 : 144}
+      centerY={top + Math.min(height, bandHeight) / 2}
+      minBandHeight={bandHeight}
     >
       <LockBackdrop onClockRegionChange={setClockRegion}>
         <LockContentPreview />

@@ -1,19 +1,19 @@
+import { StyleSheet } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import { Header, Screen } from "@/components/base"
+import { Header, Icon, Screen, Text } from "@/components/base"
 import { LockCrop } from "@/components/lock/LockCrop"
-import { PreviewTrail } from "@/components/lock/PreviewTrail"
+import { FLOURISH_SIZE, PreviewTrail } from "@/components/lock/PreviewTrail"
 import { Section, SliderRow } from "@/components/settings"
 import { LockBackdrop } from "@/components/wallpaper/LockBackdrop"
+import { WallpaperRegion } from "@/components/wallpaper/WallpaperRegion"
 import { MAX_TRAIL_WIDTH, MIN_TRAIL_WIDTH } from "@/config/appearance"
 import { useRootStore } from "@/models/useRootStore"
 import { DEFAULT_TRAIL_COLORS } from "@/theme/trailColors"
 import { useContentSize } from "@/utils/useContentSize"
 
 import { TrailColorPicker } from "./TrailColorPicker"
-
-const DRAWING_BAND = { height: 240 }
 
 export const TrailSettingsScreen = observer(function TrailSettingsScreen() {
   const { t } = useTranslation()
@@ -27,9 +27,17 @@ export const TrailSettingsScreen = observer(function TrailSettingsScreen() {
   }
 
   const preview = (
-    <LockCrop height={isTall || isLandscape ? 232 : 168} band={DRAWING_BAND}>
+    <LockCrop height={isTall || isLandscape ? 232 : 168} minBandHeight={FLOURISH_SIZE}>
       <LockBackdrop>
         <PreviewTrail />
+        {trailColor === null && (
+          <WallpaperRegion name="invisible" isTextOnly style={styles.invisibleLabel}>
+            <Icon name="eyeSlash" size={28} />
+            <Text weight="medium" allowFontScaling={false}>
+              {t("appearance.trailSwatch.invisible")}
+            </Text>
+          </WallpaperRegion>
+        )}
       </LockBackdrop>
     </LockCrop>
   )
@@ -54,4 +62,8 @@ export const TrailSettingsScreen = observer(function TrailSettingsScreen() {
       )}
     </Screen>
   )
+})
+
+const styles = StyleSheet.create({
+  invisibleLabel: { alignItems: "center", margin: "auto" },
 })

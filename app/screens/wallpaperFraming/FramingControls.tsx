@@ -42,7 +42,11 @@ export function FramingControls({
       <View style={styles.button}>
         <Button label={t("wallpaper.apply")} isBusy={isSaving} onPress={onSave} />
       </View>
-      {credit && <UnsplashCreditLinks credit={credit} />}
+      {credit && (
+        <View style={styles.credit}>
+          <UnsplashCreditLinks credit={credit} />
+        </View>
+      )}
     </View>
   )
 }
@@ -55,5 +59,6 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: "0 2px 16px rgba(0, 0, 0, 0.16)",
   },
   cardWithoutCredit: { paddingBottom: spacing.md },
+  credit: { alignItems: "center" },
   button: { paddingHorizontal: spacing.md },
 }))
