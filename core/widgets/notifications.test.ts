@@ -1,6 +1,12 @@
+import fc from "fast-check"
+
 import { createNotification, createNotifications } from "@dev/samples/notifications"
 
-import { selectIconNotifications, selectVisibleNotifications } from "./notifications"
+import {
+  selectDisplayCandidates,
+  selectIconNotifications,
+  selectVisibleNotifications,
+} from "./notifications"
 
 function getKeys(notifications) {
   return notifications.map(({ key }) => key)
@@ -88,5 +94,30 @@ describe("selectIconNotifications", () => {
 
   it("stops at maxCount apps", () => {
     expect(getKeys(selectIconNotifications(notifications, 2))).toEqual(["chat-0", "mail-2"])
+  })
+})
+
+describe("selectDisplayCandidates", () => {
+  it("keeps at most six of 500 notifications", () => {
+    expect(selectDisplayCandidates(createNotifications(500))).toHaveLength(6)
+  })
+
+  it("gives the same icons as the full list after any number of cards", () => {
+    const packageNameLists = fc.array(fc.constantFrom(..."abcde"), { maxLength: 12 })
+
+    fc.assert(
+      fc.property(packageNameLists, fc.nat(3), (packageNames, cardCount) => {
+        const all = packageNames.map((packageName, index) =>
+          createNotification(index, { packageName })
+        )
+
+        const candidates = selectDisplayCandidates(all)
+
+        expect(selectIconNotifications(candidates.slice(cardCount), 3)).toEqual(
+          selectIconNotifications(all.slice(cardCount), 3)
+        )
+      }),
+      { seed: 1, numRuns: 500 }
+    )
   })
 })

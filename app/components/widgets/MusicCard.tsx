@@ -13,6 +13,9 @@ import { CardTexts } from "./CardTexts"
 
 const ARTWORK_SIZE = 40
 
+/** A narrower card leaves the part out, so that the title stays readable. */
+const MIN_CARD_WIDTHS = { previous: 300, artwork: 248, next: 200 }
+
 const COMMAND_ICONS: Record<MusicCommand, { name: IconName; size: number }> = {
   previous: { name: "skipBack", size: 20 },
   play: { name: "play", size: 26 },
@@ -22,11 +25,10 @@ const COMMAND_ICONS: Record<MusicCommand, { name: IconName; size: number }> = {
 
 type MusicCardProps = {
   session: MusicSession
-  /** Leaves out Previous and Next. */
-  isCompact: boolean
+  availableWidth: number
 }
 
-export function MusicCard({ session, isCompact }: MusicCardProps): ReactNode {
+export function MusicCard({ session, availableWidth }: MusicCardProps): ReactNode {
   const { t } = useTranslation()
   const cardStyles = useCardStyles()
   const styles = useStyles()
@@ -54,29 +56,32 @@ export function MusicCard({ session, isCompact }: MusicCardProps): ReactNode {
 
   return (
     <View style={[cardStyles.card, styles.card]}>
-      <View aria-hidden style={styles.artwork}>
-        <Icon name="musicNotes" size={20} weight="fill" />
-        {session.artworkUri !== null && (
-          <Image source={{ uri: session.artworkUri }} style={styles.image} />
-        )}
-      </View>
+      {availableWidth >= MIN_CARD_WIDTHS.artwork && (
+        <View aria-hidden style={styles.artwork}>
+          <Icon name="musicNotes" size={20} weight="fill" />
+          {session.artworkUri !== null && (
+            <Image source={{ uri: session.artworkUri }} style={styles.image} />
+          )}
+        </View>
+      )}
       <CardTexts title={session.title} subtitle={session.artist} />
-      {!isCompact && renderButton("previous", session.canSkipToPrevious)}
+      {availableWidth >= MIN_CARD_WIDTHS.previous &&
+        renderButton("previous", session.canSkipToPrevious)}
       {renderButton(session.playback === "playing" ? "pause" : "play", true)}
-      {!isCompact && renderButton("next", session.canSkipToNext)}
+      {availableWidth >= MIN_CARD_WIDTHS.next && renderButton("next", session.canSkipToNext)}
     </View>
   )
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { paddingRight: spacing.xxs },
+  card: { paddingLeft: spacing.sm, paddingRight: spacing.xxs },
   artwork: {
     alignItems: "center",
     justifyContent: "center",
     overflow: "hidden",
     width: ARTWORK_SIZE,
     height: ARTWORK_SIZE,
-    marginHorizontal: spacing.sm,
+    marginRight: spacing.sm,
     borderRadius: radius.button,
     backgroundColor: colors.controlBackground,
   },

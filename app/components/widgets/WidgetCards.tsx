@@ -16,8 +16,8 @@ import { NotificationPill } from "./NotificationPill"
 const CARD_GAP = 8
 const CARD_HEIGHT = 64
 const MAX_CARD_WIDTH = 440
-/** In a narrower space, three buttons would leave no room for the title. */
-const MIN_FULL_MUSIC_WIDTH = 300
+/** What the music card leaves for an icon and a count in a collapsed row. */
+const COLLAPSED_PILL_WIDTH = 88
 
 /** A card at its smallest, with the gap above it. */
 export const MIN_CARD_ROW_HEIGHT = sizes.touchTarget + CARD_GAP
@@ -45,7 +45,9 @@ export const WidgetCards = observer(function WidgetCards({
   function renderCollapsedRow(): ReactNode {
     return (
       <View style={styles.row}>
-        {session && <MusicCard session={session} isCompact />}
+        {session && (
+          <MusicCard session={session} availableWidth={availableWidth - COLLAPSED_PILL_WIDTH} />
+        )}
         <NotificationPill
           notifications={notifications.slice(0, 1)}
           countText={String(totalCount)}
@@ -66,7 +68,7 @@ export const WidgetCards = observer(function WidgetCards({
       <>
         {session && (
           <View style={styles.row}>
-            <MusicCard session={session} isCompact={availableWidth < MIN_FULL_MUSIC_WIDTH} />
+            <MusicCard session={session} availableWidth={availableWidth} />
           </View>
         )}
         {notifications.slice(0, cardCount).map((notification) => (

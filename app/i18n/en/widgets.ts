@@ -35,6 +35,11 @@ export const widgets = {
   notifications: {
     label: "Notifications",
     mode: { off: "Off", icons: "Icons", text: "With text" },
+    description: {
+      off: "None are shown",
+      icons: "Which apps, and how many",
+      text: "Names and messages, even sign-in codes",
+    },
     newCount_one: "1 new",
     newCount_other: "{{count}} new",
     moreCount_one: "1 more",

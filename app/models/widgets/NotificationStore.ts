@@ -7,6 +7,7 @@ import {
   type VisibleNotification,
 } from "@core/widgets/notifications"
 import type { NotificationSender } from "@/services/notifications/Notifications"
+import { logError } from "@/utils/logger"
 
 import { createLiveValue } from "./liveValue"
 import type { WidgetDependencies } from "./widgetDependencies"
@@ -29,8 +30,14 @@ const NotificationModel = types
     const dependencies = getEnv<WidgetDependencies>(self)
     const { notifications: service, queries, widgetSettings } = dependencies
 
+    /** One app's unreadable icon must not hide every notification. */
     async function addSender(notification: VisibleNotification): Promise<LockNotification> {
-      return { ...notification, sender: await service.getSender(notification.key) }
+      try {
+        return { ...notification, sender: await service.getSender(notification.key) }
+      } catch (error) {
+        logError("Reading a notification's sender", error)
+        return { ...notification, sender: null }
+      }
     }
 
     async function readSummary(): Promise<NotificationSummary> {

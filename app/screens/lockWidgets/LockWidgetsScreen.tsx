@@ -67,7 +67,11 @@ export const LockWidgetsScreen = observer(function LockWidgetsScreen({
           onChange={setMusicEnabled}
         />
         <View>
-          <Row icon="bell" label={t("widgets.notifications.label")} />
+          <Row
+            icon="bell"
+            label={t("widgets.notifications.label")}
+            description={t(`widgets.notifications.description.${settings.notificationMode}`)}
+          />
           <View style={styles.modes}>
             <SegmentedControl
               label={t("widgets.notifications.label")}
