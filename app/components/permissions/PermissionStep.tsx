@@ -100,7 +100,7 @@ export const PermissionStep = observer(function PermissionStep({
       )}
       {isUnanswered && (
         <Banner
-          tone="primary"
+          tone="warning"
           title={t("permissions.unansweredTitle")}
           message={t("permissions.unansweredMessage")}
           actions={[{ label: t("permissions.openAppInfo"), onPress: openAppInfo }]}

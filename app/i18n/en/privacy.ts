@@ -23,11 +23,11 @@ export const privacy = {
   strangers: {
     shortcuts: {
       title: "What anyone can do",
-      text: "Answer a call, call for help, use the torch and change your alarms.",
+      text: "Answer a call, call an emergency number, use the torch, and see and change your alarms. During a call or an alarm, they can read pop-up notifications.",
     },
     options: {
       title: "Only if you turn them on",
-      text: "Notifications, music controls and the full Phone app, with your contacts and recent calls.",
+      text: "Notifications, music controls and the full Phone app, with your contacts and recent calls. A phone with no emergency dialler always opens its Phone app.",
     },
   },
   limitsTitle: "What no lock app can stop",
@@ -35,6 +35,10 @@ export const privacy = {
     bypass: {
       title: "Ways around it",
       text: "Safe mode, USB debugging, switching off, a factory reset and the first seconds after a restart. Advanced Protection turns Paraph off.",
+    },
+    stoppedService: {
+      title: "Android stopping it",
+      text: "If Android stops the accessibility service, the notification shade opens until you restart it. Paraph tells you after a minute.",
     },
     encryption: {
       title: "Paraph doesn’t encrypt",

@@ -16,6 +16,7 @@ export const protection = {
   offMessage: "Turn it on from the Lock tab. Then you can test it here.",
   unreadableTitle: "The check couldn’t finish",
   unreadableMessage: "Android didn’t answer, so Paraph can’t tell whether the lock is running.",
+  checkPassed: "Android reports that this is done.",
   retest: "Test the lock again",
   openSettings: "Open settings",
   unverifiable: "Paraph can’t read this setting, so it takes your word for it.",
@@ -63,10 +64,10 @@ export const protection = {
       problem:
         "Accessibility is on but has stopped, so the lock can’t block the notification shade.",
       reason:
-        "Android has stopped Paraph’s accessibility service. Switching it off and on starts it again.",
+        "When Android stops Paraph’s accessibility service, switching it off and on starts it again.",
       step1: "Open settings and choose Paraph.",
       step2: "Switch it off, then on again.",
-      step3: "Come back and check that the lock is still on.",
+      step3: "Come back, and turn the lock on if it is off.",
     },
     lockTest: {
       name: "Lock test",
@@ -74,7 +75,7 @@ export const protection = {
       problem: "Test the lock to be sure that it appears on this phone.",
       reason: "Some phones hide a lock screen without saying so. This shows that yours doesn’t.",
       step1: "Go to your home screen.",
-      step2: "Turn the screen off, wait until it has locked, and turn it on.",
+      step2: "Turn the screen off, then on. If you chose a Lock after time, wait that long.",
       step3: "Unlock, then come back here for the result.",
     },
     battery: {

@@ -1,7 +1,7 @@
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import { Screen, showToast } from "@/components/base"
+import { Banner, Screen, showToast } from "@/components/base"
 import { ProblemBanner } from "@/components/protection/ProblemBanner"
 import { LinkRow, Section } from "@/components/settings"
 import { StorageBanners } from "@/components/storage/StorageBanners"
@@ -9,6 +9,8 @@ import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 import { useServices } from "@/services/useServices"
 
+import { LockDelayRow } from "./LockDelayRow"
+import { PhoneAppRow } from "./PhoneAppRow"
 import { MissingPermissionsBanner } from "./MissingPermissionsBanner"
 import { ProtectionCheckRow } from "./ProtectionCheckRow"
 import { SetupChecklist } from "./SetupChecklist"
@@ -17,9 +19,10 @@ import { UnlockMethodSection } from "./UnlockMethodSection"
 
 export const LockTabScreen = observer(function LockTabScreen() {
   const { t } = useTranslation()
-  const { lockStore, protectionStore } = useRootStore().lock
+  const { lockOptionsStore, lockStore, protectionStore } = useRootStore().lock
   const { lock } = useServices()
   const navigation = useStackNavigation()
+  const { options } = lockOptionsStore
 
   function handleLockNow(): void {
     if (lockStore.isEnabled) lock.requestLock()
@@ -36,8 +39,13 @@ export const LockTabScreen = observer(function LockTabScreen() {
       {!lockStore.isEnabled && <SetupChecklist />}
       <MissingPermissionsBanner />
       <UnlockMethodSection />
+      {lockOptionsStore.hasLoadFailed && (
+        <Banner tone="error" message={t("lockOptions.loadFailed")} actions={[{ label: t("common.tryAgain"), onPress: lockOptionsStore.loadOptions }]} />
+      )}
       <Section>
+        {options && <LockDelayRow lockDelayMs={options.lockDelayMs} />}
         <ProtectionCheckRow />
+        {options && <PhoneAppRow isAllowed={options.isPhoneAppAllowed} />}
       </Section>
       <Section>
         <LinkRow icon="deviceMobile" label={t("home.lockNow")} onPress={handleLockNow} />

@@ -7,9 +7,11 @@ import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 import { useUnlockModeSetup } from "@/navigators/useUnlockModeSetup"
 
+import { FingerprintRow } from "./FingerprintRow"
+
 export const UnlockMethodSection = observer(function UnlockMethodSection() {
   const { t } = useTranslation()
-  const { gestureStore, recoveryPinStore, lockSettings, timePinSettings } = useRootStore().lock
+  const { gestureStore, lockOptionsStore, recoveryPinStore, lockSettings, timePinSettings } = useRootStore().lock
   const navigation = useStackNavigation()
   const setUpUnlockMode = useUnlockModeSetup()
   const { config } = timePinSettings.value
@@ -40,6 +42,7 @@ export const UnlockMethodSection = observer(function UnlockMethodSection() {
         value={t(recoveryPinStore.isPinSet ? "home.pinSet" : "common.notSet")}
         onPress={() => navigation.navigate("RecoveryPin")}
       />
+      {lockOptionsStore.options && <FingerprintRow />}
     </SegmentedSection>
   )
 })

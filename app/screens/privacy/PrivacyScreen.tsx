@@ -19,6 +19,7 @@ const STRANGER_ACCESS = [
 
 const LIMITS = [
   { key: "privacy.limits.bypass", icon: "shieldWarning" },
+  { key: "privacy.limits.stoppedService", icon: "heartbeat" },
   { key: "privacy.limits.encryption", icon: "lockKey" },
   { key: "privacy.limits.onlookers", icon: "eye" },
   { key: "privacy.limits.signs", icon: "camera" },

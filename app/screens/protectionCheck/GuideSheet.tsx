@@ -1,8 +1,9 @@
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
+import { isPassing } from "@core/protection/checks"
 import { isMakerStep } from "@core/protection/makers"
-import { Button, Sheet, Text } from "@/components/base"
+import { Banner, Button, Sheet, Text } from "@/components/base"
 import { useOpenSettingsPage } from "@/components/permissions/useOpenSettingsPage"
 import { GUIDE_PAGES, type GuideId } from "@/components/protection/checkGuides"
 import { NumberedSteps } from "@/components/settings/NumberedSteps"
@@ -17,13 +18,15 @@ type GuideSheetProps = { guideId: GuideId; onClose: () => void }
 
 export const GuideSheet = observer(function GuideSheet({ guideId, onClose }: GuideSheetProps) {
   const { t } = useTranslation()
-  const { makerName } = useRootStore().lock.protectionStore
+  const { makerName, lockChecks, recommendedChecks } = useRootStore().lock.protectionStore
   const openSettingsPage = useOpenSettingsPage()
   const page = GUIDE_PAGES[guideId]
+  const isFixed = [...lockChecks, ...recommendedChecks].some(({ id, result }) => id === guideId && isPassing(result))
 
   const footer = (
     <>
       {guideId === "lockTest" && <LockTestBanner />}
+      {page && isFixed && <Banner tone="primary" icon="checkCircle" message={t("protection.checkPassed")} />}
       {page && (
         <Button label={t("protection.openSettings")} onPress={() => openSettingsPage(page)} />
       )}

@@ -70,6 +70,15 @@ it("opens the app info when the maker's page does not exist", async () => {
   expect(openSettingsPage).toHaveBeenLastCalledWith("appInfo")
 })
 
+it("reports the fix when the owner returns from Settings", async () => {
+  const app = await openCheck({ battery: "optimized" })
+  await pressButtons("Remove battery limits", "Open settings")
+
+  await runAndSettle(() => updateSystemStatus(app.device, { battery: "unrestricted" }))
+
+  expect(screen.getByText("Android reports that this is done.")).toBeOnTheScreen()
+})
+
 it("opens the step of a missing permission", async () => {
   await openCheck({}, { grants: { ...ALL_GRANTS, notifications: false } })
 

@@ -1,0 +1,84 @@
+import { screen } from "@testing-library/react-native"
+
+import { DEFAULT_LOCK_OPTIONS } from "@core/unlock/lockOptions"
+import { drawShape, pressButtons } from "@test/support/input"
+import { captureLoggedErrors } from "@test/support/loggedErrors"
+import { createOwnerState } from "@test/support/ownerState"
+import { renderApp, renderLockScreen } from "@test/support/renderApp"
+import { createPendingPromise, createTestApp, flushPromises } from "@test/support/stores"
+
+const BUTTON_NAME = "Unlock with fingerprint"
+const lockOptions = { ...DEFAULT_LOCK_OPTIONS, isFingerprintEnabled: true }
+
+it("is absent by default", async () => {
+  await renderLockScreen()
+
+  expect(screen.queryByRole("button", { name: BUTTON_NAME })).toBeNull()
+})
+
+it("is absent during a lockout", async () => {
+  await renderLockScreen({ lockOptions, attempts: { failedCount: 9 } })
+
+  await drawShape("O")
+
+  expect(screen.queryByRole("button", { name: BUTTON_NAME })).toBeNull()
+})
+
+it("unlocks when Android accepts the fingerprint", async () => {
+  const app = await renderLockScreen({ lockOptions })
+
+  await pressButtons(BUTTON_NAME)
+
+  expect(app.device.isLocked).toBe(false)
+})
+
+it("leads to the intruder notice", async () => {
+  await renderLockScreen({ lockOptions })
+  for (const shape of ["O", "O", "O"] as const) await drawShape(shape)
+
+  await pressButtons(BUTTON_NAME)
+
+  expect(screen.getByText("Someone tried to unlock your phone (3 attempts)")).toBeOnTheScreen()
+})
+
+it.each([
+  ["cancelled", /^Fingerprint cancelled/],
+  ["lockedOut", /^Fingerprint is blocked/],
+  ["unavailable", /^Fingerprint isn’t available/],
+] as const)("explains the result %s", async (fingerprintResult, expectedText) => {
+  await renderLockScreen({ lockOptions, fingerprintResult })
+
+  await pressButtons(BUTTON_NAME)
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen()
+})
+
+it("treats a native error as unavailable", async () => {
+  captureLoggedErrors()
+  const app = await renderLockScreen({ lockOptions })
+  jest.spyOn(app.services.lock, "requestFingerprint").mockRejectedValue(new Error("no Activity"))
+
+  await pressButtons(BUTTON_NAME)
+
+  expect(screen.getByText(/^Fingerprint isn’t available/)).toBeOnTheScreen()
+})
+
+it("leaves the canvas usable while the prompt hangs", async () => {
+  const app = await renderLockScreen({ lockOptions, fingerprintResult: "pending" })
+  await pressButtons(BUTTON_NAME)
+
+  await drawShape("Z")
+
+  expect(app.device.isLocked).toBe(false)
+})
+
+it("does not delay the lock when reading the options hangs", async () => {
+  const app = createTestApp(createOwnerState({ lockOptions }))
+  app.services.lock.getLockOptions = createPendingPromise
+
+  void app.rootStore.startup.loadStores()
+  await flushPromises()
+  await renderApp(app)
+
+  expect(screen.getByText("Draw to unlock")).toBeOnTheScreen()
+})

@@ -1,0 +1,36 @@
+import { useEffect } from "react"
+import { reaction } from "mobx"
+import { observer } from "mobx-react-lite"
+import { useTranslation } from "react-i18next"
+
+import { useRootStore } from "@/models/useRootStore"
+
+import { useLockHint } from "./LockHint"
+import { ShortcutButton } from "./ShortcutButton"
+
+export const FingerprintButton = observer(function FingerprintButton() {
+  const { t } = useTranslation()
+  const { lockOptionsStore, unlockStore } = useRootStore().lock
+  const { showHint } = useLockHint()
+
+  useEffect(
+    () =>
+      reaction(
+        () => unlockStore.fingerprintFailure,
+        (failure) => {
+          if (failure) showHint(t(`lockOptions.fingerprint.failure.${failure}`))
+        }
+      ),
+    [showHint, t, unlockStore]
+  )
+
+  if (!lockOptionsStore.isFingerprintEnabled || unlockStore.lockout) return null
+  return (
+    <ShortcutButton
+      icon="fingerprint"
+      iconWeight="regular"
+      label={t("lockOptions.fingerprint.button")}
+      onPress={() => unlockStore.sendEvent({ type: "fingerprintPressed" })}
+    />
+  )
+})

@@ -1,0 +1,48 @@
+import type { FingerprintResult } from "@core/unlock/lockOptions"
+
+import type { ScreenState } from "./ScreenState"
+
+const lockOptions = { isFingerprintEnabled: true, isPhoneAppAllowed: true, lockDelayMs: 30_000 } as const
+
+function createFailureState(fingerprintResult: FingerprintResult, name: string): ScreenState {
+  return {
+    name,
+    device: { lockOptions, fingerprintResult },
+    navigate: (phone) => phone.tapButtons("Lock now", "Unlock with fingerprint"),
+    expectedText: /^Fingerprint (is|cancelled)/,
+  }
+}
+
+export const lockOptionStates: ScreenState[] = [
+  { name: "home-options-on", device: { lockOptions }, expectedText: "Full Phone app" },
+  {
+    name: "home-fingerprint-warning",
+    navigate: (phone) => phone.tapControl("Fingerprint", "switch"),
+    expectedText: "Unlock with a fingerprint?",
+  },
+  {
+    name: "home-fingerprint-not-enrolled",
+    device: { fingerprintAvailability: "notEnrolled" },
+    navigate: (phone) => phone.tapControl("Fingerprint", "switch"),
+    expectedText: "Add a fingerprint first",
+  },
+  {
+    name: "home-fingerprint-no-sensor",
+    device: { fingerprintAvailability: "noSensor" },
+    expectedText: "This phone has no sensor",
+  },
+  { name: "home-lock-after", navigate: (phone) => phone.tapControl("Lock after"), expectedText: "1 minute" },
+  {
+    name: "home-phone-app-warning",
+    navigate: (phone) => phone.tapControl("Full Phone app", "switch"),
+    expectedText: /could see your contacts/,
+  },
+  {
+    name: "lock-fingerprint",
+    device: { lockOptions },
+    navigate: (phone) => phone.tapControl("Lock now"),
+    expectedText: "Draw to unlock",
+  },
+  createFailureState("cancelled", "lock-fingerprint-cancelled"),
+  createFailureState("lockedOut", "lock-fingerprint-locked-out"),
+]
