@@ -49,6 +49,7 @@ const StartupModel = types
         logRejection("Loading the appearance", appearance.loadAppearance()),
         logRejection("Loading the widget settings", widgets.widgetSettings.loadValue()),
         logRejection("Loading the intruder settings", intruder.loadCaptureData()),
+        lock.lockOptionsStore.loadOptions(),
         logRejection("Reading the permissions", lock.permissionStore.refreshGrants()),
       ]
       await loadLock()

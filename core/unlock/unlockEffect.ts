@@ -12,6 +12,8 @@ export type UnlockEffect =
   | { type: "startTimer"; timerId: number; delayMs: number }
   /** Answered with "recoveryPinVerified". */
   | { type: "verifyRecoveryPin"; verificationId: number; pin: string }
+  /** Answered with "fingerprintVerified". */
+  | { type: "verifyFingerprint"; verificationId: number; lockId: number }
   | { type: "recordFailure"; attempt: FailedAttempt }
   /** Answered with "noticeShown" if there is an intruder notice. */
   | { type: "reportAuthentication"; lockId: number; gestureMatch: GestureMatch | null }

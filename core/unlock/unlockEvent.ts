@@ -1,6 +1,7 @@
 import type { Stroke } from "../gesture/drawing"
 import type { FallbackAttempt, LockScreenMethod } from "./attempt"
 import type { AttemptCounter } from "./attemptCounter"
+import type { FingerprintResult } from "./lockOptions"
 import type { LockStatus, Shortcut } from "./lockStatus"
 
 export type UnlockEvent =
@@ -15,6 +16,7 @@ export type UnlockEvent =
   | { type: "fallbackAttemptsRead"; fallbackAttempts: FallbackAttempt[] }
   | { type: "timerElapsed"; timerId: number }
   | { type: "recoveryPinVerified"; verificationId: number; isAccepted: boolean }
+  | { type: "fingerprintVerified"; verificationId: number; result: FingerprintResult }
   | { type: "noticeShown" }
   // From the lock screen
   | { type: "methodSelected"; method: LockScreenMethod }
@@ -27,6 +29,7 @@ export type UnlockEvent =
   | { type: "digitPressed"; digit: string }
   | { type: "deletePressed" }
   | { type: "submitPressed" }
+  | { type: "fingerprintPressed" }
   | { type: "noticeDismissed" }
   | { type: "noticeOpened" }
   | { type: "unlockAnimationEnded" }

@@ -4,6 +4,7 @@ import type { LockScreenMethod } from "./attempt"
 import { type AttemptCounter, computeLockoutRemainingMs } from "./attemptCounter"
 import { abortAttempt, startLockoutTimer } from "./attemptOutcome"
 import { replayFallbackAttempts } from "./fallbackReplay"
+import { applyFingerprintResult, requestFingerprint } from "./fingerprintInput"
 import {
   applyGestureResult,
   cancelStroke,
@@ -71,6 +72,10 @@ function handleEvent(state: UnlockState, event: UnlockEvent, context: UnlockCont
       return deleteDigit(state, now)
     case "submitPressed":
       return submitEntry(state, now)
+    case "fingerprintPressed":
+      return requestFingerprint(state, context)
+    case "fingerprintVerified":
+      return applyFingerprintResult(state, event, context)
     case "noticeShown":
       return changePhase(state, { from: "dismissing", to: "notice" })
     case "noticeDismissed":
@@ -106,7 +111,7 @@ function restoreState(
   return joinTransitions(aborted, replayed, startLockoutTimer(restoredState, now))
 }
 
-/** Any change of the lock or the screen ends the attempt and a PIN change's authorisation. */
+/** A change of the lock or the screen ends the attempt, the fingerprint prompt and a PIN change. */
 function applyLockStatus(state: UnlockState, status: LockStatus, now: Instant): Transition {
   const { lockId, isScreenOn } = status
   if (lockId === state.lockId && isScreenOn === state.isScreenOn) return createTransition(state)
@@ -115,7 +120,14 @@ function applyLockStatus(state: UnlockState, status: LockStatus, now: Instant): 
   const phase = computePhase(state, status)
   // The method is kept after an authentication, because the unlock animation still shows it.
   const selectedMethod = phase === "input" ? null : state.selectedMethod
-  const changes = { lockId, phase, selectedMethod, rejection: null, isPinChangeAuthorized: false }
+  const changes = {
+    lockId,
+    phase,
+    selectedMethod,
+    rejection: null,
+    fingerprintVerificationId: null,
+    isPinChangeAuthorized: false,
+  }
   // Timers stop in deep sleep, so the lockout's timer starts again at each wake.
   const transition = joinTransitions(
     aborted,

@@ -4,6 +4,7 @@ import type { Instant } from "../time/deadline"
 import type { TimePinConfig } from "../timePin/timePin"
 import type { AttemptMethod, LockScreenMethod } from "./attempt"
 import { type AttemptCounter, INITIAL_ATTEMPT_COUNTER } from "./attemptCounter"
+import type { FingerprintResult } from "./lockOptions"
 import type { UnlockMethod } from "./unlockMode"
 
 /** Only "input" accepts attempts. An authentication leads to "notice" or "dismissing". */
@@ -30,6 +31,10 @@ export type UnlockState = {
   counter: AttemptCounter
   /** The latest failure, until the next input. Each failure creates a new object. */
   rejection: { method: AttemptMethod } | null
+  /** Identifies the open fingerprint prompt. Any change of the lock or the screen clears it. */
+  fingerprintVerificationId: number | null
+  /** Why the latest fingerprint prompt did not unlock, until the next prompt. */
+  fingerprintFailure: Exclude<FingerprintResult, "accepted"> | null
   /** The current recovery PIN has just been entered, so it may be replaced. */
   isPinChangeAuthorized: boolean
   /** Identifies the only timer whose expiry is handled. */
@@ -46,6 +51,7 @@ export type UnlockContext = {
   gestures: EnrolledGesture[]
   timePinConfig: TimePinConfig | null
   recoveryPinLength: number | null
+  isFingerprintEnabled: boolean
 }
 
 export const INITIAL_UNLOCK_STATE: UnlockState = {
@@ -56,6 +62,8 @@ export const INITIAL_UNLOCK_STATE: UnlockState = {
   attempt: null,
   counter: INITIAL_ATTEMPT_COUNTER,
   rejection: null,
+  fingerprintVerificationId: null,
+  fingerprintFailure: null,
   isPinChangeAuthorized: false,
   timerId: null,
   lastRequestId: 0,

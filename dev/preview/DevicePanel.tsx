@@ -15,6 +15,7 @@ import {
 } from "../device"
 import { SAMPLE_RECOVERY_PIN } from "../samples/sampleOwner"
 import { Checkbox } from "./Checkbox"
+import { FingerprintFieldset } from "./FingerprintFieldset"
 import { ProtectionFieldset } from "./ProtectionFieldset"
 import { Select } from "./Select"
 import { WidgetControls } from "./WidgetControls"
@@ -87,6 +88,7 @@ export const DevicePanel = observer(function DevicePanel({ device }: { device: D
         />
       </fieldset>
       <ProtectionFieldset device={device} />
+      <FingerprintFieldset device={device} />
       <WidgetControls device={device} />
       <fieldset>
         <legend>Faults</legend>

@@ -3,7 +3,11 @@ import { observer } from "mobx-react-lite"
 import { type Device, updateDevice } from "../device"
 import { Select } from "./Select"
 
-export const FingerprintFieldset = observer(function FingerprintFieldset({ device }: { device: Device }) {
+export const FingerprintFieldset = observer(function FingerprintFieldset({
+  device,
+}: {
+  device: Device
+}) {
   return (
     <fieldset>
       <legend>Fingerprint</legend>

@@ -26,6 +26,14 @@ export function createProtectionService(device: Device): ProtectionService {
       return { ...status, isServiceBound: status.isServiceBound && device.grants.accessibility }
     },
     addChangeListener: (listener) =>
-      reaction(() => [device.systemStatus, device.grants, device.fingerprintAvailability, device.behaviors], listener),
+      reaction(
+        () => [
+          device.systemStatus,
+          device.grants,
+          device.fingerprintAvailability,
+          device.behaviors,
+        ],
+        listener
+      ),
   }
 }

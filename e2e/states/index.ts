@@ -1,6 +1,7 @@
 import { appearanceStates } from "./appearanceStates"
 import { gestureStates } from "./gestureStates"
 import { intruderStates } from "./intruderStates"
+import { lockOptionStates } from "./lockOptionStates"
 import { lockStates } from "./lockStates"
 import { protectionStates } from "./protectionStates"
 import { setupStates } from "./setupStates"
@@ -11,6 +12,7 @@ import { widgetStates } from "./widgetStates"
 export const SCREEN_STATES = [
   ...setupStates,
   ...protectionStates,
+  ...lockOptionStates,
   ...gestureStates,
   ...intruderStates,
   ...appearanceStates,

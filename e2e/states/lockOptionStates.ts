@@ -2,7 +2,11 @@ import type { FingerprintResult } from "@core/unlock/lockOptions"
 
 import type { ScreenState } from "./ScreenState"
 
-const lockOptions = { isFingerprintEnabled: true, isPhoneAppAllowed: true, lockDelayMs: 30_000 } as const
+const lockOptions = {
+  isFingerprintEnabled: true,
+  isPhoneAppAllowed: true,
+  lockDelayMs: 30_000,
+} as const
 
 function createFailureState(fingerprintResult: FingerprintResult, name: string): ScreenState {
   return {
@@ -31,7 +35,11 @@ export const lockOptionStates: ScreenState[] = [
     device: { fingerprintAvailability: "noSensor" },
     expectedText: "This phone has no sensor",
   },
-  { name: "home-lock-after", navigate: (phone) => phone.tapControl("Lock after"), expectedText: "1 minute" },
+  {
+    name: "home-lock-after",
+    navigate: (phone) => phone.tapControl("Lock after"),
+    expectedText: "1 minute",
+  },
   {
     name: "home-phone-app-warning",
     navigate: (phone) => phone.tapControl("Full Phone app", "switch"),

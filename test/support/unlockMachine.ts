@@ -24,6 +24,7 @@ const DEFAULT_OPTIONS = {
   /** The default time PIN is then 0935. */
   epochMs: new Date(2027, 0, 8, 21, 35).getTime(),
   failedCount: 0,
+  isFingerprintEnabled: false,
   lockId: 1 as number | null,
 }
 export type MachineOptions = Partial<typeof DEFAULT_OPTIONS>
@@ -64,13 +65,14 @@ export class TestMachine {
   }
 
   sendEvent(event: UnlockEvent) {
-    const { activeMethods, shapes, timePin, recoveryPin } = this.options
+    const { activeMethods, shapes, timePin, recoveryPin, isFingerprintEnabled } = this.options
     const { state, effects } = computeTransition(this.state, event, {
       now: { ...this.now },
       activeMethods,
       gestures: shapes.map((shape) => GESTURES[shape]),
       timePinConfig: { ...INITIAL_TIME_PIN_CONFIG, ...timePin },
       recoveryPinLength: recoveryPin.length,
+      isFingerprintEnabled,
     })
     this.state = state
     this.effects.push(...effects)

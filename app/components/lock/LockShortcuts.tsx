@@ -9,6 +9,7 @@ import { useContentSize } from "@/utils/useContentSize"
 import type { IconName } from "../base"
 import { WallpaperRegion } from "../wallpaper/WallpaperRegion"
 import { TorchButton } from "../widgets/TorchButton"
+import { FingerprintButton } from "./FingerprintButton"
 import { ShortcutButton } from "./ShortcutButton"
 
 const SHORTCUT_ICONS: Record<Shortcut, IconName> = { call: "phone", alarm: "alarm" }
@@ -22,7 +23,11 @@ export function LeftShortcuts(): ReactNode {
 }
 
 export function RightShortcuts(): ReactNode {
-  return <ShortcutColumn shortcut="alarm" />
+  return (
+    <ShortcutColumn shortcut="alarm">
+      <FingerprintButton />
+    </ShortcutColumn>
+  )
 }
 
 type ShortcutColumnProps = {

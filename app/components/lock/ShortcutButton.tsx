@@ -7,6 +7,7 @@ import { Icon, type IconName, Touchable, type TouchableProps } from "../base"
 
 type ShortcutButtonProps = TouchableProps & {
   icon: IconName
+  iconWeight?: "fill" | "regular"
   label: string
   /** Inverts the colours. */
   isActive?: boolean
@@ -15,6 +16,7 @@ type ShortcutButtonProps = TouchableProps & {
 /** A round button in a corner of the lock screen. */
 export function ShortcutButton({
   icon,
+  iconWeight = "fill",
   label,
   isActive,
   ...touchableProps
@@ -27,7 +29,7 @@ export function ShortcutButton({
       aria-label={label}
       style={[styles.button, { width: size, height: size }, isActive && styles.activeButton]}
     >
-      <Icon name={icon} size={24} weight="fill" color={isActive ? "background" : "text"} />
+      <Icon name={icon} size={24} weight={iconWeight} color={isActive ? "background" : "text"} />
     </Touchable>
   )
 }

@@ -4,6 +4,7 @@ import { gestures, gestureTest, recorder } from "./gestures"
 import { home } from "./home"
 import { intruder, intruderLog, intruderRecord } from "./intruder"
 import { keypad, lock, recoveryPin } from "./lock"
+import { lockOptions } from "./lockOptions"
 import { mail, mailAccount } from "./mail"
 import { onboarding, permissions } from "./onboarding"
 import { privacy } from "./privacy"
@@ -26,6 +27,7 @@ export const en = {
   intruderRecord,
   keypad,
   lock,
+  lockOptions,
   mail,
   mailAccount,
   onboarding,

@@ -9,7 +9,8 @@ export const lockOptions = {
       unavailable: "The sensor isn’t available now",
     },
     confirmTitle: "Unlock with a fingerprint?",
-    benefit: "Tap the fingerprint button on the lock screen to open Paraph and Android’s own lock at once.",
+    benefit:
+      "Tap the fingerprint button on the lock screen to open Paraph and Android’s own lock at once.",
     warning:
       "Android’s PIN, pattern or password will then open Paraph too, and so will every fingerprint and face saved on this phone.",
     confirm: "Turn on",
@@ -24,7 +25,12 @@ export const lockOptions = {
   },
   delay: {
     label: "Lock after",
-    options: { 0: "Immediately", 5000: "5 seconds", 30000: "30 seconds", 60000: "1 minute" },
+    options: {
+      "0ms": "Immediately",
+      "5000ms": "5 seconds",
+      "30000ms": "30 seconds",
+      "60000ms": "1 minute",
+    },
     note: "Anyone who turns the screen back on within this time gets past Paraph. There is no delay after Lock now, a restart or a wrong attempt.",
   },
   phoneApp: {

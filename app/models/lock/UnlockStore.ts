@@ -5,6 +5,7 @@ import pLimit from "p-limit"
 import type { Deadline } from "@core/time/deadline"
 import type { FailedAttempt, FallbackAttempt, LockScreenMethod } from "@core/unlock/attempt"
 import { INITIAL_ATTEMPT_COUNTER } from "@core/unlock/attemptCounter"
+import type { FingerprintResult } from "@core/unlock/lockOptions"
 import type { UnlockEffect, UnlockSound } from "@core/unlock/unlockEffect"
 import type { UnlockEvent } from "@core/unlock/unlockEvent"
 import { computeTransition } from "@core/unlock/unlockMachine"
@@ -20,6 +21,7 @@ import { logError, logRejection } from "@/utils/logger"
 import type { Environment } from "../environment"
 import type { StoredValue } from "../persistence/StoredValue"
 import type { GestureStore } from "./GestureStore"
+import type { LockOptionsStore } from "./LockOptionsStore"
 import type { TimePinSettings } from "./lockSettings"
 import type { LockStore } from "./LockStore"
 import type { RecoveryPinStore } from "./RecoveryPinStore"
@@ -41,6 +43,7 @@ export type UnlockCallbacks = {
 type Dependencies = Environment & {
   callbacks: UnlockCallbacks
   gestureStore: GestureStore
+  lockOptionsStore: LockOptionsStore
   lockStore: LockStore
   recoveryPinStore: RecoveryPinStore
   timePinSettings: StoredValue<TimePinSettings>
@@ -67,6 +70,9 @@ const UnlockModel = types
     },
     get rejection(): UnlockState["rejection"] {
       return self.state.rejection
+    },
+    get fingerprintFailure(): UnlockState["fingerprintFailure"] {
+      return self.state.fingerprintFailure
     },
     get failedCount(): number {
       return self.state.counter.failedCount
@@ -97,6 +103,7 @@ const UnlockModel = types
         gestures: dependencies.gestureStore.gestures,
         timePinConfig: dependencies.timePinSettings.value.config,
         recoveryPinLength: dependencies.recoveryPinStore.pinLength,
+        isFingerprintEnabled: dependencies.lockOptionsStore.isFingerprintEnabled,
       })
       self.setState(state)
       // Each effect starts synchronously, and one that fails does not prevent the next.
@@ -116,6 +123,12 @@ const UnlockModel = types
             type: "recoveryPinVerified",
             verificationId: effect.verificationId,
             isAccepted: await verifyRecoveryPin(effect.pin),
+          })
+        case "verifyFingerprint":
+          return sendEvent({
+            type: "fingerprintVerified",
+            verificationId: effect.verificationId,
+            result: await verifyFingerprint(effect.lockId),
           })
         case "recordFailure":
           return callbacks.recordFailure(effect.attempt)
@@ -141,6 +154,15 @@ const UnlockModel = types
       } catch (error) {
         logError("Verifying the recovery PIN", error)
         return false
+      }
+    }
+
+    async function verifyFingerprint(lockId: number): Promise<FingerprintResult> {
+      try {
+        return await lock.requestFingerprint(lockId)
+      } catch (error) {
+        logError("Requesting a fingerprint", error)
+        return "unavailable"
       }
     }
 

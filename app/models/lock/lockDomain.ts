@@ -3,6 +3,7 @@ import { autorun } from "mobx"
 import type { Environment } from "../environment"
 import type { StoredValue } from "../persistence/StoredValue"
 import { createGestureStore, type GestureStore } from "./GestureStore"
+import { createLockOptionsStore, type LockOptionsStore } from "./LockOptionsStore"
 import {
   DEFAULT_LOCK_SETTINGS,
   DEFAULT_TIME_PIN_SETTINGS,
@@ -22,6 +23,7 @@ export type LockDomain = {
   recoveryPinStore: RecoveryPinStore
   permissionStore: PermissionStore
   protectionStore: ProtectionStore
+  lockOptionsStore: LockOptionsStore
   lockStore: LockStore
   unlockStore: UnlockStore
   /** Loads the secrets, the count and the native status. Rejects if a native call does. */
@@ -35,6 +37,7 @@ export function createLockDomain(environment: Environment, callbacks: UnlockCall
   const gestureStore = createGestureStore(environment)
   const recoveryPinStore = createRecoveryPinStore(environment)
   const permissionStore = createPermissionStore(environment)
+  const lockOptionsStore = createLockOptionsStore(environment)
   const secrets = { timePinSettings, gestureStore, recoveryPinStore }
   const lockStore = createLockStore({ ...environment, ...secrets, lockSettings, permissionStore })
   const protectionStore = createProtectionStore({
@@ -43,7 +46,13 @@ export function createLockDomain(environment: Environment, callbacks: UnlockCall
     lockStore,
     permissionStore,
   })
-  const unlockStore = createUnlockStore({ ...environment, ...secrets, lockStore, callbacks })
+  const unlockStore = createUnlockStore({
+    ...environment,
+    ...secrets,
+    lockOptionsStore,
+    lockStore,
+    callbacks,
+  })
 
   autorun(() => {
     if (lockSettings.isLoaded) lock.setPortraitLocked(lockSettings.value.orientationLock)
@@ -64,6 +73,7 @@ export function createLockDomain(environment: Environment, callbacks: UnlockCall
     lockSettings,
     permissionStore,
     protectionStore,
+    lockOptionsStore,
     lockStore,
     unlockStore,
     loadUnlockData,

@@ -38,11 +38,19 @@ export const FingerprintRow = observer(function FingerprintRow() {
   const label = t("lockOptions.fingerprint.label")
   const hasNoWorkingSensor = availability === "noSensor" || availability === "unavailable"
   if (hasNoWorkingSensor && !isFingerprintEnabled) {
-    return <Row icon="fingerprint" color="textSecondary" label={label} description={getDescription()} />
+    return (
+      <Row icon="fingerprint" color="textSecondary" label={label} description={getDescription()} />
+    )
   }
   return (
     <>
-      <SwitchRow icon="fingerprint" label={label} description={getDescription()} value={isFingerprintEnabled} onChange={handleChange} />
+      <SwitchRow
+        icon="fingerprint"
+        label={label}
+        description={getDescription()}
+        value={isFingerprintEnabled}
+        onChange={handleChange}
+      />
       {isSheetOpen && (
         <FingerprintSheet
           isEnrolled={availability !== "notEnrolled"}

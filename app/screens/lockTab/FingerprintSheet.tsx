@@ -7,7 +7,11 @@ import { useOpenSettingsPage } from "@/components/permissions/useOpenSettingsPag
 type FingerprintSheetProps = { isEnrolled: boolean; onConfirm: () => void; onClose: () => void }
 
 /** Asks for a fingerprint to be enrolled, and then for consent to what else will unlock. */
-export function FingerprintSheet({ isEnrolled, onConfirm, onClose }: FingerprintSheetProps): ReactNode {
+export function FingerprintSheet({
+  isEnrolled,
+  onConfirm,
+  onClose,
+}: FingerprintSheetProps): ReactNode {
   const { t } = useTranslation()
   const openSettingsPage = useOpenSettingsPage()
 
@@ -21,7 +25,12 @@ export function FingerprintSheet({ isEnrolled, onConfirm, onClose }: Fingerprint
       <Sheet
         title={t("lockOptions.fingerprint.enrollTitle")}
         onClose={onClose}
-        footer={<Button label={t("protection.openSettings")} onPress={() => openSettingsPage("security")} />}
+        footer={
+          <Button
+            label={t("protection.openSettings")}
+            onPress={() => openSettingsPage("security")}
+          />
+        }
       >
         <Text color="textSecondary">{t("lockOptions.fingerprint.enrollMessage")}</Text>
       </Sheet>

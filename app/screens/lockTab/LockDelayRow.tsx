@@ -22,7 +22,12 @@ export function LockDelayRow({ lockDelayMs }: { lockDelayMs: LockDelayMs }): Rea
 
   return (
     <>
-      <LinkRow icon="timer" label={label} value={t(`lockOptions.delay.options.${lockDelayMs}`)} onPress={() => setIsSheetOpen(true)} />
+      <LinkRow
+        icon="timer"
+        label={label}
+        value={t(`lockOptions.delay.options.${lockDelayMs}ms`)}
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && (
         <Sheet title={label} isPadded={false} onClose={() => setIsSheetOpen(false)}>
           <Text variant="secondary" color="textSecondary" style={styles.note}>
@@ -30,7 +35,12 @@ export function LockDelayRow({ lockDelayMs }: { lockDelayMs: LockDelayMs }): Rea
           </Text>
           <View role="radiogroup" aria-label={label}>
             {LOCK_DELAYS_MS.map((delayMs) => (
-              <RadioRow key={delayMs} label={t(`lockOptions.delay.options.${delayMs}`)} isSelected={delayMs === lockDelayMs} onPress={() => selectDelay(delayMs)} />
+              <RadioRow
+                key={delayMs}
+                label={t(`lockOptions.delay.options.${delayMs}ms`)}
+                isSelected={delayMs === lockDelayMs}
+                onPress={() => selectDelay(delayMs)}
+              />
             ))}
           </View>
         </Sheet>

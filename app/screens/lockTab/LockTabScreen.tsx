@@ -10,8 +10,8 @@ import { useStackNavigation } from "@/navigators/useStackNavigation"
 import { useServices } from "@/services/useServices"
 
 import { LockDelayRow } from "./LockDelayRow"
-import { PhoneAppRow } from "./PhoneAppRow"
 import { MissingPermissionsBanner } from "./MissingPermissionsBanner"
+import { PhoneAppRow } from "./PhoneAppRow"
 import { ProtectionCheckRow } from "./ProtectionCheckRow"
 import { SetupChecklist } from "./SetupChecklist"
 import { StatusCard } from "./StatusCard"
@@ -40,7 +40,11 @@ export const LockTabScreen = observer(function LockTabScreen() {
       <MissingPermissionsBanner />
       <UnlockMethodSection />
       {lockOptionsStore.hasLoadFailed && (
-        <Banner tone="error" message={t("lockOptions.loadFailed")} actions={[{ label: t("common.tryAgain"), onPress: lockOptionsStore.loadOptions }]} />
+        <Banner
+          tone="error"
+          message={t("lockOptions.loadFailed")}
+          actions={[{ label: t("common.tryAgain"), onPress: lockOptionsStore.loadOptions }]}
+        />
       )}
       <Section>
         {options && <LockDelayRow lockDelayMs={options.lockDelayMs} />}

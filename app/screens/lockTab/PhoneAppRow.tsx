@@ -21,7 +21,9 @@ export function PhoneAppRow({ isAllowed }: { isAllowed: boolean }): ReactNode {
       <SwitchRow
         icon="phone"
         label={t("lockOptions.phoneApp.label")}
-        description={t(isAllowed ? "lockOptions.phoneApp.enabledHint" : "lockOptions.phoneApp.disabledHint")}
+        description={t(
+          isAllowed ? "lockOptions.phoneApp.enabledHint" : "lockOptions.phoneApp.disabledHint"
+        )}
         value={isAllowed}
         onChange={handleChange}
       />

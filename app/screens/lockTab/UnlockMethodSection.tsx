@@ -11,7 +11,8 @@ import { FingerprintRow } from "./FingerprintRow"
 
 export const UnlockMethodSection = observer(function UnlockMethodSection() {
   const { t } = useTranslation()
-  const { gestureStore, lockOptionsStore, recoveryPinStore, lockSettings, timePinSettings } = useRootStore().lock
+  const { gestureStore, lockOptionsStore, recoveryPinStore, lockSettings, timePinSettings } =
+    useRootStore().lock
   const navigation = useStackNavigation()
   const setUpUnlockMode = useUnlockModeSetup()
   const { config } = timePinSettings.value

@@ -112,7 +112,10 @@ describe("Lock after", () => {
 
     await changeDevice(app, { behaviors: {} })
 
-    expect(app.device.lockOptions).toMatchObject({ isFingerprintEnabled: true, lockDelayMs: 60_000 })
+    expect(app.device.lockOptions).toMatchObject({
+      isFingerprintEnabled: true,
+      lockDelayMs: 60_000,
+    })
   })
 
   it("leaves the next lock ready for input after a release at wake", async () => {

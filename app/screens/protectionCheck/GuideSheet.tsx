@@ -21,12 +21,16 @@ export const GuideSheet = observer(function GuideSheet({ guideId, onClose }: Gui
   const { makerName, lockChecks, recommendedChecks } = useRootStore().lock.protectionStore
   const openSettingsPage = useOpenSettingsPage()
   const page = GUIDE_PAGES[guideId]
-  const isFixed = [...lockChecks, ...recommendedChecks].some(({ id, result }) => id === guideId && isPassing(result))
+  const isFixed = [...lockChecks, ...recommendedChecks].some(
+    ({ id, result }) => id === guideId && isPassing(result)
+  )
 
   const footer = (
     <>
       {guideId === "lockTest" && <LockTestBanner />}
-      {page && isFixed && <Banner tone="primary" icon="checkCircle" message={t("protection.checkPassed")} />}
+      {page && isFixed && (
+        <Banner tone="primary" icon="checkCircle" message={t("protection.checkPassed")} />
+      )}
       {page && (
         <Button label={t("protection.openSettings")} onPress={() => openSettingsPage(page)} />
       )}
