@@ -33,11 +33,10 @@ export async function findKeyMoves(
     const { [sourceKey]: json, [targetKey]: targetJson } = values
     if (json === null || moves.some((move) => move.targetKey === targetKey)) continue
     const isRenamed = RENAMED_KEYS.has(sourceKey)
-    if (targetJson !== null) {
-      if (isRenamed || targetJson === json) moves.push({ sourceKey, targetKey, json: null })
-    } else if (isRenamed || decodeStoredJson(targetKey, json, now).status === "valid") {
-      moves.push({ sourceKey, targetKey, json })
-    }
+    // The original of an invalid copy may still exist, but its removal can be in progress.
+    if (!isRenamed && decodeStoredJson(targetKey, json, now).status !== "valid") continue
+    if (targetJson === null) moves.push({ sourceKey, targetKey, json })
+    else if (isRenamed || targetJson === json) moves.push({ sourceKey, targetKey, json: null })
   }
   return moves
 }
