@@ -1,5 +1,8 @@
 import fc from "fast-check"
 
+import { sumAttempts } from "@core/intruder/attemptCounts"
+import { DEFAULT_INTRUDER_SETTINGS } from "@/models/intruder/intruderSettings"
+
 import { actionSequences } from "./unlockActions"
 import { type Step, UnlockSimulation } from "./UnlockSimulation"
 
@@ -59,4 +62,20 @@ it("shortens no lockout", () =>
     )
 
     expect(openSteps).toEqual([])
+  }))
+
+it("puts every failure of a run that reaches the threshold in one event", () =>
+  checkSequences(4, ({ steps, app }) => {
+    const runLengths = [0]
+    for (const step of steps) {
+      runLengths[runLengths.length - 1] += countFailures(step)
+      if (isCountReset(step)) runLengths.push(0)
+    }
+    const expectedCount = runLengths
+      .filter((length) => length >= DEFAULT_INTRUDER_SETTINGS.threshold)
+      .reduce((total, length) => total + length, 0)
+
+    const { events } = app.intruderLogStore
+    const count = events.reduce((total, event) => total + sumAttempts(event.attemptCounts), 0)
+    expect(count).toBe(expectedCount)
   }))

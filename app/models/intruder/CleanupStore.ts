@@ -2,6 +2,7 @@ import { when } from "mobx"
 import { getEnv, type Instance, types } from "mobx-state-tree"
 
 import { getPhotoEventId } from "@core/intruder/photoNames"
+import { filterInSlices, forEachInSlices } from "@/services/clock/slicedIteration"
 
 import type { Environment } from "../environment"
 import { getKeyKind, QUARANTINE_PREFIX } from "../persistence/storageKeys"
@@ -17,7 +18,7 @@ type Dependencies = Environment & {
 
 /** Removes the photos and drawings that a killed process has left without an event. */
 const CleanupModel = types.model("CleanupStore").actions((self) => {
-  const { captureStore, fileStore, intruderLogStore, persistence, wrongDrawingStore } =
+  const { captureStore, clock, fileStore, intruderLogStore, persistence, wrongDrawingStore } =
     getEnv<Dependencies>(self)
   const { protectedKeys, quarantinedKeys } = persistence.reader
 
@@ -29,11 +30,13 @@ const CleanupModel = types.model("CleanupStore").actions((self) => {
   async function listUnreferencedPhotos(): Promise<string[]> {
     const paths = await fileStore.listFiles("photos")
     await when(() => captureStore.pendingPhotoCount === 0)
-    const unreferencedPaths = new Set(paths)
-    for (const { photos } of intruderLogStore.events) {
-      for (const { path } of photos) unreferencedPaths.delete(path)
-    }
-    return [...unreferencedPaths]
+    const referencedPaths = new Set<string>()
+    await forEachInSlices(
+      intruderLogStore.events,
+      ({ photos }) => photos.forEach(({ path }) => referencedPaths.add(path)),
+      clock
+    )
+    return filterInSlices(paths, (path) => !referencedPaths.has(path), clock)
   }
 
   /** Keeps the photos that may belong to the events in `unreadIds`. */

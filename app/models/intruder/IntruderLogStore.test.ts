@@ -1,6 +1,15 @@
+import { createEvent } from "@core/intruder/intruderEvent"
+import { encodeValue } from "@core/storage/storedFormat"
+import { createDrawing } from "@dev/samples/drawings"
 import { captureLoggedErrors } from "@test/support/loggedErrors"
 import { EMAIL_SETTINGS } from "@test/support/ownerState"
-import { failAttempts, flushPromises, restartStores, startStores } from "@test/support/stores"
+import {
+  failAttempts,
+  flushPromises,
+  restartStores,
+  sendDrawing,
+  startStores,
+} from "@test/support/stores"
 
 import { WRITE_TIMEOUT_MS } from "../persistence/StorageWriter"
 
@@ -25,6 +34,38 @@ it("orders a log of several batches newest first", async () => {
 
   const expectedTimes = times.toSorted((first, second) => second - first)
   expect(app.intruderLogStore.events.map((event) => event.occurredAt)).toEqual(expectedTimes)
+})
+
+describe("with 20,000 events", () => {
+  /** Returns the ids of the events whose fields are read from then on. */
+  function addObservedEvents({ intruderLogStore }) {
+    const visitedIds = new Set()
+    const handler = { get: (event, field) => visitedIds.add(event.id) && event[field] }
+    const changes = Array.from({ length: 20_000 }, (_, index) => ({
+      next: new Proxy({ ...createEvent(`old-${index}`, index, {}), isNew: false }, handler),
+    }))
+    intruderLogStore.index.applyChanges(changes)
+    visitedIds.clear()
+    return visitedIds
+  }
+
+  async function readNewEvent({ services, intruderLogStore }) {
+    await services.storage.setItem("intruderEvent/new", encodeValue(createEvent("new", 9_999, {})))
+    await intruderLogStore.loadEvent("new")
+  }
+
+  it.each([
+    ["a capture with its alert", (app) => failAttempts(app, 3)],
+    ["an unlock with its notice", (app) => sendDrawing(app, createDrawing("Z"))],
+    ["reading an event", readNewEvent],
+  ])("visits fewer than 100 of them for %s", async (_name, runStep) => {
+    const app = await startStores({ events: [{ isNew: true }], intruderSettings: EMAIL_SETTINGS })
+    const visitedIds = addObservedEvents(app)
+
+    await runStep(app)
+
+    expect(visitedIds.size).toBeLessThan(100)
+  })
 })
 
 it("stores that every event has been opened", async () => {

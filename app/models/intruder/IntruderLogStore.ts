@@ -8,7 +8,7 @@ import type { Environment } from "../environment"
 import { EventIndex, type UnsentStatus } from "./EventIndex"
 
 /** The number of events that one task reads, rewrites or deletes. It has to fit in a frame. */
-const BATCH_SIZE = 40
+const BATCH_SIZE = 25
 
 type EventUpdate = (event: IntruderEvent) => Partial<Omit<IntruderEvent, "id" | "occurredAt">>
 type ChangeListener = (changes: EventChange[]) => void

@@ -12,6 +12,7 @@ import {
   updateUnseenTotals,
 } from "@core/intruder/notice"
 import type { MonotonicTime } from "@core/time/deadline"
+import { filterInSlices } from "@/services/clock/slicedIteration"
 
 import type { Environment } from "../environment"
 import type { StoredValue } from "../persistence/StoredValue"
@@ -61,11 +62,13 @@ const NoticeModel = types
       /** Rebuilds the summary from the loaded log, which is the truth where they differ. */
       async reconcileSummary(): Promise<void> {
         await when(() => summary.isLoaded && intruderLogStore.isLoaded)
+        // The totals visit every event, so they get a task of their own.
+        await clock.waitFor(0)
+        const { events } = intruderLogStore
         const { noticeNumber } = summary.value
-        const newEvents = intruderLogStore.events.filter((event) => event.isNew)
-        setTotals(computeUnseenTotals(newEvents, noticeNumber))
+        setTotals(computeUnseenTotals(events, noticeNumber))
         await intruderLogStore.updateInBatches(
-          newEvents.filter((event) => isEventUncounted(event, noticeNumber)),
+          await filterInSlices(events, (event) => isEventUncounted(event, noticeNumber), clock),
           () => ({ noticeNumber: summary.value.noticeNumber })
         )
       },

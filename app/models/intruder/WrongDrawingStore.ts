@@ -2,6 +2,7 @@ import { observable, runInAction } from "mobx"
 import { getEnv, type Instance, types } from "mobx-state-tree"
 
 import type { Drawing } from "@core/gesture/drawing"
+import { filterInSlices } from "@/services/clock/slicedIteration"
 
 import type { Environment } from "../environment"
 import type { IntruderLogStore } from "./IntruderLogStore"
@@ -10,7 +11,7 @@ type Dependencies = Environment & { intruderLogStore: IntruderLogStore }
 
 /** The wrong drawings of each event. They are read only when the owner opens its record. */
 const WrongDrawingModel = types.model("WrongDrawingStore").extend((self) => {
-  const { intruderLogStore, persistence } = getEnv<Dependencies>(self)
+  const { clock, intruderLogStore, persistence } = getEnv<Dependencies>(self)
   const collection = persistence.openCollection("wrongDrawings")
   const drawingsByEventId = observable.map<string, Drawing[]>([], { deep: false })
 
@@ -46,9 +47,9 @@ const WrongDrawingModel = types.model("WrongDrawingStore").extend((self) => {
         runInAction(() => drawingsByEventId.set(eventId, entry.drawings))
       },
       async removeDrawingsExcept(isEventKept: (eventId: string) => boolean): Promise<void> {
-        for (const eventId of await collection.listIds()) {
-          if (!isEventKept(eventId)) removeDrawings(eventId)
-        }
+        const ids = await collection.listIds()
+        const orphanIds = await filterInSlices(ids, (id) => !isEventKept(id), clock)
+        orphanIds.forEach(removeDrawings)
       },
     },
   }

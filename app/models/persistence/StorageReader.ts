@@ -2,10 +2,11 @@ import { observable, runInAction } from "mobx"
 import { nanoid } from "nanoid"
 
 import type { Clock } from "@/services/clock/Clock"
+import { filterInSlices } from "@/services/clock/slicedIteration"
 import type { KeyValueStorage } from "@/services/storage/KeyValueStorage"
 import { logError, logRejection } from "@/utils/logger"
 
-import { applyKeyMove, findKeyMoves, RENAMED_KEYS } from "./keyMoves"
+import { applyKeyMove, findKeyMoves, isDisplacedKey, RENAMED_KEYS } from "./keyMoves"
 import { decodeStoredJson, getKeyKind, type KeyKind, QUARANTINE_PREFIX } from "./storageKeys"
 
 export type ReadResult = { value: object; isMigrated: boolean }
@@ -49,7 +50,7 @@ export class StorageReader {
   async listKeys(prefix: string): Promise<string[]> {
     const keys = await this.listAllKeys()
     if (keys === null) this.protectKey(prefix, "readFailed")
-    return keys?.filter((key) => key.startsWith(prefix)) ?? []
+    return filterInSlices(keys ?? [], (key) => key.startsWith(prefix), this.clock)
   }
 
   hasUnreadableValues(kind: KeyKind): boolean {
@@ -75,19 +76,21 @@ export class StorageReader {
     return this.keyListing
   }
 
-  /** Starts the moves from an older release's keys, and lists the keys as they are afterwards. */
+  /** Starts the moves from an older release's keys, and lists the stored keys with their targets. */
   private async listAndMoveKeys(): Promise<string[]> {
     const storedKeys = await this.storage.getAllKeys()
-    const keys = new Set(storedKeys)
-    for (const move of await findKeyMoves(this.storage, storedKeys, this.clock.getInstant())) {
-      keys.delete(move.sourceKey)
-      keys.add(move.targetKey)
+    const displacedKeys = await filterInSlices(storedKeys, isDisplacedKey, this.clock)
+    const moves = await findKeyMoves(this.storage, displacedKeys, this.clock.getInstant())
+    for (const move of moves) {
       this.movedJson.set(move.targetKey, move.json)
       void logRejection(`Moving "${move.sourceKey}"`, applyKeyMove(this.storage, move))
     }
-    const quarantinedKeys = [...keys].filter((key) => key.startsWith(QUARANTINE_PREFIX))
+    const movedKeys = new Set(moves.map((move) => move.sourceKey))
+    const quarantinedKeys = displacedKeys.filter(
+      (key) => key.startsWith(QUARANTINE_PREFIX) && !movedKeys.has(key)
+    )
     runInAction(() => quarantinedKeys.forEach((key) => this.quarantinedKeys.add(key)))
-    return [...keys]
+    return storedKeys.concat(moves.flatMap((move) => (move.json === null ? [] : move.targetKey)))
   }
 
   private async readJson(keys: string[]): Promise<Record<string, string | null>> {

@@ -12,6 +12,11 @@ export const RENAMED_KEYS = new Map(
 /** `json` is null when targetKey already has its value, and only sourceKey remains to be removed. */
 export type KeyMove = { sourceKey: string; targetKey: string; json: string | null }
 
+/** Whether `key` is an old name or in quarantine, so that its value may need a move. */
+export function isDisplacedKey(key: string): boolean {
+  return RENAMED_KEYS.has(key) || key.startsWith(QUARANTINE_PREFIX)
+}
+
 /**
  * Finds the values that an older release has left under another key: renamed keys, and valid values
  * in quarantine, where release 1.0.0 puts everything of a newer format.

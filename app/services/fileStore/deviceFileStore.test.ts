@@ -25,6 +25,22 @@ beforeEach(() => {
   RNFS.fileSizes.clear()
 })
 
+it("removes the temporary files, but not the caches that libraries manage", async () => {
+  const fileNames = ["VisionCamera_1.jpg", "resized.JPEG", "download"]
+  const directoryNames = ["0b9f3c1e-52a7-4d0c-9e61-7f2a8c4d5b36", "image_cache", "http-cache"]
+  const entries = [...fileNames, ...directoryNames].map((name) => ({
+    name,
+    path: `/cache/${name}`,
+    isFile: () => fileNames.includes(name),
+  }))
+  entries.forEach(({ path }) => RNFS.fileSizes.set(path, 1))
+  jest.spyOn(RNFS, "readDir").mockResolvedValueOnce(entries)
+
+  await deviceFileStore.removeTemporaryFiles()
+
+  expect(RNFS.listPaths()).toEqual(["/cache/image_cache", "/cache/http-cache"])
+})
+
 describe("importFile", () => {
   function importPhoto() {
     RNFS.fileSizes.set("/cache/photo.JPEG", 100)
