@@ -4,6 +4,7 @@ import { intruderStates } from "./intruderStates"
 import { lockOptionStates } from "./lockOptionStates"
 import { lockStates } from "./lockStates"
 import { protectionStates } from "./protectionStates"
+import { recordStates } from "./recordStates"
 import { setupStates } from "./setupStates"
 import { wallpaperStates } from "./wallpaperStates"
 import { widgetStates } from "./widgetStates"
@@ -15,6 +16,7 @@ export const SCREEN_STATES = [
   ...lockOptionStates,
   ...gestureStates,
   ...intruderStates,
+  ...recordStates,
   ...appearanceStates,
   ...wallpaperStates,
   ...lockStates,

@@ -1,10 +1,12 @@
 import { useEffect, useState } from "react"
+import { useIsFocused } from "@react-navigation/native"
 import { format } from "date-fns/format"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import { Banner, DeleteButton, Header, Screen, showToast } from "@/components/base"
+import { MissingRecord } from "@/components/intruder/MissingRecord"
 import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
 import { logRejection } from "@/utils/logger"
@@ -12,7 +14,6 @@ import { logRejection } from "@/utils/logger"
 import { AlertStatusBanner } from "./AlertStatusBanner"
 import { DetailsSection } from "./DetailsSection"
 import { DrawingsSection } from "./DrawingsSection"
-import { MissingRecord } from "./MissingRecord"
 import { PhotoSection } from "./PhotoSection"
 import { ShareButton } from "./ShareButton"
 
@@ -23,13 +24,14 @@ export const IntruderEventScreen = observer(function IntruderEventScreen({
   const { t } = useTranslation()
   const { intruderLogStore } = useRootStore().intruder
   const [deletedEventId, setDeletedEventId] = useState<string>()
+  const isFocused = useIsFocused()
   const { eventId } = route.params
   const event = intruderLogStore.findEvent(eventId)
   const isDeleted = !event && deletedEventId === eventId
 
   useEffect(() => {
-    if (isDeleted && navigation.isFocused()) navigation.goBack()
-  }, [isDeleted, navigation])
+    if (isDeleted && isFocused) navigation.goBack()
+  }, [isDeleted, isFocused, navigation])
 
   async function deleteEvent(deletedEvent: IntruderEvent): Promise<void> {
     setDeletedEventId(deletedEvent.id)

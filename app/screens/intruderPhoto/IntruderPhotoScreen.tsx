@@ -7,6 +7,7 @@ import { SafeAreaView } from "react-native-safe-area-context"
 import { Gallery, type GalleryRefType } from "react-native-zoom-toolkit"
 
 import { Header, IconButton, Text } from "@/components/base"
+import { MissingRecord } from "@/components/intruder/MissingRecord"
 import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
 import { ColorsContext, darkColors, maxFontScales, sizes, spacing } from "@/theme"
@@ -24,7 +25,7 @@ export const IntruderPhotoScreen = observer(function IntruderPhotoScreen({
   const [index, setIndex] = useState(initialIndex)
   const galleryRef = useRef<GalleryRefType>(null)
   const event = intruder.intruderLogStore.findEvent(eventId)
-  if (!event) return null
+  if (!event) return <MissingRecord />
 
   const { photos } = event
   const { takenAt } = photos[index]

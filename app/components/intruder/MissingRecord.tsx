@@ -3,15 +3,17 @@ import { StyleSheet, View } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import { Button, EmptyState, Header, Screen, Spinner } from "@/components/base"
 import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 
-/** Stands in for a record that is still loading, or that the log does not have. */
+import { Button, EmptyState, Header, Screen, Spinner } from "../base"
+
+/** The screen of a record that is still loading, or that the log does not have. */
 export const MissingRecord = observer(function MissingRecord({
   isClosing,
 }: {
-  isClosing: boolean
+  /** True while the screen of a record that the owner has just deleted animates out. */
+  isClosing?: boolean
 }) {
   const { t } = useTranslation()
   const { intruderLogStore } = useRootStore().intruder
