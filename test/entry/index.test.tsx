@@ -1,7 +1,7 @@
 import { AppRegistry } from "react-native"
-import { render } from "@testing-library/react-native"
+import { fireEvent, render, screen } from "@testing-library/react-native"
 
-import { bootDevice, engageLock, updateDevice } from "@dev/device"
+import { bootDevice, engageLock, pressPowerButton, updateDevice } from "@dev/device"
 
 import { advanceTime, drawShape, runAndSettle } from "../support/input"
 import { createOwnerState, EMAIL_SETTINGS, MINUTE_MS, START_TIME } from "../support/ownerState"
@@ -62,6 +62,27 @@ it("unlocks by drawing", async () => {
   await advanceTime(1_000)
 
   expect(nativeModules.ParaphLock.requestDismiss).toHaveBeenCalledWith(false)
+})
+
+describe("with the screen off and no insets event", () => {
+  beforeEach(async () => {
+    updateDevice(device, { isScreenOn: false })
+    await renderLockRoot()
+  })
+  afterEach(() => runAndSettle(() => updateDevice(device, { isScreenOn: true })))
+
+  it("renders the lock screen", () => {
+    expect(screen.getByText("Draw to unlock")).toBeOnTheScreen()
+  })
+
+  it("keeps the same canvas mounted at wake", async () => {
+    const canvas = screen.getByRole("img", { name: "Drawing area" })
+
+    await runAndSettle(() => pressPowerButton(device))
+    fireEvent(screen.getByTestId("lock-window"), "layout")
+
+    expect(screen.getByRole("img", { name: "Drawing area" })).toBe(canvas)
+  })
 })
 
 it("sends an alert that was queued offline when the mail task runs", async () => {

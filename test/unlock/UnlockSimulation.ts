@@ -1,5 +1,6 @@
 import { format } from "date-fns/format"
 
+import type { FingerprintResult, LockOptions } from "@core/unlock/lockOptions"
 import { pressPowerButton } from "@dev/device"
 import { SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
 
@@ -25,6 +26,8 @@ export type Step = {
   /** The input of the attempt that was in progress, if this action ended it. */
   endedInput: { isCompared: boolean; isCorrect: boolean } | null
   isAccepted: boolean
+  /** Whether the action may unlock with no secret, worked out from the actions too. */
+  expectedRelease: "fingerprint" | "lockDelay" | null
   /** The result of a PIN that the native keypad checked. */
   fallbackResult: "accepted" | "rejected" | null
   previousFailedCount: number
@@ -37,12 +40,17 @@ export type Step = {
 export class UnlockSimulation {
   app: TestApp
   private input = createEmptyInput()
+  /** Whether the button was pressed for this lock, with the screen on since. */
+  private isPromptCurrent = false
+  private resolvePrompt?: (result: FingerprintResult) => void
+  /** When the screen turned off, if that engaged the lock and it has not been on since. */
+  private screenOffMs: number | null = null
 
-  static async runActions(actions: Action[]) {
+  static async runActions(actions: Action[], lockOptions: LockOptions) {
     jest.clearAllTimers()
     const simulation = new UnlockSimulation()
     const options = { shapes: ["Z", "X"], timePin: {}, settings: { unlockMode: "both" } }
-    simulation.attachApp(await startStores(options))
+    simulation.attachApp(await startStores({ ...options, lockOptions }))
     const steps: Step[] = []
     for (const action of actions) steps.push(await simulation.runStep(action))
     return { steps, app: simulation.app }
@@ -53,6 +61,11 @@ export class UnlockSimulation {
     this.app = app
     app.services.lock.verifyRecoveryPin = (pin) =>
       app.services.clock.waitFor(VERIFICATION_DELAY_MS).then(() => pin === SAMPLE_RECOVERY_PIN)
+    // Kotlin refuses stale and locked-out results. This does not, so that the machine has to.
+    app.services.lock.requestFingerprint = () =>
+      new Promise((resolve) => (this.resolvePrompt = resolve))
+    this.resolvePrompt = undefined
+    this.isPromptCurrent = false
   }
 
   private async runStep(action: Action): Promise<Step> {
@@ -61,6 +74,7 @@ export class UnlockSimulation {
     const wasLocked = device.isLocked
     const startMs = performance.now()
     const isFallbackChecked = action.type === "submitFallbackPin" && this.isEntryOpen()
+    const expectedRelease = this.findExpectedRelease(action)
 
     await this.applyAction(action)
     await flushPromises()
@@ -69,6 +83,9 @@ export class UnlockSimulation {
     const { failedCount, hasAttempt, isPinChangeAuthorized, lockout } = this.app.unlockStore
     const endedInput = hasAttempt ? null : this.input
     if (endedInput) this.input = createEmptyInput()
+    if (!isLocked || !isScreenOn) this.isPromptCurrent = false
+    if (isScreenOn) this.screenOffMs = null
+    else if (!wasLocked) this.screenOffMs = startMs
     const fallbackResult = action.isAccepted ? "accepted" : "rejected"
     const hasUnlocked = wasLocked && !isLocked && !isFallbackChecked
     return {
@@ -77,6 +94,7 @@ export class UnlockSimulation {
       endMs: performance.now(),
       endedInput,
       isAccepted: hasUnlocked || (isPinChangeAuthorized && !wasAuthorized),
+      expectedRelease,
       fallbackResult: isFallbackChecked ? fallbackResult : null,
       previousFailedCount,
       failedCount,
@@ -103,6 +121,11 @@ export class UnlockSimulation {
         return this.submitCurrentPin(action.pin)
       case "submitFallbackPin":
         return this.isEntryOpen() && submitFallbackPin(app, action)
+      case "pressFingerprint":
+        return this.pressFingerprint()
+      case "finishFingerprint":
+        this.isPromptCurrent = false
+        return this.resolvePrompt?.(action.result)
       case "selectMethod":
         return sendEvent({ type: "methodSelected", method: action.method })
       case "touchDown":
@@ -124,6 +147,23 @@ export class UnlockSimulation {
       case "reboot":
         return this.attachApp(await rebootDevice(app))
     }
+  }
+
+  private findExpectedRelease(action: Action): Step["expectedRelease"] {
+    const { device, unlockStore } = this.app
+    if (action.type === "finishFingerprint") {
+      const isValid = action.result === "accepted" && this.isPromptCurrent && this.isEntryOpen()
+      return isValid ? "fingerprint" : null
+    }
+    if (action.type !== "pressPower" || this.screenOffMs === null) return null
+    const isWithinDelay = performance.now() - this.screenOffMs < device.lockOptions.lockDelayMs
+    return isWithinDelay && unlockStore.failedCount === 0 ? "lockDelay" : null
+  }
+
+  private pressFingerprint() {
+    const { device, unlockStore } = this.app
+    unlockStore.sendEvent({ type: "fingerprintPressed" })
+    this.isPromptCurrent ||= device.lockOptions.isFingerprintEnabled && this.isEntryOpen()
   }
 
   private drawStroke(name: keyof typeof STROKES) {

@@ -3,7 +3,7 @@ import fc from "fast-check"
 import { sumAttempts } from "@core/intruder/attemptCounts"
 import { DEFAULT_INTRUDER_SETTINGS } from "@/models/intruder/intruderSettings"
 
-import { actionSequences } from "./unlockActions"
+import { actionSequences, lockOptionSets } from "./unlockActions"
 import { type Step, UnlockSimulation } from "./UnlockSimulation"
 
 const LOCKOUTS_MS = [30_000, 60_000, 120_000, 240_000]
@@ -13,15 +13,21 @@ jest.setTimeout(TEST_TIMEOUT_MS)
 
 /** Runs 100 sequences from `seed`. A failure prints the shortest sequence that still fails. */
 function checkSequences(seed: number, checkRun) {
-  const property = fc.asyncProperty(actionSequences, async (actions) => {
-    checkRun(await UnlockSimulation.runActions(actions))
-  })
+  const property = fc.asyncProperty(
+    actionSequences,
+    lockOptionSets,
+    async (actions, lockOptions) => {
+      checkRun(await UnlockSimulation.runActions(actions, lockOptions))
+    }
+  )
   return fc.assert(property, { seed, numRuns: 100 })
 }
 
-function countFailures({ endedInput, isAccepted, fallbackResult }: Step) {
+function countFailures({ endedInput, isAccepted, expectedRelease, fallbackResult }: Step) {
+  const isInputAccepted = isAccepted && expectedRelease === null
   return (
-    Number(Boolean(endedInput?.isCompared) && !isAccepted) + Number(fallbackResult === "rejected")
+    Number(Boolean(endedInput?.isCompared) && !isInputAccepted) +
+    Number(fallbackResult === "rejected")
   )
 }
 
@@ -29,13 +35,24 @@ function isCountReset({ isAccepted, fallbackResult }: Step) {
   return isAccepted || fallbackResult === "accepted"
 }
 
-it("unlocks only with a correct secret, while the screen is on", () =>
+it("unlocks only for a correct secret, an enabled fingerprint or a wake within the delay", () =>
   checkSequences(1, ({ steps }) => {
     const wrongUnlocks = steps.filter(
-      (step) => step.isAccepted && !(step.endedInput?.isCorrect && step.isScreenOn)
+      (step) =>
+        step.isAccepted &&
+        !((step.endedInput?.isCorrect || step.expectedRelease) && step.isScreenOn)
     )
 
     expect(wrongUnlocks).toEqual([])
+  }))
+
+it("unlocks for every valid fingerprint, unless the guess that it ends starts a lockout", () =>
+  checkSequences(5, ({ steps }) => {
+    const refusedSteps = steps.filter(
+      (step) => step.expectedRelease === "fingerprint" && !step.isAccepted && !step.isLockedOut
+    )
+
+    expect(refusedSteps).toEqual([])
   }))
 
 it("counts every compared attempt once", () =>

@@ -1,5 +1,6 @@
 import fc from "fast-check"
 
+import { type FingerprintResult, LOCK_DELAYS_MS } from "@core/unlock/lockOptions"
 import { createDrawing } from "@dev/samples/drawings"
 import { SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
 
@@ -20,6 +21,9 @@ export type Action =
   | { type: "selectMethod"; method: string }
   | { type: "submitCurrentPin"; pin: string }
   | { type: "submitFallbackPin"; isAccepted: boolean }
+  | { type: "pressFingerprint" }
+  /** Ends the open fingerprint prompt, if there is one. */
+  | { type: "finishFingerprint"; result: FingerprintResult }
   | { type: "wait" | "moveClock"; durationMs: number }
   | { type: "touchDown" | "cancelTouch" | "pressDelete" | "pressSubmit" | "pressShortcut" }
   | { type: "pressPower" | "lockPhone" | "restartProcess" | "reboot" }
@@ -68,6 +72,7 @@ const otherActions = fc.constantFrom<Action[]>(
   [{ type: "pressPower" }, { type: "pressPower" }],
   [{ type: "pressPower" }, { type: "wait", durationMs: 2_000 }, { type: "pressPower" }],
   [{ type: "pressPower" }, ...createStrokeActions("Z"), { type: "pressPower" }],
+  [{ type: "pressPower" }, { type: "wait", durationMs: 40_000 }, { type: "pressPower" }],
   [{ type: "lockPhone" }],
   [{ type: "restartProcess" }],
   [{ type: "reboot" }],
@@ -78,14 +83,42 @@ const otherActions = fc.constantFrom<Action[]>(
   ...[-3_600_000, 60_000, 86_400_000].map((durationMs) => [{ type: "moveClock", durationMs }])
 )
 
+/** Android's result often comes after other input or a change of the lock. */
+const fingerprintActions = fc
+  .tuple(
+    fc.oneof(fc.constant([]), inputActions, otherActions),
+    fc.constantFrom("accepted", "accepted", "cancelled", "lockedOut", "unavailable")
+  )
+  .map(([actions, result]) => [
+    { type: "pressFingerprint" },
+    ...actions,
+    { type: "finishFingerprint", result },
+  ])
+
 /** A long wait is split, so that its first step shows the result of the attempt in progress. */
 const waitActions = fc
   .constantFrom([100], [500], [1_000], [1_000, 20_000], [1_000, 360_000])
   .map((durationsMs) => durationsMs.map((durationMs) => ({ type: "wait", durationMs })))
 
+export const lockOptionSets = fc.record({
+  isPhoneAppAllowed: fc.boolean(),
+  isFingerprintEnabled: fc.boolean(),
+  lockDelayMs: fc.constantFrom(...LOCK_DELAYS_MS),
+})
+
 export const actionSequences = fc
-  .array(fc.oneof(inputActions, inputActions, otherActions, otherActions, waitActions), {
-    maxLength: 60,
-    size: "max",
-  })
+  .array(
+    fc.oneof(
+      inputActions,
+      inputActions,
+      otherActions,
+      otherActions,
+      fingerprintActions,
+      waitActions
+    ),
+    {
+      maxLength: 60,
+      size: "max",
+    }
+  )
   .map((groups) => groups.flat() as Action[])
