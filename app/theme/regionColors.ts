@@ -1,4 +1,9 @@
-import { CONTROL_FILL_OPACITY, TEXT_COLORS, type TextShade } from "@core/wallpaper/legibility"
+import {
+  CONTROL_FILL_OPACITY,
+  type Legibility,
+  TEXT_COLORS,
+  type TextShade,
+} from "@core/wallpaper/legibility"
 
 import { type Colors, lightColors, wallpaperColors } from "./colors"
 
@@ -26,4 +31,14 @@ export const REGION_COLORS: Record<TextShade, Colors> = {
     track: "rgba(0, 0, 0, 0.16)",
     pressed: "rgba(0, 0, 0, 0.12)",
   },
+}
+
+/** This fill gives a white icon 3:1 on any background. */
+const DARK_FILL_COLORS: Colors = {
+  ...REGION_COLORS.light,
+  controlBackground: "rgba(32, 32, 32, 0.52)",
+}
+
+export function getRegionColors({ textShade, hasDarkFill }: Legibility): Colors {
+  return hasDarkFill ? DARK_FILL_COLORS : REGION_COLORS[textShade]
 }

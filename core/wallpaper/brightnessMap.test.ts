@@ -39,6 +39,12 @@ it("keeps the extremes of a fine pattern", () => {
   expect(brightness).toMatchObject({ min: 0, max: 255 })
 })
 
+it("widens the range of a pattern that sampling has blurred", () => {
+  const map = createMap((x) => (x % 2 === 0 ? 100 : 200))
+
+  expect([map.min[0], map.max[0]]).toEqual([70, 230])
+})
+
 it("rejects pixels of another size", () => {
   expect(() => computeBrightnessMap(new Uint8Array(12))).toThrow("received 12")
 })

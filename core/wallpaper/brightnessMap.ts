@@ -14,6 +14,10 @@ const CELL_COUNT = COLUMN_COUNT * ROW_COUNT
 const CELL_WIDTH = SAMPLE_SIZE / COLUMN_COUNT
 const CELL_HEIGHT = SAMPLE_SIZE / ROW_COUNT
 const BYTES_PER_PIXEL = 4
+
+/** A sample averages a few pixels, so a busy cell's range is widened by this share on each side. */
+const SPREAD_MARGIN = 0.3
+
 const LINEAR_CHANNELS = Array.from({ length: 256 }, (_, channel) => decodeGamma(channel))
 
 const CellLevelsSchema = z.array(z.number().min(0).max(255)).length(CELL_COUNT)
@@ -50,6 +54,7 @@ export function getMapBrightness(map: BrightnessMap, area: Rect): Brightness {
 function measureCell(pixels: Uint8Array, column: number, row: number): Omit<Brightness, "mean"> {
   const { red: redWeight, green: greenWeight, blue: blueWeight } = LUMINANCE_WEIGHTS
   let minLuma = 255
+  let maxLuma = 0
   let maxLuminance = 0
   for (let y = row * CELL_HEIGHT; y < (row + 1) * CELL_HEIGHT; y++) {
     for (let x = column * CELL_WIDTH; x < (column + 1) * CELL_WIDTH; x++) {
@@ -63,10 +68,15 @@ function measureCell(pixels: Uint8Array, column: number, row: number): Omit<Brig
         greenWeight * LINEAR_CHANNELS[green] +
         blueWeight * LINEAR_CHANNELS[blue]
       if (luma < minLuma) minLuma = luma
+      if (luma > maxLuma) maxLuma = luma
       if (luminance > maxLuminance) maxLuminance = luminance
     }
   }
-  return { min: Math.round(minLuma), max: Math.round(encodeGamma(maxLuminance)) }
+  const margin = SPREAD_MARGIN * (maxLuma - minLuma)
+  return {
+    min: Math.round(Math.max(minLuma - margin, 0)),
+    max: Math.round(Math.min(encodeGamma(maxLuminance) + margin, 255)),
+  }
 }
 
 /** Returns at least one index, also for a span outside 0 to 1. */

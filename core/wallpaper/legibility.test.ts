@@ -13,7 +13,7 @@ function createRegion(colors: string[], top = 0) {
   return {
     area: { left: 0, top, width: 360, height: 150 },
     brightness: mergeBrightness(colors.map(convertHexToRgb).map(computeColorBrightness)),
-    hasControls: false,
+    content: "text",
   }
 }
 
@@ -54,6 +54,15 @@ describe("computeLegibility", () => {
     expect(first.textShade).toBe(second.textShade)
   })
 
+  it.each([
+    [["#000000", "#FFFFFF"], true],
+    [["#000000", "#11504B"], false],
+  ])("gives icon buttons on %j no scrim, and a dark fill: %s", (colors, hasDarkFill) => {
+    const [legibility] = computeLegibility([{ ...createRegion(colors), content: "icons" }])
+
+    expect(legibility).toMatchObject({ scrimOpacity: 0, hasDarkFill })
+  })
+
   it("gives text 4.5:1 on every colour of a region, also on a control", () => {
     const channel = fc.integer({ min: 0, max: 255 })
     const palette = fc.array(fc.tuple(channel, channel, channel), { minLength: 1, maxLength: 4 })
@@ -61,7 +70,7 @@ describe("computeLegibility", () => {
     const property = fc.property(palette, fc.boolean(), (colors, hasControls) => {
       const brightness = mergeBrightness(colors.map(computeColorBrightness))
       const [{ textShade, scrimOpacity }] = computeLegibility([
-        { ...createRegion([]), brightness, hasControls },
+        { ...createRegion([]), brightness, content: hasControls ? "controls" : "text" },
       ])
 
       const textLuminance = computeLuminance(convertHexToRgb(TEXT_COLORS[textShade]))

@@ -11,13 +11,18 @@ import { clamp, type Rect } from "./geometry"
 /** Light text takes a black scrim, and dark text a white one. */
 export type TextShade = "light" | "dark"
 
+/** Text alone; text that can also lie on a key, a button or a card; or only icons on buttons. */
+export type RegionContent = "text" | "controls" | "icons"
+
 /** A part of the screen that holds text, with the wallpaper's brightness behind it. */
-export type TextRegion = { area: Rect; brightness: Brightness; hasControls: boolean }
+export type TextRegion = { area: Rect; brightness: Brightness; content: RegionContent }
 
 export type Legibility = {
   area: Rect
   textShade: TextShade
   scrimOpacity: number
+  /** Whether its buttons need a dark fill. They take one in place of a scrim. */
+  hasDarkFill: boolean
   /** The wallpaper under the scrim. */
   background: Brightness
 }
@@ -31,25 +36,28 @@ export const CONTROL_FILL_OPACITY = 0.13
 export const SCRIM_FADE_LENGTH = 112
 
 /** WCAG's 4.5:1, with a margin for rounding and for pixels between the samples. */
-const TARGET_CONTRAST = 4.65
+const TEXT_CONTRAST = 4.65
+const ICON_CONTRAST = 3
 
-const MAX_LEVEL_UNDER_LIGHT_TEXT = encodeGamma(1.05 / TARGET_CONTRAST - 0.05)
-const MAX_LEVEL_UNDER_CONTROL_FILL =
-  (MAX_LEVEL_UNDER_LIGHT_TEXT - 255 * CONTROL_FILL_OPACITY) / (1 - CONTROL_FILL_OPACITY)
+const MAX_LEVEL_UNDER_LIGHT_TEXT = encodeGamma(1.05 / TEXT_CONTRAST - 0.05)
+const MAX_LEVEL_UNDER_LIGHT_ICON = encodeGamma(1.05 / ICON_CONTRAST - 0.05)
 const MIN_LEVEL_UNDER_DARK_TEXT = encodeGamma(
-  (computeLuminance(convertHexToRgb(TEXT_COLORS.dark)) + 0.05) * TARGET_CONTRAST - 0.05
+  (computeLuminance(convertHexToRgb(TEXT_COLORS.dark)) + 0.05) * TEXT_CONTRAST - 0.05
 )
 
 /** A white scrim desaturates a picture, so it must change less than a black one to be chosen. */
-const WHITE_SCRIM_PENALTY = 1.3
+const WHITE_SCRIM_PENALTY = 2
 
 /** Returns, for each of `regions`, a text shade and the least scrim that gives it 4.5:1. */
 export function computeLegibility(regions: TextRegion[]): Legibility[] {
   const groups = groupAdjacentRegions(regions)
   const darkTextRegions = groups.filter((group) => chooseTextShade(group) === "dark").flat()
-  return regions.map((region) =>
-    applyScrim(region, darkTextRegions.includes(region) ? "dark" : "light")
-  )
+  return regions.map((region) => {
+    const textShade = darkTextRegions.includes(region) ? "dark" : "light"
+    return region.content === "icons"
+      ? chooseButtonFill(region, textShade)
+      : applyScrim(region, textShade)
+  })
 }
 
 /** Returns the lowest contrast ratio between `color` and any part of `background`. */
@@ -94,13 +102,28 @@ export function applyScrim(region: TextRegion, textShade: TextShade): Legibility
   const { area, brightness } = region
   const scrimOpacity = Math.max(computeRequiredOpacity(region, textShade), 0)
   const background = blendBrightness(brightness, textShade === "light" ? 0 : 255, scrimOpacity)
-  return { area, textShade, scrimOpacity, background }
+  return { area, textShade, scrimOpacity, hasDarkFill: false, background }
 }
 
 /** The result is negative when the region needs no scrim. */
 function computeRequiredOpacity(region: TextRegion, textShade: TextShade): number {
   const { min, max } = region.brightness
   if (textShade === "dark") return 1 - (255 - MIN_LEVEL_UNDER_DARK_TEXT) / Math.max(255 - min, 1)
-  const maxLevel = region.hasControls ? MAX_LEVEL_UNDER_CONTROL_FILL : MAX_LEVEL_UNDER_LIGHT_TEXT
+  const maxLevel =
+    region.content === "controls"
+      ? removeControlFill(MAX_LEVEL_UNDER_LIGHT_TEXT)
+      : MAX_LEVEL_UNDER_LIGHT_TEXT
   return 1 - maxLevel / Math.max(max, 1)
+}
+
+/** A scrim spans the screen's width, which is too much to cover for a button in a corner. */
+function chooseButtonFill({ area, brightness }: TextRegion, textShade: TextShade): Legibility {
+  const hasDarkFill =
+    textShade === "light" && brightness.max > removeControlFill(MAX_LEVEL_UNDER_LIGHT_ICON)
+  return { area, textShade, scrimOpacity: 0, hasDarkFill, background: brightness }
+}
+
+/** Returns the grey level that a control's white fill raises to `level`. */
+function removeControlFill(level: number): number {
+  return (level - 255 * CONTROL_FILL_OPACITY) / (1 - CONTROL_FILL_OPACITY)
 }

@@ -4,6 +4,7 @@ import { BUNDLED_WALLPAPER_NAMES } from "@/config/appearance"
 
 import { SCREEN_STATES } from "../states"
 import { openState } from "../states/ScreenState"
+import { Phone } from "../support/Phone"
 import { BEACH_URI, createPatternUri, setPhotoWallpaper, TEST_PATTERNS } from "../support/pictures"
 import { measureTextContrasts } from "../support/textContrast"
 
@@ -21,6 +22,9 @@ const STATE_NAMES = [
   "lock-lockout",
   "lock-centered-clock",
 ]
+
+/** Its five minutes outlast the test. */
+const LONGEST_LOCKOUT_FAILED_COUNT = 14
 
 /** A star is one or two pixels wide and hides no letter. It may cover this share of a line's box. */
 const STAR_PIXEL_SHARES = { aurora: 0.02, orbit: 0.02 }
@@ -73,10 +77,11 @@ for (const viewport of VIEWPORTS) {
 
     for (const stateName of STATE_NAMES) {
       test(`every text of ${stateName} is readable on every wallpaper`, async ({ page }) => {
-        await openState(
-          page,
-          SCREEN_STATES.find((state) => state.name === stateName)
-        )
+        const state = SCREEN_STATES.find(({ name }) => name === stateName)
+        await openState(page, {
+          ...state,
+          failedCount: state.failedCount && LONGEST_LOCKOUT_FAILED_COUNT,
+        })
         // Of the clock's colours, this one is the nearest to mid-grey.
         await updateAppearance(page, { clockColor: "orange" })
 
@@ -87,6 +92,7 @@ for (const viewport of VIEWPORTS) {
         }
 
         expect(unreadableTexts).toEqual([])
+        await expect(new Phone(page).getText(state.expectedText)).toBeVisible()
       })
     }
   })

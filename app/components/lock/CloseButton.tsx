@@ -3,7 +3,7 @@ import { StatusBar, StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { radius, spacing } from "@/theme"
-import { REGION_COLORS } from "@/theme/regionColors"
+import { getRegionColors } from "@/theme/regionColors"
 
 import { IconButton } from "../base"
 import { LegibilityContext } from "../wallpaper/LegibilityContext"
@@ -16,12 +16,14 @@ type CloseButtonProps = { label: string; onPress: () => void }
 /** Leaves a settings screen that a LockBackdrop fills. The status bar above it takes its shade. */
 export function CloseButton({ label, onPress }: CloseButtonProps): ReactNode {
   const insets = useSafeAreaInsets()
-  const { textShade } = use(LegibilityContext).getLegibility(REGION_NAME)
+  const legibility = use(LegibilityContext).getLegibility(REGION_NAME)
   const position = { top: insets.top + spacing.xxs, left: insets.left + spacing.sm }
   return (
-    <WallpaperRegion name={REGION_NAME} isTextOnly style={[styles.region, position]}>
-      <StatusBar barStyle={`${textShade}-content`} />
-      <View style={[styles.fill, { backgroundColor: REGION_COLORS[textShade].controlBackground }]}>
+    <WallpaperRegion name={REGION_NAME} content="icons" style={[styles.region, position]}>
+      <StatusBar barStyle={`${legibility.textShade}-content`} />
+      <View
+        style={[styles.fill, { backgroundColor: getRegionColors(legibility).controlBackground }]}
+      >
         <IconButton icon="x" label={label} onPress={onPress} />
       </View>
     </WallpaperRegion>

@@ -56,5 +56,5 @@ export const LockClock = observer(function LockClock({ size }: { size: ClockSize
 
 const styles = StyleSheet.create({
   clock: { alignItems: "center" },
-  stackedClock: { gap: spacing.xxs },
+  stackedClock: { gap: spacing.xxs, marginBottom: spacing.xs },
 })

@@ -25,7 +25,7 @@ export function LockHeader({ size, message, isUnlocked, onLayout }: LockHeaderPr
   return (
     <WallpaperRegion
       name={CLOCK_REGION}
-      isTextOnly
+      content="text"
       testID="lock-header"
       onLayout={onLayout}
       style={[styles.header, isTall && styles.tallHeader]}

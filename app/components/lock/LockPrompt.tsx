@@ -16,7 +16,7 @@ export function LockPrompt({ text, shakeStyle }: LockPromptProps): ReactNode {
   return (
     <Animated.View style={[styles.line, shakeStyle]}>
       {visibleText !== undefined && (
-        <WallpaperRegion name="prompt" isTextOnly style={styles.region}>
+        <WallpaperRegion name="prompt" content="text" style={styles.region}>
           <Text weight="medium" isCentered maxFontSizeMultiplier={maxFontScales.small}>
             {visibleText}
           </Text>

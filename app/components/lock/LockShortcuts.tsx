@@ -41,7 +41,7 @@ function ShortcutColumn({ shortcut, children }: ShortcutColumnProps): ReactNode 
   const { unlockStore } = useRootStore().lock
   const gap = useContentSize().isTall ? spacing.sm : spacing.xs
   return (
-    <WallpaperRegion name={shortcut} style={{ gap }}>
+    <WallpaperRegion name={shortcut} content="icons" style={{ gap }}>
       {children}
       <ShortcutButton
         icon={SHORTCUT_ICONS[shortcut]}

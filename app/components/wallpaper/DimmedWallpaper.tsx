@@ -12,7 +12,7 @@ import { computeWallpaperBrightness } from "./computeWallpaperBrightness"
 /** The background of a card: a bundled wallpaper that is dark enough for white text anywhere. */
 export function DimmedWallpaper({ name }: { name: BundledWallpaperName }): ReactNode {
   const brightness = computeWallpaperBrightness({ kind: "bundled", name }, UNIT_RECT, UNIT_RECT)
-  const { scrimOpacity } = applyScrim({ area: UNIT_RECT, brightness, hasControls: false }, "light")
+  const { scrimOpacity } = applyScrim({ area: UNIT_RECT, brightness, content: "text" }, "light")
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <BundledWallpaper name={name} />

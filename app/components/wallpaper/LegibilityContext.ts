@@ -3,10 +3,10 @@ import type { View } from "react-native"
 
 import { UNKNOWN_BRIGHTNESS } from "@core/wallpaper/brightness"
 import { UNIT_RECT } from "@core/wallpaper/geometry"
-import { computeLegibility, type Legibility } from "@core/wallpaper/legibility"
+import { computeLegibility, type Legibility, type RegionContent } from "@core/wallpaper/legibility"
 import type { ClockColorName } from "@/config/appearance"
 
-export type RegionView = { viewRef: RefObject<View | null>; hasControls: boolean }
+export type RegionView = { viewRef: RefObject<View | null>; content: RegionContent }
 
 export type LegibilityState = {
   autoClockColor: ClockColorName
@@ -19,7 +19,7 @@ export type LegibilityState = {
 
 /** Applies outside a LockBackdrop, where nothing is known about the background. */
 export const [DEFAULT_LEGIBILITY] = computeLegibility([
-  { area: UNIT_RECT, brightness: UNKNOWN_BRIGHTNESS, hasControls: false },
+  { area: UNIT_RECT, brightness: UNKNOWN_BRIGHTNESS, content: "text" },
 ])
 
 export const LegibilityContext = createContext<LegibilityState>({

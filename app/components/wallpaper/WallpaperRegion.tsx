@@ -1,8 +1,9 @@
 import { type ReactNode, use, useLayoutEffect, useRef } from "react"
 import { type LayoutChangeEvent, View, type ViewProps } from "react-native"
 
+import type { RegionContent } from "@core/wallpaper/legibility"
 import { ColorsContext } from "@/theme"
-import { REGION_COLORS } from "@/theme/regionColors"
+import { getRegionColors } from "@/theme/regionColors"
 
 import { LegibilityContext } from "./LegibilityContext"
 
@@ -12,14 +13,13 @@ export const CLOCK_REGION = "clock"
 type WallpaperRegionProps = ViewProps & {
   /** Unique among the regions on screen. */
   name: string
-  /** Set this when no key, button or card lies under its text, which then needs less scrim. */
-  isTextOnly?: boolean
+  content?: RegionContent
 }
 
 /** A View over the wallpaper. Its children get the colours that are readable where it lies. */
 export function WallpaperRegion({
   name,
-  isTextOnly = false,
+  content = "controls",
   onLayout,
   children,
   ...viewProps
@@ -27,10 +27,7 @@ export function WallpaperRegion({
   const { addRegion, getLegibility, measureRegions } = use(LegibilityContext)
   const viewRef = useRef<View>(null)
 
-  useLayoutEffect(
-    () => addRegion(name, { viewRef, hasControls: !isTextOnly }),
-    [addRegion, name, isTextOnly]
-  )
+  useLayoutEffect(() => addRegion(name, { viewRef, content }), [addRegion, name, content])
   // onLayout does not report a move of a parent, so every render measures too.
   useLayoutEffect(measureRegions)
 
@@ -41,7 +38,7 @@ export function WallpaperRegion({
 
   return (
     <View {...viewProps} ref={viewRef} onLayout={handleLayout}>
-      <ColorsContext value={REGION_COLORS[getLegibility(name).textShade]}>{children}</ColorsContext>
+      <ColorsContext value={getRegionColors(getLegibility(name))}>{children}</ColorsContext>
     </View>
   )
 }

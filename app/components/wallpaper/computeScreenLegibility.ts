@@ -1,5 +1,10 @@
 import type { Rect, Size } from "@core/wallpaper/geometry"
-import { computeLegibility, type Legibility, type TextRegion } from "@core/wallpaper/legibility"
+import {
+  computeLegibility,
+  type Legibility,
+  type RegionContent,
+  type TextRegion,
+} from "@core/wallpaper/legibility"
 import type { WallpaperSource } from "@/config/appearance"
 
 import { computeWallpaperBrightness } from "./computeWallpaperBrightness"
@@ -19,21 +24,21 @@ export function computeScreenLegibility(
   regions: MeasuredRegion[],
   screen: Size
 ): ScreenLegibility {
-  function createTextRegion(area: Rect, hasControls: boolean): TextRegion {
-    return { area, hasControls, brightness: computeWallpaperBrightness(source, area, screen) }
+  function createTextRegion(area: Rect, content: RegionContent): TextRegion {
+    return { area, content, brightness: computeWallpaperBrightness(source, area, screen) }
   }
 
   function computeBandLegibility(topRatio: number, heightRatio: number): Legibility {
     const { width, height } = screen
     const area = { left: 0, top: topRatio * height, width, height: heightRatio * height }
-    return computeLegibility([createTextRegion(area, false)])[0]
+    return computeLegibility([createTextRegion(area, "text")])[0]
   }
 
   const topArea = computeBandLegibility(0.04, 0.24)
   const drawingArea = computeBandLegibility(0.3, 0.4)
   const visibleRegions = regions.filter(({ area }) => area.width > 0 && area.height > 0)
   const measuredRegions = computeLegibility(
-    visibleRegions.map(({ area, hasControls }) => createTextRegion(area, hasControls))
+    visibleRegions.map(({ area, content }) => createTextRegion(area, content))
   )
   return {
     drawingArea,

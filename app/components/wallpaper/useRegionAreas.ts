@@ -3,10 +3,11 @@ import { compareStructural } from "mobx"
 import type { View } from "react-native"
 
 import type { Rect } from "@core/wallpaper/geometry"
+import type { RegionContent } from "@core/wallpaper/legibility"
 
 import type { LegibilityState, RegionView } from "./LegibilityContext"
 
-export type MeasuredRegion = { name: string; area: Rect; hasControls: boolean }
+export type MeasuredRegion = { name: string; area: Rect; content: RegionContent }
 
 type RegionAreas = Pick<LegibilityState, "addRegion" | "measureRegions"> & {
   /** Goes on the view that the areas are relative to. */
@@ -31,10 +32,10 @@ export function useRegionAreas(): RegionAreas {
   const measureRegions = useCallback(() => {
     const root = rootRef.current
     if (!root) return
-    for (const [name, { viewRef, hasControls }] of regionViews.current) {
+    for (const [name, { viewRef, content }] of regionViews.current) {
       viewRef.current?.measureLayout(root, (left, top, width, height) => {
         const area = { left, top, width, height }
-        setRegions((current) => replaceRegion(current, { name, area, hasControls }))
+        setRegions((current) => replaceRegion(current, { name, area, content }))
       })
     }
   }, [])

@@ -39,7 +39,7 @@ export const LockScreen = observer(function LockScreen({ lockId }: { lockId: num
     if (lockout) {
       return (
         <LockLayout content="lockout" prompt={<LockPrompt />}>
-          <WallpaperRegion name="panel" isTextOnly style={styles.countdown}>
+          <WallpaperRegion name="panel" content="text" style={styles.countdown}>
             <LockoutCountdown lockout={lockout} message={t("lock.lockoutMessage")} />
           </WallpaperRegion>
         </LockLayout>

@@ -31,7 +31,7 @@ export const TrailSettingsScreen = observer(function TrailSettingsScreen() {
       <LockBackdrop>
         <PreviewTrail />
         {trailColor === null && (
-          <WallpaperRegion name="invisible" isTextOnly style={styles.invisibleLabel}>
+          <WallpaperRegion name="invisible" content="text" style={styles.invisibleLabel}>
             <Icon name="eyeSlash" size={28} />
             <Text weight="medium" allowFontScaling={false}>
               {t("appearance.trailSwatch.invisible")}

@@ -58,7 +58,7 @@ export function WallpaperFramingScreen({
       <FramingClock />
       <CloseButton label={t("common.cancel")} onPress={() => navigation.goBack()} />
       <View style={[styles.footer, { right, bottom, left: isLandscape ? "50%" : left }]}>
-        <WallpaperRegion name="hint" isTextOnly style={styles.hint}>
+        <WallpaperRegion name="hint" content="text" style={styles.hint}>
           <Icon name="arrowsOutCardinal" size={18} />
           <Text variant="secondary" weight="medium" maxFontSizeMultiplier={maxFontScales.small}>
             {t("wallpaper.framingHint")}

@@ -6,7 +6,7 @@ async function sampleImage(path: string, sampleSize: number): Promise<ImageSampl
   const image = await Images.loadFromFileAsync(path)
   try {
     const size = { width: image.width, height: image.height }
-    // The resize is bilinear, so each pixel comes from four neighbours and fine detail keeps its range.
+    // The resize is bilinear, so each sample averages only four pixels and fine detail still shows.
     return { size, pixels: await readPixels(await image.resizeAsync(sampleSize, sampleSize)) }
   } finally {
     // The garbage collector would free the full-size bitmap much later.
