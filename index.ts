@@ -70,7 +70,7 @@ const services: Services = {
 }
 
 const rootStore = createRootStore(services)
-const loading = rootStore.startup.loadStores()
+void rootStore.startup.loadStores()
 
 function hideSplash(): void {
   void BootSplash.hide({ fade: true })
@@ -90,7 +90,4 @@ function LockRoot(): ReactNode {
 AppRegistry.setWrapperComponentProvider(() => SystemThemeProvider)
 AppRegistry.registerComponent("ParaphSettings", () => SettingsRoot)
 AppRegistry.registerComponent("ParaphLock", () => LockRoot)
-AppRegistry.registerHeadlessTask("MailQueue", () => async () => {
-  await loading
-  await rootStore.intruder.mailQueueStore.processQueue()
-})
+AppRegistry.registerHeadlessTask("MailQueue", () => rootStore.intruder.runMailTask)

@@ -22,8 +22,8 @@ export type NativeMailMessage = {
 export interface Spec extends TurboModule {
   /** Rejects with an error whose `code` is a MailFailureKind (core/mail/mailFailure.ts). */
   send(account: NativeSmtpAccount, message: NativeMailMessage): Promise<void>
-  /** Runs the headless task "MailQueue" at or after `dueAtMs`, once a network is connected. */
-  scheduleQueueRun(dueAtMs: number): Promise<void>
+  /** Runs the headless task "MailQueue" after `delayMs`. Replaces the previous schedule. */
+  scheduleQueueRun(delayMs: number): Promise<void>
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>("ParaphMail")

@@ -1,7 +1,6 @@
 import { z } from "zod"
 
-import { ALERT_STATUSES } from "../mail/mailAlert"
-import { MAIL_FAILURE_KINDS } from "../mail/mailFailure"
+import { MailAlertSchema } from "../mail/mailAlert"
 import { TimestampSchema } from "../time/timestamp"
 import { type AttemptCounts, AttemptCountsSchema } from "./attemptCounts"
 import { EventLocationSchema } from "./location"
@@ -18,15 +17,6 @@ const PhotoSchema = z.object({
   takenAt: TimestampSchema.nullable(),
 })
 export type Photo = z.infer<typeof PhotoSchema>
-
-const MailAlertSchema = z.object({
-  id: z.string(),
-  photoPath: z.string().nullable(),
-  status: z.enum(ALERT_STATUSES),
-  tryCount: z.int(),
-  dueAt: TimestampSchema,
-  lastFailure: z.enum(MAIL_FAILURE_KINDS).nullable(),
-})
 
 /** Wrong drawings are stored apart from their event, so that nothing made from it reveals them. */
 export const IntruderEventSchema = z.object({

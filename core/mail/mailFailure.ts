@@ -23,6 +23,47 @@ export const MAIL_FAILURE_KINDS = [
 
 export type MailFailureKind = (typeof MAIL_FAILURE_KINDS)[number]
 
+/** Why a test message was not sent. "noInternet" is a failure for which isCausedByNetwork holds. */
+export type MailProblem = MailFailureKind | "offline" | "noInternet"
+
+export type SendFailure = {
+  kind: MailFailureKind
+  /** Whether Android reported internet access both before and after the attempt. */
+  wasInternetVerified: boolean
+}
+
+/** What a network without internet access, or its captive portal, can cause. */
+const CONNECTION_FAILURE_KINDS: MailFailureKind[] = [
+  "connectionFailed",
+  "timeout",
+  "untrustedCertificate",
+  "hostNameMismatch",
+  "encryptionUnavailable",
+  "unknown",
+]
+
+/** These end without any change to the settings. */
+const TEMPORARY_FAILURE_KINDS: MailFailureKind[] = [
+  "browserSignInRequired",
+  "mailboxFull",
+  "sendingLimitReached",
+  "serverBusy",
+  "timeout",
+  "unknown",
+]
+
+/** Such a failure says nothing about the account. */
+export function isCausedByNetwork({ kind, wasInternetVerified }: SendFailure): boolean {
+  return !wasInternetVerified && CONNECTION_FAILURE_KINDS.includes(kind)
+}
+
+export type MailFix = "editAccount" | "editRecipient" | "sendTest"
+
+export function getMailFix(kind: MailFailureKind): MailFix {
+  if (kind === "recipientRefused") return "editRecipient"
+  return TEMPORARY_FAILURE_KINDS.includes(kind) ? "sendTest" : "editAccount"
+}
+
 /** Carries only the kind: a server's reply can echo credentials, so it is never kept. */
 export class MailError extends Error {
   readonly kind: MailFailureKind

@@ -1,15 +1,28 @@
+import { z } from "zod"
+
 import { type AddressError, findAddressError, getDomain, normalizeAddress } from "./address"
 import { findHostError, type HostError, normalizeHost } from "./host"
 import { normalizeInput, removeInvisibleCharacters } from "./inputText"
-import { isOAuthOnlyAddress, type MailProvider, PRESET_SERVERS, type SmtpServer } from "./providers"
+import {
+  isOAuthOnlyAddress,
+  MAIL_PROVIDERS,
+  PRESET_SERVERS,
+  SMTP_SECURITIES,
+  type SmtpServer,
+} from "./providers"
 import { findZohoServer } from "./zoho"
 
-export type SmtpAccount = SmtpServer & {
-  provider: MailProvider
-  address: string
-  username: string
-  password: string
-}
+/** It checks only types, so an account that an earlier release accepted stays readable. */
+export const SmtpAccountSchema = z.object({
+  provider: z.enum(MAIL_PROVIDERS),
+  address: z.string(),
+  username: z.string(),
+  password: z.string(),
+  host: z.string(),
+  port: z.int(),
+  security: z.enum(SMTP_SECURITIES),
+})
+export type SmtpAccount = z.infer<typeof SmtpAccountSchema>
 
 /**
  * The account as typed. `port`, `security` and `username` apply only to the provider "other", and

@@ -89,6 +89,7 @@ article {
   gap: 8px;
   width: 100%;
   overflow-wrap: anywhere;
+  white-space: pre-line;
 }
 article img {
   height: 56px;

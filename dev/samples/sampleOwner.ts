@@ -2,10 +2,11 @@ import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import { createAlert, type MailAlert } from "@core/mail/mailAlert"
 import { PRESET_SERVERS } from "@core/mail/providers"
 import type { SmtpAccount } from "@core/mail/smtpAccount"
+import { createDeadline } from "@core/time/deadline"
 import { INITIAL_TIME_PIN_CONFIG } from "@core/timePin/timePin"
 import type { RootStore } from "@/models/RootStore"
 
-import { type Device, updateDevice } from "../device"
+import { type Device, getDeviceInstant, updateDevice } from "../device"
 import { createFile } from "../standIns/fileStore"
 import { createDrawing, createSamples, type ShapeName } from "./drawings"
 import { createPortraitUri } from "./pictures"
@@ -57,19 +58,19 @@ const SAMPLE_EVENTS: SampleEvent[] = [
     shapes: ["I", "L", "O"],
     hasLocation: true,
     photoCount: 1,
-    alert: { status: "sent", tryCount: 1 },
+    alert: { status: "sent", sendAttemptCount: 1 },
   },
   {
     ageMinutes: 468,
     attemptCounts: { timePin: 6 },
     photoCount: 2,
-    alert: { tryCount: 5, lastFailure: "serverBusy" },
+    alert: { sendAttemptCount: 5, lastFailure: "serverBusy" },
   },
   {
     ageMinutes: 4_232,
     attemptCounts: { recovery: 3 },
     photoCount: 1,
-    alert: { status: "failed", tryCount: 6, lastFailure: "wrongCredentials" },
+    alert: { status: "failed", sendAttemptCount: 6, lastFailure: "wrongCredentials" },
   },
   { ageMinutes: 5_115, attemptCounts: { gesture: 4 }, photoCount: 0 },
 ]
@@ -102,7 +103,7 @@ export async function loadSampleOwner(rootStore: RootStore, device: Device): Pro
   await gestureStore.addGesture("Cross", { strokeMode: "multi", samples: createSamples("X") })
   timePinSettings.updateValue({ config: { ...INITIAL_TIME_PIN_CONFIG, preset: "revAll" } })
   lockSettings.updateValue({ unlockMode: "both", isOnboardingComplete: true })
-  intruderSettings.updateValue({ email: "owner@example.com", emailEnabled: true })
+  intruderSettings.updateValue({ email: "owner@example.com", lastSendResult: "sent" })
   SAMPLE_EVENTS.forEach((sample, index) => {
     const event = createEvent(device, sample, index)
     const drawings = (sample.shapes ?? []).map((shape) => createDrawing(shape))
@@ -121,7 +122,11 @@ function createEvent(device: Device, sample: SampleEvent, index: number): Intrud
   const photoPaths = Array.from({ length: photoCount }, () =>
     createFile(device, createPortraitUri(index), "photos")
   )
-  const queuedAlert = createAlert(`alert-${index}`, photoPaths[0], now + 90 * MINUTE_MS)
+  const queuedAlert = {
+    ...createAlert(`alert-${index}`, { capturedAt: occurredAt, attemptCounts }),
+    photoPath: photoPaths[0],
+    retryDeadline: createDeadline(getDeviceInstant(device), 90 * MINUTE_MS),
+  }
   return {
     id: `event-${index}`,
     occurredAt,

@@ -1,6 +1,3 @@
-import { reaction } from "mobx"
-
-import { MailError } from "@core/mail/mailFailure"
 import type { Services } from "@/services/Services"
 
 import { type Device, getDeviceInstant, updateDevice } from "../device"
@@ -9,6 +6,7 @@ import { createLocationService, createSharingService } from "./evidenceServices"
 import { createFile, createFileStore } from "./fileStore"
 import { createImageReader } from "./imageReader"
 import { createLockService } from "./lockService"
+import { createMailer, createMailScheduler, createNetworkStatus } from "./mailServices"
 import { createPermissionService } from "./permissionService"
 import { createProtectionService } from "./protectionService"
 import { simulateBehavior } from "./simulateBehavior"
@@ -40,26 +38,9 @@ export function createStandIns(device: Device, runMailTask: () => void): Service
     imageReader: createImageReader(device),
     location: createLocationService(device),
     lock: createLockService(device),
-    mailer: {
-      async send(to, subject, body, attachmentPath) {
-        if (!device.secrets.smtpAccount) throw new MailError("noAccount")
-        await simulateBehavior(device, "mailer", new MailError(device.mailFailureKind))
-        updateDevice(device, { outbox: [...device.outbox, { to, subject, body, attachmentPath }] })
-      },
-    },
-    mailScheduler: {
-      async scheduleQueueRun(dueAtMs) {
-        setTimeout(runMailTask, dueAtMs - getTime())
-      },
-    },
-    network: {
-      isOnline: async () => !device.isAirplaneMode,
-      addReconnectListener: (listener) =>
-        reaction(
-          () => !device.isAirplaneMode,
-          (isOnline) => isOnline && listener()
-        ),
-    },
+    mailer: createMailer(device),
+    mailScheduler: createMailScheduler(runMailTask),
+    network: createNetworkStatus(device),
     permissions: createPermissionService(device),
     pickers: { pickImage: async () => null, pickAudio: async () => null },
     protection: createProtectionService(device),

@@ -7,7 +7,7 @@ import { test } from "../support/fixtures"
 test("failed attempts reach the notice, the log and the outbox", async ({ page, panel, phone }) => {
   const summary = "Someone tried to unlock your phone (3 attempts)"
   await panel.loadSampleOwner()
-  await phone.openTab("Intruder", "Intruder log", "Delete all", "Delete")
+  await phone.openTab("Intruder", "All records", "Delete all", "Delete")
   await page.getByLabel("Airplane mode").check()
   await panel.turnScreenOffAndOn()
 
@@ -16,9 +16,9 @@ test("failed attempts reach the notice, the log and the outbox", async ({ page, 
   await expect(phone.getText(summary)).toBeVisible()
 
   await phone.tapControl("Dismiss")
-  await expect(phone.getControl("Front-camera photo")).toContainText("Queued")
+  await expect(phone.getControl("Front-camera photo")).toContainText("E-mail queued")
 
   await page.getByLabel("Airplane mode").uncheck()
-  await expect(phone.getText("Sent")).toBeVisible()
+  await expect(phone.getText("E-mail sent")).toBeVisible()
   await expect(page.getByRole("group", { name: "Outbox" })).toContainText(summary)
 })

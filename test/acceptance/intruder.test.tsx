@@ -18,7 +18,7 @@ async function unlockAndOpenLog() {
   await drawShape("Z")
   await pressButtons("Dismiss")
   await advanceTime(durationsMs.unlock)
-  await openTab("Intruder", "Intruder log")
+  await openTab("Intruder", "All records")
 }
 
 describe("acceptance check 8: intruder capture", () => {
@@ -71,7 +71,7 @@ describe("acceptance check 10: offline e-mail", () => {
   it("shows the alert as queued in airplane mode", async () => {
     await captureInAirplaneMode()
 
-    expect(screen.getByText("Queued")).toBeOnTheScreen()
+    expect(screen.getByText("E-mail queued")).toBeOnTheScreen()
   })
 
   it("sends the alert when connectivity returns", async () => {
@@ -79,7 +79,7 @@ describe("acceptance check 10: offline e-mail", () => {
 
     await changeDevice(app, { isAirplaneMode: false })
 
-    expect(screen.getByText("Sent")).toBeOnTheScreen()
+    expect(screen.getByText("E-mail sent")).toBeOnTheScreen()
     expect(app.device.outbox).toHaveLength(1)
   })
 })

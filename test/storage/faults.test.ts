@@ -205,7 +205,7 @@ it.each(Object.entries(CORRUPTIONS))(
       })
     )
 
-    expect(app.mailAccountStore.isUnreadable).toBe(true)
+    expect(app.mailAccountStore.accountStatus).toBe("unreadable")
   }
 )
 

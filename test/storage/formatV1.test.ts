@@ -56,7 +56,7 @@ it.each([
 it.each(Object.keys(formatV1.storage).filter((key) => key.startsWith("intruderEvent/")))(
   "restores %s",
   async (key) => {
-    const { method, attempts, photoPaths, seen, ...unchangedFields } = readFixtureValue(key)
+    const { method, attempts, photoPaths, seen, alerts, ...unchangedFields } = readFixtureValue(key)
 
     const app = await openFixture()
 
@@ -65,9 +65,25 @@ it.each(Object.keys(formatV1.storage).filter((key) => key.startsWith("intruderEv
       attemptCounts: { [method]: attempts },
       photos: photoPaths.map((path) => ({ path })),
       isNew: !seen,
+      alerts: alerts.map(({ tryCount, dueAt, ...alert }) => ({
+        ...alert,
+        capturedAt: unchangedFields.occurredAt,
+        attemptCounts: { [method]: attempts },
+        sendAttemptCount: tryCount,
+        retryDeadline: alert.status === "queued" ? { durationMs: dueAt - START_TIME } : null,
+      })),
     })
   }
 )
+
+it("sends the queued alert through the stored account when it is due", async () => {
+  const [{ dueAt, photoPath }] = readFixtureValue("intruderEvent/event-1").alerts
+  const app = await loadTestApp(createTestApp({ ...FIXTURE, files: { [photoPath]: "photo" } }))
+
+  await jest.advanceTimersByTimeAsync(dueAt - START_TIME)
+
+  expect(app.device.outbox).toMatchObject([{ to: "owner@example.com", attachmentPath: photoPath }])
+})
 
 it("shows a notice for the unseen events", async () => {
   const app = await openFixture()

@@ -5,7 +5,7 @@ import { home } from "./home"
 import { intruder, intruderLog, intruderRecord } from "./intruder"
 import { keypad, lock, recoveryPin } from "./lock"
 import { lockOptions } from "./lockOptions"
-import { mail, mailAccount } from "./mail"
+import { intruderStatus, mail, mailAccount } from "./mail"
 import { onboarding, permissions } from "./onboarding"
 import { privacy } from "./privacy"
 import { protection } from "./protection"
@@ -28,6 +28,7 @@ export const en = {
   keypad,
   lock,
   lockOptions,
+  intruderStatus,
   mail,
   mailAccount,
   onboarding,

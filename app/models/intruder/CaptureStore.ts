@@ -91,17 +91,20 @@ const CaptureModel = types
     }
 
     async function collectEvidence(
-      { id }: IntruderEvent,
+      { id, attemptCounts }: IntruderEvent,
       attempt: FailedAttempt,
       storageTimeout: Promise<void>
     ): Promise<void> {
-      const alertId = intruderSettings.value.emailEnabled ? mailQueueStore.enqueueAlert(id) : null
+      const alertId = mailQueueStore.enqueueAlert(id, {
+        capturedAt: attempt.time.epochMs,
+        attemptCounts,
+      })
       const locating = locationStore.locateEvent(id)
       // The event and its alert reach storage first, in case the camera crashes the process.
       await Promise.race([persistence.writer.flushWrites(), storageTimeout])
       const photoPath = await addPhoto(id, attempt)
       await locating
-      if (alertId) mailQueueStore.releaseAlert(id, alertId, photoPath)
+      if (alertId) mailQueueStore.releaseAlert(alertId, photoPath)
     }
 
     async function addPhoto(eventId: string, attempt: FailedAttempt): Promise<string | null> {

@@ -1,139 +1,163 @@
-import { getEnv, type Instance, types } from "mobx-state-tree"
+import { getEnv, type Instance } from "mobx-state-tree"
 import { nanoid } from "nanoid"
 import pLimit from "p-limit"
 
-import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import {
+  type AlertCapture,
+  countSendAttempt,
   createAlert,
-  isAlertDue,
   type MailAlert,
-  recordTryResult,
-  recordTryStart,
+  recordSendFailure,
+  recordSendSuccess,
+  requeueAlert,
 } from "@core/mail/mailAlert"
+import { isCausedByNetwork, type SendFailure } from "@core/mail/mailFailure"
+import {
+  computeNextRunDelayMs,
+  listDueItems,
+  type QueueItem,
+} from "@core/mail/mailQueue"
+import { applyTimeout } from "@/services/clock/applyTimeout"
+import { logError, logRejection } from "@/utils/logger"
 
-import type { Environment } from "../environment"
-import type { StoredValue } from "../persistence/StoredValue"
-import type { IntruderLogStore } from "./IntruderLogStore"
-import type { IntruderSettings } from "./intruderSettings"
+import { MAX_STORAGE_WAIT_MS } from "../persistence/Persistence"
+import type { MailAccountStore } from "./MailAccountStore"
 import { composeAlertMessage } from "./mailMessages"
-import { sendMessage } from "./sendMessage"
+import { MailQueueStateModel, type QueueStateDependencies } from "./MailQueueState"
 
-type QueueItem = { event: IntruderEvent; alert: MailAlert }
+type Dependencies = QueueStateDependencies & { mailAccountStore: MailAccountStore }
 
-type Dependencies = Environment & {
-  intruderLogStore: IntruderLogStore
-  intruderSettings: StoredValue<IntruderSettings>
-}
-
-/** When to run again for an alert that is already due but could not be tried, as when offline. */
-const OVERDUE_RECHECK_MS = 60_000
+export const BATTERY_TIMEOUT_MS = 500
 
 /** Sends the queued alerts, which are stored in their intruder events. */
-const MailQueueModel = types.model("MailQueueStore").actions((self) => {
-  const environment = getEnv<Dependencies>(self)
-  const {
-    intruderLogStore,
-    intruderSettings,
-    clock,
-    fileStore,
-    mailScheduler,
-    network,
-    persistence,
-  } = environment
+const MailQueueModel = MailQueueStateModel.actions((self) => {
+  const dependencies = getEnv<Dependencies>(self)
+  const { intruderLogStore, intruderSettings, mailAccountStore, persistence } = dependencies
+  const { battery, clock, deviceInfo, fileStore, mailScheduler, network } = dependencies
   const runExclusively = pLimit(1)
-  /** Not stored: after a restart the photo never arrives, and the alert is sent without it. */
-  const alertIdsAwaitingPhoto = new Set<string>()
+  /** By alert id. Not stored: after a restart the photo never arrives, and the alert goes without. */
+  const pendingCaptures = new Map<string, { item: QueueItem; batteryRead: Promise<void> }>()
+  let lastFailedAlertId: string | null = null
+  let isRequeueRequested = false
 
-  function updateAlert(
-    eventId: string,
-    alertId: string,
-    update: (alert: MailAlert) => MailAlert
-  ): void {
-    intruderLogStore.updateEvent(eventId, ({ alerts }) => ({
-      alerts: alerts.map((alert) => (alert.id === alertId ? update(alert) : alert)),
-    }))
+  /** Assumes that the photo exists when the check fails. The mailer omits a missing file. */
+  async function findAttachmentPath({ photoPath }: MailAlert): Promise<string | null> {
+    if (photoPath === null) return null
+    try {
+      const hasFile = await applyTimeout(fileStore.hasFile(photoPath), MAX_STORAGE_WAIT_MS, clock)
+      return hasFile ? photoPath : null
+    } catch (error) {
+      logError("Checking an alert's photo", error)
+      return photoPath
+    }
   }
 
-  function getQueuedItems(): QueueItem[] {
-    if (!intruderSettings.value.emailEnabled) return []
-    return intruderLogStore
-      .getEventsWithAlerts("queued")
-      .flatMap((event) =>
-        event.alerts.filter((alert) => alert.status === "queued").map((alert) => ({ event, alert }))
-      )
+  async function sendAlert(item: QueueItem): Promise<SendFailure | null> {
+    const { eventId, alert } = item
+    // Stored first, so that a send that crashes the process is not repeated at every start.
+    self.updateAlerts([item], () => countSendAttempt(alert, clock.getInstant()))
+    const [attachmentPath] = await Promise.all([
+      findAttachmentPath(alert),
+      persistence.waitForWrites(),
+    ])
+    const event = intruderLogStore.findEvent(eventId)
+    if (!event) return null
+
+    const message = composeAlertMessage({ event, alert, attachmentPath, model: deviceInfo.model })
+    const failure = await mailAccountStore.sendToRecipient(message)
+    // The caller decides whether a failed attempt counts.
+    self.updateAlerts([item], (current) => (failure ? alert : recordSendSuccess(current)))
+    return failure
   }
 
-  function findDueItem(): QueueItem | undefined {
-    return getQueuedItems().find(
-      ({ alert }) => isAlertDue(alert, clock.getTime()) && !alertIdsAwaitingPhoto.has(alert.id)
+  /** Resolves with whether the run should continue. */
+  async function sendNextAlert(): Promise<boolean> {
+    self.setOffline(!(await network.isOnline()))
+    if (self.isOffline || !intruderSettings.value.emailEnabled) return false
+    const dueItems = listDueItems(self.getItems("queued"), clock.getInstant()).filter(
+      ({ alert }) => !pendingCaptures.has(alert.id)
     )
+    if (dueItems.length === 0) return false
+
+    // Another alert goes first after a failure, in case the server refuses only that message.
+    const item = dueItems.find(({ alert }) => alert.id !== lastFailedAlertId) ?? dueItems[0]
+    self.setSendingAlertId(item.alert.id)
+    const failure = await sendAlert(item)
+    if (!failure) return true
+
+    lastFailedAlertId = item.alert.id
+    self.setOffline(isCausedByNetwork(failure))
+    // The other due alerts would fail in the same way, so one attempt counts for all of them.
+    const now = clock.getInstant()
+    await self.updateInBatches(dueItems, (alert) => recordSendFailure(alert, failure, now))
+    return false
   }
 
   async function scheduleNextRun(): Promise<void> {
-    const now = clock.getTime()
-    const runTimes = getQueuedItems().map(({ alert }) =>
-      isAlertDue(alert, now) ? now + OVERDUE_RECHECK_MS : alert.dueAt
-    )
-    if (runTimes.length === 0) return
-    // A full disk fails the scheduler too, and must not prevent the send.
-    await mailScheduler.scheduleQueueRun(Math.min(...runTimes)).catch(console.error)
+    const items = self.getItems("queued")
+    if (items.length === 0 || !intruderSettings.value.emailEnabled) return
+    await mailScheduler.scheduleQueueRun(computeNextRunDelayMs(items, clock.getInstant()))
   }
 
-  async function findAttachmentPath({ photoPath }: MailAlert): Promise<string | null> {
-    const hasPhoto = photoPath !== null && (await fileStore.hasFile(photoPath).catch(() => false))
-    return hasPhoto ? photoPath : null
-  }
-
-  async function sendAlert({ event, alert }: QueueItem): Promise<void> {
-    updateAlert(event.id, alert.id, (current) => recordTryStart(current, clock.getTime()))
-    await persistence.waitForWrites()
-    await scheduleNextRun()
-    const message = composeAlertMessage(event, await findAttachmentPath(alert))
-    if (!intruderLogStore.findEvent(event.id)) return
-
-    const failure = await sendMessage(environment, intruderSettings.value.email, message)
-    updateAlert(event.id, alert.id, (current) => recordTryResult(current, failure, clock.getTime()))
-    await persistence.waitForWrites()
-  }
-
-  async function sendDueAlerts(): Promise<void> {
-    while (await network.isOnline()) {
-      const item = findDueItem()
-      if (!item) break
-      await sendAlert(item)
+  async function runQueue(): Promise<void> {
+    if (isRequeueRequested) {
+      isRequeueRequested = false
+      await self.updateInBatches(self.unsentItems, requeueAlert)
+    }
+    // This schedule applies if the process ends during the run.
+    void logRejection("Scheduling the mail queue", scheduleNextRun())
+    try {
+      let shouldContinue = true
+      while (shouldContinue) shouldContinue = await sendNextAlert()
+    } finally {
+      self.setSendingAlertId(null)
     }
     await scheduleNextRun()
   }
 
   /** Runs do not overlap. It never rejects: Android never sees a rejected headless task finish. */
-  function processQueue(): Promise<void> {
-    return runExclusively(sendDueAlerts).catch(console.error)
+  async function processQueue(): Promise<void> {
+    await logRejection("Running the mail queue", runExclusively(runQueue))
+    await persistence.waitForWrites()
+  }
+
+  async function recordBatteryLevel(item: QueueItem): Promise<void> {
+    const { levelPercent } = await applyTimeout(battery.getStatus(), BATTERY_TIMEOUT_MS, clock)
+    self.updateAlerts([item], (alert) => ({ ...alert, batteryPercent: levelPercent }))
   }
 
   return {
     processQueue,
-    /** Returns the id of a new alert, which is not sent before releaseAlert or a restart. */
-    enqueueAlert(eventId: string): string {
-      const alert = createAlert(nanoid(), null, clock.getTime())
-      alertIdsAwaitingPhoto.add(alert.id)
-      intruderLogStore.updateEvent(eventId, ({ alerts }) => ({ alerts: [...alerts, alert] }))
+    /** Returns the id of an alert that waits for releaseAlert, or null when e-mail is off. */
+    enqueueAlert(eventId: string, capture: AlertCapture): string | null {
+      if (!intruderSettings.value.emailEnabled) return null
+      const item = { eventId, alert: createAlert(nanoid(), capture) }
+      intruderLogStore.updateEvent(eventId, ({ alerts }) => ({ alerts: [...alerts, item.alert] }))
+      const batteryRead = logRejection("Reading the battery level", recordBatteryLevel(item))
+      pendingCaptures.set(item.alert.id, { item, batteryRead })
       void processQueue()
-      return alert.id
+      return item.alert.id
     },
-    releaseAlert(eventId: string, alertId: string, photoPath: string | null): void {
-      updateAlert(eventId, alertId, (alert) => ({ ...alert, photoPath }))
-      alertIdsAwaitingPhoto.delete(alertId)
+    releaseAlert(alertId: string, photoPath: string | null): void {
+      const capture = pendingCaptures.get(alertId)
+      if (!capture) throw new RangeError(`alertId "${alertId}" has no pending capture`)
+      self.updateAlerts([capture.item], (alert) => ({ ...alert, photoPath }))
+      void capture.batteryRead.then(() => {
+        pendingCaptures.delete(alertId)
+        return processQueue()
+      })
+    },
+    /** Requeues after the current run, whose send may still be using the previous account. */
+    sendUnsentAlerts(): void {
+      isRequeueRequested = true
       void processQueue()
     },
-    requeueFailedAlerts(eventId: string): void {
-      intruderLogStore.updateEvent(eventId, ({ alerts }) => ({
-        alerts: alerts.map((alert) =>
-          alert.status === "failed"
-            ? createAlert(alert.id, alert.photoPath, clock.getTime())
-            : alert
-        ),
-      }))
-      void processQueue()
+    sendEventAlerts(eventId: string): Promise<void> {
+      const items = self.unsentItems.filter(
+        (item) => item.eventId === eventId && item.alert.id !== self.sendingAlertId
+      )
+      self.updateAlerts(items, requeueAlert)
+      return processQueue()
     },
   }
 })

@@ -1,4 +1,4 @@
-import { reaction } from "mobx"
+import { reaction, when } from "mobx"
 
 import { logRejection } from "@/utils/logger"
 
@@ -29,8 +29,10 @@ export type IntruderDomain = {
   mailQueueStore: MailQueueStore
   /** Loads what a failure and a notice need, which does not include the log. */
   loadCaptureData(): Promise<void>
-  /** Loads every event, then starts the mail queue. */
+  /** Loads every event, and starts the mail queue. */
   loadLog(): Promise<void>
+  /** The headless task. It waits only for the settings and the log, and never rejects. */
+  runMailTask(): Promise<void>
   /** Call it at each authentication. Returns whether there is a notice to show. */
   consumeNotice(): boolean
 }
@@ -40,9 +42,12 @@ export function createIntruderDomain(environment: Environment): IntruderDomain {
   const intruderSettings = persistence.openValue("intruderSettings", DEFAULT_INTRUDER_SETTINGS)
   const intruderLogStore = createIntruderLogStore(environment)
   const cameraStore = createCameraStore(environment)
-  const mailAccountStore = createMailAccountStore(environment)
   const dependencies = { ...environment, intruderSettings, intruderLogStore }
-  const mailQueueStore = createMailQueueStore(dependencies)
+  const mailAccountStore = createMailAccountStore({
+    ...dependencies,
+    sendUnsentAlerts: () => mailQueueStore.sendUnsentAlerts(),
+  })
+  const mailQueueStore = createMailQueueStore({ ...dependencies, mailAccountStore })
   const noticeStore = createNoticeStore(dependencies)
   const sharingStore = createSharingStore(dependencies)
   const wrongDrawingStore = createWrongDrawingStore(dependencies)
@@ -55,6 +60,7 @@ export function createIntruderDomain(environment: Environment): IntruderDomain {
     wrongDrawingStore,
   })
   const cleanupStore = createCleanupStore({ ...dependencies, captureStore, wrongDrawingStore })
+  let eventsLoad: Promise<void> | undefined
 
   async function loadCaptureData(): Promise<void> {
     // These start before any capture, so that they find only the files of an earlier process.
@@ -68,15 +74,30 @@ export function createIntruderDomain(environment: Environment): IntruderDomain {
     ])
   }
 
+  function loadEventsOnce(): Promise<void> {
+    eventsLoad ??= intruderLogStore.loadEvents()
+    return eventsLoad
+  }
+
   async function loadLog(): Promise<void> {
     // Both wait for the log. Nothing waits for them, because they write.
     void logRejection("Reconciling the notice", noticeStore.reconcileSummary())
     void logRejection("Removing orphaned photos and drawings", cleanupStore.removeOrphans())
-    await Promise.all([intruderLogStore.loadEvents(), mailAccountStore.loadAccount()])
     network.addReconnectListener(mailQueueStore.processQueue)
-    reaction(() => intruderSettings.value.emailEnabled, mailQueueStore.processQueue, {
-      fireImmediately: true,
-    })
+    reaction(
+      () => [intruderSettings.value.emailEnabled, intruderLogStore.isLoaded],
+      mailQueueStore.processQueue
+    )
+    await Promise.all([loadEventsOnce(), mailAccountStore.loadAccount()])
+  }
+
+  async function runMailTask(): Promise<void> {
+    await when(() => intruderSettings.isLoaded)
+    // The first run sends the alerts that are in memory, in case the log is slow to load.
+    await Promise.all([
+      mailQueueStore.processQueue(),
+      logRejection("Loading the queued alerts", loadEventsOnce()).then(mailQueueStore.processQueue),
+    ])
   }
 
   function consumeNotice(): boolean {
@@ -97,6 +118,7 @@ export function createIntruderDomain(environment: Environment): IntruderDomain {
     mailQueueStore,
     loadCaptureData,
     loadLog,
+    runMailTask,
     consumeNotice,
   }
 }

@@ -7,6 +7,7 @@ export const DEFAULT_INTRUDER_SETTINGS: IntruderSettings = {
   threshold: 3,
   emailEnabled: false,
   email: "",
+  lastSendResult: null,
   notifyOnUnlock: true,
   locationEnabled: false,
 }

@@ -1,29 +1,57 @@
 import { format } from "date-fns/format"
 
 import type { IntruderEvent } from "@core/intruder/intruderEvent"
+import type { MailAlert } from "@core/mail/mailAlert"
 import { i18n } from "@/i18n"
-import { describeAttempts, describeHeadline } from "@/utils/describeEvent"
+import { describeAttempts, describeHeadline, describeLocation } from "@/utils/describeEvent"
 
 export type MailMessage = { subject: string; body: string; attachmentPath: string | null }
 
-export function composeTestMessage(): MailMessage {
+type AlertContent = {
+  event: IntruderEvent
+  alert: MailAlert
+  attachmentPath: string | null
+  model: string
+}
+
+const FIND_PHONE_URL = "https://www.google.com/android/find"
+
+export function composeTestMessage(model: string): MailMessage {
   return {
     subject: i18n.t("mail.message.testSubject"),
-    body: i18n.t("mail.message.testBody"),
+    body: i18n.t("mail.message.testBody", { model }),
     attachmentPath: null,
   }
 }
 
-export function composeAlertMessage(
-  event: IntruderEvent,
-  attachmentPath: string | null
-): MailMessage {
-  const subject = describeHeadline(event.attemptCounts)
-  const body = i18n.t("mail.message.alertBody", {
-    summary: subject,
-    time: format(event.occurredAt, "EEEE, d MMMM yyyy, HH:mm (OOOO)"),
-    method: describeAttempts(event.attemptCounts),
-    photo: i18n.t(attachmentPath ? "mail.message.photoAttached" : "mail.message.noPhoto"),
-  })
-  return { subject, body, attachmentPath }
+export function composeAlertMessage(content: AlertContent): MailMessage {
+  const { event, alert, attachmentPath } = content
+  const subject = describeHeadline(alert.attemptCounts)
+  const paragraphs = [
+    i18n.t("mail.message.headline", { headline: subject }),
+    describeCapture(content),
+    describePhoto(content),
+    event.location && describeLocation(event.location),
+    i18n.t("mail.message.findPhone", { url: FIND_PHONE_URL }),
+    i18n.t("mail.message.signature"),
+  ]
+  return { subject, body: paragraphs.filter(Boolean).join("\n\n"), attachmentPath }
+}
+
+function describeCapture({ alert, model }: AlertContent): string {
+  const { capturedAt, attemptCounts, batteryPercent } = alert
+  const lines = [
+    i18n.t("mail.message.time", { time: format(capturedAt, "EEEE, d MMMM yyyy, HH:mm (OOOO)") }),
+    i18n.t("mail.message.attempts", { attempts: describeAttempts(attemptCounts) }),
+    i18n.t("mail.message.model", { model }),
+    batteryPercent !== null && i18n.t("mail.message.battery", { percent: batteryPercent }),
+  ]
+  return lines.filter(Boolean).join("\n")
+}
+
+function describePhoto({ event, alert, attachmentPath }: AlertContent): string {
+  if (attachmentPath) return i18n.t("mail.message.photoAttached")
+  if (alert.photoPath) return i18n.t("mail.message.photoRemoved")
+  const reason = i18n.t(`intruder.photoFailure.${event.photoFailure ?? "unfinished"}`)
+  return i18n.t("mail.message.noPhoto", { reason })
 }

@@ -40,7 +40,7 @@ export const EventList = observer(function EventList({ onOpenEvent }: EventListP
           <EventRow
             event={event}
             title={formatTime(event.occurredAt, h24)}
-            badge={event.alerts.length > 0 && <EmailStatusBadge alerts={event.alerts} />}
+            badge={<EmailStatusBadge alerts={event.alerts} isLabelled />}
             onPress={() => onOpenEvent(event.id)}
           />
         </View>

@@ -1,58 +1,29 @@
-import { observer } from "mobx-react-lite"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import { Screen } from "@/components/base"
-import { EventRow } from "@/components/intruder/EventRow"
-import { PermissionBanner } from "@/components/permissions/PermissionBanner"
-import { LinkRow, Section } from "@/components/settings"
-import { useRootStore } from "@/models/useRootStore"
-import { useStackNavigation } from "@/navigators/useStackNavigation"
-import { formatDayAndTime } from "@/utils/formatDate"
-import { useCurrentTime } from "@/utils/useCurrentTime"
+import { Section } from "@/components/settings"
 
+import { CameraStatusRow } from "./CameraStatusRow"
 import { CaptureSection } from "./CaptureSection"
+import { LatestSection } from "./LatestSection"
 import { MailSection } from "./MailSection"
+import { MailStatusRow } from "./MailStatusRow"
+import { useTestMessage } from "./useTestMessage"
 
-export const IntruderTabScreen = observer(function IntruderTabScreen() {
+export function IntruderTabScreen(): ReactNode {
   const { t } = useTranslation()
-  const { appearanceSettings } = useRootStore().appearance
-  const { intruderLogStore, intruderSettings } = useRootStore().intruder
-  const { permissionStore } = useRootStore().lock
-  const navigation = useStackNavigation()
-  const now = useCurrentTime("minute")
-  const { events, isLoaded } = intruderLogStore
-  const latestEvent = events.at(0)
+  const testMessage = useTestMessage()
 
   return (
     <Screen tabTitle={t("home.tabs.IntruderTab")}>
-      {intruderSettings.value.enabled && !permissionStore.isGranted("camera") && (
-        <PermissionBanner
-          permission="camera"
-          onTurnOn={() => navigation.navigate("Permission", { permission: "camera" })}
-        />
-      )}
       <Section>
-        {latestEvent && (
-          <EventRow
-            event={latestEvent}
-            title={formatDayAndTime(
-              latestEvent.occurredAt,
-              now,
-              appearanceSettings.value.clock.h24
-            )}
-            onPress={() => navigation.navigate("IntruderEvent", { eventId: latestEvent.id })}
-          />
-        )}
-        <LinkRow
-          icon="listBullets"
-          label={t("intruderLog.title")}
-          value={isLoaded ? t("intruder.recordCount", { count: events.length }) : undefined}
-          isBusy={!isLoaded}
-          onPress={() => navigation.navigate("IntruderLog")}
-        />
+        <CameraStatusRow />
+        <MailStatusRow {...testMessage} />
       </Section>
+      <LatestSection />
       <CaptureSection />
-      <MailSection />
+      <MailSection {...testMessage} />
     </Screen>
   )
-})
+}

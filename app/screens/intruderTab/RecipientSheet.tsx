@@ -1,24 +1,17 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import { findAddressError, normalizeAddress } from "@core/mail/address"
+import { findAddressError } from "@core/mail/address"
 import { TextFieldSheet, VERBATIM_INPUT } from "@/components/base"
 import { useRootStore } from "@/models/useRootStore"
 
-type RecipientSheetProps = { onSaved?: () => void; onClose: () => void }
-
-export function RecipientSheet({ onSaved, onClose }: RecipientSheetProps): ReactNode {
+export function RecipientSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation()
-  const { intruderSettings } = useRootStore().intruder
+  const { intruderSettings, mailAccountStore } = useRootStore().intruder
 
   function findError(address: string): string | null {
     const error = findAddressError(address)
-    return error && t(`mail.addressError.${error}`)
-  }
-
-  function saveAddress(address: string): void {
-    intruderSettings.updateValue({ email: normalizeAddress(address) })
-    onSaved?.()
+    return error === null || error === "empty" ? null : t(`mail.addressError.${error}`)
   }
 
   return (
@@ -28,11 +21,13 @@ export function RecipientSheet({ onSaved, onClose }: RecipientSheetProps): React
       field={{
         ...VERBATIM_INPUT,
         label: t("mail.address"),
+        placeholder: mailAccountStore.account?.address,
+        hint: t("mail.recipientHint"),
         inputMode: "email",
         autoComplete: "email",
       }}
       findError={findError}
-      onSave={saveAddress}
+      onSave={mailAccountStore.changeRecipient}
       onClose={onClose}
     />
   )

@@ -1,66 +1,182 @@
+import { Linking } from "react-native"
 import { screen } from "@testing-library/react-native"
 
 import { readAccount } from "@/services/mailer/storedAccount"
-import { changeDevice, fillField, openTab, pressButtons, pressControl } from "@test/support/input"
+import {
+  changeDevice,
+  doubleTap,
+  fillField,
+  openTab,
+  pressButtons,
+  pressControl,
+} from "@test/support/input"
+import { captureLoggedErrors } from "@test/support/loggedErrors"
+import type { OwnerOptions } from "@test/support/ownerState"
 import { renderHome } from "@test/support/renderApp"
+import type { TestApp } from "@test/support/stores"
 
-async function enterCredentials(address: string, password = "secret") {
-  const app = await renderHome({ secrets: {} })
-  await openTab("Intruder", "Sending account")
-  fillField("E-mail address", address)
-  fillField("Password", password)
+const ADDRESS_LABEL = "Alerts are sent from"
+const GMAIL_PASSWORD_LABEL = "16-letter app password"
+
+async function enterAddress(address: string, options?: OwnerOptions) {
+  const app = await renderHome({ secrets: {}, ...options })
+  await openTab("Intruder", "Set up e-mail")
+  fillField(ADDRESS_LABEL, address)
   return app
 }
 
-it("saves a Gmail account as people paste it", async () => {
-  const app = await enterCredentials("Jo@GMail.com ", "abcd efgh ijkl mnop")
+async function enterGmailAccount(options?: OwnerOptions) {
+  const app = await enterAddress(" Anna@GMAIL.com ", options)
+  fillField(GMAIL_PASSWORD_LABEL, "abcd efgh ijkl mnop\n")
+  return app
+}
 
-  await pressButtons("Save")
+function readSavedAccount({ services }: TestApp) {
+  return readAccount(services.secretStore, services.clock)
+}
 
-  expect(await readAccount(app.services.secretStore, app.services.clock)).toMatchObject({
-    host: "smtp.gmail.com",
-    username: "Jo@gmail.com",
-    password: "abcdefghijklmnop",
+describe("Save and send test", () => {
+  it("saves a Gmail account as people paste it", async () => {
+    const app = await enterGmailAccount()
+
+    await pressButtons("Save and send test")
+
+    expect(await readSavedAccount(app)).toMatchObject({
+      host: "smtp.gmail.com",
+      username: "Anna@gmail.com",
+      password: "abcdefghijklmnop",
+    })
   })
+
+  it("sends one test to the typed address for a double tap", async () => {
+    const app = await enterGmailAccount()
+
+    await doubleTap("button", "Save and send test")
+
+    expect(app.device.outbox).toMatchObject([{ to: "Anna@gmail.com" }])
+  })
+
+  it("returns to a tab that shows e-mail as working", async () => {
+    await enterGmailAccount()
+
+    await pressButtons("Save and send test")
+
+    expect(screen.getByText("Working")).toBeOnTheScreen()
+  })
+
+  it("stays on the form with the reason when an ordinary password is refused", async () => {
+    await enterGmailAccount({
+      behaviors: { mailer: "fail" },
+      mailFailureKind: "appPasswordRequired",
+    })
+
+    await pressButtons("Save and send test")
+
+    expect(screen.getByText("Saved, but the test wasn’t sent")).toBeOnTheScreen()
+    expect(screen.getByText(/needs an app password. Gmail doesn’t accept/)).toBeOnTheScreen()
+  })
+
+  it("lets the owner leave during the test", async () => {
+    const app = await enterGmailAccount({ behaviors: { mailer: "hang" } })
+
+    await pressButtons("Save and send test", "Back")
+    await changeDevice(app, { behaviors: { mailer: "fail" } })
+
+    expect(screen.getByText("Not working")).toBeOnTheScreen()
+  })
+
+  it("keeps the typed values when saving fails", async () => {
+    captureLoggedErrors()
+    const app = await enterGmailAccount()
+    await changeDevice(app, { behaviors: { storage: "fail" } })
+
+    await pressButtons("Save and send test")
+
+    expect(screen.getByText("The account couldn’t be saved. Try again.")).toBeOnTheScreen()
+    expect(screen.getByLabelText(GMAIL_PASSWORD_LABEL)).toHaveDisplayValue(/^abcd/)
+  })
+
+  it("refuses an address that was pasted with a name", async () => {
+    const app = await enterGmailAccount()
+    fillField(ADDRESS_LABEL, "Anna Smith anna@gmail.com")
+
+    await pressButtons("Save and send test")
+
+    expect(screen.getByText(/^An address can’t contain a space/)).toBeOnTheScreen()
+    expect(await readSavedAccount(app)).toBeNull()
+  })
+})
+
+it.each([
+  ["anna@gmail.com", "myaccount.google.com"],
+  ["anna@yahoo.com", "login.yahoo.com"],
+  ["anna@icloud.com", "account.apple.com"],
+  ["anna@fastmail.com", "app.fastmail.com"],
+  ["anna@zohomail.eu", "accounts.zoho.eu"],
+  ["anna@gmx.com", "support.gmx.com"],
+])("guides %s to %s", async (address, expectedHost) => {
+  const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(undefined)
+  await enterAddress(address)
+
+  await pressButtons(/^Open /)
+
+  expect(openUrl).toHaveBeenCalledWith(expect.stringContaining(`https://${expectedHost}/`))
 })
 
 it("saves a custom server with the default port of its security", async () => {
-  const app = await enterCredentials("jo@example.com")
+  const app = await enterAddress("anna@example.com")
   fillField("SMTP server", "mail.example.com")
+  fillField("Password", "secret")
 
   await pressControl("radio", "STARTTLS")
-  await pressButtons("Save")
+  await pressButtons("Save and send test")
 
-  expect(await readAccount(app.services.secretStore, app.services.clock)).toMatchObject({
-    host: "mail.example.com",
-    port: 587,
-  })
+  expect(await readSavedAccount(app)).toMatchObject({ host: "mail.example.com", port: 587 })
 })
 
-it("keeps a provider that the owner chose when the address changes", async () => {
-  await enterCredentials("jo@example.com")
-  await pressButtons("Provider")
-  await pressControl("radio", "Fastmail")
+it("saves the Zoho server that the owner selects for a custom domain", async () => {
+  const app = await enterAddress("anna@example.com")
+  await pressButtons(/^Provider/)
+  await pressControl("radio", "Zoho")
+  await pressButtons(/^Region and plan/)
+  await pressControl("radio", /^Europe, paid/)
+  fillField("Password", "secret")
 
-  fillField("E-mail address", "joanna@example.com")
+  await pressButtons("Save and send test")
 
-  expect(screen.getByText(/^Fastmail needs an app password/)).toBeOnTheScreen()
+  expect(await readSavedAccount(app)).toMatchObject({ host: "smtppro.zoho.eu" })
+})
+
+it("replaces a selected provider when the address changes to another one's", async () => {
+  await enterAddress("anna@example.com")
+  await pressButtons(/^Provider/)
+  await pressControl("radio", "Gmail")
+
+  fillField(ADDRESS_LABEL, "anna@yahoo.com")
+
+  expect(screen.getByRole("heading", { name: "Send with Yahoo" })).toBeOnTheScreen()
+})
+
+it("offers a custom server for a recognised address", async () => {
+  await enterAddress("anna@gmail.com")
+
+  await pressButtons("Use another server")
+
+  expect(screen.getByLabelText("SMTP server")).toBeOnTheScreen()
 })
 
 it("says at once that Outlook cannot send", async () => {
-  await enterCredentials("jo@outlook.com")
+  await enterAddress("anna@outlook.com")
 
   expect(screen.getByText(/^Outlook and Hotmail can receive alerts/)).toBeOnTheScreen()
 })
 
-it("keeps the typed values when saving fails", async () => {
-  const app = await enterCredentials("jo@gmail.com")
-  await changeDevice(app, { behaviors: { storage: "fail" } })
+it("tests an unchanged account without asking for its password", async () => {
+  const app = await renderHome()
 
-  await pressButtons("Save")
+  await openTab("Intruder", "Sending account", "Send test")
 
-  expect(screen.getByText("The account couldn’t be saved. Try again.")).toBeOnTheScreen()
-  expect(screen.getByLabelText("Password")).toHaveDisplayValue("secret")
+  expect(app.device.outbox).toHaveLength(1)
 })
 
 it("erases the password when the account is deleted", async () => {

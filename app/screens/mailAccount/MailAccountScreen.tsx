@@ -1,61 +1,79 @@
+import { useState } from "react"
+import { Keyboard, StyleSheet, View } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import { findAddressError } from "@core/mail/address"
-import {
-  Banner,
-  Button,
-  DeleteButton,
-  Header,
-  Screen,
-  showToast,
-  Text,
-  TextField,
-  VERBATIM_INPUT,
-} from "@/components/base"
+import { changeProvider } from "@core/mail/accountForm"
+import { Banner, Button, DeleteButton, Header, Screen, showToast } from "@/components/base"
+import { Section } from "@/components/settings"
 import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
 import { useDiscardGuard } from "@/navigators/useDiscardGuard"
+import { spacing } from "@/theme"
+import { describeMailFailure } from "@/utils/describeMailFailure"
+import { logError } from "@/utils/logger"
 import { useAsyncAction } from "@/utils/useAsyncAction"
 
-import { PasswordField } from "./PasswordField"
-import { ProviderSelector } from "./ProviderSelector"
-import { ServerFields } from "./ServerFields"
+import { AddressStep } from "./AddressStep"
+import { PasswordStep } from "./PasswordStep"
+import { ProviderStep } from "./ProviderStep"
 import { useAccountForm } from "./useAccountForm"
+import { useFormScroll } from "./useFormScroll"
 
 export const MailAccountScreen = observer(function MailAccountScreen({
   navigation,
 }: ScreenProps<"MailAccount">) {
   const { t } = useTranslation()
   const { mailAccountStore } = useRootStore().intruder
-  const form = useAccountForm(mailAccountStore.account)
-  const { values, errors, updateValues } = form
+  const { account, recipient } = mailAccountStore
+  const { scrollRef, contentRef, scrollToTop, revealInput } = useFormScroll()
+  const form = useAccountForm(account, recipient, revealInput)
   const { discardSheet, allowExit } = useDiscardGuard(form.hasChanges)
-  // Until the address is complete, "other" only means that the provider is not yet known.
-  const isCustomServer =
-    values.provider === "other" &&
-    (values.host !== "" || (!findAddressError(values.address) && !errors.address))
+  const [testFailureMessage, setTestFailureMessage] = useState<string | null>(null)
+  const isSaved = account !== null && !form.hasChanges
+  const { provider } = form.values
 
   function exitScreen(): void {
     allowExit()
-    navigation.goBack()
+    // The owner can leave while the test is being sent.
+    if (navigation.isFocused()) navigation.goBack()
   }
 
-  const [saveAccount, isSaving] = useAsyncAction(async () => {
-    const account = form.submitForm()
-    if (!account) return
+  /** Resolves with whether the account was stored. */
+  async function saveAccount(): Promise<boolean> {
+    const submittedAccount = form.submitForm()
+    if (!submittedAccount) return false
     try {
-      await mailAccountStore.saveAccount(account)
-      showToast("success", t("mailAccount.saved"))
-      exitScreen()
-    } catch {
+      await mailAccountStore.saveAccount(submittedAccount)
+      form.markSaved()
+      return true
+    } catch (error) {
+      logError("Saving the sending account", error)
       showToast("error", t("mailAccount.saveFailed"))
+      return false
+    }
+  }
+
+  const [saveAndSendTest, isBusy] = useAsyncAction(async () => {
+    if (!isSaved && !(await saveAccount())) return
+    Keyboard.dismiss()
+    setTestFailureMessage(null)
+    const problem = await mailAccountStore.sendTestMessage()
+    if (problem) {
+      setTestFailureMessage(describeMailFailure(problem, provider))
+      scrollToTop()
+    } else {
+      showToast("success", t("mail.testSent"))
+      exitScreen()
     }
   })
 
+  const presetTitle = t("mailAccount.presetTitle", {
+    provider: t(`mailAccount.provider.${provider}`),
+  })
   const header = (
-    <Header title={t("mailAccount.title")}>
-      {mailAccountStore.account && (
+    <Header title={provider === "other" ? t("mailAccount.title") : presetTitle}>
+      {account && (
         <DeleteButton
           label={t("mailAccount.delete")}
           confirmTitle={t("mailAccount.deleteTitle")}
@@ -67,44 +85,43 @@ export const MailAccountScreen = observer(function MailAccountScreen({
     </Header>
   )
 
+  const submitLabel = t(isSaved ? "mail.sendTest" : "mailAccount.saveAndTest")
+  const footer = (
+    <Button
+      label={isBusy ? t("mail.status.sending") : submitLabel}
+      isBusy={isBusy}
+      onPress={saveAndSendTest}
+    />
+  )
+
   return (
-    <Screen
-      header={header}
-      footer={
-        <>
-          {form.hasValidationErrors && (
-            <Text variant="secondary" weight="medium" color="error" isCentered>
-              {t("mailAccount.invalid")}
-            </Text>
-          )}
-          <Button label={t("common.save")} isBusy={isSaving} onPress={saveAccount} />
-        </>
-      }
-    >
-      <Text variant="secondary" color="textSecondary">
-        {t("mailAccount.introduction")}
-      </Text>
-      <TextField
-        {...VERBATIM_INPUT}
-        label={t("mail.address")}
-        inputMode="email"
-        autoComplete="email"
-        value={values.address}
-        error={errors.address && t(`mail.addressError.${errors.address}`)}
-        onChangeText={form.updateAddress}
-      />
-      {(isCustomServer || values.provider !== "other") && (
-        <>
-          <ProviderSelector
-            provider={values.provider}
-            onSelect={(provider) => updateValues({ provider })}
+    <Screen header={header} footer={footer} scrollRef={scrollRef}>
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        {testFailureMessage !== null && (
+          <Banner
+            tone="error"
+            title={t("mailAccount.savedWithoutTest")}
+            message={testFailureMessage}
           />
-          <Banner tone="primary" message={t(`mailAccount.help.${values.provider}`)} />
-        </>
-      )}
-      <PasswordField form={form} hasSavedPassword={mailAccountStore.account !== null} />
-      {isCustomServer && <ServerFields form={form} />}
+        )}
+        <Section note={t("mailAccount.passwordNote")}>
+          <AddressStep form={form} />
+          <ProviderStep form={form} />
+          <PasswordStep form={form} isSaved={isSaved} onSubmit={saveAndSendTest} />
+        </Section>
+        {form.isPresetDetected && (
+          <Button
+            variant="plain"
+            label={t("mailAccount.useCustomServer")}
+            onPress={() => form.updateValues((current) => changeProvider(current, "other"))}
+          />
+        )}
+      </View>
       {discardSheet}
     </Screen>
   )
+})
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
 })

@@ -1,7 +1,8 @@
-import { useState } from "react"
+import { useRef, useState } from "react"
 import { compareShallow } from "mobx"
 
-import { DEFAULT_PORTS, detectProvider } from "@core/mail/providers"
+import { createAccountForm, createEmptyForm } from "@core/mail/accountForm"
+import { detectProvider, type MailProvider } from "@core/mail/providers"
 import {
   findAccountErrors,
   normalizeAccount,
@@ -9,70 +10,72 @@ import {
   type SmtpAccountErrors,
   type SmtpAccountForm,
 } from "@core/mail/smtpAccount"
+import { type TextFieldProps, VERBATIM_INPUT } from "@/components/base"
+import type { TextInputHandle } from "@/components/base/TextInput"
+
+/** In their order on screen. */
+const INPUT_NAMES = ["address", "host", "port", "username", "password"] as const
+type InputName = (typeof INPUT_NAMES)[number]
 
 export type AccountForm = {
   values: SmtpAccountForm
-  /** Empty until the first submit, apart from an address that can never send. */
+  /** Empty until a submit has failed, apart from an address that can never send. */
   errors: SmtpAccountErrors
+  /** Whose instructions to show. It is "unknown" until the address is usable. */
+  guide: MailProvider | "unknown"
+  /** Whether the provider is a preset that follows from the address. */
+  isPresetDetected: boolean
   hasChanges: boolean
-  /** Whether the form was submitted and still has errors. */
-  hasValidationErrors: boolean
-  updateValues: (changes: Partial<SmtpAccountForm>) => void
-  /** Also follows the address with its provider, unless the owner chose another one. */
-  updateAddress: (address: string) => void
-  /** Returns the account, or null when there are errors to show. */
+  updateValues: (update: (current: SmtpAccountForm) => SmtpAccountForm) => void
+  getInputProps: (name: InputName) => Omit<TextFieldProps, "label">
+  /** Returns the account, or shows the errors, reveals the first and returns null. */
   submitForm: () => SmtpAccount | null
+  markSaved: () => void
 }
 
-const EMPTY_VALUES: SmtpAccountForm = {
-  provider: "other",
-  address: "",
-  password: "",
-  username: "",
-  host: "",
-  port: String(DEFAULT_PORTS.tls),
-  security: "tls",
-}
-
-export function useAccountForm(savedAccount: SmtpAccount | null): AccountForm {
-  const [initialValues] = useState(() => createValues(savedAccount))
-  const [values, setValues] = useState(initialValues)
-  const [hasSubmitted, setHasSubmitted] = useState(false)
+export function useAccountForm(
+  savedAccount: SmtpAccount | null,
+  defaultAddress: string,
+  revealInput: (input: TextInputHandle) => void
+): AccountForm {
+  const [savedValues, setSavedValues] = useState(() =>
+    savedAccount ? createAccountForm(savedAccount) : createEmptyForm(defaultAddress)
+  )
+  const [values, setValues] = useState(savedValues)
+  const [areErrorsShown, setAreErrorsShown] = useState(false)
+  const inputs = useRef(new Map<InputName, TextInputHandle | null>())
   const account = normalizeAccount(values)
   const errors = findAccountErrors(account)
-  const isValid = Object.keys(errors).length === 0
   const immediateErrors = errors.address === "oauthOnly" ? { address: errors.address } : {}
+  const isPreset = values.provider !== "other"
 
-  function updateValues(changes: Partial<SmtpAccountForm>): void {
-    setValues((current) => ({ ...current, ...changes }))
-  }
-
-  function updateAddress(address: string): void {
-    const isProviderDetected = values.provider === detectProvider(values.address)
-    updateValues({
-      address,
-      provider: isProviderDetected ? detectProvider(address) : values.provider,
-    })
+  function getInputProps(name: InputName): Omit<TextFieldProps, "label"> {
+    return {
+      ...VERBATIM_INPUT,
+      ref: (input) => void inputs.current.set(name, input),
+      value: values[name],
+      onChangeText: (text) => setValues((current) => ({ ...current, [name]: text })),
+    }
   }
 
   function submitForm(): SmtpAccount | null {
-    setHasSubmitted(true)
-    return isValid ? account : null
+    const invalidName = INPUT_NAMES.find((name) => errors[name])
+    setAreErrorsShown(invalidName !== undefined)
+    if (invalidName === undefined) return account
+    const invalidInput = inputs.current.get(invalidName)
+    if (invalidInput) revealInput(invalidInput)
+    return null
   }
 
   return {
     values,
-    errors: hasSubmitted ? errors : immediateErrors,
-    hasChanges: !compareShallow(values, initialValues),
-    hasValidationErrors: hasSubmitted && !isValid,
-    updateValues,
-    updateAddress,
+    errors: areErrorsShown ? errors : immediateErrors,
+    guide: isPreset || !errors.address ? values.provider : "unknown",
+    isPresetDetected: isPreset && values.provider === detectProvider(values.address),
+    hasChanges: !compareShallow(values, savedValues),
+    updateValues: setValues,
+    getInputProps,
     submitForm,
+    markSaved: () => setSavedValues(values),
   }
-}
-
-function createValues(account: SmtpAccount | null): SmtpAccountForm {
-  if (!account) return EMPTY_VALUES
-  const username = account.username === account.address ? "" : account.username
-  return { ...account, username, port: String(account.port) }
 }

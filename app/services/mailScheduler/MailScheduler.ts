@@ -1,4 +1,7 @@
 export interface MailScheduler {
-  /** Runs the mail task at or after `dueAtMs` once online, even if the app has been killed. */
-  scheduleQueueRun(dueAtMs: number): Promise<void>
+  /**
+   * Runs the mail task once `delayMs` has passed, even if the process has ended. Each call replaces
+   * the previous schedule. Without verified internet access, the delay is at least 5 minutes.
+   */
+  scheduleQueueRun(delayMs: number): Promise<void>
 }

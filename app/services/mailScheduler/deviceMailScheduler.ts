@@ -3,5 +3,5 @@ import NativeMail from "@specs/NativeMail"
 import type { MailScheduler } from "./MailScheduler"
 
 export const deviceMailScheduler: MailScheduler = {
-  scheduleQueueRun: (dueAtMs) => NativeMail.scheduleQueueRun(dueAtMs),
+  scheduleQueueRun: (delayMs) => NativeMail.scheduleQueueRun(delayMs),
 }

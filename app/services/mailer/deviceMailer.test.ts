@@ -3,6 +3,7 @@ import { TurboModuleRegistry } from "react-native"
 import { MailError } from "@core/mail/mailFailure"
 import { encodeValue } from "@core/storage/storedFormat"
 import { SAMPLE_ACCOUNT } from "@dev/samples/sampleOwner"
+import { captureLoggedErrors } from "@test/support/loggedErrors"
 
 const nativeMail = { send: jest.fn() }
 
@@ -32,6 +33,8 @@ it("passes the saved account to the native module", async () => {
 it.each([null, "{"])(
   "rejects with noAccount when the stored account is %j",
   async (storedAccount) => {
+    captureLoggedErrors()
+
     await expect(sendMessage(storedAccount)).rejects.toEqual(new MailError("noAccount"))
   }
 )
@@ -40,7 +43,16 @@ it.each([
   ["hostNameMismatch", "hostNameMismatch"],
   ["EUNSPECIFIED", "unknown"],
 ] as const)("maps the native code %s to %s", async (code, expectedKind) => {
+  captureLoggedErrors()
   nativeMail.send.mockRejectedValue({ code })
 
   await expect(sendMessage()).rejects.toEqual(new MailError(expectedKind))
+})
+
+it("logs an unreadable account without its password", async () => {
+  const loggedErrors = captureLoggedErrors()
+
+  await expect(sendMessage('{"password":hunter2}')).rejects.toThrow(MailError)
+
+  expect(loggedErrors).toEqual([expect.not.stringContaining("hunter2")])
 })

@@ -1,21 +1,8 @@
-import { z } from "zod"
-
-import { MAIL_PROVIDERS, SMTP_SECURITIES } from "@core/mail/providers"
-import type { SmtpAccount } from "@core/mail/smtpAccount"
+import { type SmtpAccount, SmtpAccountSchema } from "@core/mail/smtpAccount"
 import { decodeValue, encodeValue } from "@core/storage/storedFormat"
 
 import type { Clock } from "../clock/Clock"
 import type { SecretStore } from "../secretStore/SecretStore"
-
-const SmtpAccountSchema = z.object({
-  provider: z.enum(MAIL_PROVIDERS),
-  address: z.string(),
-  username: z.string(),
-  password: z.string(),
-  host: z.string(),
-  port: z.int(),
-  security: z.enum(SMTP_SECURITIES),
-})
 
 /** The account is one secret, so an interrupted save cannot pair a password with another host. */
 export function writeAccount(secretStore: SecretStore, account: SmtpAccount): Promise<void> {

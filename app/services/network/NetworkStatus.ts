@@ -1,5 +1,8 @@
 export interface NetworkStatus {
+  /** Whether the phone is connected to any network, so that a request is worth trying. */
   isOnline(): Promise<boolean>
-  /** Calls `listener` when the phone comes online. Returns a function that removes it. */
+  /** Whether Android reports internet access. It reports none on some VPNs that do have it. */
+  isInternetVerified(): Promise<boolean>
+  /** Calls `listener` when either of the above becomes true. Returns a function that removes it. */
   addReconnectListener(listener: () => void): () => void
 }

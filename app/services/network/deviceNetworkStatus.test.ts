@@ -16,8 +16,23 @@ it("reports only the changes from offline to online", () => {
   expect(listener).toHaveBeenCalledTimes(2)
 })
 
-it("treats a network without internet access as offline", async () => {
+it("reports a connected network again when its internet access is verified", () => {
+  const listener = jest.fn()
+  deviceNetworkStatus.addReconnectListener(listener)
+  const [emitState] = jest.mocked(NetInfo.addEventListener).mock.lastCall
+
+  for (const isInternetReachable of [false, true, true]) {
+    emitState({ isConnected: true, isInternetReachable })
+  }
+
+  expect(listener).toHaveBeenCalledTimes(2)
+})
+
+it.each([
+  ["isOnline", true],
+  ["isInternetVerified", false],
+] as const)("on a VPN without reported internet access, %s is %s", async (methodName, expected) => {
   jest.mocked(NetInfo.refresh).mockResolvedValue({ isConnected: true, isInternetReachable: false })
 
-  expect(await deviceNetworkStatus.isOnline()).toBe(false)
+  expect(await deviceNetworkStatus[methodName]()).toBe(expected)
 })

@@ -1,0 +1,109 @@
+import { type ReactNode, useState } from "react"
+import { observer } from "mobx-react-lite"
+import { useTranslation } from "react-i18next"
+
+import { getMailFix, type MailFix } from "@core/mail/mailFailure"
+import { Button } from "@/components/base"
+import { useRootStore } from "@/models/useRootStore"
+import { useStackNavigation } from "@/navigators/useStackNavigation"
+import { describeMailFailure } from "@/utils/describeMailFailure"
+
+import { RecipientSheet } from "./RecipientSheet"
+import { type Status, StatusRow } from "./StatusRow"
+import type { TestMessage } from "./useTestMessage"
+
+export const MailStatusRow = observer(function MailStatusRow({ sendTest, isSending }: TestMessage) {
+  const { t } = useTranslation()
+  const { intruderSettings, mailAccountStore, mailQueueStore } = useRootStore().intruder
+  const navigation = useStackNavigation()
+  const [isRecipientOpen, setIsRecipientOpen] = useState(false)
+  const { emailEnabled, lastSendResult } = intruderSettings.value
+  const { account, accountStatus } = mailAccountStore
+  const { unsentItems, isOffline, sendingAlertId } = mailQueueStore
+  const unsentCount = unsentItems.length
+  const unsentMessage = t("intruderStatus.email.unsentCount", { count: unsentCount })
+
+  const fixHandlers: Record<MailFix, () => void> = {
+    editAccount: () => navigation.navigate("MailAccount"),
+    editRecipient: () => setIsRecipientOpen(true),
+    sendTest,
+  }
+
+  function renderFix(fix: MailFix, label: string = t(`mail.fix.${fix}`)): ReactNode {
+    const isBusy = fix === "sendTest" && isSending
+    return <Button label={label} isBusy={isBusy} onPress={fixHandlers[fix]} />
+  }
+
+  function appendUnsentCount(sentence: string): string {
+    if (unsentCount === 0) return sentence
+    return `${sentence} ${unsentMessage}`
+  }
+
+  function getOffStatus(): Status {
+    const badge = { label: t("intruderStatus.off") }
+    if (account) return { badge }
+    const label = t("intruderStatus.email.setUp")
+    return {
+      badge,
+      message: t("intruderStatus.email.setUpMessage"),
+      action: <Button variant="outlined" label={label} onPress={fixHandlers.editAccount} />,
+    }
+  }
+
+  function getFailureStatus(reason: string, fix: MailFix): Status {
+    return {
+      badge: { tone: "error", label: t("intruderStatus.notWorking") },
+      message: appendUnsentCount(reason),
+      action: renderFix(fix),
+    }
+  }
+
+  function getWorkingStatus(): Status {
+    const badge = {
+      tone: "primary",
+      icon: "check",
+      label: t("intruderStatus.email.working"),
+    } as const
+    if (unsentCount === 0) return { badge }
+    if (isOffline) return { badge, message: appendUnsentCount(t("mail.failure.offline")) }
+    const isBusy = sendingAlertId !== null
+    return {
+      badge,
+      message: unsentMessage,
+      action: (
+        <Button
+          variant="outlined"
+          label={t(isBusy ? "mail.status.sending" : "mail.sendNow")}
+          isBusy={isBusy}
+          onPress={mailQueueStore.sendUnsentAlerts}
+        />
+      ),
+    }
+  }
+
+  function getStatus(): Status {
+    if (accountStatus === "loading") return {}
+    if (!emailEnabled) return getOffStatus()
+    if (accountStatus === "unreadable") {
+      return getFailureStatus(t("intruderStatus.email.accountUnreadable"), "editAccount")
+    }
+    if (!account) return getFailureStatus(t("mail.failure.noAccount"), "editAccount")
+    if (lastSendResult === "sent") return getWorkingStatus()
+    if (lastSendResult !== null) {
+      const reason = describeMailFailure(lastSendResult, account.provider)
+      return getFailureStatus(reason, getMailFix(lastSendResult))
+    }
+    return {
+      badge: { tone: "warning", label: t("intruderStatus.email.notTested") },
+      message: appendUnsentCount(t("intruderStatus.email.notTestedMessage")),
+      action: renderFix("sendTest", t("intruderStatus.email.test")),
+    }
+  }
+
+  return (
+    <>
+      <StatusRow icon="envelopeSimple" label={t("intruderStatus.email.label")} {...getStatus()} />
+      {isRecipientOpen && <RecipientSheet onClose={() => setIsRecipientOpen(false)} />}
+    </>
+  )
+})

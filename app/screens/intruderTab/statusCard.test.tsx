@@ -1,0 +1,91 @@
+import { screen } from "@testing-library/react-native"
+
+import { ALL_GRANTS } from "@dev/samples/sampleOwner"
+import { changeDevice, openTab, pressButtons } from "@test/support/input"
+import { captureLoggedErrors } from "@test/support/loggedErrors"
+import { createAlertEvents, FAILED_ALERT } from "@test/support/mail"
+import { EMAIL_SETTINGS, type OwnerOptions } from "@test/support/ownerState"
+import { renderHome } from "@test/support/renderApp"
+
+async function openIntruderTab({ intruderSettings, ...options }: OwnerOptions = {}) {
+  const app = await renderHome({
+    ...options,
+    intruderSettings: { ...EMAIL_SETTINGS, ...intruderSettings },
+  })
+  await openTab("Intruder")
+  return app
+}
+
+describe("e-mail", () => {
+  it.each([
+    [{ emailEnabled: false }, "Off"],
+    [{ lastSendResult: null }, "Not tested"],
+    [{ lastSendResult: "sent" }, "Working"],
+    [{ lastSendResult: "timeout" }, "Not working"],
+  ] as const)("with %j is shown as %s", async (intruderSettings, expectedText) => {
+    await openIntruderTab({ intruderSettings })
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen()
+  })
+
+  it.each([
+    ["wrongCredentials", /^The address or password is wrong/, "Fix e-mail"],
+    ["appPasswordRequired", /^This account needs an app password/, "Fix e-mail"],
+    ["browserSignInRequired", /^Sign in to the account in a browser first/, "Test again"],
+    ["passwordsUnsupported", /^This provider does not accept passwords/, "Fix e-mail"],
+    ["recipientRefused", /^The recipient was refused/, "Change recipient"],
+    ["senderRefused", /^The sending address was refused/, "Fix e-mail"],
+    ["connectionRefused", /^The server refused the connection/, "Fix e-mail"],
+    ["serverBusy", /^The server is busy/, "Test again"],
+  ] as const)("explains %s beside its fix", async (lastSendResult, reason, name) => {
+    await openIntruderTab({ intruderSettings: { lastSendResult } })
+
+    expect(screen.getByText(reason)).toBeOnTheScreen()
+    expect(screen.getByRole("button", { name })).toBeOnTheScreen()
+  })
+
+  it("counts the alerts that are waiting", async () => {
+    await openIntruderTab({ behaviors: { mailer: "fail" }, events: createAlertEvents(2) })
+
+    expect(screen.getByText(/2 alerts are waiting/)).toBeOnTheScreen()
+  })
+
+  it("is not working when the account is unreadable", async () => {
+    captureLoggedErrors()
+
+    await openIntruderTab({
+      intruderSettings: { lastSendResult: "sent" },
+      secrets: { smtpAccount: "{" },
+    })
+
+    expect(screen.getByText(/^Your sending account couldn’t be read/)).toBeOnTheScreen()
+  })
+
+  it("sends earlier failed alerts with Send now", async () => {
+    const events = createAlertEvents(2, FAILED_ALERT)
+    const app = await openIntruderTab({ intruderSettings: { lastSendResult: "sent" }, events })
+
+    await pressButtons("Send now")
+
+    expect(app.device.outbox).toHaveLength(2)
+  })
+})
+
+describe("the camera", () => {
+  it("offers its permission when that is missing", async () => {
+    await openIntruderTab({ grants: { ...ALL_GRANTS, camera: false } })
+
+    expect(screen.getByRole("button", { name: "Allow the camera" })).toBeOnTheScreen()
+  })
+
+  it("is ready again once a test follows a failed photo", async () => {
+    captureLoggedErrors()
+    const app = await openIntruderTab({ behaviors: { camera: "fail" } })
+    await pressButtons("Take a test photo", "Close")
+    await changeDevice(app, { behaviors: {} })
+
+    await pressButtons("Test the camera", "Close")
+
+    expect(screen.getByText("Ready")).toBeOnTheScreen()
+  })
+})

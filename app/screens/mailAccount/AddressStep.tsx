@@ -1,0 +1,54 @@
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+
+import { changeAddress, changeProvider, listProviderOptions } from "@core/mail/accountForm"
+import { getDomain } from "@core/mail/address"
+import { findZohoServer, ZOHO_SERVERS } from "@core/mail/zoho"
+import { TextField } from "@/components/base"
+
+import { SelectField } from "./SelectField"
+import { SetupStep } from "./SetupStep"
+import type { AccountForm } from "./useAccountForm"
+
+export function AddressStep({ form }: { form: AccountForm }): ReactNode {
+  const { t } = useTranslation()
+  const { values, errors, guide, isPresetDetected, updateValues } = form
+
+  return (
+    <SetupStep number={1} title={t("mailAccount.addressTitle")}>
+      <TextField
+        {...form.getInputProps("address")}
+        label={t("mailAccount.addressLabel")}
+        inputMode="email"
+        autoComplete="email"
+        error={errors.address && t(`mail.addressError.${errors.address}`)}
+        onChangeText={(address) => updateValues((current) => changeAddress(current, address))}
+      />
+      {guide !== "unknown" && !isPresetDetected && (
+        <SelectField
+          label={t("mailAccount.providerLabel")}
+          value={values.provider}
+          options={listProviderOptions(values.address).map((provider) => ({
+            value: provider,
+            label: t(`mailAccount.provider.${provider}`),
+          }))}
+          onSelect={(provider) => updateValues((current) => changeProvider(current, provider))}
+        />
+      )}
+      {guide === "zoho" && !isPresetDetected && (
+        <SelectField
+          label={t("mailAccount.zohoServerLabel")}
+          value={findZohoServer(getDomain(values.address), values.host).host}
+          options={ZOHO_SERVERS.map(({ host, region, isPaid }) => ({
+            value: host,
+            label: t(isPaid ? "mailAccount.zohoPaid" : "mailAccount.zohoFree", {
+              region: t(`mailAccount.zohoRegion.${region}`),
+            }),
+            description: host,
+          }))}
+          onSelect={(host) => updateValues((current) => ({ ...current, host }))}
+        />
+      )}
+    </SetupStep>
+  )
+}
