@@ -28,7 +28,10 @@ export const Phone = observer(function Phone({
     <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
       <SafeAreaInsetsContext value={insets}>
         <ColorsContext value={device.isDarkMode ? darkColors : lightColors}>
-          <div className="window" inert={isLockVisible || !isScreenOn}>
+          <div
+            className={device.isLocked ? "window" : "window uncovered"}
+            inert={isLockVisible || !isScreenOn}
+          >
             <SettingsApp {...appProps} />
             <StatusBar device={device} height={insets.top} />
           </div>

@@ -20,7 +20,8 @@ input {
   display: flex;
   flex-direction: column;
 }
-.window[inert] {
+/* After authentication the lock's window is translucent, and the app shows through it. */
+.window[inert]:not(.uncovered) {
   visibility: hidden;
 }
 /* react-native-web gives a Modal the z-index 9999. */

@@ -12,8 +12,9 @@ test("a dot is added to the drawing", async ({ panel, phone }) => {
 
   await phone.tapControl("Drawing area", "img")
 
-  // Two strokes, each with its halo.
-  await expect(phone.screen.getByTestId("trail").locator("path")).toHaveCount(4)
+  // A dot is a line from a position to itself.
+  const lastPath = phone.screen.getByTestId("trail").locator("path").last()
+  await expect(lastPath).toHaveAttribute("d", /^M(.+)L\1$/)
 })
 
 test("a stroke that rotation cuts off is not a failure", async ({ page, panel, phone }) => {

@@ -29,6 +29,8 @@ it.each([
   ["😀".repeat(30), "😀".repeat(30)],
   ["x".repeat(31), "Use 30 characters or fewer."],
   ["   ", "Enter a name."],
+  ["❤️".repeat(16), "❤️".repeat(16)],
+  ["\u200B", "Enter a name."],
 ])("after renaming to %j, shows %j", async (name, expectedText) => {
   await openManager()
   await pressButtons("Options for Z", "Rename")
