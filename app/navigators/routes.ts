@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
+import type { GestureKind } from "@core/gesture/enrollment"
 import type { UnlockMode } from "@core/unlock/unlockMode"
 import type { SoundEvent } from "@/config/sounds"
 import type { PhotoDraft } from "@/models/appearance/appearanceSettings"
@@ -23,7 +24,7 @@ export type StackRoutes = {
   Permission: { permission: Permission }
   RecoveryPin: undefined
   GestureManager: undefined
-  GestureRecorder: SetupParams & { gestureId?: string }
+  GestureRecorder: SetupParams & { gestureId?: string; kind?: GestureKind }
   GestureTest: undefined
   TimePin: SetupParams | undefined
   TimePinBuilder: SetupParams & { use24h: boolean }

@@ -66,6 +66,8 @@ function isStroke(value: unknown): boolean {
   return (
     Array.isArray(value) &&
     value.length > 0 &&
-    value.every((point) => Number.isFinite(point?.x) && Number.isFinite(point.y))
+    value.every(
+      (point) => Number.isFinite(point?.x) && Number.isFinite(point.y) && Number.isFinite(point.t)
+    )
   )
 }

@@ -81,6 +81,7 @@ function computeWarpDistance(
       const upperCost = costs[column]
       if (upperCost < cost) cost = upperCost
       if (diagonalCost < cost) cost = diagonalCost
+      diagonalCost = upperCost
       const point = columnPoints[column]
       const dx = point.x - x
       const dy = point.y - y
@@ -89,7 +90,6 @@ function computeWarpDistance(
       const square = dx * dx + dy * dy + velocityDx * velocityDx + velocityDy * velocityDy
       cost += square < MAX_POINT_SQUARE ? Math.sqrt(square) : MAX_POINT_DISTANCE
       costs[column] = cost
-      diagonalCost = upperCost
       if (cost < minRowCost) minRowCost = cost
     }
     if (minRowCost >= maxCost) return Infinity

@@ -1,4 +1,5 @@
 import { countPoints, type Drawing } from "./drawing"
+import { runAllSteps, type Steps } from "./IncrementalValue"
 import { attachMotion, computeSignatureDistance, createSample, type Sample } from "./sample"
 import { createVariants, findShapeMatch, type ShapeVariant } from "./shapeSearch"
 import { computeShapeThreshold, computeSignatureThreshold } from "./thresholds"
@@ -19,6 +20,8 @@ export type Profile = {
   recordedSamples: Sample[]
   /** Recent accepted drawings, oldest first, rotated to the tilt of the recorded samples. */
   learnedSamples: Sample[]
+  /** The most strokes in a recorded sample. */
+  maxStrokeCount: number
   shapeThreshold: number
   /** null when only the shape is checked. */
   signatureThreshold: number | null
@@ -30,20 +33,37 @@ export type Comparison =
   | { isAccepted: true; attempt: Sample; shapeDistance: number }
   | { isAccepted: false; failedCheck: FailedCheck }
 
-export function createProfile(
+type ProfileOptions = { isMotionChecked: boolean; learnedSamples?: Drawing[] }
+
+export function createProfile(samples: Drawing[], options: ProfileOptions): Profile {
+  return runAllSteps(buildProfile(samples, options))
+}
+
+/** The steps of createProfile, which takes longer than a frame for a signature. */
+export function* buildProfile(
   samples: Drawing[],
-  { isMotionChecked }: { isMotionChecked: boolean }
-): Profile {
+  { isMotionChecked, learnedSamples = [] }: ProfileOptions
+): Steps<Profile> {
   if (samples.length === 0 || samples.some((sample) => countPoints(sample) === 0)) {
     throw new RangeError("samples must contain at least one drawing, each with at least one point")
   }
-  const recordedSamples = samples.map(createSample)
+  const recordedSamples = yield* buildSamples(samples)
   return {
     recordedSamples,
-    learnedSamples: [],
-    shapeThreshold: computeShapeThreshold(recordedSamples),
-    signatureThreshold: isMotionChecked ? computeSignatureThreshold(recordedSamples) : null,
+    learnedSamples: yield* buildSamples(learnedSamples),
+    maxStrokeCount: Math.max(...samples.map((sample) => sample.length)),
+    shapeThreshold: yield* computeShapeThreshold(recordedSamples),
+    signatureThreshold: isMotionChecked ? yield* computeSignatureThreshold(recordedSamples) : null,
   }
+}
+
+function* buildSamples(drawings: Drawing[]): Steps<Sample[]> {
+  const samples: Sample[] = []
+  for (const drawing of drawings) {
+    samples.push(createSample(drawing))
+    yield
+  }
+  return samples
 }
 
 export function isAttemptAccepted(strokes: Drawing, profile: Profile): boolean {
@@ -78,11 +98,17 @@ function compareWithSamples(
   const shapeMatch = findShapeMatch(variants, samples, thresholdFactor * shapeThreshold)
   if (!shapeMatch) return { isAccepted: false, failedCheck: "shape" }
   const attempt = attachMotion(shapeMatch.variant)
-  if (signatureThreshold !== null) {
-    const maxDistance = thresholdFactor * signatureThreshold
-    const isNear = (sample: Sample): boolean =>
-      computeSignatureDistance(attempt, sample, maxDistance) < maxDistance
-    if (!samples.some(isNear)) return { isAccepted: false, failedCheck: "motion" }
+  if (
+    signatureThreshold !== null &&
+    !hasSignatureMatch(attempt, samples, thresholdFactor * signatureThreshold)
+  ) {
+    return { isAccepted: false, failedCheck: "motion" }
   }
   return { isAccepted: true, attempt, shapeDistance: shapeMatch.distance }
+}
+
+function hasSignatureMatch(attempt: Sample, samples: Sample[], maxDistance: number): boolean {
+  return samples.some(
+    (sample) => computeSignatureDistance(attempt, sample, maxDistance) < maxDistance
+  )
 }

@@ -1,5 +1,6 @@
 import { computeCloudCost } from "./cloudCost"
 import type { Drawing } from "./drawing"
+import type { Steps } from "./IncrementalValue"
 import { createMotion, type Motion } from "./motion"
 import { computeMotionDistance } from "./motionDistance"
 import { createShape, type Shape } from "./shapeSearch"
@@ -29,4 +30,21 @@ export const computeSignatureDistance: ComputeDistance = (attempt, sample, maxDi
     shapeDistance +
     computeMotionDistance(attempt.motion, sample.motion, maxDistance - shapeDistance)
   )
+}
+
+/** Returns, for each sample, its distances to the other samples in ascending order. */
+export function* computePairDistances(
+  samples: Sample[],
+  computeDistance: ComputeDistance
+): Steps<number[][]> {
+  const distancesBySample = samples.map((): number[] => [])
+  for (let laterIndex = 1; laterIndex < samples.length; laterIndex++) {
+    for (let earlierIndex = 0; earlierIndex < laterIndex; earlierIndex++) {
+      const distance = computeDistance(samples[laterIndex], samples[earlierIndex], Infinity)
+      distancesBySample[earlierIndex].push(distance)
+      distancesBySample[laterIndex].push(distance)
+      yield
+    }
+  }
+  return distancesBySample.map((distances) => distances.sort((first, second) => first - second))
 }

@@ -1,7 +1,9 @@
 import { computeComplexity } from "./complexity"
+import type { Steps } from "./IncrementalValue"
 import { clampValue, computeMean } from "./math"
 import {
   type ComputeDistance,
+  computePairDistances,
   computeShapeDistance,
   computeSignatureDistance,
   type Sample,
@@ -19,13 +21,16 @@ const FULL_SIGNATURE_COMPLEXITY = 12
 const MAX_SIMPLE_SYMBOL_INCREASE = 0.09
 
 /** Returns the shape distance below which an attempt matches `samples`. */
-export function computeShapeThreshold(samples: Sample[]): number {
-  return applyRule(SHAPE_RULE, computeSpread(samples, computeShapeDistance))
+export function* computeShapeThreshold(samples: Sample[]): Steps<number> {
+  return applyRule(SHAPE_RULE, yield* computeSpread(samples, computeShapeDistance))
 }
 
 /** Returns the signature distance below which an attempt matches `samples`. */
-export function computeSignatureThreshold(samples: Sample[]): number {
-  const threshold = applyRule(SIGNATURE_RULE, computeSpread(samples, computeSignatureDistance))
+export function* computeSignatureThreshold(samples: Sample[]): Steps<number> {
+  const threshold = applyRule(
+    SIGNATURE_RULE,
+    yield* computeSpread(samples, computeSignatureDistance)
+  )
   const complexity = computeComplexity(samples[0].drawing)
   const simplicity = Math.max(1 - complexity / FULL_SIGNATURE_COMPLEXITY, 0)
   return threshold * (1 + MAX_SIMPLE_SYMBOL_INCREASE * simplicity)
@@ -36,16 +41,7 @@ function applyRule({ scale, exponent, min, max }: ThresholdRule, spread: number)
 }
 
 /** Returns the mean distance from a sample to the nearest other one, or 0 for a single sample. */
-function computeSpread(samples: Sample[], computeDistance: ComputeDistance): number {
-  if (samples.length === 1) return 0
-  const minDistances = samples.map(() => Infinity)
-  for (let later = 1; later < samples.length; later++) {
-    for (let earlier = 0; earlier < later; earlier++) {
-      const maxDistance = Math.max(minDistances[earlier], minDistances[later])
-      const distance = computeDistance(samples[later], samples[earlier], maxDistance)
-      minDistances[earlier] = Math.min(minDistances[earlier], distance)
-      minDistances[later] = Math.min(minDistances[later], distance)
-    }
-  }
-  return computeMean(minDistances, (distance) => distance)
+function* computeSpread(samples: Sample[], computeDistance: ComputeDistance): Steps<number> {
+  const pairDistances = yield* computePairDistances(samples, computeDistance)
+  return computeMean(pairDistances, (sortedDistances) => sortedDistances[0] ?? 0)
 }

@@ -37,6 +37,10 @@ export function createSamples(shape: ShapeName): Drawing[] {
   return [0, 1, 2].map((variant) => createDrawing(shape, variant))
 }
 
+export function createSignatureSamples(shape: ShapeName): Drawing[] {
+  return [0, 1, 2, 4, 5].map((variant) => createDrawing(shape, variant))
+}
+
 function tracePolyline(...corners: Position[]): Position[] {
   const edges = corners.slice(1).flatMap(([endX, endY], edgeIndex) => {
     const [startX, startY] = corners[edgeIndex]

@@ -1,3 +1,4 @@
+import { createRecording } from "@core/gesture/enrollment"
 import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import { createAlert, type MailAlert } from "@core/mail/mailAlert"
 import { PRESET_SERVERS } from "@core/mail/providers"
@@ -95,12 +96,9 @@ export async function loadSampleOwner(rootStore: RootStore, device: Device): Pro
   await recoveryPinStore.savePin(SAMPLE_RECOVERY_PIN)
   await mailAccountStore.saveAccount(SAMPLE_ACCOUNT)
 
-  await gestureStore.addGesture("Signature", {
-    strokeMode: "single",
-    samples: createSamples("loops"),
-  })
-  await gestureStore.addGesture("Z", { strokeMode: "single", samples: createSamples("Z") })
-  await gestureStore.addGesture("Cross", { strokeMode: "multi", samples: createSamples("X") })
+  await gestureStore.addGesture("Loops", createRecording("single", createSamples("loops")))
+  await gestureStore.addGesture("Z", createRecording("single", createSamples("Z")))
+  await gestureStore.addGesture("Cross", createRecording("multi", createSamples("X")))
   timePinSettings.updateValue({ config: { ...INITIAL_TIME_PIN_CONFIG, preset: "revAll" } })
   lockSettings.updateValue({ unlockMode: "both", isOnboardingComplete: true })
   intruderSettings.updateValue({ email: "owner@example.com", lastSendResult: "sent" })

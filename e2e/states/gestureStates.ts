@@ -1,3 +1,4 @@
+import { STROKE_TIMEOUT_MS } from "@core/gesture/gestureAttempt"
 import type { ShapeName } from "@dev/samples/drawings"
 
 import type { Phone } from "../support/Phone"
@@ -11,6 +12,31 @@ async function openRecorder(phone: Phone, ...shapes: ShapeName[]) {
 async function testShape(phone: Phone, shape: ShapeName) {
   await phone.tapButtons("Gestures", "Test a gesture")
   await phone.drawShape(shape)
+}
+
+async function openSignatureRecorder(phone: Phone, ...shapes: ShapeName[]) {
+  await openRecorder(phone)
+  await phone.tapControl("Signature", "radio")
+  await phone.recordSamples(...shapes)
+}
+
+/** The recorder refuses the shape of an existing gesture. */
+async function removeGestures() {
+  const { gestureStore } = preview.rootStore.lock
+  for (const id of gestureStore.ids) await gestureStore.removeGesture(id)
+}
+
+/** Turns "Loops" into a signature that is drawn from right to left. */
+async function createReversedSignature() {
+  const { gestureStore } = preview.rootStore.lock
+  const [{ id, samples }] = gestureStore.gestures
+  const [stroke] = samples[0]
+  const sample = [stroke.map(({ t }, index) => ({ ...stroke[stroke.length - 1 - index], t }))]
+  await gestureStore.updateGesture(id, {
+    strokeMode: "single",
+    isMotionChecked: true,
+    samples: Array(5).fill(sample),
+  })
 }
 
 function setLongName() {
@@ -68,6 +94,7 @@ export const gestureStates: ScreenState[] = [
   { name: "recorder-empty", navigate: (phone) => openRecorder(phone), expectedText: "Draw it" },
   {
     name: "recorder-drawing",
+    prepare: removeGestures,
     async navigate(phone) {
       await openRecorder(phone, "loops", "loops")
       await phone.drawShape("loops")
@@ -76,12 +103,66 @@ export const gestureStates: ScreenState[] = [
   },
   {
     name: "recorder-error",
+    prepare: removeGestures,
     navigate: (phone) => openRecorder(phone, "Z", "O", "Z"),
     expectedText: "Drawings differ, try again.",
   },
   {
+    name: "recorder-weak",
+    async navigate(phone) {
+      await openRecorder(phone)
+      await phone.drawShape("Z")
+    },
+    expectedText: "Weak",
+  },
+  {
+    name: "recorder-conflict",
+    prepare: setLongName,
+    navigate: (phone) => openRecorder(phone, "loops"),
+    expectedText: /^Too close to/,
+  },
+  {
+    name: "recorder-multiple-strokes",
+    async navigate(phone) {
+      await openRecorder(phone)
+      await phone.drawShape("X")
+    },
+    expectedText: "Switch to Several strokes",
+  },
+  {
+    name: "recorder-long-pause",
+    async navigate(phone) {
+      await openRecorder(phone)
+      await phone.tapControl("Several strokes", "radio")
+      await phone.drawShape("O")
+      await phone.page.waitForTimeout(STROKE_TIMEOUT_MS)
+      await phone.drawShape("X")
+    },
+    expectedText: /waits only 0.8 seconds/,
+  },
+  {
+    name: "recorder-change-kind",
+    async navigate(phone) {
+      await phone.tapButtons("Gestures", "Options for Cross", "Re-record")
+      await phone.recordSamples("X")
+      await phone.tapControl("One stroke", "radio")
+    },
+    expectedText: "Switch to One stroke?",
+  },
+  {
+    name: "recorder-signature",
+    navigate: (phone) => openSignatureRecorder(phone),
+    expectedText: "Drawing 1 of 5",
+  },
+  {
+    name: "recorder-signature-differs",
+    prepare: removeGestures,
+    navigate: (phone) => openSignatureRecorder(phone, "Z", "O", "Z", "Z", "Z"),
+    expectedText: "Drawing 2 differs",
+  },
+  {
     name: "recorder-name",
-    navigate: (phone) => openRecorder(phone, "Z", "Z", "Z"),
+    navigate: (phone) => openRecorder(phone, "O", "O", "O"),
     expectedText: "Name your gesture",
   },
   {
@@ -92,7 +173,7 @@ export const gestureStates: ScreenState[] = [
   {
     name: "recorder-discard",
     async navigate(phone) {
-      await openRecorder(phone, "Z")
+      await openRecorder(phone, "O")
       await phone.tapControl("Back")
     },
     expectedText: "Discard changes?",
@@ -112,6 +193,18 @@ export const gestureStates: ScreenState[] = [
     name: "gesture-test-mismatch",
     navigate: (phone) => testShape(phone, "O"),
     expectedText: "No match",
+  },
+  {
+    name: "gesture-test-motion",
+    prepare: createReversedSignature,
+    navigate: (phone) => testShape(phone, "loops"),
+    expectedText: /direction or speed differs/,
+  },
+  {
+    name: "gesture-test-not-in-use",
+    prepare: () => preview.rootStore.lock.lockSettings.updateValue({ unlockMode: "timePin" }),
+    navigate: (phone) => testShape(phone, "Z"),
+    expectedText: /^Matches/,
   },
   {
     name: "recorder-re-record",
@@ -134,8 +227,9 @@ export const gestureStates: ScreenState[] = [
     name: "gestures-limit",
     async prepare() {
       const { gestureStore } = preview.rootStore.lock
-      const { strokeMode, samples } = gestureStore.gestures[1]
-      while (!gestureStore.isFull) await gestureStore.addGesture("Z", { strokeMode, samples })
+      const { strokeMode, isMotionChecked, samples } = gestureStore.gestures[1]
+      while (!gestureStore.isFull)
+        await gestureStore.addGesture("Z", { strokeMode, isMotionChecked, samples })
     },
     navigate: (phone) => openRecorder(phone),
     expectedText: /^You can keep 20/,

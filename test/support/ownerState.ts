@@ -10,7 +10,7 @@ import {
 import { DEFAULT_LOCK_SETTINGS, type LockSettings } from "@/models/lock/lockSettings"
 import { DEFAULT_WIDGET_SETTINGS, type WidgetSettings } from "@/models/widgets/widgetSettings"
 import type { PersistentState } from "@dev/device"
-import { createSamples, type ShapeName } from "@dev/samples/drawings"
+import { createSamples, createSignatureSamples, type ShapeName } from "@dev/samples/drawings"
 import { ALL_GRANTS, SAMPLE_ACCOUNT, SAMPLE_RECOVERY_PIN_RECORD } from "@dev/samples/sampleOwner"
 
 /** Friday 8 January 2027, 21:35. */
@@ -20,6 +20,7 @@ export const EMAIL_SETTINGS = { emailEnabled: true, email: "owner@example.com" }
 
 export type OwnerOptions = Partial<PersistentState> & {
   shapes?: ShapeName[]
+  signatureShapes?: ShapeName[]
   settings?: Partial<LockSettings>
   attempts?: Partial<AttemptCounter>
   timePin?: Partial<TimePinConfig>
@@ -32,6 +33,7 @@ export type OwnerOptions = Partial<PersistentState> & {
 /** Returns the phone of an owner who has finished setting up. By default, "Z" unlocks it. */
 export function createOwnerState({
   shapes = ["Z"],
+  signatureShapes = [],
   settings,
   attempts,
   timePin,
@@ -42,7 +44,9 @@ export function createOwnerState({
   storage,
   ...deviceState
 }: OwnerOptions = {}): Partial<PersistentState> {
-  const gestures = shapes.map(createGesture)
+  const gestures = [...shapes, ...signatureShapes].map((shape, index) =>
+    createGesture(shape, index, index >= shapes.length)
+  )
   const values = [
     ["settings", { ...DEFAULT_LOCK_SETTINGS, isOnboardingComplete: true, ...settings }],
     ["attempts", { ...INITIAL_ATTEMPT_COUNTER, ...attempts }],
@@ -67,13 +71,14 @@ export function createOwnerState({
   }
 }
 
-function createGesture(shape: ShapeName, index: number) {
-  const samples = createSamples(shape)
+function createGesture(shape: ShapeName, index: number, isMotionChecked: boolean) {
+  const samples = isMotionChecked ? createSignatureSamples(shape) : createSamples(shape)
   const strokeMode = samples[0].length > 1 ? "multi" : "single"
   return {
     id: `gesture-${index}`,
     name: shape,
     strokeMode,
+    isMotionChecked,
     samples,
     createdAt: index,
     updatedAt: index,

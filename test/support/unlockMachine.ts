@@ -1,5 +1,5 @@
 import type { Drawing } from "@core/gesture/drawing"
-import { createTemplate } from "@core/gesture/matcher"
+import { createProfile } from "@core/gesture/profile"
 import { INITIAL_TIME_PIN_CONFIG, type TimePinConfig } from "@core/timePin/timePin"
 import type { FailedAttempt, LockScreenMethod } from "@core/unlock/attempt"
 import { type AttemptCounter, INITIAL_ATTEMPT_COUNTER } from "@core/unlock/attemptCounter"
@@ -12,8 +12,16 @@ import { INITIAL_UNLOCK_STATE } from "@core/unlock/unlockState"
 import { createDrawing, createSamples, type ShapeName } from "@dev/samples/drawings"
 
 const GESTURES = {
-  Z: { name: "Z", strokeMode: "single", template: createTemplate(createSamples("Z")) },
-  X: { name: "X", strokeMode: "multi", template: createTemplate(createSamples("X")) },
+  Z: {
+    name: "Z",
+    strokeMode: "single",
+    profile: createProfile(createSamples("Z"), { isMotionChecked: false }),
+  },
+  X: {
+    name: "X",
+    strokeMode: "multi",
+    profile: createProfile(createSamples("X"), { isMotionChecked: false }),
+  },
 }
 
 const DEFAULT_OPTIONS = {

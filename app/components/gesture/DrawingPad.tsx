@@ -3,7 +3,7 @@ import { View } from "react-native"
 import { observer } from "mobx-react-lite"
 import Svg, { Circle, Defs, Pattern, Rect } from "react-native-svg"
 
-import { createThemedStyles, radius, spacing, type Tone, useColors } from "@/theme"
+import { createThemedStyles, maxFontScales, radius, spacing, type Tone, useColors } from "@/theme"
 
 import { Icon, Text, useAnnouncement } from "../base"
 import type { DrawingBuffer } from "./DrawingBuffer"
@@ -12,13 +12,15 @@ import { type CanvasInput, GestureCanvas } from "./GestureCanvas"
 const DOT_SPACING = 22
 const TRAIL_WIDTH = 6
 
+export type PadError = { title: string; message?: string }
+
 type DrawingPadProps = {
   canvasInput: CanvasInput
   testID: string
   /** Shown while the pad is empty. */
   placeholder: string
   /** Replaces `placeholder`. */
-  error?: string | null
+  error?: PadError | null
   tone?: Tone
 }
 
@@ -33,7 +35,7 @@ export function DrawingPad({
   const styles = useStyles()
   const colors = useColors()
   const patternId = useId()
-  useAnnouncement(error)
+  useAnnouncement(error?.title)
   return (
     <View style={styles.pad}>
       <Svg width="100%" height="100%" style={styles.dots}>
@@ -49,11 +51,7 @@ export function DrawingPad({
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
       </Svg>
-      <Placeholder
-        buffer={canvasInput.buffer}
-        text={error ?? placeholder}
-        isError={Boolean(error)}
-      />
+      <Placeholder buffer={canvasInput.buffer} text={placeholder} error={error} />
       <GestureCanvas
         {...canvasInput}
         testID={testID}
@@ -64,18 +62,28 @@ export function DrawingPad({
   )
 }
 
-type PlaceholderProps = { buffer: DrawingBuffer; text: string; isError: boolean }
+type PlaceholderProps = { buffer: DrawingBuffer; text: string; error?: PadError | null }
 
-const Placeholder = observer(function Placeholder({ buffer, text, isError }: PlaceholderProps) {
+const Placeholder = observer(function Placeholder({ buffer, text, error }: PlaceholderProps) {
   const styles = useStyles()
   if (!buffer.isEmpty.get()) return null
-  const color = isError ? "error" : "textSecondary"
+  const color = error ? "error" : "textSecondary"
+  const message = error ? error.message : text
+  // The pad cannot scroll, so its text has to fit.
+  const textProps = { isCentered: true, maxFontSizeMultiplier: maxFontScales.small }
   return (
     <View style={styles.placeholder}>
-      <Icon name={isError ? "warningCircle" : "handTap"} size={32} color={color} weight="duotone" />
-      <Text variant={isError ? "header" : "secondary"} color={color} isCentered>
-        {text}
-      </Text>
+      <Icon name={error ? "warningCircle" : "handTap"} size={32} color={color} weight="duotone" />
+      {error && (
+        <Text {...textProps} variant="header" color="error">
+          {error.title}
+        </Text>
+      )}
+      {message !== undefined && (
+        <Text {...textProps} variant="secondary" color="textSecondary">
+          {message}
+        </Text>
+      )}
     </View>
   )
 })

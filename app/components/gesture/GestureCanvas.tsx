@@ -13,7 +13,7 @@ import { useStrokeGesture } from "./useStrokeGesture"
 
 export type CanvasInput = {
   buffer: DrawingBuffer
-  onStrokeStart: () => void
+  onStrokeStart?: () => void
   onStrokeEnd: (drawing: Drawing) => void
   /** The stroke was a resting finger, and has been removed from the buffer. */
   onStrokeDiscard?: () => void
@@ -64,7 +64,7 @@ export function GestureCanvas({
 
   const { panGesture, cancelStroke } = useStrokeGesture(testID, (event) => {
     if (event.type === "begin") {
-      onStrokeStart()
+      onStrokeStart?.()
       buffer.beginStroke(event.point, event.point.t)
     } else if (event.type === "move") {
       buffer.addPoint(event.point, event.point.t)

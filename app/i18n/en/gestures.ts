@@ -5,7 +5,7 @@ export const gestures = {
   emptyMessage: "A letter, a symbol, your signature: anything you can draw again.",
   add: "Add gesture",
   full: "You can keep {{max}} gestures. Delete one to add another.",
-  strokeMode: { single: "One stroke", multi: "Several strokes" },
+  kind: { single: "One stroke", multi: "Several strokes", signature: "Signature" },
   options: "Options for {{name}}",
   rename: "Rename",
   renameTitle: "Rename gesture",
@@ -13,9 +13,11 @@ export const gestures = {
   name: "Name",
   nameHint: "Up to {{max}} characters. It never appears on the lock screen.",
   nameEmpty: "Enter a name.",
+  nameInUse: "Another gesture has this name.",
   deleteTitle: "Delete “{{name}}”?",
   deleteEffect: {
     none: "It will no longer unlock your phone.",
+    duplicate: "The same drawing will still match “{{name}}”.",
     switchToTimePin: "This is your last gesture. Time PIN remains your way to unlock.",
     disableLock: "This is your last gesture. Without it, the lock will be off.",
   },
@@ -29,16 +31,46 @@ export const gestures = {
 export const recorder = {
   title: "New gesture",
   reRecordTitle: "Re-record",
-  strokeMode: "Strokes",
-  step: { first: "Draw it", second: "Draw it again", third: "Once more", complete: "They match" },
+  kind: "Kind of gesture",
+  changeKindTitle: "Switch to {{kind}}?",
+  changeKindMessage: "The drawings that don’t fit this kind will be discarded.",
+  changeKind: "Switch",
+  switchToMulti: "Switch to Several strokes",
+  step: { first: "Draw it", next: "Draw it again", last: "Once more", complete: "They match" },
+  signatureStep: {
+    first: "Sign here",
+    next: "Sign again",
+    last: "Once more",
+    complete: "They match",
+  },
   progress: "Drawing {{number}} of {{total}}",
   placeholder: {
     single: "Draw without lifting your finger, then tap Done.",
     multi: "Draw your strokes in any order, then tap Done.",
-    complete: "Tap Save to name your gesture.",
+    signature:
+      "A signature also checks how you draw it. That makes copying harder, and it may need a second try. Sign, then tap Done.",
+    repeatedSignature: "Sign in the same order and at your usual speed, then tap Done.",
+    complete: "Tap Save to keep this gesture.",
   },
   done: "Done",
   undo: "Undo",
+  restart: "Start again",
+  problem: {
+    multipleStrokes: "That’s more than one stroke.",
+    longPause:
+      "The lock waits only {{seconds}} seconds for your next stroke. Tap Clear and pause less.",
+  },
+  conflict: {
+    title: "Too close to “{{name}}”",
+    sameShape: "That gesture has the same shape. Draw something else, or re-record it.",
+    contains: "That gesture would unlock before you finish this one. Start with other strokes.",
+    containedIn: "This is one of that gesture’s first strokes. Draw something else.",
+  },
+  differing: {
+    title: "Drawing {{number}} differs",
+    shape: "Its shape isn’t like the others. Sign once more to replace it.",
+    motion: "Its order, direction or speed isn’t like the others. Sign once more to replace it.",
+  },
   error: {
     inconsistent: "Drawings differ, try again.",
     tap: "That was too small or too quick. Draw it larger.",
@@ -49,7 +81,9 @@ export const recorder = {
     label: "Strength",
     about: "About strength",
     level: { weak: "Weak", fair: "Fair", strong: "Strong" },
-    secret: "The shape is the secret: anyone who draws the same shape gets in.",
+    weakAdvice: "Easy to guess. Add a loop or a crossing.",
+    secret:
+      "The shape is the secret: anyone who draws the same shape gets in. A signature makes copying harder.",
     advice:
       "Strangers try letters, digits and simple shapes first. Loops, turns and crossings make a gesture harder to guess. You can still save a weak one.",
     trail: "An invisible trail hides the shape from onlookers. You can choose one in Appearance.",
@@ -69,5 +103,7 @@ export const gestureTest = {
   matchTitle: "Matches “{{name}}”",
   matchMessage: "This would unlock.",
   mismatchTitle: "No match",
-  mismatchMessage: "This wouldn’t unlock.",
+  shapeMismatch: "The shape isn’t one of your gestures.",
+  motionMismatch: "The shape is “{{name}}”, but the order, direction or speed differs.",
+  notInUse: "Gestures aren’t in use: your unlock method is Time PIN.",
 }

@@ -2,6 +2,7 @@ import { reaction } from "mobx"
 import { getEnv, type Instance, types } from "mobx-state-tree"
 import pLimit from "p-limit"
 
+import type { GestureMatch } from "@core/gesture/gestureAttempt"
 import type { Deadline } from "@core/time/deadline"
 import type { FailedAttempt, FallbackAttempt, LockScreenMethod } from "@core/unlock/attempt"
 import { INITIAL_ATTEMPT_COUNTER } from "@core/unlock/attemptCounter"
@@ -95,6 +96,8 @@ const UnlockModel = types
     const storedCounter = persistence.openValue("attempts", INITIAL_ATTEMPT_COUNTER)
     const runExclusively = pLimit(1)
     let isStarted = false
+    /** The drawing that unlocked. It is learned once the unlock animation has ended. */
+    let unlearnedMatch: GestureMatch | null = null
 
     function sendEvent(event: UnlockEvent): void {
       const { state, effects } = computeTransition(self.state, event, {
@@ -134,11 +137,13 @@ const UnlockModel = types
           return callbacks.recordFailure(effect.attempt)
         case "reportAuthentication":
           lock.reportAuthentication(effect.lockId)
+          unlearnedMatch = effect.gestureMatch
           if (callbacks.consumeNotice()) sendEvent({ type: "noticeShown" })
           callbacks.playSuccessHaptic()
           return
         case "requestDismiss":
           lock.requestDismiss({ shouldOpenSettings: effect.shouldOpenSettings })
+          void logRejection("Learning a gesture", learnGesture())
           if (!effect.shouldOpenSettings) await callbacks.openSelectedNotification()
           return
         case "openShortcut":
@@ -146,6 +151,12 @@ const UnlockModel = types
         case "playSound":
           return callbacks.playSound(effect.sound)
       }
+    }
+
+    async function learnGesture(): Promise<void> {
+      const match = unlearnedMatch
+      unlearnedMatch = null
+      if (match) await dependencies.gestureStore.learnFromMatch(match)
     }
 
     async function verifyRecoveryPin(pin: string): Promise<boolean> {

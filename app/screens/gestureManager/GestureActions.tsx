@@ -2,6 +2,7 @@ import { useState } from "react"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
+import { findConflict } from "@core/gesture/conflicts"
 import { ConfirmSheet, Sheet, showToast } from "@/components/base"
 import { GestureNameSheet } from "@/components/gesture/GestureNameSheet"
 import { Row } from "@/components/settings"
@@ -39,6 +40,15 @@ export const GestureActions = observer(function GestureActions({
     }
   }
 
+  /** Release 1.0.0 allowed several gestures with one shape. */
+  function formatDeletionEffect(): string {
+    const otherGestures = gestureStore.gestures.filter(({ id }) => id !== gesture.id)
+    const conflict = findConflict(gesture.samples[0], otherGestures)
+    return conflict && conflict.relation !== "containedIn"
+      ? t("gestures.deleteEffect.duplicate", { name: conflict.gesture.name })
+      : t(`gestures.deleteEffect.${deletionEffect}`)
+  }
+
   switch (sheet) {
     case "menu":
       return (
@@ -72,7 +82,7 @@ export const GestureActions = observer(function GestureActions({
       return (
         <ConfirmSheet
           title={t("gestures.deleteTitle", { name: gesture.name })}
-          message={t(`gestures.deleteEffect.${deletionEffect}`)}
+          message={formatDeletionEffect()}
           confirmLabel={t("common.delete")}
           onConfirm={deleteGesture}
           onClose={onClose}

@@ -2,6 +2,7 @@ import { View } from "react-native"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
+import { getGestureKind } from "@core/gesture/enrollment"
 import { Icon, Text, Touchable } from "@/components/base"
 import { GestureThumbnail } from "@/components/gesture/GestureThumbnail"
 import type { Gesture } from "@/models/lock/GestureStore"
@@ -24,7 +25,7 @@ export function GestureCard({ gesture, onPress }: GestureCardProps): ReactNode {
       <View style={styles.caption}>
         <Text weight="medium">{gesture.name}</Text>
         <Text variant="caption" color="textSecondary">
-          {t(`gestures.strokeMode.${gesture.strokeMode}`)}
+          {t(`gestures.kind.${getGestureKind(gesture)}`)}
         </Text>
       </View>
       <View style={styles.menuIcon}>

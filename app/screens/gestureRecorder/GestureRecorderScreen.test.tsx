@@ -6,9 +6,11 @@ import {
   drawShape,
   drawStroke,
   drawStrokes,
+  fillField,
   pressButtons,
   pressControl,
   recordSamples,
+  runAndSettle,
 } from "@test/support/input"
 import { renderHome } from "@test/support/renderApp"
 
@@ -49,7 +51,11 @@ it("refuses a tap", async () => {
 
 it.each([
   ["33 strokes", Array(33).fill(SHORT_STROKE), "Use 32 strokes or fewer."],
-  ["4,005 points", Array(9).fill(Array.from({ length: 445 }, (_, x) => ({ x, y: 0 }))), /too long/],
+  [
+    "4,005 points",
+    Array(9).fill(Array.from({ length: 445 }, (_, x) => ({ x, y: 0, t: x }))),
+    /too long/,
+  ],
 ])("refuses %s", async (_name, drawing, expectedMessage) => {
   await openRecorder()
   await pressControl("radio", "Several strokes")
@@ -120,4 +126,25 @@ it.each([
   await drawShape(expectedShape)
 
   expect(screen.getByText("Matches “Z”")).toBeOnTheScreen()
+})
+
+it("suggests an unused name after the first of two gestures is deleted", async () => {
+  const app = await renderHome({ shapes: ["O", "X"] })
+  await runAndSettle(() => app.gestureStore.updateGesture("gesture-1", { name: "Gesture 2" }))
+  await pressButtons("Gestures", "Options for O", "Delete", "Delete", "Add gesture")
+
+  await recordSamples("Z", "Z", "Z")
+
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Gesture 3")
+})
+
+it("refuses the name of another gesture", async () => {
+  await renderHome({ shapes: ["O"] })
+  await pressButtons("Gestures", "Add gesture")
+  await recordSamples("Z", "Z", "Z")
+
+  fillField("Name", " O ")
+  await pressButtons("Save")
+
+  expect(screen.getByText("Another gesture has this name.")).toBeOnTheScreen()
 })

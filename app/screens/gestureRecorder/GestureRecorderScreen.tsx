@@ -3,10 +3,15 @@ import { View } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import { type Drawing, MAX_STROKE_COUNT, STROKE_MODES } from "@core/gesture/drawing"
-import { Button, ButtonRow, Header, Screen, SegmentedControl } from "@/components/base"
+import { createRecording, getGestureKind } from "@core/gesture/enrollment"
+import {
+  addSample,
+  findDrawingProblem,
+  isRecordingComplete,
+  type RecorderState,
+} from "@core/gesture/recorder"
+import { Button, ButtonRow, Header, Screen } from "@/components/base"
 import { DrawingLayout } from "@/components/gesture/DrawingLayout"
-import { DrawingPad } from "@/components/gesture/DrawingPad"
 import { GestureNameSheet } from "@/components/gesture/GestureNameSheet"
 import { useSaveAction } from "@/components/storage/useSaveAction"
 import { useRootStore } from "@/models/useRootStore"
@@ -14,8 +19,11 @@ import type { ScreenProps } from "@/navigators/routes"
 import { useDiscardGuard } from "@/navigators/useDiscardGuard"
 import { useUnlockModeSetup } from "@/navigators/useUnlockModeSetup"
 
+import { DrawingFeedback } from "./DrawingFeedback"
+import { KindSelector } from "./KindSelector"
+import { RecorderPad } from "./RecorderPad"
 import { SampleProgress } from "./SampleProgress"
-import { StrengthMeter } from "./StrengthMeter"
+import { UndoButton } from "./UndoButton"
 import { useRecorder } from "./useRecorder"
 
 export const GestureRecorderScreen = observer(function GestureRecorderScreen({
@@ -24,11 +32,12 @@ export const GestureRecorderScreen = observer(function GestureRecorderScreen({
 }: ScreenProps<"GestureRecorder">) {
   const { t } = useTranslation()
   const { gestureStore } = useRootStore().lock
-  const { gestureId, targetMode } = route.params
+  const { gestureId, targetMode, kind = "single" } = route.params
   const existingGesture = gestureStore.findGesture(gestureId)
-  const recorder = useRecorder(existingGesture?.strokeMode ?? "single")
-  const { strokeMode, samples, drawing, error, isComplete } = recorder
-  const { discardSheet, allowExit } = useDiscardGuard(samples.length > 0)
+  const recorder = useRecorder(existingGesture ? getGestureKind(existingGesture) : kind)
+  const { state } = recorder
+  const hasDrawing = state.drawing !== null
+  const { discardSheet, allowExit } = useDiscardGuard(hasDrawing || state.samples.length > 0)
   const setUpUnlockMode = useUnlockModeSetup()
   const [isNameSheetOpen, setIsNameSheetOpen] = useState(false)
 
@@ -39,8 +48,8 @@ export const GestureRecorderScreen = observer(function GestureRecorderScreen({
   }
 
   const [saveGesture, isSaving] = useSaveAction({
-    save(name: string, completeSamples: Drawing[]) {
-      const recording = { strokeMode, samples: completeSamples }
+    save(name: string, completeState: RecorderState) {
+      const recording = createRecording(completeState.kind, completeState.samples)
       if (existingGesture) return gestureStore.updateGesture(existingGesture.id, recording)
       return gestureStore.addGesture(name, recording)
     },
@@ -48,14 +57,22 @@ export const GestureRecorderScreen = observer(function GestureRecorderScreen({
     onSaved: exitRecorder,
   })
 
-  function startSave(completeSamples: Drawing[]): void {
-    if (existingGesture) void saveGesture(existingGesture.name, completeSamples)
+  function startSave(completeState: RecorderState): void {
+    if (existingGesture) void saveGesture(existingGesture.name, completeState)
     else setIsNameSheetOpen(true)
   }
 
   function handleDone(): void {
-    const completeSamples = recorder.addSample()
-    if (completeSamples) startSave(completeSamples)
+    const otherGestures = gestureStore.gestures.filter(({ id }) => id !== gestureId)
+    const nextState = recorder.updateState((current) => addSample(current, otherGestures))
+    if (isRecordingComplete(nextState)) startSave(nextState)
+  }
+
+  function createDefaultName(): string {
+    for (let number = gestureStore.gestures.length + 1; ; number++) {
+      const name = t("recorder.defaultName", { number })
+      if (!gestureStore.isNameInUse(name)) return name
+    }
   }
 
   const header = (
@@ -72,20 +89,15 @@ export const GestureRecorderScreen = observer(function GestureRecorderScreen({
 
   const buttons = (
     <ButtonRow>
-      {drawing === null && samples.length > 0 ? (
-        <Button variant="outlined" label={t("recorder.undo")} onPress={recorder.removeLastSample} />
+      <UndoButton recorder={recorder} />
+      {isRecordingComplete(state) ? (
+        <Button label={t("common.save")} isBusy={isSaving} onPress={() => startSave(state)} />
       ) : (
         <Button
-          variant="outlined"
-          label={t("common.clear")}
-          isDisabled={!drawing}
-          onPress={recorder.clearCanvas}
+          label={t("recorder.done")}
+          isDisabled={!hasDrawing || findDrawingProblem(state) !== null}
+          onPress={handleDone}
         />
-      )}
-      {isComplete ? (
-        <Button label={t("common.save")} isBusy={isSaving} onPress={() => startSave(samples)} />
-      ) : (
-        <Button label={t("recorder.done")} isDisabled={!drawing} onPress={handleDone} />
       )}
     </ButtonRow>
   )
@@ -95,27 +107,14 @@ export const GestureRecorderScreen = observer(function GestureRecorderScreen({
       <DrawingLayout
         top={
           <>
-            <SegmentedControl
-              label={t("recorder.strokeMode")}
-              options={STROKE_MODES}
-              value={strokeMode}
-              getOptionLabel={(mode) => t(`gestures.strokeMode.${mode}`)}
-              onSelect={recorder.selectStrokeMode}
-            />
-            <SampleProgress samples={samples} />
+            <KindSelector recorder={recorder} />
+            <SampleProgress state={state} />
           </>
         }
-        pad={
-          <DrawingPad
-            testID="recorder-canvas"
-            canvasInput={recorder.canvasInput}
-            placeholder={t(`recorder.placeholder.${isComplete ? "complete" : strokeMode}`)}
-            error={error && t(`recorder.error.${error}`, { maxStrokeCount: MAX_STROKE_COUNT })}
-          />
-        }
+        pad={<RecorderPad recorder={recorder} />}
         bottom={
           <View>
-            <StrengthMeter drawing={drawing ?? samples.at(-1)} />
+            <DrawingFeedback recorder={recorder} />
             {buttons}
           </View>
         }
@@ -123,8 +122,8 @@ export const GestureRecorderScreen = observer(function GestureRecorderScreen({
       {isNameSheetOpen && (
         <GestureNameSheet
           title={t("recorder.nameTitle")}
-          initialValue={t("recorder.defaultName", { number: gestureStore.gestures.length + 1 })}
-          onSave={(name) => saveGesture(name, samples)}
+          initialValue={createDefaultName()}
+          onSave={(name) => saveGesture(name, state)}
           onClose={() => setIsNameSheetOpen(false)}
         />
       )}

@@ -2,33 +2,47 @@ import { View } from "react-native"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import type { Drawing } from "@core/gesture/drawing"
-import { SAMPLE_COUNT } from "@core/gesture/enrollment"
+import { getSampleCount } from "@core/gesture/enrollment"
+import { isRecordingComplete, type RecorderState } from "@core/gesture/recorder"
 import { Text } from "@/components/base"
 import { GestureThumbnail } from "@/components/gesture/GestureThumbnail"
 import { createThemedStyles, maxFontScales, radius, sizes, spacing } from "@/theme"
 
-/** Indexed by the number of samples recorded so far. */
-const STEP_NAMES = ["first", "second", "third", "complete"] as const
+/** Five slots of this size fit beside the text on a 320 dp screen. */
+const SMALL_SLOT_SIZE = 32
 
-export function SampleProgress({ samples }: { samples: Drawing[] }): ReactNode {
+export function SampleProgress({ state }: { state: RecorderState }): ReactNode {
   const { t } = useTranslation()
   const styles = useStyles()
+  const { kind, samples, differingSample } = state
+  const sampleCount = getSampleCount(kind)
+  const currentIndex = differingSample?.index ?? samples.length
+  const isSignature = kind === "signature"
+  const slotStyle = [styles.slot, isSignature && styles.smallSlot]
 
   function renderSlot(index: number): ReactNode {
     if (index < samples.length) {
+      const isDiffering = index === differingSample?.index
       return (
-        <View key={index} style={[styles.slot, styles.filledSlot]}>
-          <GestureThumbnail drawing={samples[index]} size={32} lineWidth={2} />
+        <View
+          key={index}
+          style={[slotStyle, isDiffering ? styles.differingSlot : styles.filledSlot]}
+        >
+          <GestureThumbnail
+            drawing={samples[index]}
+            size={isSignature ? 26 : 32}
+            lineWidth={isSignature ? 1.5 : 2}
+            color={isDiffering ? "error" : "primary"}
+          />
         </View>
       )
     }
-    const isCurrent = index === samples.length
+    const isCurrent = index === currentIndex
     return (
       <View
         key={index}
         aria-hidden
-        style={[styles.slot, styles.emptySlot, isCurrent && styles.currentSlot]}
+        style={[slotStyle, styles.emptySlot, isCurrent && styles.currentSlot]}
       >
         <Text
           weight="medium"
@@ -45,22 +59,31 @@ export function SampleProgress({ samples }: { samples: Drawing[] }): ReactNode {
     <View style={styles.row}>
       <View accessible aria-live="polite" style={styles.texts}>
         <Text variant="header" maxFontSizeMultiplier={maxFontScales.small}>
-          {t(`recorder.step.${STEP_NAMES[samples.length]}`)}
+          {t(`recorder.${isSignature ? "signatureStep" : "step"}.${getStepName(state)}`)}
         </Text>
         <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={maxFontScales.small}>
           {t("recorder.progress", {
-            number: Math.min(samples.length + 1, SAMPLE_COUNT),
-            total: SAMPLE_COUNT,
+            number: Math.min(currentIndex + 1, sampleCount),
+            total: sampleCount,
           })}
         </Text>
       </View>
-      {Array.from({ length: SAMPLE_COUNT }, (_, index) => renderSlot(index))}
+      <View style={[styles.row, isSignature && styles.smallSlotRow]}>
+        {Array.from({ length: sampleCount }, (_, index) => renderSlot(index))}
+      </View>
     </View>
   )
 }
 
+function getStepName(state: RecorderState): "first" | "next" | "last" | "complete" {
+  if (isRecordingComplete(state)) return "complete"
+  if (state.samples.length === 0) return "first"
+  return state.samples.length < getSampleCount(state.kind) - 1 ? "next" : "last"
+}
+
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  smallSlotRow: { gap: spacing.xxs, minHeight: sizes.touchTarget },
   texts: { flex: 1 },
   slot: {
     alignItems: "center",
@@ -69,6 +92,8 @@ const useStyles = createThemedStyles((colors) => ({
     height: sizes.touchTarget,
     borderRadius: radius.button,
   },
+  smallSlot: { width: SMALL_SLOT_SIZE, height: SMALL_SLOT_SIZE },
+  differingSlot: { borderWidth: 1, borderColor: colors.error, backgroundColor: colors.errorTint },
   filledSlot: { backgroundColor: colors.primaryTint },
   emptySlot: { borderWidth: 1, borderStyle: "dashed", borderColor: colors.outline },
   currentSlot: { borderColor: colors.primary },

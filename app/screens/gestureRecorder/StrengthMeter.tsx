@@ -1,5 +1,5 @@
 import { type ReactNode, useMemo, useState } from "react"
-import { StyleSheet } from "react-native"
+import { StyleSheet, View } from "react-native"
 import { useTranslation } from "react-i18next"
 
 import { type Drawing, isTap } from "@core/gesture/drawing"
@@ -26,27 +26,39 @@ export function StrengthMeter({ drawing }: { drawing: Drawing | undefined }): Re
   return (
     <>
       <Touchable onPress={() => setIsHelpOpen(true)} style={styles.meter}>
-        <Text
-          variant="secondary"
-          color="textSecondary"
-          maxFontSizeMultiplier={maxFontScales.medium}
-        >
-          {t("recorder.strength.label")}
-        </Text>
-        <Icon name="info" size={18} color="textSecondary" />
-        <ProgressSteps
-          stepCount={LEVELS.strong.filledCount}
-          filledCount={filledCount}
-          tone={tone}
-        />
-        {strength && (
+        <View style={styles.rating}>
           <Text
             variant="secondary"
-            weight="semiBold"
-            color={tone}
+            color="textSecondary"
             maxFontSizeMultiplier={maxFontScales.medium}
           >
-            {t(`recorder.strength.level.${strength}`)}
+            {t("recorder.strength.label")}
+          </Text>
+          <Icon name="info" size={18} color="textSecondary" />
+          <ProgressSteps
+            stepCount={LEVELS.strong.filledCount}
+            filledCount={filledCount}
+            tone={tone}
+          />
+          {strength && (
+            <Text
+              variant="secondary"
+              weight="semiBold"
+              color={tone}
+              maxFontSizeMultiplier={maxFontScales.medium}
+            >
+              {t(`recorder.strength.level.${strength}`)}
+            </Text>
+          )}
+        </View>
+        {strength === "weak" && (
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={maxFontScales.small}
+            style={styles.advice}
+          >
+            {t("recorder.strength.weakAdvice")}
           </Text>
         )}
       </Touchable>
@@ -63,11 +75,11 @@ export function StrengthMeter({ drawing }: { drawing: Drawing | undefined }): Re
 
 const styles = StyleSheet.create({
   meter: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.xs,
+    justifyContent: "center",
     minHeight: sizes.touchTarget,
     marginTop: -spacing.xxs,
     marginBottom: spacing.xxs,
   },
+  rating: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  advice: { alignSelf: "flex-end" },
 })

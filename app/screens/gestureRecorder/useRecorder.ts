@@ -1,93 +1,45 @@
-import { useState } from "react"
+import { useRef, useState } from "react"
 
-import {
-  type Drawing,
-  type DrawingLimit,
-  findExceededLimit,
-  isTap,
-  type StrokeMode,
-} from "@core/gesture/drawing"
-import { areSamplesConsistent, SAMPLE_COUNT } from "@core/gesture/enrollment"
+import type { GestureKind } from "@core/gesture/enrollment"
+import { createRecorderState, type RecorderState, setDrawing } from "@core/gesture/recorder"
+import { fitDrawing, roundDrawing } from "@core/gesture/transforms"
 import { DrawingBuffer } from "@/components/gesture/DrawingBuffer"
 import type { CanvasInput } from "@/components/gesture/GestureCanvas"
 
-type RecorderError = DrawingLimit | "tap" | "inconsistent"
-
 export type Recorder = {
-  strokeMode: StrokeMode
-  samples: Drawing[]
-  /** The drawing on the canvas, which is not yet a sample. */
-  drawing: Drawing | null
-  error: RecorderError | null
-  /** Whether `samples` holds three drawings that match each other. */
-  isComplete: boolean
+  state: RecorderState
   canvasInput: CanvasInput
-  selectStrokeMode: (strokeMode: StrokeMode) => void
-  clearCanvas: () => void
-  removeLastSample: () => void
-  /** Adds `drawing` to the samples. Returns them if that completes the recording, or null. */
-  addSample: () => Drawing[] | null
+  /** Applies a rule of core/gesture/recorder, shows its drawing, and returns the new state. */
+  updateState: (getNextState: (state: RecorderState) => RecorderState) => RecorderState
 }
 
-export function useRecorder(initialStrokeMode: StrokeMode): Recorder {
+export function useRecorder(initialKind: GestureKind): Recorder {
   const [buffer] = useState(() => new DrawingBuffer())
-  const [strokeMode, setStrokeMode] = useState(initialStrokeMode)
-  const [samples, setSamples] = useState<Drawing[]>([])
-  const [drawing, setDrawing] = useState<Drawing | null>(null)
-  const [error, setError] = useState<RecorderError | null>(null)
-  const isComplete = samples.length === SAMPLE_COUNT
+  const [state, setState] = useState(() => createRecorderState(initialKind))
+  // The second press of a double tap arrives before React has rendered the first.
+  const latestState = useRef(state)
 
-  function resetCanvas(nextError: RecorderError | null): void {
-    buffer.clearDrawing()
-    setDrawing(null)
-    setError(nextError)
-  }
-
-  function selectStrokeMode(nextMode: StrokeMode): void {
-    if (nextMode === strokeMode) return
-    setStrokeMode(nextMode)
-    if (nextMode === "single") setSamples(samples.filter((sample) => sample.length === 1))
-    resetCanvas(null)
-  }
-
-  function addSample(): Drawing[] | null {
-    // On a double tap the buffer is already empty, while `drawing` has not been updated yet.
-    if (drawing === null || buffer.isEmpty.get()) return null
-    if (isTap(drawing)) {
-      resetCanvas("tap")
-      return null
+  const updateState: Recorder["updateState"] = (getNextState) => {
+    const nextState = getNextState(latestState.current)
+    if (nextState.drawing !== buffer.getCompletedStrokes()) {
+      buffer.replaceDrawing(nextState.drawing ?? [])
     }
-    const nextSamples = [...samples, drawing]
-    const isLastSample = nextSamples.length === SAMPLE_COUNT
-    const hasValidationErrors = isLastSample && !areSamplesConsistent(nextSamples)
-    setSamples(hasValidationErrors ? [] : nextSamples)
-    resetCanvas(hasValidationErrors ? "inconsistent" : null)
-    return isLastSample && !hasValidationErrors ? nextSamples : null
+    latestState.current = nextState
+    setState(nextState)
+    return nextState
   }
 
   const canvasInput: CanvasInput = {
     buffer,
-    onStrokeStart() {
-      if (strokeMode === "single") resetCanvas(null)
-      else setError(null)
-    },
-    onStrokeEnd(strokes) {
-      const exceededLimit = findExceededLimit(strokes)
-      if (exceededLimit || isComplete) resetCanvas(exceededLimit)
-      else setDrawing(strokes)
-    },
+    onStrokeEnd: (strokes) => updateState((current) => setDrawing(current, strokes)),
+    // After a rotation the drawing could lie outside the canvas.
+    onWidthChange: (size) =>
+      updateState((current) =>
+        current.drawing
+          ? { ...current, drawing: roundDrawing(fitDrawing(current.drawing, size)) }
+          : current
+      ),
   }
 
-  return {
-    strokeMode,
-    samples,
-    drawing,
-    error,
-    isComplete,
-    canvasInput,
-    selectStrokeMode,
-    clearCanvas: () => resetCanvas(null),
-    removeLastSample: () => setSamples(samples.slice(0, -1)),
-    addSample,
-  }
+  return { state, canvasInput, updateState }
 }

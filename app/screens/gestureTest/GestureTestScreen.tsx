@@ -12,7 +12,7 @@ import { useGestureTest } from "./useGestureTest"
 
 export const GestureTestScreen = observer(function GestureTestScreen() {
   const { t } = useTranslation()
-  const { gestureStore } = useRootStore().lock
+  const { gestureStore, lockStore } = useRootStore().lock
   const [result, setResult] = useState<GestureResult>({ kind: "ignored" })
   const { canvasInput, isMismatchShown } = useGestureTest(gestureStore.gestures, setResult)
 
@@ -27,21 +27,29 @@ export const GestureTestScreen = observer(function GestureTestScreen() {
             tone={isMismatchShown ? "error" : "primary"}
           />
         }
-        bottom={<ResultBanner result={result} />}
+        bottom={
+          <ResultBanner
+            result={result}
+            areGesturesInUse={lockStore.activeMethods.includes("gesture")}
+          />
+        }
       />
     </Screen>
   )
 })
 
-function ResultBanner({ result }: { result: GestureResult }): ReactNode {
+type ResultBannerProps = { result: GestureResult; areGesturesInUse: boolean }
+
+function ResultBanner({ result, areGesturesInUse }: ResultBannerProps): ReactNode {
   const { t } = useTranslation()
+  const tone = areGesturesInUse ? "primary" : "warning"
   switch (result.kind) {
     case "ignored":
       return (
         <Banner
-          tone="primary"
+          tone={tone}
           title={t("gestureTest.idleTitle")}
-          message={t("gestureTest.idleMessage")}
+          message={t(areGesturesInUse ? "gestureTest.idleMessage" : "gestureTest.notInUse")}
         />
       )
     case "mismatch":
@@ -49,16 +57,20 @@ function ResultBanner({ result }: { result: GestureResult }): ReactNode {
         <Banner
           tone="error"
           title={t("gestureTest.mismatchTitle")}
-          message={t("gestureTest.mismatchMessage")}
+          message={
+            result.failedSignature
+              ? t("gestureTest.motionMismatch", { name: result.failedSignature.name })
+              : t("gestureTest.shapeMismatch")
+          }
         />
       )
     case "match":
       return (
         <Banner
-          tone="primary"
+          tone={tone}
           icon="checkCircle"
           title={t("gestureTest.matchTitle", { name: result.gesture.name })}
-          message={t("gestureTest.matchMessage")}
+          message={t(areGesturesInUse ? "gestureTest.matchMessage" : "gestureTest.notInUse")}
         />
       )
   }

@@ -28,6 +28,8 @@ export function useGestureTest(
   const [isMismatchShown, setIsMismatchShown] = useState(false)
   const startedStrokeCount = useRef(0)
   const isFinished = useRef(false)
+  // A one-stroke signature is compared before the attempt ends.
+  const failedSignature = useRef<EnrolledGesture>(undefined)
 
   /** Runs `action` after `delayMs`, unless another stroke has started by then. */
   async function runWhenIdle(action: () => void, delayMs: number): Promise<void> {
@@ -38,18 +40,20 @@ export function useGestureTest(
 
   function resetAttempt(): void {
     isFinished.current = false
+    failedSignature.current = undefined
     buffer.clearDrawing()
     setIsMismatchShown(false)
   }
 
   function finishAttempt(result: GestureResult): void {
     isFinished.current = true
-    onResult(result)
+    const isMismatch = result.kind === "mismatch"
+    onResult(isMismatch ? { failedSignature: failedSignature.current, ...result } : result)
     if (result.kind === "ignored") {
       resetAttempt()
       return
     }
-    setIsMismatchShown(result.kind === "mismatch")
+    setIsMismatchShown(isMismatch)
     void runWhenIdle(resetAttempt, durationsMs.gestureResult)
   }
 
@@ -66,8 +70,12 @@ export function useGestureTest(
     },
     onStrokeEnd(drawing) {
       const result = evaluateStrokeEnd(drawing, gestures)
-      if (result.kind === "pending") startStrokeTimer()
-      else finishAttempt(result)
+      if (result.kind !== "pending") {
+        finishAttempt(result)
+        return
+      }
+      failedSignature.current ??= result.failedSignature
+      startStrokeTimer()
     },
     onStrokeDiscard: startStrokeTimer,
     onCancel: () => finishAttempt({ kind: "ignored" }),

@@ -1,7 +1,8 @@
 import { z } from "zod"
 
 import { type Drawing, isDrawing, STROKE_MODES } from "@core/gesture/drawing"
-import { SAMPLE_COUNT } from "@core/gesture/enrollment"
+import { SAMPLE_COUNT, SIGNATURE_SAMPLE_COUNT } from "@core/gesture/enrollment"
+import { MAX_LEARNED_SAMPLE_COUNT } from "@core/gesture/profile"
 import { ConfirmationsSchema } from "@core/protection/checks"
 import { TimestampSchema } from "@core/time/timestamp"
 import { TimePinConfigSchema } from "@core/timePin/timePin"
@@ -27,7 +28,10 @@ export const LOCK_SCHEMAS = {
     id: z.string(),
     name: z.string(),
     strokeMode: z.enum(STROKE_MODES),
-    samples: z.array(DrawingSchema).length(SAMPLE_COUNT),
+    /** True for a signature. */
+    isMotionChecked: z.boolean().default(false),
+    samples: z.array(DrawingSchema).min(SAMPLE_COUNT).max(SIGNATURE_SAMPLE_COUNT),
+    learnedSamples: z.array(DrawingSchema).max(MAX_LEARNED_SAMPLE_COUNT).default([]),
     createdAt: TimestampSchema,
     updatedAt: TimestampSchema,
   }),

@@ -1,0 +1,45 @@
+import { type ReactNode, useState } from "react"
+import { useTranslation } from "react-i18next"
+
+import { GESTURE_KINDS, type GestureKind } from "@core/gesture/enrollment"
+import { changeKind } from "@core/gesture/recorder"
+import { ConfirmSheet, SegmentedControl } from "@/components/base"
+
+import type { Recorder } from "./useRecorder"
+
+/** Asks before a change of kind discards a sample. */
+export function KindSelector({ recorder }: { recorder: Recorder }): ReactNode {
+  const { t } = useTranslation()
+  const { state, updateState } = recorder
+  const [pendingKind, setPendingKind] = useState<GestureKind | null>(null)
+
+  function applyKind(kind: GestureKind): void {
+    updateState((current) => changeKind(current, kind))
+  }
+
+  function handleSelect(kind: GestureKind): void {
+    if (changeKind(state, kind).samples.length < state.samples.length) setPendingKind(kind)
+    else applyKind(kind)
+  }
+
+  return (
+    <>
+      <SegmentedControl
+        label={t("recorder.kind")}
+        options={GESTURE_KINDS}
+        value={state.kind}
+        getOptionLabel={(kind) => t(`gestures.kind.${kind}`)}
+        onSelect={handleSelect}
+      />
+      {pendingKind && (
+        <ConfirmSheet
+          title={t("recorder.changeKindTitle", { kind: t(`gestures.kind.${pendingKind}`) })}
+          message={t("recorder.changeKindMessage")}
+          confirmLabel={t("recorder.changeKind")}
+          onConfirm={() => applyKind(pendingKind)}
+          onClose={() => setPendingKind(null)}
+        />
+      )}
+    </>
+  )
+}
