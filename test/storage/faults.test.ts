@@ -1,3 +1,5 @@
+import { encodeValue } from "@core/storage/storedFormat"
+import { DEFAULT_WIDGET_SETTINGS } from "@/models/widgets/widgetSettings"
 import { createDrawing } from "@dev/samples/drawings"
 import formatV1 from "@dev/samples/formatV1.json"
 import { SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
@@ -22,6 +24,7 @@ const MUTATIONS = {
     timePinSettings.updateValue({ config: { ...timePinSettings.value.config, preset: "swap" } }),
   attempts: (app: TestApp) => submitFallbackPin(app, { isAccepted: false }),
   appearance: (app: TestApp) => app.appearanceSettings.updateValue({ trailWidth: 9 }),
+  widgets: (app: TestApp) => app.widgetSettings.updateValue({ isMusicEnabled: true }),
   intruderSettings: (app: TestApp) => app.intruderSettings.updateValue({ threshold: 9 }),
   capture: (app: TestApp) => submitFallbackPin(app, { isAccepted: false }),
   "gesture/z": (app: TestApp) =>
@@ -39,12 +42,15 @@ const CORRUPTIONS = {
 }
 
 let loggedErrors: string[]
-/** The fixture's keys after their migration. */
+/** The fixture's keys after their migration, and a key that format 1 lacks. */
 let validValues: Record<string, string>
 
 beforeEach(async () => {
   loggedErrors = captureLoggedErrors()
-  validValues = { ...(await loadTestApp(createTestApp(formatV1))).device.storage }
+  validValues = {
+    ...(await loadTestApp(createTestApp(formatV1))).device.storage,
+    widgets: encodeValue(DEFAULT_WIDGET_SETTINGS),
+  }
 })
 
 function startWithValue(key: string, json: string) {
