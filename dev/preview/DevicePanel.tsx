@@ -16,6 +16,7 @@ import {
 import { SAMPLE_RECOVERY_PIN } from "../samples/sampleOwner"
 import { Checkbox } from "./Checkbox"
 import { FingerprintFieldset } from "./FingerprintFieldset"
+import { MailFieldsets } from "./MailFieldsets"
 import { ProtectionFieldset } from "./ProtectionFieldset"
 import { Select } from "./Select"
 import { WidgetControls } from "./WidgetControls"
@@ -104,19 +105,7 @@ export const DevicePanel = observer(function DevicePanel({ device }: { device: D
           />
         ))}
       </fieldset>
-      <fieldset>
-        <legend>Outbox</legend>
-        {device.outbox.length === 0 && <p>No e-mail has been sent.</p>}
-        {device.outbox.map(({ to, subject, body, attachmentPath }, index) => (
-          <article key={index} title={body}>
-            {attachmentPath && <img alt="Attachment" src={device.files[attachmentPath]} />}
-            <div>
-              {subject}
-              <p>To {to}</p>
-            </div>
-          </article>
-        ))}
-      </fieldset>
+      <MailFieldsets device={device} />
     </>
   )
 })

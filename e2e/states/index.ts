@@ -3,6 +3,7 @@ import { gestureStates } from "./gestureStates"
 import { intruderStates } from "./intruderStates"
 import { lockOptionStates } from "./lockOptionStates"
 import { lockStates } from "./lockStates"
+import { mailStates } from "./mailStates"
 import { protectionStates } from "./protectionStates"
 import { recordStates } from "./recordStates"
 import { setupStates } from "./setupStates"
@@ -16,6 +17,7 @@ export const SCREEN_STATES = [
   ...lockOptionStates,
   ...gestureStates,
   ...intruderStates,
+  ...mailStates,
   ...recordStates,
   ...appearanceStates,
   ...wallpaperStates,
