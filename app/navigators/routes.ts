@@ -27,7 +27,7 @@ export type StackRoutes = {
   GestureRecorder: SetupParams & { gestureId?: string; kind?: GestureKind }
   GestureTest: undefined
   TimePin: SetupParams | undefined
-  TimePinBuilder: SetupParams & { use24h: boolean }
+  TimePinBuilder: SetupParams & { use24h: boolean; shuffleKeypad: boolean }
   IntruderLog: undefined
   IntruderEvent: { eventId: string }
   IntruderPhoto: { eventId: string; initialIndex: number }

@@ -64,9 +64,24 @@ export function computeAcceptedPins(config: TimePinConfig, date: Date): string[]
   return [computeTimePin(config, date), computeTimePin(config, previousMinute)]
 }
 
+export function is24Hour(config: TimePinConfig): boolean {
+  return config.use24h || config.preset === "h24"
+}
+
+/** "h24" is "normal" in 24-hour form, so the hour form chooses between those two presets. */
+export function applyHourForm(config: TimePinConfig, use24h: boolean): TimePinConfig {
+  if (config.preset !== "normal" && config.preset !== "h24") return { ...config, use24h }
+  return { ...config, use24h, preset: use24h ? "h24" : "normal" }
+}
+
+/** "normal" and "h24" set the hour form. Every other preset keeps it. */
+export function applyPreset(config: TimePinConfig, preset: FixedPreset): TimePinConfig {
+  const use24h = preset === "h24" || (preset !== "normal" && is24Hour(config))
+  return { ...config, preset, use24h }
+}
+
 function getHour(config: TimePinConfig, date: Date): number {
-  const is24Hour = config.use24h || config.preset === "h24"
-  return is24Hour ? date.getHours() : date.getHours() % 12 || 12
+  return is24Hour(config) ? date.getHours() : date.getHours() % 12 || 12
 }
 
 function padDigits(value: number): string {

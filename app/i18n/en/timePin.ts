@@ -15,7 +15,8 @@ export const timePin = {
   },
   options: "Options",
   use24h: "Use 24-hour time",
-  use24hDescription: "Applies to every pattern",
+  clockIs12Hour: "Your lock screen’s clock shows 12-hour time",
+  clockIs24Hour: "Your lock screen’s clock shows 24-hour time",
   shuffle: "Shuffle keypad",
   shuffleDescription: "Against onlookers and smudges",
   note: "The previous minute’s PIN works too.",
@@ -38,6 +39,7 @@ export const builder = {
   padding: "Pad to two digits",
   paddingDescription: "9 becomes 09, and a filler is doubled",
   length: "Length",
+  lengthRange: "Without padding, this PIN has {{min}} to {{max}} digits through the day.",
   lengthHint: "The parts make {{digitCount}}",
   error: {
     noTimePart: "This PIN would never change. Add the hour or the minute.",

@@ -51,3 +51,40 @@ it("saves a custom pattern over an unsaved preset without asking", async () => {
 
   expect(screen.getByRole("button", { name: "Time PIN" })).toHaveTextContent(/Custom/)
 })
+
+it.each([
+  [["Back", "Discard"], false],
+  [["Save"], true],
+])("after %j leaves Shuffle keypad at %s", async (buttonNames, expectedValue) => {
+  const app = await openScreen()
+  await pressControl("switch", "Shuffle keypad")
+
+  await pressButtons(...buttonNames)
+
+  expect(app.lockSettings.value.shuffleKeypad).toBe(expectedValue)
+})
+
+it("turns the 24-hour switch on with the 24-hour preset", async () => {
+  await openScreen()
+
+  await pressControl("radio", "24-hour")
+
+  expect(screen.getByRole("switch", { name: "Use 24-hour time" })).toBeChecked()
+})
+
+it("leaves the 24-hour preset when the switch is turned off", async () => {
+  await openScreen()
+  await pressControl("radio", "24-hour")
+
+  await pressControl("switch", "Use 24-hour time")
+
+  expect(screen.getByRole("radio", { name: "Normal" })).toBeChecked()
+})
+
+it("says when the PIN and the clock have different hour forms", async () => {
+  await openScreen()
+
+  await pressControl("switch", "Use 24-hour time")
+
+  expect(screen.getByText("Your lock screen’s clock shows 12-hour time")).toBeOnTheScreen()
+})

@@ -1,7 +1,14 @@
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import { computeTimePin, FIXED_PRESETS, INITIAL_TIME_PIN_CONFIG } from "@core/timePin/timePin"
+import {
+  applyHourForm,
+  applyPreset,
+  computeTimePin,
+  FIXED_PRESETS,
+  INITIAL_TIME_PIN_CONFIG,
+  is24Hour,
+} from "@core/timePin/timePin"
 import { Button, Header, Icon, Screen, Text } from "@/components/base"
 import { RadioRow, Section, SwitchRow } from "@/components/settings"
 import { TimePinPreview } from "@/components/timePin/TimePinPreview"
@@ -9,6 +16,7 @@ import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
 import { useCurrentTime } from "@/utils/useCurrentTime"
 
+import { HourFormRow } from "./HourFormRow"
 import { useTimePinDraft } from "./useTimePinDraft"
 
 export const TimePinScreen = observer(function TimePinScreen({
@@ -19,8 +27,10 @@ export const TimePinScreen = observer(function TimePinScreen({
   const { lockSettings, timePinSettings } = useRootStore().lock
   const now = useCurrentTime("minute")
   const targetMode = route.params?.targetMode
+  const savedConfig = timePinSettings.value.config ?? INITIAL_TIME_PIN_CONFIG
+  const { shuffleKeypad } = lockSettings.value
   const { draft, updateDraft, saveDraft, isSaving, discardSheet } = useTimePinDraft(
-    timePinSettings.value.config ?? INITIAL_TIME_PIN_CONFIG,
+    { ...applyHourForm(savedConfig, is24Hour(savedConfig)), shuffleKeypad },
     targetMode
   )
 
@@ -36,10 +46,10 @@ export const TimePinScreen = observer(function TimePinScreen({
             key={preset}
             label={t(`timePin.preset.${preset}`)}
             isSelected={draft.preset === preset}
-            onPress={() => updateDraft({ preset })}
+            onPress={() => updateDraft(applyPreset(draft, preset))}
           >
             <Text color="textSecondary" isTabular>
-              {computeTimePin({ ...draft, preset }, now)}
+              {computeTimePin(applyPreset(draft, preset), now)}
             </Text>
           </RadioRow>
         ))}
@@ -47,26 +57,28 @@ export const TimePinScreen = observer(function TimePinScreen({
           label={t("timePin.preset.custom")}
           isSelected={draft.preset === "custom"}
           onPress={() =>
-            navigation.navigate("TimePinBuilder", { targetMode, use24h: draft.use24h })
+            navigation.navigate("TimePinBuilder", {
+              targetMode,
+              use24h: draft.use24h,
+              shuffleKeypad: draft.shuffleKeypad,
+            })
           }
         >
           <Icon name="caretRight" size={18} color="textSecondary" />
         </RadioRow>
       </Section>
       <Section title={t("timePin.options")} note={t("timePin.note")}>
-        <SwitchRow
+        <HourFormRow
           icon="clock"
-          label={t("timePin.use24h")}
-          description={t("timePin.use24hDescription")}
           value={draft.use24h}
-          onChange={(use24h) => updateDraft({ use24h })}
+          onChange={(use24h) => updateDraft(applyHourForm(draft, use24h))}
         />
         <SwitchRow
           icon="shuffle"
           label={t("timePin.shuffle")}
           description={t("timePin.shuffleDescription")}
-          value={lockSettings.value.shuffleKeypad}
-          onChange={(shuffleKeypad) => lockSettings.updateValue({ shuffleKeypad })}
+          value={draft.shuffleKeypad}
+          onChange={(isOn) => updateDraft({ shuffleKeypad: isOn })}
         />
       </Section>
 

@@ -10,9 +10,11 @@ import { useDiscardGuard } from "@/navigators/useDiscardGuard"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 import { useUnlockModeSetup } from "@/navigators/useUnlockModeSetup"
 
+type Draft = TimePinConfig & { shuffleKeypad: boolean }
+
 type TimePinDraft = {
-  draft: TimePinConfig
-  updateDraft: (changes: Partial<TimePinConfig>) => void
+  draft: Draft
+  updateDraft: (changes: Partial<Draft>) => void
   /** Saves the draft and returns to Home. */
   saveDraft: () => void
   isSaving: boolean
@@ -20,17 +22,17 @@ type TimePinDraft = {
 }
 
 export function useTimePinDraft(
-  initialConfig: TimePinConfig,
+  initialDraft: Draft,
   targetMode: UnlockMode | undefined
 ): TimePinDraft {
   const { t } = useTranslation()
   const { lockSettings, timePinSettings } = useRootStore().lock
   const navigation = useStackNavigation()
   const setUpUnlockMode = useUnlockModeSetup()
-  const [draft, setDraft] = useState(initialConfig)
-  const { discardSheet, allowExit } = useDiscardGuard(!compareStructural(draft, initialConfig))
+  const [draft, setDraft] = useState(initialDraft)
+  const { discardSheet, allowExit } = useDiscardGuard(!compareStructural(draft, initialDraft))
 
-  function updateDraft(changes: Partial<TimePinConfig>): void {
+  function updateDraft(changes: Partial<Draft>): void {
     setDraft({ ...draft, ...changes })
   }
 
@@ -42,7 +44,11 @@ export function useTimePinDraft(
 
   const isUnused = (targetMode ?? lockSettings.value.unlockMode) === "gesture"
   const [saveDraft, isSaving] = useSaveAction({
-    save: () => timePinSettings.saveValue({ config: draft }),
+    async save() {
+      const { shuffleKeypad, ...config } = draft
+      await lockSettings.saveValue({ shuffleKeypad })
+      await timePinSettings.saveValue({ config })
+    },
     successMessage: t(isUnused ? "timePin.savedUnused" : "timePin.saved"),
     onSaved: exitScreen,
   })

@@ -38,3 +38,26 @@ it("offers the length that makes the pattern valid", async () => {
 
   expect(app.timePinSettings.value.config).toMatchObject({ parts: ["H", "M", "F"], length: 6 })
 })
+
+describe("an unpadded pattern that was saved when it had 4 digits", () => {
+  async function reopenPattern() {
+    const timePin = { preset: "custom", parts: ["H", "F", "F", "M"], padding: false, length: 4 }
+    await renderHome({ timePin, settings: { unlockMode: "both" } })
+    await pressButtons("Time PIN")
+    await pressControl("radio", "Custom")
+  }
+
+  it("states the range of its length", async () => {
+    await reopenPattern()
+
+    expect(screen.getByText(/has 4 to 6 digits through the day/)).toBeOnTheScreen()
+  })
+
+  it("still saves at a time when it has 5", async () => {
+    await reopenPattern()
+
+    await pressButtons("Save")
+
+    expect(screen.getByText("Time PIN saved")).toBeOnTheScreen()
+  })
+})

@@ -1,9 +1,10 @@
 import { useState } from "react"
+import { compareStructural } from "mobx"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from "@core/pin/pin"
-import { findCustomConfigError } from "@core/timePin/customConfig"
+import { findCustomConfigError, measurePinRange } from "@core/timePin/customConfig"
 import { INITIAL_TIME_PIN_CONFIG } from "@core/timePin/timePin"
 import { Button, Header, Screen } from "@/components/base"
 import { Section, StepperRow, SwitchRow } from "@/components/settings"
@@ -13,6 +14,7 @@ import type { ScreenProps } from "@/navigators/routes"
 import { useContentSize } from "@/utils/useContentSize"
 import { useCurrentTime } from "@/utils/useCurrentTime"
 
+import { HourFormRow } from "../timePin/HourFormRow"
 import { useTimePinDraft } from "../timePin/useTimePinDraft"
 import { ConfigErrorBanner } from "./ConfigErrorBanner"
 import { PartsEditor } from "./PartsEditor"
@@ -24,12 +26,17 @@ export const TimePinBuilderScreen = observer(function TimePinBuilderScreen({
   const savedConfig = useRootStore().lock.timePinSettings.value.config ?? INITIAL_TIME_PIN_CONFIG
   const { isLandscape } = useContentSize()
   const now = useCurrentTime("minute")
+  const { targetMode, use24h, shuffleKeypad } = route.params
   const { draft, updateDraft, saveDraft, isSaving, discardSheet } = useTimePinDraft(
-    { ...savedConfig, preset: "custom", use24h: route.params.use24h },
-    route.params.targetMode
+    { ...savedConfig, preset: "custom", use24h, shuffleKeypad },
+    targetMode
   )
   const [hasSubmitted, setHasSubmitted] = useState(false)
-  const error = findCustomConfigError(draft, now)
+  // A saved pattern stays valid at a time when its PIN has another length.
+  const isSavedPattern = compareStructural(draft, { ...savedConfig, shuffleKeypad })
+  const error = isSavedPattern ? null : findCustomConfigError(draft, now)
+  const { shortest, longest } = measurePinRange(draft)
+  const range = { min: shortest.digitCount, max: longest.digitCount }
 
   function handleSave(): void {
     if (error) setHasSubmitted(true)
@@ -58,7 +65,10 @@ export const TimePinBuilderScreen = observer(function TimePinBuilderScreen({
       footer={footer}
     >
       <PartsEditor parts={draft.parts} onChange={(parts) => updateDraft({ parts })} />
-      <Section title={t("timePin.options")}>
+      <Section
+        title={t("timePin.options")}
+        note={range.min < range.max ? t("builder.lengthRange", range) : undefined}
+      >
         <StepperRow
           label={t("builder.length")}
           description={
@@ -84,11 +94,7 @@ export const TimePinBuilderScreen = observer(function TimePinBuilderScreen({
           value={draft.padding}
           onChange={(padding) => updateDraft({ padding })}
         />
-        <SwitchRow
-          label={t("timePin.use24h")}
-          value={draft.use24h}
-          onChange={(use24h) => updateDraft({ use24h })}
-        />
+        <HourFormRow value={draft.use24h} onChange={(isOn) => updateDraft({ use24h: isOn })} />
       </Section>
 
       {discardSheet}
