@@ -4,7 +4,13 @@ import { observer } from "mobx-react-lite"
 import { KeyboardProvider } from "react-native-keyboard-controller"
 
 import { type AppProps, AppProviders } from "./AppProviders"
-import { ErrorBoundary, showToast, ThemedStatusBar, ToastHost } from "./components/base"
+import {
+  ErrorBoundary,
+  hideErrorToast,
+  showToast,
+  ThemedStatusBar,
+  ToastHost,
+} from "./components/base"
 import { i18n } from "./i18n"
 import { AppNavigator } from "./navigators/AppNavigator"
 import { ErrorScreen } from "./screens/error/ErrorScreen"
@@ -29,6 +35,15 @@ export const SettingsApp = observer(function SettingsApp({
 
   useEffect(
     () => reaction(() => storageStatusStore.writeFailureCount, reportWriteFailure),
+    [storageStatusStore]
+  )
+
+  useEffect(
+    () =>
+      reaction(
+        () => storageStatusStore.hasUnsavedChanges,
+        (hasUnsavedChanges) => hasUnsavedChanges || hideErrorToast()
+      ),
     [storageStatusStore]
   )
 

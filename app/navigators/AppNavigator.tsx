@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { observer } from "mobx-react-lite"
 
+import { hideErrorToast } from "@/components/base"
 import { useRootStore } from "@/models/useRootStore"
 import { ClockSettingsScreen } from "@/screens/clockSettings/ClockSettingsScreen"
 import { GestureManagerScreen } from "@/screens/gestureManager/GestureManagerScreen"
@@ -39,7 +40,7 @@ export const AppNavigator = observer(function AppNavigator() {
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }
 
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer theme={theme} onStateChange={hideErrorToast}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {lockSettings.value.isOnboardingComplete ? (
           <>

@@ -21,11 +21,19 @@ const TOAST_CONFIG: ToastConfig = {
   error: ({ text1, isVisible }) => isVisible && <Toast type="error" message={text1} />,
 }
 
+let latestToastType: ToastType | null = null
+
 export function showToast(type: ToastType, message: string): void {
+  latestToastType = type
   // The keyboard would cover the toast.
   Keyboard.dismiss()
   ToastMessage.show({ type, text1: message, visibilityTime: TOAST_STYLES[type].visibilityMs })
   AccessibilityInfo.announceForAccessibility(message)
+}
+
+/** Call it when the cause of an error has gone. A success message stays. */
+export function hideErrorToast(): void {
+  if (latestToastType === "error") ToastMessage.hide()
 }
 
 /** Shows the messages passed to showToast, above the tab bar. Touches pass through it. */

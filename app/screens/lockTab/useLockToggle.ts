@@ -1,6 +1,8 @@
+import { useEffect } from "react"
+import { reaction } from "mobx"
 import { useTranslation } from "react-i18next"
 
-import { showToast } from "@/components/base"
+import { hideErrorToast, showToast } from "@/components/base"
 import { useRootStore } from "@/models/useRootStore"
 import { logError } from "@/utils/logger"
 import { useAsyncAction } from "@/utils/useAsyncAction"
@@ -10,6 +12,8 @@ export function useLockToggle(): () => Promise<void> {
   const { t } = useTranslation()
   const { lockStore } = useRootStore().lock
 
+  useEffect(() => reaction(() => lockStore.missingRequirements.at(0), hideErrorToast), [lockStore])
+
   const [toggleLock] = useAsyncAction(async () => {
     const missingRequirement = lockStore.missingRequirements.at(0)
     if (!lockStore.isEnabled && missingRequirement) {
@@ -18,6 +22,7 @@ export function useLockToggle(): () => Promise<void> {
     }
     try {
       await lockStore.setEnabled(!lockStore.isEnabled)
+      hideErrorToast()
     } catch (error) {
       logError("Switching the lock", error)
       showToast("error", t("home.switchFailed"))
