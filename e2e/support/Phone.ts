@@ -1,5 +1,6 @@
 import type { CDPSession, FrameLocator, Page } from "@playwright/test"
 
+import { DOUBLE_TAP_TIMEOUT_MS } from "@/components/base/doubleTap"
 import type { RootStore } from "@/models/RootStore"
 import type { Services } from "@/services/Services"
 import type { Device } from "@dev/device"
@@ -24,6 +25,7 @@ const FLING_WINDOW_MS = 120
 /** Operates the simulated phone with real touch events. */
 export class Phone {
   private session?: CDPSession
+  private lastTapMs = 0
 
   constructor(
     readonly page: Page,
@@ -41,7 +43,16 @@ export class Phone {
   }
 
   async tapControl(name: string, role: Role = "button") {
+    await this.waitForDoubleTapTimeout()
     await this.getControl(name, role).tap()
+    this.lastTapMs = Date.now()
+  }
+
+  /** A script taps faster than a person, and the app would take two taps for a double tap. */
+  private waitForDoubleTapTimeout() {
+    return this.page.waitForTimeout(
+      Math.max(this.lastTapMs + DOUBLE_TAP_TIMEOUT_MS - Date.now(), 0)
+    )
   }
 
   async tapButtons(...names: string[]) {

@@ -9,6 +9,9 @@ import { createDrawing, type ShapeName } from "@dev/samples/drawings"
 import { fireCanvasTouch } from "./canvasTouch"
 import type { TestApp } from "./stores"
 
+/** It has no position, like a press from TalkBack. */
+const PRESS_EVENT = { nativeEvent: {} }
+
 export function advanceTime(durationMs: number) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs))
 }
@@ -25,7 +28,7 @@ export async function runAndSettle(action: () => unknown) {
 /** Presses the last match, because an open sheet follows its screen in the tree. */
 export async function pressControl(role: string, name: string | RegExp) {
   const controls = screen.getAllByRole(role, { name })
-  await runAndSettle(() => fireEvent.press(controls[controls.length - 1]))
+  await runAndSettle(() => fireEvent.press(controls[controls.length - 1], PRESS_EVENT))
 }
 
 export async function pressButtons(...names: (string | RegExp)[]) {
@@ -36,8 +39,8 @@ export async function pressButtons(...names: (string | RegExp)[]) {
 export async function doubleTap(role: string, name: string) {
   const controls = screen.getAllByRole(role, { name })
   await runAndSettle(() => {
-    fireEvent.press(controls[controls.length - 1])
-    fireEvent.press(controls[controls.length - 1])
+    fireEvent.press(controls[controls.length - 1], PRESS_EVENT)
+    fireEvent.press(controls[controls.length - 1], PRESS_EVENT)
   })
 }
 

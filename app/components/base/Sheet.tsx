@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from "react"
-import { Modal, Pressable, ScrollView, View } from "react-native"
+import { Modal, ScrollView, View } from "react-native"
 import { useTranslation } from "react-i18next"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { KeyboardAvoidingView, KeyboardController } from "react-native-keyboard-controller"
@@ -10,6 +10,7 @@ import { createThemedStyles, durationsMs, radius, sizes, spacing } from "@/theme
 
 import { IconButton } from "./IconButton"
 import { Text } from "./Text"
+import { Touchable } from "./Touchable"
 
 const SLIDE_IN_OFFSET = 96
 
@@ -59,7 +60,7 @@ export function Sheet({
     >
       <GestureHandlerRootView style={[styles.backdrop, { paddingTop: insets.top }]}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <Pressable aria-hidden tabIndex={-1} onPress={handleBackdropPress} style={styles.fill} />
+          <Touchable aria-hidden tabIndex={-1} onPress={handleBackdropPress} style={styles.fill} />
           <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, slideInStyle]}>
             <View style={styles.header}>
               <Text role="heading" variant="header" style={styles.title}>

@@ -1,8 +1,16 @@
-import { type ReactNode, use } from "react"
-import { Pressable, type PressableProps, type StyleProp, View, type ViewStyle } from "react-native"
+import { type ReactNode, use, useId } from "react"
+import {
+  type GestureResponderEvent,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  View,
+  type ViewStyle,
+} from "react-native"
 
 import { createThemedStyles } from "@/theme"
 
+import { acceptPress } from "./doubleTap"
 import { InertContext } from "./InertContext"
 
 export type TouchableProps = Omit<PressableProps, "style" | "children"> & {
@@ -16,14 +24,23 @@ export function Touchable({
   style,
   feedback = "scale",
   role = "button",
+  onPress,
   ...pressableProps
 }: TouchableProps): ReactNode {
   const styles = useStyles()
+  // A control whose label changes has become another control.
+  const controlId = `${useId()} ${pressableProps["aria-label"]}`
+
+  function handlePress(event: GestureResponderEvent): void {
+    if (acceptPress(controlId, event.nativeEvent.pageX, event.nativeEvent.pageY)) onPress?.(event)
+  }
+
   if (use(InertContext)) return <View style={style}>{pressableProps.children}</View>
   return (
     <Pressable
       {...pressableProps}
       role={role}
+      onPress={handlePress}
       style={({ pressed }) => [
         style,
         pressed && styles[feedback],

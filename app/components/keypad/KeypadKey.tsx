@@ -5,6 +5,7 @@ import { GestureDetector, useTapGesture } from "react-native-gesture-handler"
 import { useRootStore } from "@/models/useRootStore"
 import { createThemedStyles, radius, spacing } from "@/theme"
 
+import { acceptPress } from "../base/doubleTap"
 import { InertContext } from "../base/InertContext"
 
 const MAX_KEY_SIZE = 72
@@ -36,7 +37,15 @@ function InteractiveKey({ label, isFilled, onPress, children }: KeypadKeyProps):
   const { playHaptic } = useRootStore().widgets
   const [isPressed, setIsPressed] = useState(false)
 
-  function handleTouchDown(): void {
+  function handleTouchDown({
+    absoluteX,
+    absoluteY,
+  }: {
+    absoluteX: number
+    absoluteY: number
+  }): void {
+    // All keys share an id, so that fast typing on neighbouring keys is never refused.
+    if (!acceptPress("keypad", absoluteX, absoluteY)) return
     setIsPressed(true)
     playHaptic("key")
     onPress()
