@@ -1,13 +1,15 @@
 import { observer } from "mobx-react-lite"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import { isPassing } from "@core/protection/checks"
 import { isMakerStep } from "@core/protection/makers"
-import { Banner, Button, Sheet, Text } from "@/components/base"
+import { Banner, Button, ButtonRow, Sheet, Text } from "@/components/base"
 import { useOpenSettingsPage } from "@/components/permissions/useOpenSettingsPage"
 import { GUIDE_PAGES, type GuideId } from "@/components/protection/checkGuides"
 import { NumberedSteps } from "@/components/settings/NumberedSteps"
 import { useRootStore } from "@/models/useRootStore"
+import { useContentSize } from "@/utils/useContentSize"
 
 import { ConfirmationButton } from "./ConfirmationButton"
 import { LockTestBanner } from "./LockTestBanner"
@@ -20,26 +22,44 @@ export const GuideSheet = observer(function GuideSheet({ guideId, onClose }: Gui
   const { t } = useTranslation()
   const { makerName, lockChecks, recommendedChecks } = useRootStore().lock.protectionStore
   const openSettingsPage = useOpenSettingsPage()
+  const { isLandscape } = useContentSize()
   const page = GUIDE_PAGES[guideId]
   const isFixed = [...lockChecks, ...recommendedChecks].some(
     ({ id, result }) => id === guideId && isPassing(result)
   )
 
-  const footer = (
-    <>
-      {guideId === "lockTest" && <LockTestBanner />}
-      {page && isFixed && (
-        <Banner tone="primary" icon="checkCircle" message={t("protection.checkPassed")} />
-      )}
-      {page && (
-        <Button label={t("protection.openSettings")} onPress={() => openSettingsPage(page)} />
-      )}
-      {isMakerStep(guideId) && <ConfirmationButton step={guideId} onSettled={onClose} />}
-    </>
-  )
+  function renderFooter(): ReactNode {
+    if (page === null) return <LockTestBanner />
+    const settingsButton = (
+      <Button label={t("protection.openSettings")} onPress={() => openSettingsPage(page)} />
+    )
+    if (!isMakerStep(guideId)) {
+      return (
+        <>
+          {isFixed && (
+            <Banner tone="primary" icon="checkCircle" message={t("protection.checkPassed")} />
+          )}
+          {settingsButton}
+        </>
+      )
+    }
+    const confirmationButton = <ConfirmationButton step={guideId} onSettled={onClose} />
+    // In landscape, stacked buttons would push the last step out of view.
+    return isLandscape ? (
+      <ButtonRow>
+        {confirmationButton}
+        {settingsButton}
+      </ButtonRow>
+    ) : (
+      <>
+        {settingsButton}
+        {confirmationButton}
+      </>
+    )
+  }
 
   return (
-    <Sheet title={t(`protection.guides.${guideId}.name`)} onClose={onClose} footer={footer}>
+    <Sheet title={t(`protection.guides.${guideId}.name`)} onClose={onClose} footer={renderFooter()}>
       <Text color="textSecondary">
         {t(`protection.guides.${guideId}.reason`, { maker: makerName })}
       </Text>
