@@ -32,7 +32,10 @@ export const TabBar = observer(function TabBar({ state, navigation, insets }: Bo
   return (
     <View style={[styles.bar, isLandscape && styles.landscapeBar, insetPadding]}>
       <View style={[styles.slot, isLandscape && styles.landscapeSlot]}>
-        <AdBanner slotIndex={state.index} onOpenScreen={(screen) => navigation.navigate(screen)} />
+        <AdBanner
+          slotIndex={state.index}
+          onOpenScreen={({ name, params }) => navigation.navigate(name, params)}
+        />
       </View>
       <View role="tablist" style={[styles.slot, styles.tabs, isLandscape && styles.landscapeSlot]}>
         {TABS.map(({ name, icon }) => (

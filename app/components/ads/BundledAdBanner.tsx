@@ -1,26 +1,28 @@
 import { View } from "react-native"
-import type { ReactNode } from "react"
+import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
+import { useRootStore } from "@/models/useRootStore"
 import type { AdBannerProps } from "@/services/ads/AdBanner"
 import { createThemedStyles, maxFontScales, radius, sizes, spacing } from "@/theme"
 
 import { Icon, Text, Touchable } from "../base"
+import { CREATIVES } from "./creatives"
 
-const CREATIVES = [
-  { name: "timePin", icon: "clockCountdown", screen: "TimePin" },
-  { name: "wallpaper", icon: "image", screen: "WallpaperPicker" },
-  { name: "gestures", icon: "scribbleLoop", screen: "GestureManager" },
-] as const
-
-/** Promotes Paraph's own features. The creatives ship with the app, so nothing is requested. */
-export function BundledAdBanner({ slotIndex, onOpenScreen }: AdBannerProps): ReactNode {
+/** Promotes features that the owner does not use yet. It makes no network request. */
+export const BundledAdBanner = observer(function BundledAdBanner({
+  slotIndex,
+  onOpenScreen,
+}: AdBannerProps) {
   const { t } = useTranslation()
   const styles = useStyles()
-  const { name, icon, screen } = CREATIVES[slotIndex % CREATIVES.length]
+  const rootStore = useRootStore()
+  const creatives = CREATIVES.filter((creative) => creative.isRelevant(rootStore))
+  if (creatives.length === 0) return null
+  const { name, icon, route } = creatives[slotIndex % creatives.length]
   const singleLine = { numberOfLines: 1, maxFontSizeMultiplier: maxFontScales.small }
   return (
-    <Touchable feedback="highlight" onPress={() => onOpenScreen(screen)} style={styles.banner}>
+    <Touchable feedback="highlight" onPress={() => onOpenScreen(route)} style={styles.banner}>
       <View style={styles.icon}>
         <Icon name={icon} size={20} color="primary" />
       </View>
@@ -37,7 +39,7 @@ export function BundledAdBanner({ slotIndex, onOpenScreen }: AdBannerProps): Rea
       </Text>
     </Touchable>
   )
-}
+})
 
 const useStyles = createThemedStyles((colors) => ({
   banner: {

@@ -77,6 +77,7 @@ import { ShieldCheckIcon } from "phosphor-react-native/src/icons/ShieldCheck"
 import { ShieldSlashIcon } from "phosphor-react-native/src/icons/ShieldSlash"
 import { ShieldWarningIcon } from "phosphor-react-native/src/icons/ShieldWarning"
 import { ShuffleIcon } from "phosphor-react-native/src/icons/Shuffle"
+import { SignatureIcon } from "phosphor-react-native/src/icons/Signature"
 import { SkipBackIcon } from "phosphor-react-native/src/icons/SkipBack"
 import { SkipForwardIcon } from "phosphor-react-native/src/icons/SkipForward"
 import { SparkleIcon } from "phosphor-react-native/src/icons/Sparkle"
@@ -177,6 +178,7 @@ export const ICONS = {
   shieldSlash: ShieldSlashIcon,
   shieldWarning: ShieldWarningIcon,
   shuffle: ShuffleIcon,
+  signature: SignatureIcon,
   skipBack: SkipBackIcon,
   skipForward: SkipForwardIcon,
   sparkle: SparkleIcon,

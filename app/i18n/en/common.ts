@@ -56,6 +56,7 @@ export const storage = {
 
 export const ads = {
   label: "Ad",
+  signature: { headline: "Sign to unlock", action: "Add a signature" },
   timePin: { headline: "A new PIN every minute", action: "Try Time PIN" },
   wallpaper: { headline: "Give your lock a new look", action: "Choose a wallpaper" },
   gestures: { headline: "A gesture for each hand", action: "Add another gesture" },

@@ -69,3 +69,11 @@ describe("deleting the last gesture in Both", () => {
     expect([app.device.isLockEnabled, app.lockSettings.value.unlockMode]).toEqual([true, "timePin"])
   })
 })
+
+it("says that a duplicate still matches before a gesture is deleted", async () => {
+  await renderHome({ shapes: ["Z", "Z"] })
+
+  await pressButtons("Gestures", "Options for Z", "Delete")
+
+  expect(screen.getByText("The same drawing will still match “Z”.")).toBeOnTheScreen()
+})
