@@ -13,7 +13,7 @@ export const intruder = {
     pinChange_other: "Someone tried to change my phone’s recovery PIN ({{count}} attempts)",
     both: "Someone tried to unlock my phone and change its recovery PIN ({{count}} attempts)",
   },
-  noticeRecords: "{{count}} records · Latest: {{time}}",
+  noticeRecords: "{{count}} records\nLatest: {{time}}",
   view: "View",
   thatWasMe: "That was me",
   method: {
@@ -37,9 +37,6 @@ export const intruder = {
   new: "New",
   photo: "Front-camera photo",
   noPhoto: "No photo",
-  recordCount_zero: "Empty",
-  recordCount_one: "1 record",
-  recordCount_other: "{{count}} records",
   capture: "Capture",
   captureNote_one: "A photo is taken after 1 wrong attempt.",
   captureNote_other: "A photo is taken after {{count}} wrong attempts.",
@@ -80,7 +77,7 @@ export const intruderLog = {
   emptyMessage_other: "After {{count}} wrong attempts, the photo and the time appear here.",
   emptyMessageOff: "Turn on “Take a photo” to record wrong attempts.",
   openSettings: "Capture settings",
-  footnote: "Photos stay on this phone unless you turn on e-mail alerts.",
+  footnote: "Photos stay on this phone unless you share them or turn on e-mail alerts.",
   deleteAll: "Delete all",
   deleteAllTitle: "Delete all records?",
   deleteAllMessage:

@@ -13,7 +13,7 @@ import { formatTimeWithSeconds } from "@/utils/formatDate"
 import { useContentSize } from "@/utils/useContentSize"
 
 /** These leave room for the thumbnails and, in portrait, the first details. */
-const PHOTO_HEIGHT_FRACTIONS = { portrait: 0.4, landscape: 0.58 }
+const PHOTO_HEIGHT_FRACTIONS = { portrait: 0.34, landscape: 0.58 }
 /** White text on this has a contrast of 4.5 over any photo. */
 const CHIP_COLOR = "rgba(0, 0, 0, 0.6)"
 

@@ -72,13 +72,16 @@ describe("Delete all", () => {
     expect(app.device.files).toEqual({})
   })
 
-  it("reports a deletion that was not stored", async () => {
+  it.each([
+    ["storage", /^That change couldn’t be saved/],
+    ["files", /^Some records couldn’t be deleted/],
+  ])("reports a failure of %s", async (service, expectedMessage) => {
     captureLoggedErrors()
-    await openLog({ ...TWO_EVENTS, behaviors: { storage: "fail" } })
+    await openLog({ ...TWO_EVENTS, behaviors: { [service]: "fail" } })
 
     await pressButtons("Delete all", "Delete")
 
-    expect(screen.getByText("Some records couldn’t be deleted. Try again.")).toBeOnTheScreen()
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen()
   })
 
   it("cannot be confirmed after the phone has been locked", async () => {

@@ -1,4 +1,4 @@
-import { type ReactNode } from "react"
+import { type ReactNode, useState } from "react"
 import { Image } from "react-native"
 import { useTranslation } from "react-i18next"
 import { useSafeAreaFrame } from "react-native-safe-area-context"
@@ -13,8 +13,9 @@ export function ZoomablePhoto({ path }: { path: string }): ReactNode {
   const { t } = useTranslation()
   const uri = useServices().fileStore.getUri(path)
   const frame = useSafeAreaFrame()
-  const { resolution, error } = useImageResolution({ uri })
-  if (error) return <Text color="textSecondary">{t("intruderRecord.photoUnreadable")}</Text>
+  const { resolution } = useImageResolution({ uri })
+  const [isUnreadable, setIsUnreadable] = useState(false)
+  if (isUnreadable) return <Text color="textSecondary">{t("intruderRecord.photoUnreadable")}</Text>
 
   const aspectRatio = resolution ? resolution.width / resolution.height : PHOTO_ASPECT_RATIO
   return (
@@ -24,6 +25,7 @@ export function ZoomablePhoto({ path }: { path: string }): ReactNode {
       source={{ uri }}
       // The default decodes a local file at the view's size, which leaves no detail to zoom into.
       resizeMethod="none"
+      onError={() => setIsUnreadable(true)}
       style={fitContainer(aspectRatio, frame)}
     />
   )
