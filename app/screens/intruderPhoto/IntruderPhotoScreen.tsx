@@ -54,10 +54,19 @@ export const IntruderPhotoScreen = observer(function IntruderPhotoScreen({
         {areBarsVisible && (
           <>
             <SafeAreaView edges={["top", "left", "right"]} style={[styles.bar, styles.topBar]}>
-              <Header title={takenAt === null ? date : `${date}, ${formatTimeWithSeconds(takenAt, h24)}`} />
+              <Header
+                title={takenAt === null ? date : `${date}, ${formatTimeWithSeconds(takenAt, h24)}`}
+              />
             </SafeAreaView>
-            <SafeAreaView edges={["bottom", "left", "right"]} style={[styles.bar, styles.bottomBar]}>
-              <PhotoPager index={index} photoCount={photos.length} onSelect={(nextIndex) => galleryRef.current?.setIndex(nextIndex)} />
+            <SafeAreaView
+              edges={["bottom", "left", "right"]}
+              style={[styles.bar, styles.bottomBar]}
+            >
+              <PhotoPager
+                index={index}
+                photoCount={photos.length}
+                onSelect={(nextIndex) => galleryRef.current?.setIndex(nextIndex)}
+              />
             </SafeAreaView>
           </>
         )}
