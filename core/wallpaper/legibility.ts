@@ -33,7 +33,7 @@ export const TEXT_COLORS = { light: "#FFFFFF", dark: "#1A1A1A" }
 export const CONTROL_FILL_OPACITY = 0.13
 
 /** The distance in dp over which a scrim fades out above and below its region. */
-export const SCRIM_FADE_LENGTH = 112
+export const SCRIM_FADE_LENGTH = 96
 
 /** WCAG's 4.5:1, with a margin for rounding and for pixels between the samples. */
 const TEXT_CONTRAST = 4.65

@@ -15,7 +15,7 @@ export const appearance = {
   },
   trailWidth: "Width",
   invisibleNote: "Nothing appears as you draw, so onlookers can’t see the shape.",
-  autoTrailNote: "Mint on dark wallpapers, navy on light ones.",
+  autoTrailNote: "Mint, or navy on a light wallpaper.",
   animationLabel: "Unlock animation",
   animation: { none: "None", fade: "Fade", slide: "Slide up", zoom: "Zoom" },
   vibration: "Vibration",
