@@ -28,11 +28,29 @@ export async function openState(page: Page, state: ScreenState) {
   if (state.prepare) await page.evaluate(state.prepare)
   await state.navigate?.(phone)
   await expect(phone.getText(state.expectedText)).toBeVisible()
+  await page.evaluate(waitForLayout)
   await phone.getText(state.expectedText).scrollIntoViewIfNeeded()
   // Only a spinner's animation never finishes.
   await page.waitForFunction(() =>
     document.getAnimations().every(({ effect }) => effect?.getTiming().iterations === Infinity)
   )
+}
+
+/** react-native-web reports a layout a frame late, and each report can cause another render. */
+async function waitForLayout() {
+  const maxRoundCount = 10
+  let hasChanged = true
+  const observer = new MutationObserver(() => (hasChanged = true))
+  observer.observe(document.body, { subtree: true, childList: true, attributeFilter: ["style"] })
+  for (let round = 0; hasChanged && round < maxRoundCount; round++) {
+    hasChanged = false
+    for (let frame = 0; frame < 2; frame++) {
+      // Playwright's clock fakes requestAnimationFrame, but a ResizeObserver awaits a real frame.
+      await new Promise((resolve) => new ResizeObserver(resolve).observe(document.body))
+      await new Promise((resolve) => setTimeout(resolve, 1))
+    }
+  }
+  observer.disconnect()
 }
 
 function submitWrongFallbackPins(attemptCount: number) {
