@@ -17,7 +17,7 @@ import { ClockColorPicker } from "./ClockColorPicker"
 import { ClockStylePicker } from "./ClockStylePicker"
 
 /** The height of the padlock, the date, the large clock and the status line. */
-const BAND_HEIGHTS = { oneLine: 200, stacked: 324 }
+const BAND_HEIGHTS = { oneLine: 200, stacked: 344 }
 
 export const ClockSettingsScreen = observer(function ClockSettingsScreen() {
   const { t } = useTranslation()
