@@ -2,7 +2,6 @@ import { useRef, useState } from "react"
 import { StatusBar, StyleSheet, View } from "react-native"
 import { format } from "date-fns/format"
 import { observer } from "mobx-react-lite"
-import { useTranslation } from "react-i18next"
 import { SafeAreaView, useSafeAreaFrame } from "react-native-safe-area-context"
 import { Gallery, type GalleryRefType } from "react-native-zoom-toolkit"
 
@@ -16,11 +15,13 @@ import { formatTimeWithSeconds } from "@/utils/formatDate"
 import { PhotoPager } from "./PhotoPager"
 import { ZoomablePhoto } from "./ZoomablePhoto"
 
+/** A double tap zooms to this scale, at which a face still fits the screen. */
+const MAX_SCALE = 3
+
 /** The photos of one record at full size. It is dark in both themes. */
 export const IntruderPhotoScreen = observer(function IntruderPhotoScreen({
   route,
 }: ScreenProps<"IntruderPhoto">) {
-  const { t } = useTranslation()
   const { appearance, intruder } = useRootStore()
   const { eventId, initialIndex } = route.params
   const [index, setIndex] = useState(initialIndex)
@@ -48,6 +49,7 @@ export const IntruderPhotoScreen = observer(function IntruderPhotoScreen({
           renderItem={(photo) => <ZoomablePhoto path={photo.path} />}
           initialIndex={index}
           gap={spacing.md}
+          maxScale={MAX_SCALE}
           onIndexChange={setIndex}
           onTap={() => setAreBarsVisible((areVisible) => !areVisible)}
         />
