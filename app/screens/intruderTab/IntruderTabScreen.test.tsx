@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native"
 
 import { doubleTap, fillField, openTab, pressButtons, pressControl } from "@test/support/input"
+import { captureLoggedErrors } from "@test/support/loggedErrors"
 import { EMAIL_SETTINGS, type OwnerOptions } from "@test/support/ownerState"
 import { renderHome } from "@test/support/renderApp"
 
@@ -86,6 +87,7 @@ describe("Take a test photo", () => {
     ["succeed", /^Capture works/],
     ["fail", "The camera was busy or didn’t respond."],
   ] as const)("reports a camera that is set to %s", async (camera, expectedText) => {
+    captureLoggedErrors()
     await openIntruderTab({ behaviors: { camera } })
 
     await pressButtons("Take a test photo")

@@ -36,7 +36,7 @@ export const MailStatusRow = observer(function MailStatusRow({ sendTest, isSendi
 
   function appendUnsentCount(sentence: string): string {
     if (unsentCount === 0) return sentence
-    return `${sentence} ${unsentMessage}`
+    return `${sentence}\n${unsentMessage}`
   }
 
   function getOffStatus(): Status {

@@ -34,7 +34,7 @@ export function SelectField<Value extends string>({
         {label}
       </Text>
       <Touchable
-        aria-label={`${label}: ${valueLabel}`}
+        aria-label={`${label}, ${valueLabel}`}
         feedback="highlight"
         onPress={() => setIsOpen(true)}
         style={styles.box}
