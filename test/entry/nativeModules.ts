@@ -76,7 +76,10 @@ export function installNativeModules(device: Device) {
       RNFSDocumentDirectoryPath: "/files",
       exists: async (path) => path in device.files,
     }),
-    RNSound: createUnresponsiveModule({ getDirectories: () => ({}) }),
+    RNSound: createUnresponsiveModule({
+      getDirectories: () => ({}),
+      prepare: (_fileName, _key, _options, onPrepared) => Promise.resolve(null).then(onPrepared),
+    }),
     RNKeychainManager: createUnresponsiveModule({
       getGenericPasswordForOptions: async ({ service }) => ({ password: device.secrets[service] }),
     }),
