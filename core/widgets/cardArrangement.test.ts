@@ -15,7 +15,7 @@ it.each([0, -1])("hides the cards in %d rows", (rowCount) => {
 })
 
 it("collapses music with notifications into a single row", () => {
-  expect(arrangeCards(FULL_CONTENT, 1)).toEqual({ kind: "collapsed" })
+  expect(arrangeCards(FULL_CONTENT, 1)).toEqual({ kind: "collapsed", notificationCardCount: 0 })
 })
 
 it("gives no card to notifications without text", () => {
@@ -25,18 +25,18 @@ it("gives no card to notifications without text", () => {
 })
 
 it.each([
-  [0, 0, 1],
-  [1, 1, 2],
-  [0, 2, 2],
-  [2, 2, 3],
-  [1, 3, 3],
-  [3, 500, 9],
+  [0, 0, 1, "stacked"],
+  [1, 1, 2, "stacked"],
+  [1, 2, 2, "collapsed"],
+  [2, 2, 3, "stacked"],
+  [2, 3, 3, "collapsed"],
+  [3, 500, 5, "stacked"],
 ])(
-  "gives a card to %d of %d notifications beside music in %d rows",
-  (notificationCardCount, notificationCount, rowCount) => {
+  "gives a card to %d of %d notifications beside music in %d rows, %s",
+  (notificationCardCount, notificationCount, rowCount, kind) => {
     const arrangement = arrangeCards({ ...FULL_CONTENT, notificationCount }, rowCount)
 
-    expect(arrangement).toEqual({ kind: "stacked", notificationCardCount })
+    expect(arrangement).toEqual({ kind, notificationCardCount })
   }
 )
 
@@ -57,7 +57,6 @@ it("never uses more than rowCount rows", () => {
 
 function countRows({ kind, notificationCardCount }, { hasMusic, notificationCount }) {
   if (kind === "hidden") return 0
-  if (kind === "collapsed") return 1
-  const hasIconRow = notificationCount > notificationCardCount
+  const hasIconRow = kind === "stacked" && notificationCount > notificationCardCount
   return Number(hasMusic) + notificationCardCount + Number(hasIconRow)
 }

@@ -8,10 +8,11 @@ export type CardContent = {
 
 /**
  * "stacked" has a row for the music, one for each of the newest `notificationCardCount`
- * notifications, and one for the icons of any others. In "collapsed", music and icons share a row.
+ * notifications, and one for the icons of any others. "collapsed" has no row left for those icons, so
+ * a count shares the last row.
  */
 export type CardArrangement =
-  { kind: "hidden" } | { kind: "collapsed" } | { kind: "stacked"; notificationCardCount: number }
+  { kind: "hidden" } | { kind: "stacked" | "collapsed"; notificationCardCount: number }
 
 /** Returns the arrangement that shows the most of `content` in `rowCount` rows. */
 export function arrangeCards(content: CardContent, rowCount: number): CardArrangement {
@@ -19,13 +20,9 @@ export function arrangeCards(content: CardContent, rowCount: number): CardArrang
   if (rowCount < 1 || (!hasMusic && notificationCount === 0)) return { kind: "hidden" }
 
   const notificationRowCount = hasMusic ? rowCount - 1 : rowCount
-  if (notificationCount > 0 && notificationRowCount === 0) return { kind: "collapsed" }
-  if (!hasNotificationText) return { kind: "stacked", notificationCardCount: 0 }
-
-  const cardRowCount =
-    notificationCount > notificationRowCount ? notificationRowCount - 1 : notificationCount
-  return {
-    kind: "stacked",
-    notificationCardCount: Math.min(cardRowCount, MAX_NOTIFICATION_CARD_COUNT),
-  }
+  const maxCardCount = hasNotificationText ? MAX_NOTIFICATION_CARD_COUNT : 0
+  const notificationCardCount = Math.min(notificationCount, notificationRowCount, maxCardCount)
+  const isCollapsed =
+    notificationCount > notificationCardCount && notificationRowCount === notificationCardCount
+  return { kind: isCollapsed ? "collapsed" : "stacked", notificationCardCount }
 }

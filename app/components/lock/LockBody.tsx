@@ -6,7 +6,6 @@ import type { LockScreenMethod } from "@core/unlock/attempt"
 import type { HeaderSize } from "@core/widgets/headerSize"
 import { useRootStore } from "@/models/useRootStore"
 import { areCardsEnabled } from "@/models/widgets/widgetSettings"
-import { spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 import { useLayoutSize } from "@/utils/useLayoutSize"
 
@@ -86,5 +85,5 @@ export const LockBody = observer(function LockBody({ content, panel }: LockBodyP
 const styles = StyleSheet.create({
   body: { flex: 1, pointerEvents: "box-none" },
   flexibleSpace: { flex: 1, pointerEvents: "box-none" },
-  fixedSpace: { marginTop: "auto", paddingTop: spacing.xs },
+  fixedSpace: { marginTop: "auto" },
 })

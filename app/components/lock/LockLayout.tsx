@@ -35,7 +35,7 @@ export function LockLayout({ content, prompt, children }: LockLayoutProps): Reac
   if (isLandscape) {
     return (
       <View style={[styles.layout, styles.landscapeLayout, insets]}>
-        <View style={styles.column}>
+        <View style={[styles.column, styles.narrowGap]}>
           <LockBody content={content} />
           <View style={styles.footer}>
             {hasShortcuts && <LeftShortcuts />}
@@ -56,7 +56,7 @@ export function LockLayout({ content, prompt, children }: LockLayoutProps): Reac
       <LockBody content={content} panel={panel} />
       <View style={styles.footer}>
         {hasShortcuts && <LeftShortcuts />}
-        <View style={[styles.column, isTall && styles.spacedColumn]}>
+        <View style={[styles.column, isTall ? styles.wideGap : styles.narrowGap]}>
           {prompt}
           {actions}
         </View>
@@ -71,9 +71,10 @@ const styles = StyleSheet.create({
   tallLayout: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
   landscapeLayout: { flexDirection: "row" },
   column: { flex: 1, pointerEvents: "box-none" },
-  spacedColumn: { gap: spacing.sm },
+  narrowGap: { gap: spacing.xxs },
+  wideGap: { gap: spacing.sm },
   panelColumn: { minWidth: MIN_PANEL_SIZE },
-  panel: { flex: 1, justifyContent: "center", pointerEvents: "box-none" },
+  panel: { flex: 1, justifyContent: "center", paddingTop: spacing.xs, pointerEvents: "box-none" },
   landscapePrompt: { marginBottom: spacing.sm, pointerEvents: "none" },
   footer: { flexDirection: "row", alignItems: "flex-end", pointerEvents: "box-none" },
 })

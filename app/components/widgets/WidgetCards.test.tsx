@@ -81,6 +81,14 @@ describe("in the mode text", () => {
     expect(screen.getByText("Maya")).toBeOnTheScreen()
   })
 
+  it.each(["Maya", "+4"])("shows %s when one row fits", async (text) => {
+    const options = { notifications: createNotifications(5), widgets: { notificationMode: "text" } }
+
+    await renderMeasuredLockScreen(options, 500)
+
+    expect(screen.getByText(text)).toBeOnTheScreen()
+  })
+
   it("collapses to a count beside the music when one row fits", async () => {
     const options = {
       notifications: createNotifications(5),

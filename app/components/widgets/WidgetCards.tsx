@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native"
 import { observer } from "mobx-react-lite"
-import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import { arrangeCards } from "@core/widgets/cardArrangement"
@@ -16,6 +15,8 @@ import { NotificationPill } from "./NotificationPill"
 const CARD_GAP = 8
 const CARD_HEIGHT = 64
 const MAX_CARD_WIDTH = 440
+/** In a narrower row, a notification beside a count would show only a few letters. */
+const MIN_TEXT_ROW_WIDTH = 300
 /** What the music card leaves for an icon and a count in a collapsed row. */
 const COLLAPSED_PILL_WIDTH = 88
 
@@ -37,61 +38,51 @@ export const WidgetCards = observer(function WidgetCards({
     {
       hasMusic: session !== null,
       notificationCount: totalCount,
-      hasNotificationText: widgetSettings.value.notificationMode === "text",
+      hasNotificationText:
+        widgetSettings.value.notificationMode === "text" && availableWidth >= MIN_TEXT_ROW_WIDTH,
     },
     Math.floor(availableHeight / MIN_CARD_ROW_HEIGHT)
   )
-
-  function renderCollapsedRow(): ReactNode {
-    return (
-      <View style={styles.row}>
-        {session && (
-          <MusicCard session={session} availableWidth={availableWidth - COLLAPSED_PILL_WIDTH} />
-        )}
-        <NotificationPill
-          notifications={notifications.slice(0, 1)}
-          countText={String(totalCount)}
-        />
-      </View>
-    )
-  }
-
-  function renderStackedRows(cardCount: number): ReactNode {
-    const count = totalCount - cardCount
-    const countKey =
-      cardCount > 0 ? "widgets.notifications.moreCount" : "widgets.notifications.newCount"
-    const icons = selectIconNotifications(
-      notifications.slice(cardCount),
-      MAX_NOTIFICATION_ICON_COUNT
-    )
-    return (
-      <>
-        {session && (
-          <View style={styles.row}>
-            <MusicCard session={session} availableWidth={availableWidth} />
-          </View>
-        )}
-        {notifications.slice(0, cardCount).map((notification) => (
-          <View key={notification.key} style={styles.row}>
-            <NotificationCard notification={notification} />
-          </View>
-        ))}
-        {count > 0 && (
-          <View style={[styles.row, styles.pillRow]}>
-            <NotificationPill notifications={icons} countText={t(countKey, { count })} />
-          </View>
-        )}
-      </>
-    )
-  }
-
   if (arrangement.kind === "hidden") return null
+
+  const cardCount = arrangement.notificationCardCount
+  const otherCount = totalCount - cardCount
+  const icons = selectIconNotifications(notifications.slice(cardCount), MAX_NOTIFICATION_ICON_COUNT)
+  const countKind = cardCount > 0 ? "more" : "new"
+  const collapsedPill = arrangement.kind === "collapsed" && (
+    <NotificationPill
+      notifications={icons.slice(0, 1)}
+      countText={t(`widgets.notifications.shortCount.${countKind}`, { count: otherCount })}
+    />
+  )
+  const isPillBesideMusic = arrangement.kind === "collapsed" && cardCount === 0
   const size = { width: Math.min(availableWidth, MAX_CARD_WIDTH), maxHeight: availableHeight }
+
   return (
     <WallpaperRegion name="cards" testID="lock-cards" style={size}>
-      {arrangement.kind === "collapsed"
-        ? renderCollapsedRow()
-        : renderStackedRows(arrangement.notificationCardCount)}
+      {session && (
+        <View style={styles.row}>
+          <MusicCard
+            session={session}
+            availableWidth={size.width - (isPillBesideMusic ? COLLAPSED_PILL_WIDTH : 0)}
+          />
+          {isPillBesideMusic && collapsedPill}
+        </View>
+      )}
+      {notifications.slice(0, cardCount).map((notification, index) => (
+        <View key={notification.key} style={styles.row}>
+          <NotificationCard notification={notification} />
+          {index === cardCount - 1 && collapsedPill}
+        </View>
+      ))}
+      {arrangement.kind === "stacked" && otherCount > 0 && (
+        <View style={[styles.row, styles.pillRow]}>
+          <NotificationPill
+            notifications={icons}
+            countText={t(`widgets.notifications.${countKind}Count`, { count: otherCount })}
+          />
+        </View>
+      )}
     </WallpaperRegion>
   )
 })

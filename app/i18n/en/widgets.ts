@@ -44,6 +44,7 @@ export const widgets = {
     newCount_other: "{{count}} new",
     moreCount_one: "1 more",
     moreCount_other: "{{count}} more",
+    shortCount: { new: "{{count}}", more: "+{{count}}" },
     unknownApp: "Notification",
     hiddenText: "Unlock to read",
     unlockToOpen: "Unlock to open it",

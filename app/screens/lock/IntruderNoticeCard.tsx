@@ -84,7 +84,7 @@ const useStyles = createThemedStyles((colors) => ({
   card: {
     flexShrink: 1,
     gap: spacing.sm,
-    margin: spacing.sm,
+    marginVertical: spacing.xs,
     padding: spacing.md,
     borderRadius: radius.sheet,
     backgroundColor: colors.card,
