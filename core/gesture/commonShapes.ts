@@ -29,7 +29,7 @@ const UPPER_BOWL = [
   ...createPolyline(0, 5),
 ]
 
-/** The shapes that a stranger would try first, in a 10 × 10 box with y pointing down. */
+/** The shapes that an attacker would try first, in a 10 × 10 box with y pointing down. */
 export const COMMON_SHAPES = {
   horizontalLine: [createPolyline(0, 5, 10, 5)],
   verticalLine: [createPolyline(5, 0, 5, 10)],

@@ -37,7 +37,7 @@ export function rateStrength(drawing: Drawing): Strength {
 
 /**
  * Returns the distance to the nearest common shape, or Infinity if the search passes `maxDistance`.
- * The stroke count is left out, because a stranger can try a shape with any number of strokes.
+ * The stroke count is left out, because an attacker can try a shape with any number of strokes.
  */
 function computeCommonShapeDistance(cloud: Cloud, maxDistance: number): number {
   commonClouds ??= Object.values(COMMON_SHAPES).map(createCloud)

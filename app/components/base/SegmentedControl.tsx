@@ -14,6 +14,8 @@ export type SegmentedControlProps<T extends string> = {
   getOptionLabel: (option: T) => string
   /** Also called for the option that is already selected. */
   onSelect: (option: T) => void
+  /** When false, a longer label gets a wider segment instead of a second line. */
+  hasEqualWidths?: boolean
 }
 
 export function SegmentedControl<T extends string>({
@@ -22,6 +24,7 @@ export function SegmentedControl<T extends string>({
   value,
   getOptionLabel,
   onSelect,
+  hasEqualWidths = true,
 }: SegmentedControlProps<T>): ReactNode {
   const styles = useStyles()
   const isTextLarge = useIsTextLarge()
@@ -35,7 +38,7 @@ export function SegmentedControl<T extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(option)}
-            style={[styles.touchTarget, !isTextLarge && styles.equalWidth]}
+            style={[styles.touchTarget, hasEqualWidths && !isTextLarge && styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text

@@ -62,7 +62,7 @@ export const recorder = {
   },
   conflict: {
     title: "Too close to “{{name}}”",
-    sameShape: "That gesture has the same shape. Draw something else, or re-record it.",
+    sameShape: "Draw another shape, or re-record that gesture.",
     contains: "That gesture would unlock before you finish this one. Start with other strokes.",
     containedIn: "This is one of that gesture’s first strokes. Draw something else.",
   },

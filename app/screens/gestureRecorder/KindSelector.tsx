@@ -4,13 +4,18 @@ import { useTranslation } from "react-i18next"
 import { GESTURE_KINDS, type GestureKind } from "@core/gesture/enrollment"
 import { changeKind } from "@core/gesture/recorder"
 import { ConfirmSheet, SegmentedControl } from "@/components/base"
+import { useContentSize } from "@/utils/useContentSize"
 
 import type { Recorder } from "./useRecorder"
+
+/** On a narrower screen the three labels do not fit on one line. */
+const MIN_SINGLE_LINE_WIDTH = 360
 
 /** Asks before a change of kind discards a sample. */
 export function KindSelector({ recorder }: { recorder: Recorder }): ReactNode {
   const { t } = useTranslation()
   const { state, updateState } = recorder
+  const { width } = useContentSize()
   const [pendingKind, setPendingKind] = useState<GestureKind | null>(null)
 
   function applyKind(kind: GestureKind): void {
@@ -30,6 +35,7 @@ export function KindSelector({ recorder }: { recorder: Recorder }): ReactNode {
         value={state.kind}
         getOptionLabel={(kind) => t(`gestures.kind.${kind}`)}
         onSelect={handleSelect}
+        hasEqualWidths={width < MIN_SINGLE_LINE_WIDTH}
       />
       {pendingKind && (
         <ConfirmSheet
