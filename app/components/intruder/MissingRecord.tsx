@@ -4,20 +4,20 @@ import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { useRootStore } from "@/models/useRootStore"
-import { useStackNavigation } from "@/navigators/useStackNavigation"
 
 import { Button, EmptyState, Header, Screen, Spinner } from "../base"
 
 /** The screen of a record that is still loading, or that the log does not have. */
 export const MissingRecord = observer(function MissingRecord({
   isClosing,
+  onOpenLog,
 }: {
   /** True while the screen of a record that the owner has just deleted animates out. */
   isClosing?: boolean
+  onOpenLog: () => void
 }) {
   const { t } = useTranslation()
   const { intruderLogStore } = useRootStore().intruder
-  const navigation = useStackNavigation()
 
   function renderContent(): ReactNode {
     if (isClosing) return null
@@ -34,11 +34,7 @@ export const MissingRecord = observer(function MissingRecord({
         title={t("intruderRecord.missingTitle")}
         message={t("intruderRecord.missingMessage")}
         action={
-          <Button
-            variant="outlined"
-            label={t("intruderRecord.openLog")}
-            onPress={() => navigation.popTo("IntruderLog")}
-          />
+          <Button variant="outlined" label={t("intruderRecord.openLog")} onPress={onOpenLog} />
         }
       />
     )

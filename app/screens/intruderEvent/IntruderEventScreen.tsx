@@ -39,7 +39,9 @@ export const IntruderEventScreen = observer(function IntruderEventScreen({
     showToast("success", t("intruderRecord.deleted"))
   }
 
-  if (!event) return <MissingRecord isClosing={isDeleted} />
+  if (!event) {
+    return <MissingRecord isClosing={isDeleted} onOpenLog={() => navigation.popTo("IntruderLog")} />
+  }
   // View on a notice can change eventId. The key closes any sheet that was about the last event.
   return <EventRecord key={eventId} event={event} onDelete={() => deleteEvent(event)} />
 })

@@ -20,6 +20,7 @@ const MAX_SCALE = 3
 
 /** The photos of one record at full size. It is dark in both themes. */
 export const IntruderPhotoScreen = observer(function IntruderPhotoScreen({
+  navigation,
   route,
 }: ScreenProps<"IntruderPhoto">) {
   const { appearance, intruder } = useRootStore()
@@ -29,7 +30,7 @@ export const IntruderPhotoScreen = observer(function IntruderPhotoScreen({
   const { width } = useSafeAreaFrame()
   const galleryRef = useRef<GalleryRefType>(null)
   const event = intruder.intruderLogStore.findEvent(eventId)
-  if (!event) return <MissingRecord />
+  if (!event) return <MissingRecord onOpenLog={() => navigation.popTo("IntruderLog")} />
 
   const { photos } = event
   const { takenAt } = photos[index]
