@@ -8,6 +8,9 @@ const ROTATION_WEIGHT = 0.15
 /** Time warping may shift a point by this fraction of the drawing's duration. */
 const MAX_WARP_FRACTION = 0.15
 
+/** Warping stops once the used fraction of the cost limit exceeds that of the rows by this much. */
+const EARLY_EXIT_MARGIN = 0.2
+
 /** Limits the effect of outliers, such as the high velocity between two strokes. */
 const MAX_POINT_DISTANCE = 1
 const MAX_POINT_SQUARE = MAX_POINT_DISTANCE ** 2
@@ -18,7 +21,7 @@ const FASTER_WEIGHT = 0.1
 
 const LENGTH_RATIO_WEIGHT = 0.3
 
-/** Returns the distance between motions, or Infinity if it reaches `maxDistance`. */
+/** Returns the distance between motions, or Infinity once it is expected to reach `maxDistance`. */
 export function computeMotionDistance(
   attempt: Motion,
   sample: Motion,
@@ -92,7 +95,8 @@ function computeWarpDistance(
       costs[column] = cost
       if (cost < minRowCost) minRowCost = cost
     }
-    if (minRowCost >= maxCost) return Infinity
+    const progress = Math.min(row / pointCount + EARLY_EXIT_MARGIN, 1)
+    if (minRowCost >= progress * maxCost) return Infinity
   }
   return costs[pointCount - 1] < maxCost ? costs[pointCount - 1] / pointCount : Infinity
 }

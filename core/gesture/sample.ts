@@ -25,11 +25,9 @@ export const computeShapeDistance: ComputeDistance = (attempt, sample, maxDistan
 
 /** The sum separates imitations from the owner's drawings better than the motion distance alone. */
 export const computeSignatureDistance: ComputeDistance = (attempt, sample, maxDistance) => {
-  const shapeDistance = computeShapeDistance(attempt, sample, maxDistance)
-  return (
-    shapeDistance +
-    computeMotionDistance(attempt.motion, sample.motion, maxDistance - shapeDistance)
-  )
+  const motionDistance = computeMotionDistance(attempt.motion, sample.motion, maxDistance)
+  if (motionDistance >= maxDistance) return Infinity
+  return motionDistance + computeShapeDistance(attempt, sample, maxDistance - motionDistance)
 }
 
 /** Returns, for each sample, its distances to the other samples in ascending order. */
