@@ -1,4 +1,5 @@
 import { compareShallow, observable, runInAction, when } from "mobx"
+import pLimit from "p-limit"
 
 import type { StorageReader } from "./StorageReader"
 import type { StorageWriter } from "./StorageWriter"
@@ -9,6 +10,7 @@ export class StoredValue<T extends object> {
   readonly value: Readonly<T>
 
   private readonly status = observable({ isLoaded: false })
+  private readonly runExclusively = pLimit(1)
 
   constructor(
     private readonly key: string,
@@ -52,14 +54,28 @@ export class StoredValue<T extends object> {
   /** Applies `changes` once they are stored. Otherwise it rejects and changes nothing. */
   async saveValue(changes: Partial<T>): Promise<void> {
     if (!this.isLoaded) throw new Error(`key "${this.key}" has not been loaded`)
-    const previousValue = { ...this.value }
-    const value = { ...previousValue, ...changes }
-    await this.writer.commitChanges([{ key: this.key, value, previousValue }])
-    this.updateValue(changes)
+    await this.runExclusively(() => this.commitChanges(changes))
   }
 
   /** Resolves with whether the current value is stored. */
   flushValue(): Promise<boolean> {
     return this.writer.flushKey(this.key)
+  }
+
+  private async commitChanges(changes: Partial<T>): Promise<void> {
+    const previousValue = { ...this.value }
+    const value = { ...previousValue, ...changes }
+    let storedValue = previousValue
+    try {
+      await this.writer.commitChanges([{ key: this.key, value, previousValue }])
+      storedValue = value
+      runInAction(() => Object.assign(this.value, changes))
+    } finally {
+      // The commit has overwritten any update that was made in the meantime.
+      const currentValue = { ...this.value }
+      if (!compareShallow(currentValue, storedValue)) {
+        this.writer.enqueueWrite(this.key, currentValue)
+      }
+    }
   }
 }
