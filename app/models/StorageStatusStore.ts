@@ -1,7 +1,7 @@
 import { getEnv, type Instance, types } from "mobx-state-tree"
 
 import type { Environment } from "./environment"
-import type { ProtectionReason } from "./persistence/StorageReader"
+import type { WriteProtectionReason } from "./persistence/StorageReader"
 import type { StoredValue } from "./persistence/StoredValue"
 
 type Dependencies = Environment & { settings: StoredValue<{ acknowledgedKeys: string[] }> }
@@ -24,7 +24,7 @@ const StorageStatusModel = types.model("StorageStatusStore").extend((self) => {
         const { acknowledgedKeys } = settings.value
         return [...reader.quarantinedKeys].filter((key) => !acknowledgedKeys.includes(key))
       },
-      getProtectedKeys(reason: ProtectionReason): string[] {
+      getProtectedKeys(reason: WriteProtectionReason): string[] {
         const { protectedKeys } = reader
         return [...protectedKeys.keys()].filter((key) => protectedKeys.get(key) === reason)
       },

@@ -3,8 +3,8 @@ import formatV1 from "@dev/samples/formatV1.json"
 import { ALL_GRANTS, SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
 
 import { START_TIME } from "../support/ownerState"
+import { loadWithWriteLimit } from "../support/storageFaults"
 import {
-  createPendingPromise,
   createTestApp,
   loadTestApp,
   restartStores,
@@ -133,27 +133,14 @@ it.each([
   expect(app.unlockStore).toMatchObject({ lockout })
 })
 
-/** Opens the fixture in a process whose writes stop after the first `writeLimit`. */
-async function openWithWriteLimit(writeLimit: number) {
-  const app = createTestApp(FIXTURE)
-  let writeCount = 0
-  for (const methodName of ["setItem", "removeItem"]) {
-    const applyWrite = app.services.storage[methodName]
-    app.services.storage[methodName] = (...writeArguments) => {
-      writeCount += 1
-      return writeCount > writeLimit ? createPendingPromise() : applyWrite(...writeArguments)
-    }
-  }
-  await loadTestApp(app)
-  return { app, writeCount }
-}
-
 it("opens whole after the migration is killed at any write", async () => {
-  const { app: migratedApp, writeCount } = await openWithWriteLimit(Infinity)
+  const migratedApp = createTestApp(FIXTURE)
+  const writeCount = await loadWithWriteLimit(migratedApp, Infinity)
   expect(writeCount).toBeGreaterThan(0)
 
   for (let writeLimit = 0; writeLimit <= writeCount; writeLimit++) {
-    const { app } = await openWithWriteLimit(writeLimit)
+    const app = createTestApp(FIXTURE)
+    await loadWithWriteLimit(app, writeLimit)
 
     const restartedApp = await restartStores(app)
 

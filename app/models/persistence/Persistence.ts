@@ -19,7 +19,7 @@ export class Persistence {
     private readonly clock: Clock
   ) {
     this.reader = new StorageReader(storage, clock)
-    this.writer = new StorageWriter(storage, clock, (key) => this.reader.protectedKeys.has(key))
+    this.writer = new StorageWriter(storage, clock, this.reader)
   }
 
   openValue<Key extends ValueKey>(

@@ -2,13 +2,18 @@ import { encodeValue } from "@core/storage/storedFormat"
 import { captureLoggedErrors } from "@test/support/loggedErrors"
 import { createPendingPromise, createTestApp, flushPromises } from "@test/support/stores"
 
+import { StorageReader } from "./StorageReader"
 import { StorageWriter, WRITE_TIMEOUT_MS } from "./StorageWriter"
 
 function createWriter() {
   captureLoggedErrors()
   const app = createTestApp({ storage: { first: encodeValue("old") } })
   const { clock, storage } = app.services
-  return { ...app, storage, writer: new StorageWriter(storage, clock, () => false) }
+  return {
+    ...app,
+    storage,
+    writer: new StorageWriter(storage, clock, new StorageReader(storage, clock)),
+  }
 }
 
 it("writes only the last of several values from one task", async () => {

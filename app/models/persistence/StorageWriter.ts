@@ -6,6 +6,8 @@ import type { Clock } from "@/services/clock/Clock"
 import type { KeyValueStorage } from "@/services/storage/KeyValueStorage"
 import { logError, logRejection } from "@/utils/logger"
 
+import type { StorageReader } from "./StorageReader"
+
 export const WRITE_TIMEOUT_MS = 3_000
 
 /** An undefined value is an absent key. */
@@ -29,7 +31,7 @@ export class StorageWriter {
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly clock: Clock,
-    private readonly isKeyProtected: (key: string) => boolean
+    private readonly reader: StorageReader
   ) {}
 
   /** Writes in the background. Several values for `key` in one task result in one write. */
@@ -43,7 +45,10 @@ export class StorageWriter {
     })
   }
 
-  /** Resolves once every change is stored. Otherwise it restores each previousValue and rejects. */
+  /**
+   * Resolves once every change is stored. Otherwise it restores each previousValue and rejects.
+   * Commits of different values to one key must not overlap, because each repeats until it is last.
+   */
   async commitChanges(changes: Change[]): Promise<void> {
     const results = await Promise.all(changes.map(({ key, value }) => this.commitValue(key, value)))
     if (results.every(Boolean)) return
@@ -64,7 +69,7 @@ export class StorageWriter {
   flushKey(key: string): Promise<boolean> {
     const activeWrite = this.activeWrites.get(key)
     if (activeWrite) return activeWrite
-    if (!this.pendingKeys.has(key)) return Promise.resolve(true)
+    if (!this.pendingKeys.has(key)) return Promise.resolve(!this.failedKeys.has(key))
     const write = this.writeLatestValue(key)
     this.activeWrites.set(key, write)
     return write
@@ -91,7 +96,8 @@ export class StorageWriter {
       isWritten = await this.writeWithinTimeout(key)
       this.recordResult(key, isWritten)
     }
-    if (!isWritten) this.pendingKeys.add(key)
+    // A retry of a protected key would fail, and be reported, with every write of another key.
+    if (!isWritten && !this.reader.protectedKeys.has(key)) this.pendingKeys.add(key)
     this.activeWrites.delete(key)
     return isWritten
   }
@@ -113,7 +119,10 @@ export class StorageWriter {
   }
 
   private async writeValue(key: string, value: unknown): Promise<void> {
-    if (this.isKeyProtected(key)) throw new Error(`key "${key}" holds a value that was not read`)
+    await this.reader.finishMoves(key)
+    if (this.reader.protectedKeys.has(key)) {
+      throw new Error(`key "${key}" holds a value that was not read`)
+    }
     if (value === undefined) await this.storage.removeItem(key)
     else await this.storage.setItem(key, encodeValue(value))
   }

@@ -25,9 +25,9 @@ export async function removeUnreferencedFiles(
 ): Promise<void> {
   const storedPaths = await fileStore.listFiles(directory)
   const referencedPaths = new Set(await loadReferencedPaths())
+  const unreferencedPaths = storedPaths.filter((path) => !referencedPaths.has(path))
+  if (unreferencedPaths.length === 0) return
   // An unreadable value may refer to any of the files.
-  if (persistence.reader.hasUnreadableValues("appearance")) return
-  for (const path of storedPaths) {
-    if (!referencedPaths.has(path)) await fileStore.removeFile(path)
-  }
+  if (await persistence.reader.hasUnreadableValues("appearance")) return
+  for (const path of unreferencedPaths) await fileStore.removeFile(path)
 }

@@ -1,5 +1,6 @@
 import type { z } from "zod"
 
+import { MIGRATIONS } from "@core/storage/migrations"
 import { decodeValue, type DecodingResult } from "@core/storage/storedFormat"
 import type { Instant } from "@core/time/deadline"
 
@@ -26,10 +27,25 @@ export type ValueKey = Exclude<KeyKind, CollectionKind>
 /** An invalid value moves to "quarantine/<key>/<random id>". */
 export const QUARANTINE_PREFIX = "quarantine/"
 
+/** The current name of each renamed key, by its old name. */
+export const RENAMED_KEYS = new Map(
+  MIGRATIONS.flatMap((migration) => Object.entries(migration.renamedKeys))
+)
+
+export function getCurrentKey(key: string): string {
+  return RENAMED_KEYS.get(key) ?? key
+}
+
+export function getOriginalKey(quarantinedKey: string): string {
+  const idStart = quarantinedKey.lastIndexOf("/")
+  return getCurrentKey(quarantinedKey.slice(QUARANTINE_PREFIX.length, idStart))
+}
+
 /** Returns the kind of `key`, quarantined or not. A key of a newer release may have none. */
 export function getKeyKind(key: string): KeyKind | undefined {
   const [firstSegment] = key.replace(QUARANTINE_PREFIX, "").split("/")
-  return firstSegment in SCHEMAS ? (firstSegment as KeyKind) : undefined
+  const kind = getCurrentKey(firstSegment)
+  return kind in SCHEMAS ? (kind as KeyKind) : undefined
 }
 
 /** Decodes `json` with the schema of `key`. An entry also has to have the id in its key. */
