@@ -1,31 +1,22 @@
 import { createDrawing } from "@dev/samples/drawings"
 import { captureLoggedErrors } from "@test/support/loggedErrors"
 import { createOwnerState, type OwnerOptions } from "@test/support/ownerState"
+import { blockReads } from "@test/support/storageFaults"
 import {
   createPendingPromise,
   createTestApp,
   failAttempts,
   flushPromises,
+  lockPhone,
   sendDrawing,
 } from "@test/support/stores"
 
 /** Starts the stores. Reads of the keys with `keyPrefix` complete only at `finishReading`. */
 async function startWithPendingRead(keyPrefix: string, options?: OwnerOptions) {
   const app = createTestApp(createOwnerState(options))
-  const { getMany } = app.services.storage
-  let resolveRead
-  const read = new Promise((resolve) => (resolveRead = resolve))
-  jest.spyOn(app.services.storage, "getMany").mockImplementation(async (keys) => {
-    if (keys[0].startsWith(keyPrefix)) await read
-    return getMany(keys)
-  })
+  const finishReading = blockReads(app, keyPrefix)
   void app.rootStore.startup.loadStores()
   await flushPromises()
-
-  async function finishReading() {
-    resolveRead()
-    await flushPromises()
-  }
   return { ...app, finishReading }
 }
 
@@ -90,4 +81,19 @@ it("applies the stored threshold to failures made before it has loaded", async (
   await app.finishReading()
 
   expect(app.intruderLogStore.events).toHaveLength(1)
+})
+
+it("accepts input for a lock that engages while the first status is being read", async () => {
+  const app = createTestApp(createOwnerState())
+  const { clock, lock } = app.services
+  app.updateDevice({ isLocked: false })
+  const unlockedStatus = await lock.getLockStatus()
+  jest.spyOn(lock, "getLockStatus").mockReturnValue(clock.waitFor(10).then(() => unlockedStatus))
+  void app.rootStore.startup.loadStores()
+  await lockPhone(app)
+  await jest.advanceTimersByTimeAsync(10)
+
+  await sendDrawing(app, createDrawing("Z"))
+
+  expect(app.device.isLocked).toBe(false)
 })

@@ -11,11 +11,11 @@ export type FailedAttempt = {
   time: Instant
   /** The number of consecutive failures, this one included. It is 1 after an unlock. */
   failedCount: number
-  /** True for a failure on the native overlay's keypad, which JavaScript replays afterwards. */
+  /** True for a failure on the fallback keypad, which JavaScript replays afterwards. */
   isFromFallback: boolean
   /** null for a PIN, whose digits never leave the state machine. */
   drawing: Drawing | null
 }
 
-/** A recovery PIN that was submitted on the native overlay's keypad. */
+/** A recovery PIN that was submitted on the fallback keypad. */
 export type FallbackAttempt = Instant & { id: string; isAccepted: boolean }

@@ -18,7 +18,7 @@ export const AttemptCounterSchema = z.object({
   lockout: DeadlineSchema.nullable(),
   /** The method of an unfinished attempt that has been compared with a secret. */
   comparedMethod: z.enum(ATTEMPT_METHODS).nullable().default(null),
-  /** The latest attempt on the native keypad that failedCount includes. */
+  /** The latest attempt on the fallback keypad that failedCount includes. */
   lastFallbackAttemptId: z.string().nullable().default(null),
 })
 export type AttemptCounter = z.infer<typeof AttemptCounterSchema>

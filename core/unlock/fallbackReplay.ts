@@ -7,7 +7,7 @@ import type { UnlockEffect } from "./unlockEffect"
 import type { UnlockState } from "./unlockState"
 
 /**
- * Applies the native keypad's attempts in order. Kotlin keeps each until the resulting counter has
+ * Applies the fallback keypad's attempts in order. Kotlin keeps each until the resulting counter has
  * been stored, so those up to lastFallbackAttemptId are skipped.
  */
 export function replayFallbackAttempts(

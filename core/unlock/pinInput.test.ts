@@ -99,6 +99,15 @@ describe("the time keypad", () => {
     expect(machine.isAuthenticated).toBe(true)
   })
 
+  it("stays open when a gesture is loaded during an entry", () => {
+    const machine = typeEntry("09")
+
+    machine.options.activeMethods = ["gesture", "timePin"]
+    machine.typeDigits("35")
+
+    expect(machine.isAuthenticated).toBe(true)
+  })
+
   it("waits past its idle timeout for a slow verification", () => {
     const machine = typeEntry("482916", EIGHT_DIGITS)
 

@@ -30,7 +30,8 @@ export function appendDigit(state: UnlockState, digit: string, context: UnlockCo
 
   const digits = appendPinDigit(previousAttempt.digits, digit)
   const attempt = { ...previousAttempt, digits }
-  const typedState = { ...state, attempt, rejection: null }
+  // Selecting the method keeps the keypad open if a gesture finishes loading during the entry.
+  const typedState = { ...state, attempt, selectedMethod: method, rejection: null }
   if (method === "recovery") return createTransition(typedState)
   return compareTimeKeypadEntry(typedState, attempt, context)
 }

@@ -6,7 +6,7 @@ import type { Shortcut } from "./lockStatus"
 export type UnlockSound = "lock" | "unlock" | "error"
 
 export type UnlockEffect =
-  /** Writes `counter` to storage, and reports it to the native keypad. */
+  /** Writes `counter` to storage, and reports it to the fallback keypad. */
   | { type: "storeCounter"; counter: AttemptCounter; lockoutRemainingMs: number }
   /** Answered with "timerElapsed". */
   | { type: "startTimer"; timerId: number; delayMs: number }

@@ -83,8 +83,11 @@ const LockModel = types
   .actions((self) => {
     const { gestureStore, lockSettings, lock } = getEnv<Dependencies>(self)
 
+    /** A status event that arrives during the read is at least as recent, so it is kept. */
     async function loadStatus(): Promise<void> {
-      self.setStatus(await lock.getLockStatus())
+      const previousStatus = self.status
+      const status = await lock.getLockStatus()
+      if (self.status === previousStatus) self.setStatus(status)
     }
 
     /** Rejects when a requirement is missing or the native side refuses the change. */

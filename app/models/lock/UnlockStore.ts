@@ -7,6 +7,7 @@ import type { Deadline } from "@core/time/deadline"
 import type { FailedAttempt, FallbackAttempt, LockScreenMethod } from "@core/unlock/attempt"
 import { INITIAL_ATTEMPT_COUNTER } from "@core/unlock/attemptCounter"
 import type { FingerprintResult } from "@core/unlock/lockOptions"
+import type { LockStatus } from "@core/unlock/lockStatus"
 import type { UnlockEffect, UnlockSound } from "@core/unlock/unlockEffect"
 import type { UnlockEvent } from "@core/unlock/unlockEvent"
 import { computeTransition } from "@core/unlock/unlockMachine"
@@ -177,10 +178,13 @@ const UnlockModel = types
       }
     }
 
-    async function replayFallbackAttempts(): Promise<void> {
-      const fallbackAttempts = await lock.getFallbackAttempts()
-      sendEvent({ type: "fallbackAttemptsRead", fallbackAttempts })
-      removeFallbackAttempts(fallbackAttempts)
+    function replayFallbackAttempts(): void {
+      const replay = runExclusively(async () => {
+        const fallbackAttempts = await lock.getFallbackAttempts()
+        sendEvent({ type: "fallbackAttemptsRead", fallbackAttempts })
+        removeFallbackAttempts(fallbackAttempts)
+      })
+      void logRejection("Replaying the fallback keypad's attempts", replay)
     }
 
     /** Kotlin keeps replayed attempts until the counter that includes them is stored. */
@@ -190,7 +194,7 @@ const UnlockModel = types
       const removal = storedCounter
         .flushValue()
         .then((isStored) => (isStored ? lock.removeFallbackAttempts(lastAttempt.id) : undefined))
-      void logRejection("Removing the native keypad's attempts", removal)
+      void logRejection("Removing the fallback keypad's attempts", removal)
     }
 
     /** Requires lockStore's status. It does nothing once it has succeeded. */
@@ -203,16 +207,16 @@ const UnlockModel = types
       sendEvent({ type: "processStarted", counter, status: lockStore.status, fallbackAttempts })
       removeFallbackAttempts(fallbackAttempts)
 
-      reaction(
-        () => lockStore.status,
-        (status) => sendEvent({ type: "lockStatusChanged", status })
-      )
-      lock.addFallbackAttemptListener(() =>
-        logRejection(
-          "Replaying the native keypad's attempts",
-          runExclusively(replayFallbackAttempts)
-        )
-      )
+      reaction(() => lockStore.status, handleStatusChange)
+      lock.addFallbackAttemptListener(replayFallbackAttempts)
+      // An attempt that was added since the read above had no listener.
+      replayFallbackAttempts()
+    }
+
+    function handleStatusChange(status: LockStatus): void {
+      sendEvent({ type: "lockStatusChanged", status })
+      // Retries a failed replay. Left until the next start, a success would reset later failures.
+      replayFallbackAttempts()
     }
 
     return { sendEvent, startMachine }

@@ -1,14 +1,17 @@
 import { captureLoggedErrors } from "@test/support/loggedErrors"
-import { START_TIME } from "@test/support/ownerState"
+import { createOwnerState, START_TIME } from "@test/support/ownerState"
 import {
   createPendingPromise,
+  createTestApp,
   failAttempts,
+  loadTestApp,
+  lockPhone,
   restartStores,
   startStores,
   submitFallbackPin,
 } from "@test/support/stores"
 
-/** Attempts that the native keypad stored while JavaScript was not running. */
+/** Attempts that the fallback keypad stored while JavaScript was not running. */
 function createAttempts(...results: ("accepted" | "rejected")[]) {
   return results.map((result, index) => ({
     id: `attempt-${index}`,
@@ -32,7 +35,7 @@ it.each([
   expect(unlockStore.failedCount).toBe(expectedCount)
 })
 
-it("logs one event for failures on both keypads that end in a native unlock", async () => {
+it("logs one event for failures on both keypads that end in a fallback unlock", async () => {
   const app = await startStores()
   await failAttempts(app, 2)
 
@@ -76,7 +79,34 @@ it("counts an attempt once when its count could not be stored", async () => {
   expect(unlockStore.failedCount).toBe(1)
 })
 
-it("reports a new lockout to the native keypad", async () => {
+it("replays an attempt that is added during the first read", async () => {
+  const app = createTestApp(createOwnerState({ attempts: { failedCount: 9 } }))
+  jest.spyOn(app.services.lock, "getFallbackAttempts").mockImplementationOnce(async () => {
+    app.updateDevice({ fallbackAttempts: createAttempts("rejected") })
+    return []
+  })
+
+  await loadTestApp(app)
+
+  expect(app.unlockStore.failedCount).toBe(10)
+})
+
+it("keeps the failures that follow a success whose first replay failed", async () => {
+  captureLoggedErrors()
+  const app = await startStores()
+  const readSpy = jest.spyOn(app.services.lock, "getFallbackAttempts")
+  readSpy.mockRejectedValue(new Error("simulated failure"))
+  await submitFallbackPin(app, { isAccepted: true })
+  readSpy.mockRestore()
+  await lockPhone(app)
+  await failAttempts(app, 10)
+
+  const { unlockStore } = await restartStores(app)
+
+  expect(unlockStore.failedCount).toBe(10)
+})
+
+it("reports a new lockout to the fallback keypad", async () => {
   const app = await startStores({ attempts: { failedCount: 9 } })
   const reportFailedCount = jest.spyOn(app.services.lock, "reportFailedCount")
 
