@@ -6,7 +6,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller"
 import { type AppProps, AppProviders } from "./AppProviders"
 import {
   ErrorBoundary,
-  hideErrorToast,
+  hideToastWithCause,
   showToast,
   ThemedStatusBar,
   ToastHost,
@@ -38,11 +38,12 @@ export const SettingsApp = observer(function SettingsApp({
     [storageStatusStore]
   )
 
+  // The error of a failed save stays: its rollback also leaves no unsaved changes.
   useEffect(
     () =>
       reaction(
         () => storageStatusStore.hasUnsavedChanges,
-        (hasUnsavedChanges) => hasUnsavedChanges || hideErrorToast()
+        (hasUnsavedChanges) => hasUnsavedChanges || hideToastWithCause("unsavedChanges")
       ),
     [storageStatusStore]
   )
@@ -65,5 +66,5 @@ export const SettingsApp = observer(function SettingsApp({
 })
 
 function reportWriteFailure(): void {
-  showToast("error", i18n.t("storage.writeFailedToast"))
+  showToast("error", i18n.t("storage.writeFailedToast"), "unsavedChanges")
 }

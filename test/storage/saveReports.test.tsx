@@ -44,6 +44,23 @@ describe.each([
     expect(screen.getByText(message)).toBeOnTheScreen()
   })
 
+  it("is replaced by an error that outlasts a successful rollback", async () => {
+    captureLoggedErrors()
+    const { clock, storage } = (await renderHome()).services
+    const { setItem } = storage
+    const finishRollback = () => clock.waitFor(10)
+    storage.removeItem = finishRollback
+    storage.setItem = async (key, json) => {
+      if (/"samples"|"preset"/.test(json)) throw new Error("disk full")
+      await (key === "timePin" ? finishRollback() : setItem(key, json))
+    }
+
+    await saveChange()
+    await advanceTime(1_000)
+
+    expect(screen.getByText(/^That change couldn’t be saved/)).toBeOnTheScreen()
+  })
+
   it.each(["fail", "hang"])("is replaced by an error when writes %s", async (behavior) => {
     await saveWithStorage(behavior)
 

@@ -1,7 +1,14 @@
 import { screen } from "@testing-library/react-native"
 
 import { ALL_GRANTS } from "@dev/samples/sampleOwner"
-import { changeDevice, openTab, pressControl } from "@test/support/input"
+import {
+  changeDevice,
+  openTab,
+  pressButtons,
+  pressControl,
+  runAndSettle,
+} from "@test/support/input"
+import { captureLoggedErrors } from "@test/support/loggedErrors"
 import { renderHome } from "@test/support/renderApp"
 
 it.each([
@@ -15,4 +22,16 @@ it.each([
   await removeCause(app)
 
   expect(screen.queryByText(/ first\.$/)).toBeNull()
+})
+
+it("hides a write's error when its retry succeeds", async () => {
+  captureLoggedErrors()
+  const app = await renderHome({ behaviors: { storage: "fail" } })
+  await runAndSettle(() => app.lockSettings.updateValue({ orientationLock: true }))
+  await changeDevice(app, { behaviors: {} })
+  expect(screen.getByText(/^That change couldn’t be saved/)).toBeOnTheScreen()
+
+  await pressButtons("Try again")
+
+  expect(screen.queryByText(/^That change couldn’t be saved/)).toBeNull()
 })

@@ -21,10 +21,13 @@ const TOAST_CONFIG: ToastConfig = {
   error: ({ text1, isVisible }) => isVisible && <Toast type="error" message={text1} />,
 }
 
-let latestToastType: ToastType | null = null
+/** Lets hideToastWithCause tell one error from another with the same message. */
+type ErrorCause = "unsavedChanges"
 
-export function showToast(type: ToastType, message: string): void {
-  latestToastType = type
+let latestToast: { type: ToastType; cause?: ErrorCause } | null = null
+
+export function showToast(type: ToastType, message: string, cause?: ErrorCause): void {
+  latestToast = { type, cause }
   // The keyboard would cover the toast.
   Keyboard.dismiss()
   ToastMessage.show({ type, text1: message, visibilityTime: TOAST_STYLES[type].visibilityMs })
@@ -33,7 +36,11 @@ export function showToast(type: ToastType, message: string): void {
 
 /** Call it when the cause of an error has gone. A success message stays. */
 export function hideErrorToast(): void {
-  if (latestToastType === "error") ToastMessage.hide()
+  if (latestToast?.type === "error") ToastMessage.hide()
+}
+
+export function hideToastWithCause(cause: ErrorCause): void {
+  if (latestToast?.cause === cause) ToastMessage.hide()
 }
 
 /** Shows the messages passed to showToast, above the tab bar. Touches pass through it. */
