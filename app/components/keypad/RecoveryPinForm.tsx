@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect, useState } from "react"
+import { AppState } from "react-native"
 import { observer } from "mobx-react-lite"
 
 import { useRootStore } from "@/models/useRootStore"
@@ -16,7 +17,15 @@ export const RecoveryPinForm = observer(function RecoveryPinForm({
   const { lockStore, recoveryPinStore, unlockStore } = useRootStore().lock
   const [isReplacingPin] = useState(recoveryPinStore.isPinSet)
 
-  useEffect(() => () => unlockStore.sendEvent({ type: "pinChangeEnded" }), [unlockStore])
+  useEffect(() => {
+    const endPinChange = (): void => unlockStore.sendEvent({ type: "pinChangeEnded" })
+    // With the lock off, Android can freeze the process before it reports the screen turning off.
+    const subscription = AppState.addEventListener("change", endPinChange)
+    return () => {
+      subscription.remove()
+      endPinChange()
+    }
+  }, [unlockStore])
 
   // The key discards typed digits when the screen turns off.
   const key = String(lockStore.isScreenOn)

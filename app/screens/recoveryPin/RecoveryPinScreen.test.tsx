@@ -1,3 +1,4 @@
+import { AppState } from "react-native"
 import { screen } from "@testing-library/react-native"
 
 import { SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
@@ -5,6 +6,7 @@ import {
   advanceTime,
   drawShape,
   pressButtons,
+  runAndSettle,
   submitPin,
   turnScreenOffAndOn,
 } from "@test/support/input"
@@ -37,6 +39,15 @@ it("asks for the current PIN again after the phone has been locked", async () =>
 
   await drawShape("Z")
   await advanceTime(1_000)
+
+  expect(screen.getByRole("heading", { name: "Enter your current PIN" })).toBeOnTheScreen()
+})
+
+it("asks for the current PIN again after the app has been in the background", async () => {
+  await submitPins(SAMPLE_RECOVERY_PIN)
+  const { calls } = jest.mocked(AppState.addEventListener).mock
+
+  await runAndSettle(() => calls.forEach(([, listener]) => listener("background")))
 
   expect(screen.getByRole("heading", { name: "Enter your current PIN" })).toBeOnTheScreen()
 })
