@@ -9,7 +9,7 @@ export type NativeProcessExit = { reason: number; exitedAtMs: number }
 export type NativeSystemStatus = {
   manufacturer: string
   isServiceBound: boolean
-  /** Whether LockActivity came forward after the latest screen-off. Null before the first one. */
+  /** Whether LockActivity came forward after the latest screen-off that locked, or null. */
   lockTest: NativeLockTest | null
   isIgnoringBatteryOptimizations: boolean
   isBackgroundRestricted: boolean

@@ -2,7 +2,7 @@ import { z } from "zod"
 
 import { findMaker, MAKER_STEPS, type MakerStep } from "./makers"
 
-/** Whether the lock screen came forward after the latest screen-off. */
+/** Whether the lock screen came forward after the latest screen-off that locked the phone. */
 type LockTest = { isPassed: boolean; finishedAtMs: number }
 
 /** What Android reports about the conditions that the lock depends on. */

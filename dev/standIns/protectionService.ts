@@ -11,13 +11,21 @@ export function updateSystemStatus(device: Device, changes: Partial<SystemStatus
 }
 
 export function createProtectionService(device: Device): ProtectionService {
+  let wasUnlockedAtScreenOff = false
+
   function recordLockTest(): void {
-    if (!device.isScreenOn || !device.isLocked) return
     const finishedAtMs = getDeviceInstant(device).epochMs
     updateSystemStatus(device, { lockTest: { isPassed: true, finishedAtMs } })
   }
 
-  reaction(() => device.isScreenOn, recordLockTest)
+  reaction(
+    () => ({ isScreenOn: device.isScreenOn, isLocked: device.isLocked }),
+    ({ isScreenOn, isLocked }, previous) => {
+      if (isScreenOn === previous.isScreenOn) return
+      if (!isScreenOn) wasUnlockedAtScreenOff = !previous.isLocked
+      else if (isLocked && wasUnlockedAtScreenOff) recordLockTest()
+    }
+  )
 
   return {
     async getSystemStatus() {
