@@ -9,9 +9,8 @@ import {
 import {
   type Permission,
   type PermissionGrants,
+  PERMISSIONS,
   type RuntimePermission,
-  SETUP_PERMISSIONS,
-  type SetupPermission,
 } from "@/services/permissions/PermissionService"
 import { logRejection } from "@/utils/logger"
 
@@ -28,8 +27,8 @@ const PermissionModel = types
     requestedPermission: null as Permission | null,
   }))
   .views((self) => ({
-    get missingPermissions(): SetupPermission[] {
-      return SETUP_PERMISSIONS.filter((permission) => self.grants?.[permission] === false)
+    get missingPermissions(): Permission[] {
+      return PERMISSIONS.filter((permission) => self.grants?.[permission] === false)
     },
     isGranted(permission: Permission): boolean {
       return self.grants?.[permission] === true

@@ -41,6 +41,17 @@ describe("the headline", () => {
 
     expect(screen.getByRole("heading", { name: "Protected" })).toBeOnTheScreen()
   })
+
+  it("does not become Protected after a screen-off that follows Lock now", async () => {
+    const app = await renderHome({ systemStatus: { ...systemStatus, lockTest: null } })
+    await pressButtons("Lock now")
+
+    await turnScreenOffAndOn(app)
+    await drawShape("Z")
+    await advanceTime(durationsMs.unlock)
+
+    expect(screen.getByRole("heading", { name: "Needs attention" })).toBeOnTheScreen()
+  })
 })
 
 it("turns the lock on from the last row of the set-up list", async () => {
@@ -63,11 +74,23 @@ describe("the permission banner", () => {
     expect(screen.getByRole("heading", { name })).toBeOnTheScreen()
   })
 
-  it.each(["location", "notificationAccess"])("does not ask for %s", async (permission) => {
-    await renderHome({ grants: { ...ALL_GRANTS, [permission]: false } })
+  it.each([
+    ["location", { intruderSettings: { locationEnabled: true } }],
+    ["notificationAccess", { widgets: { isMusicEnabled: true } }],
+  ])("asks for %s when its feature is on", async (permission, options) => {
+    await renderHome({ ...options, grants: { ...ALL_GRANTS, [permission]: false } })
 
-    expect(screen.queryByRole("button", { name: "Turn on" })).toBeNull()
+    expect(screen.getByRole("button", { name: "Turn on" })).toBeOnTheScreen()
   })
+
+  it.each(["location", "notificationAccess"])(
+    "does not ask for %s by default",
+    async (permission) => {
+      await renderHome({ grants: { ...ALL_GRANTS, [permission]: false } })
+
+      expect(screen.queryByRole("button", { name: "Turn on" })).toBeNull()
+    }
+  )
 })
 
 describe("the master switch", () => {

@@ -4,18 +4,26 @@ import { useTranslation } from "react-i18next"
 import { Banner } from "@/components/base"
 import { PermissionBanner } from "@/components/permissions/PermissionBanner"
 import { useRootStore } from "@/models/useRootStore"
+import { areCardsEnabled } from "@/models/widgets/widgetSettings"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 import type { Permission } from "@/services/permissions/PermissionService"
 
-/** One banner that leads to the step of each missing permission. */
+/** One banner that leads to the step of each missing permission that an enabled feature needs. */
 export const MissingPermissionsBanner = observer(function MissingPermissionsBanner() {
   const { t } = useTranslation()
   const { intruderSettings } = useRootStore().intruder
   const { permissionStore } = useRootStore().lock
+  const { widgetSettings } = useRootStore().widgets
   const navigation = useStackNavigation()
-  const permissions = permissionStore.missingPermissions.filter(
-    (permission) => permission !== "camera" || intruderSettings.value.enabled
-  )
+  const isNeeded: Record<Permission, boolean> = {
+    overlay: true,
+    accessibility: true,
+    camera: intruderSettings.value.enabled,
+    notifications: true,
+    location: intruderSettings.value.enabled && intruderSettings.value.locationEnabled,
+    notificationAccess: areCardsEnabled(widgetSettings.value),
+  }
+  const permissions = permissionStore.missingPermissions.filter((name) => isNeeded[name])
 
   function openStep(permission: Permission): void {
     navigation.navigate("Permission", { permission })

@@ -3,7 +3,7 @@ import type { PromptResult } from "@core/protection/promptStatus"
 /** The lock cannot be enabled without these. */
 export const LOCK_PERMISSIONS = ["overlay", "accessibility"] as const
 
-/** Onboarding asks for these, and Home reports the missing ones. */
+/** Onboarding asks for these. */
 export const SETUP_PERMISSIONS = [...LOCK_PERMISSIONS, "camera", "notifications"] as const
 export type SetupPermission = (typeof SETUP_PERMISSIONS)[number]
 
