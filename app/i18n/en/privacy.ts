@@ -38,7 +38,7 @@ export const privacy = {
     },
     stoppedService: {
       title: "Android stopping it",
-      text: "If Android stops the accessibility service, the notification shade opens until you restart it. Paraph tells you after a minute.",
+      text: "If Android stops the accessibility service, anyone can open the notification shade, and reach your apps through a call or an alarm. Paraph tells you after a minute.",
     },
     encryption: {
       title: "Paraph doesn’t encrypt",
