@@ -8,6 +8,7 @@ import {
   changeDevice,
   drawShape,
   pressButtons,
+  runAndSettle,
   submitPin,
   turnScreenOffAndOn,
 } from "@test/support/input"
@@ -100,6 +101,17 @@ describe("in the mode text", () => {
 
     expect(screen.getByText("5")).toBeOnTheScreen()
   })
+})
+
+it.each([
+  ["text", "icons", "Mail"],
+  ["icons", "text", "Mail, City Library, Your reserved book is ready"],
+])("follows a change from the mode %s to %s", async (mode, notificationMode, expectedName) => {
+  const app = await renderNotifications(mode)
+
+  await runAndSettle(() => app.widgetSettings.updateValue({ notificationMode }))
+
+  expect(screen.getByRole("button", { name: expectedName })).toBeOnTheScreen()
 })
 
 describe.each(["icons", "text"])("privacy in the mode %s", (mode) => {

@@ -2,6 +2,7 @@ import { compareShallow, reaction } from "mobx"
 import { getEnv, type Instance, types } from "mobx-state-tree"
 
 import {
+  type NotificationMode,
   selectDisplayCandidates,
   selectVisibleNotifications,
   type VisibleNotification,
@@ -9,7 +10,7 @@ import {
 import type { NotificationSender } from "@/services/notifications/Notifications"
 import { logError } from "@/utils/logger"
 
-import { createLiveValue } from "./liveValue"
+import { createLiveValue, type LiveValue } from "./liveValue"
 import type { WidgetDependencies } from "./widgetDependencies"
 
 export type LockNotification = VisibleNotification & { sender: NotificationSender | null }
@@ -19,7 +20,7 @@ type NotificationSummary = { totalCount: number; notifications: LockNotification
 
 const EMPTY_SUMMARY: NotificationSummary = { totalCount: 0, notifications: [] }
 
-/** Holds notifications in memory, and only while the lock screen displays them. */
+/** Holds notifications in memory, and only while the lock screen or its preview renders them. */
 const NotificationModel = types
   .model("NotificationStore")
   .volatile(() => ({
@@ -40,24 +41,29 @@ const NotificationModel = types
       }
     }
 
-    async function readSummary(): Promise<NotificationSummary> {
-      const { notificationMode } = widgetSettings.value
-      const visible = selectVisibleNotifications(await service.getNotifications(), notificationMode)
+    async function readSummary(mode: NotificationMode): Promise<NotificationSummary> {
+      const visible = selectVisibleNotifications(await service.getNotifications(), mode)
       const notifications = await Promise.all(selectDisplayCandidates(visible).map(addSender))
       return { totalCount: visible.length, notifications }
     }
 
-    const summary = createLiveValue(dependencies, {
-      name: "notifications",
-      source: service,
-      isEnabled: () =>
-        widgetSettings.value.notificationMode !== "off" && queries.hasNotificationAccess(),
-      readValue: readSummary,
-    })
+    function createSummary(mode: NotificationMode): LiveValue<NotificationSummary> {
+      return createLiveValue(dependencies, {
+        name: "notifications",
+        source: service,
+        isEnabled: queries.hasNotificationAccess,
+        readValue: () => readSummary(mode),
+      })
+    }
+
+    // Each mode has its own value, so that texts read in one mode never appear in another.
+    const summaries = { icons: createSummary("icons"), text: createSummary("text") }
 
     return {
       get summary(): NotificationSummary {
-        return summary.get() ?? EMPTY_SUMMARY
+        const { notificationMode } = widgetSettings.value
+        if (notificationMode === "off") return EMPTY_SUMMARY
+        return summaries[notificationMode].get() ?? EMPTY_SUMMARY
       },
     }
   })

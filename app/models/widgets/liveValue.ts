@@ -21,7 +21,7 @@ type LiveValueOptions<T> = {
   readValue: () => Promise<T>
 }
 
-type LiveValue<T> = { get(): T | null }
+export type LiveValue<T> = { get(): T | null }
 
 /**
  * Returns an observable that follows `source` only while a component displays it, it is enabled and
