@@ -103,6 +103,15 @@ it("is still lit after the screen has been off", async () => {
   expect(getTorch()).toBeChecked()
 })
 
+it("appears at the next wake when Android listed no camera at first", async () => {
+  const app = await renderLockScreen({ torch: { isPresent: false, isOn: false } })
+  await changeDevice(app, { torch: { isPresent: true, isOn: false } })
+
+  await turnScreenOffAndOn(app)
+
+  expect(getTorch()).toBeOnTheScreen()
+})
+
 it.each(["fail", "hang"])("reports a torch that is set to %s", async (behavior) => {
   captureLoggedErrors()
   const app = await renderLockScreen()

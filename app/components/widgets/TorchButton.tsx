@@ -13,8 +13,10 @@ export const TorchButton = observer(function TorchButton() {
   const { t } = useTranslation()
   const { playHaptic, torchStore, widgetSettings } = useRootStore().widgets
   const { showHint } = useLockHint()
-  if (!widgetSettings.value.isTorchEnabled || !torchStore.isPresent) return null
-  const { isOn } = torchStore
+  if (!widgetSettings.value.isTorchEnabled) return null
+  // Reading isOn observes the torch, so one that Android lists later still gets its button.
+  const { isOn, isPresent } = torchStore
+  if (!isPresent) return null
 
   async function toggleTorch(): Promise<void> {
     playHaptic("longPress")
