@@ -61,8 +61,10 @@ const CaptureModel = types
     }
 
     /** The lock does not wait for this store, so an attempt can precede its loading. */
-    function waitForLoading(timeout: Promise<void>): Promise<void> {
-      return Promise.race([when(() => self.isLoaded && intruderSettings.isLoaded), timeout])
+    async function waitForLoading(timeout: Promise<void>): Promise<void> {
+      // No timeout applies here, because the defaults would take a photo that the owner turned off.
+      await when(() => intruderSettings.isLoaded)
+      await Promise.race([when(() => self.isLoaded), timeout])
     }
 
     function setRun(run: FailureRun): void {

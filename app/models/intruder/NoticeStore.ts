@@ -83,8 +83,8 @@ const NoticeModel = types
 
       /** Turns the unseen events into `notice`, and returns whether there were any. */
       consumeNotice(): boolean {
-        const { notifyOnUnlock } = intruderSettings.value
-        self.notice = notifyOnUnlock ? createNotice(summary.value, clock.getInstant()) : null
+        const isNoticeOn = intruderSettings.isLoaded && intruderSettings.value.notifyOnUnlock
+        self.notice = isNoticeOn ? createNotice(summary.value, clock.getInstant()) : null
         if (self.notice) summary.updateValue(createEmptySummary(summary.value.noticeNumber + 1))
         return self.notice !== null
       },
