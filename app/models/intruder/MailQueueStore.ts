@@ -12,11 +12,7 @@ import {
   requeueAlert,
 } from "@core/mail/mailAlert"
 import { isCausedByNetwork, type SendFailure } from "@core/mail/mailFailure"
-import {
-  computeNextRunDelayMs,
-  listDueItems,
-  type QueueItem,
-} from "@core/mail/mailQueue"
+import { computeNextRunDelayMs, listDueItems, type QueueItem } from "@core/mail/mailQueue"
 import { applyTimeout } from "@/services/clock/applyTimeout"
 import { logError, logRejection } from "@/utils/logger"
 
@@ -37,7 +33,8 @@ const MailQueueModel = MailQueueStateModel.actions((self) => {
   const runExclusively = pLimit(1)
   /** By alert id. Not stored: after a restart the photo never arrives, and the alert goes without. */
   const pendingCaptures = new Map<string, { item: QueueItem; batteryRead: Promise<void> }>()
-  let lastFailedAlertId: string | null = null
+  /** By alert id: the failed sends of that message itself, in this process. */
+  const ownFailureCounts = new Map<string, number>()
   let isRequeueRequested = false
 
   /** Assumes that the photo exists when the check fails. The mailer omits a missing file. */
@@ -70,6 +67,10 @@ const MailQueueModel = MailQueueStateModel.actions((self) => {
     return failure
   }
 
+  function getOwnFailureCount({ alert }: QueueItem): number {
+    return ownFailureCounts.get(alert.id) ?? 0
+  }
+
   /** Resolves with whether the run should continue. */
   async function sendNextAlert(): Promise<boolean> {
     self.setOffline(!(await network.isOnline()))
@@ -79,13 +80,15 @@ const MailQueueModel = MailQueueStateModel.actions((self) => {
     )
     if (dueItems.length === 0) return false
 
-    // Another alert goes first after a failure, in case the server refuses only that message.
-    const item = dueItems.find(({ alert }) => alert.id !== lastFailedAlertId) ?? dueItems[0]
+    // A message that has failed goes after the others, in case the server refuses only that one.
+    const item = dueItems.reduce((selected, candidate) =>
+      getOwnFailureCount(candidate) < getOwnFailureCount(selected) ? candidate : selected
+    )
     self.setSendingAlertId(item.alert.id)
     const failure = await sendAlert(item)
     if (!failure) return true
 
-    lastFailedAlertId = item.alert.id
+    ownFailureCounts.set(item.alert.id, getOwnFailureCount(item) + 1)
     self.setOffline(isCausedByNetwork(failure))
     // The other due alerts would fail in the same way, so one attempt counts for all of them.
     const now = clock.getInstant()
