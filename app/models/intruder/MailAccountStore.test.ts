@@ -55,6 +55,18 @@ describe("the result of the latest send", () => {
     expect(app.intruderSettings.value.lastSendResult).toBeNull()
   })
 
+  it("is recorded when a second read of the account ends during the send", async () => {
+    const app = await startStores({ behaviors: { mailer: "hang" } })
+    const pendingTest = sendTest(app)
+    await flushPromises()
+
+    await app.mailAccountStore.loadAccount()
+    app.updateDevice({ behaviors: { mailer: "fail" } })
+    await pendingTest
+
+    expect(app.intruderSettings.value.lastSendResult).toBe("wrongCredentials")
+  })
+
   it("ignores a connection failure without internet access", async () => {
     const app = await captureWithEmail({
       intruderSettings: WORKING_SETTINGS,

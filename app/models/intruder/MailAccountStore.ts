@@ -52,7 +52,10 @@ const MailAccountModel = types
 
     async function loadAccount(): Promise<void> {
       try {
-        const read = readAccount(secretStore, clock).then(self.setAccount)
+        const read = readAccount(secretStore, clock).then((account) => {
+          // A save, or another read, may have finished first.
+          if (self.accountStatus !== "loaded") self.setAccount(account)
+        })
         await applyTimeout(read, KEYCHAIN_TIMEOUT_MS, clock)
       } catch (error) {
         logError("Reading the sending account", error)
