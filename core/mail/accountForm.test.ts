@@ -42,6 +42,16 @@ describe("changing the address of a custom domain at Gmail", () => {
   })
 })
 
+it("clears a custom server's password when the address changes to a preset's", () => {
+  const form = {
+    ...createEmptyForm("anna@example.com"),
+    host: "smtp.example.com",
+    password: "secret",
+  }
+
+  expect(changeAddress(form, "anna@yahoo.com").password).toBe("")
+})
+
 it("keeps a password that was typed before the address", () => {
   const form = { ...createEmptyForm(""), password: "secret" }
 

@@ -47,10 +47,11 @@ export function changeAddress(form: SmtpAccountForm, address: string): SmtpAccou
   return changeProvider({ ...form, address }, detectProvider(address))
 }
 
-/** Leaving a preset clears the password, which would otherwise go to another provider's server. */
+/** Leaving a server clears the password, which would otherwise go to another provider. */
 export function changeProvider(form: SmtpAccountForm, provider: MailProvider): SmtpAccountForm {
-  const isLeavingPreset = form.provider !== "other" && form.provider !== provider
-  return { ...(isLeavingPreset ? createEmptyForm(form.address) : form), provider }
+  if (provider === form.provider) return form
+  if (form.provider !== "other") return { ...createEmptyForm(form.address), provider }
+  return { ...form, provider, password: form.host === "" ? form.password : "" }
 }
 
 /** The port follows the security, unless the owner typed another one. */

@@ -1,7 +1,9 @@
 import { Linking } from "react-native"
 import { screen } from "@testing-library/react-native"
 
+import { encodeValue } from "@core/storage/storedFormat"
 import { readAccount } from "@/services/mailer/storedAccount"
+import { SAMPLE_ACCOUNT } from "@dev/samples/sampleOwner"
 import {
   changeDevice,
   doubleTap,
@@ -177,6 +179,15 @@ it("tests an unchanged account without asking for its password", async () => {
   await openTab("Intruder", "Sending account", "Send test")
 
   expect(app.device.outbox).toHaveLength(1)
+})
+
+it("asks for the password of a Yahoo address that was saved with Gmail's server", async () => {
+  const smtpAccount = encodeValue({ ...SAMPLE_ACCOUNT, address: "anna@yahoo.com" })
+  await renderHome({ secrets: { smtpAccount } })
+
+  await openTab("Intruder", "Sending account", "Save and send test")
+
+  expect(screen.getByText("Enter the password.")).toBeOnTheScreen()
 })
 
 it("erases the password when the account is deleted", async () => {

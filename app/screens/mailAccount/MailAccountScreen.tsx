@@ -30,8 +30,9 @@ export const MailAccountScreen = observer(function MailAccountScreen({
   const form = useAccountForm(account, recipient, revealInput)
   const { discardSheet, allowExit } = useDiscardGuard(form.hasChanges)
   const [testFailureMessage, setTestFailureMessage] = useState<string | null>(null)
-  const isSaved = account !== null && !form.hasChanges
   const { provider } = form.values
+  // The form opens with another provider when the stored one cannot serve the address.
+  const isSaved = account?.provider === provider && !form.hasChanges
 
   function exitScreen(): void {
     allowExit()
