@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native"
 
-import { changeDevice, openTab, pressButtons } from "@test/support/input"
+import { changeDevice, drawShape, openTab, pressButtons } from "@test/support/input"
 import { failAndUnlock } from "@test/support/intrusion"
 import { captureLoggedErrors } from "@test/support/loggedErrors"
 import { MINUTE_MS, type OwnerOptions, START_TIME } from "@test/support/ownerState"
-import { renderHome } from "@test/support/renderApp"
+import { renderHome, renderLockScreen } from "@test/support/renderApp"
 
 const DAY_MS = 24 * 60 * MINUTE_MS
 const TWO_EVENTS = {
@@ -22,6 +22,15 @@ it("has an empty state", async () => {
   await openLog()
 
   expect(screen.getByText("No intruders recorded.")).toBeOnTheScreen()
+})
+
+it("leads from its empty state to the capture settings after a notice opened it", async () => {
+  await renderLockScreen({ events: [{ isNew: true }, { isNew: true }] })
+  await drawShape("Z")
+
+  await pressButtons("View", "Delete all", "Delete", "Capture settings")
+
+  expect(screen.getByRole("switch", { name: "Take a photo" })).toBeOnTheScreen()
 })
 
 it("groups the events by day", async () => {

@@ -54,7 +54,7 @@ export const IntruderLogScreen = observer(function IntruderLogScreen({
           <Button
             variant="outlined"
             label={t("intruderLog.openSettings")}
-            onPress={navigation.goBack}
+            onPress={() => navigation.popTo("Home", { screen: "IntruderTab" })}
           />
         }
       />
