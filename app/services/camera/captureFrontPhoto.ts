@@ -6,8 +6,10 @@ import type {
   PhotoOutputOptions,
 } from "react-native-vision-camera"
 
+import { computeRemainingMs, createDeadline, type Deadline } from "@core/time/deadline"
 import { applyTimeout } from "@/services/clock/applyTimeout"
 import { deviceClock } from "@/services/clock/deviceClock"
+import { logRejection } from "@/utils/logger"
 
 const CAPTURE_TIMEOUT_MS = 6_000
 const CLOSE_TIMEOUT_MS = 1_000
@@ -23,7 +25,7 @@ const CAPTURE_SETTINGS: CapturePhotoSettings = { flashMode: "off", enableShutter
 
 /** Resolves with the path of a JPEG whose orientation is in its EXIF data. */
 export async function captureFrontPhoto(cameraFactory: CameraFactory): Promise<string> {
-  const deadline = deviceClock.getTime() + CAPTURE_TIMEOUT_MS
+  const deadline = createDeadline(deviceClock.getInstant(), CAPTURE_TIMEOUT_MS)
   const output = cameraFactory.createPhotoOutput(OUTPUT_OPTIONS)
   const connection: CameraSessionConnection = {
     input: "front",
@@ -48,13 +50,14 @@ export async function captureFrontPhoto(cameraFactory: CameraFactory): Promise<s
     orientationManager.stopOrientationUpdates()
     // dispose() unbinds every session's camera, so it must precede the next capture. A failure to
     // close does not discard the photo.
-    const pendingClose = pendingSession.then(closeSession)
-    await Promise.allSettled([applyTimeout(pendingClose, CLOSE_TIMEOUT_MS, deviceClock)])
+    const closing = applyTimeout(pendingSession.then(closeSession), CLOSE_TIMEOUT_MS, deviceClock)
+    await logRejection("Closing the camera", closing)
   }
 }
 
-function applyDeadline<T>(operation: Promise<T>, deadline: number): Promise<T> {
-  return applyTimeout(operation, Math.max(deadline - deviceClock.getTime(), 0), deviceClock)
+function applyDeadline<T>(operation: Promise<T>, deadline: Deadline): Promise<T> {
+  const remainingMs = computeRemainingMs(deadline, deviceClock.getInstant())
+  return applyTimeout(operation, remainingMs, deviceClock)
 }
 
 /** Resolves when the camera is open. `session.start()` resolves before that. */

@@ -2,12 +2,15 @@ import ImageResizer from "@bam.tech/react-native-image-resizer"
 import RNFS from "react-native-fs"
 
 import { TimeoutError } from "@/services/clock/applyTimeout"
+import { captureLoggedErrors } from "@test/support/loggedErrors"
 
 import { deviceCamera } from "./deviceCamera"
 
 jest.mock("react-native", () => ({
   TurboModuleRegistry: {
     getEnforcing: () => ({
+      getBootCount: () => 1,
+      getElapsedMs: () => performance.now(),
       waitFor: (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs)),
     }),
   },
@@ -153,6 +156,7 @@ it("disposes of the session after a capture", async () => {
 })
 
 it("disposes of a session that fails to stop", async () => {
+  captureLoggedErrors()
   session.stop.mockRejectedValue(new Error("Stop failed"))
 
   await runCapture()
@@ -160,7 +164,23 @@ it("disposes of a session that fails to stop", async () => {
   expect(session.dispose).toHaveBeenCalledTimes(1)
 })
 
+it("logs a failure to stop the session", async () => {
+  const loggedErrors = captureLoggedErrors()
+  session.stop.mockRejectedValue(new Error("Stop failed"))
+
+  await runCapture()
+
+  expect(loggedErrors).toEqual([expect.stringContaining("Closing the camera")])
+})
+
+it("returns the photo when the date moves forward during the capture", async () => {
+  session.configure.mockImplementation(async () => jest.setSystemTime(Date.now() + 60_000))
+
+  expect(await runCapture()).toBe("/cache/400000.JPEG")
+})
+
 it("returns the photo when the session hangs while stopping", async () => {
+  captureLoggedErrors()
   session.stop.mockImplementation(createPendingPromise)
 
   expect(await runCapture()).toBe("/cache/400000.JPEG")
