@@ -1,11 +1,13 @@
 import { screen } from "@testing-library/react-native"
 
 import { DEFAULT_LOCK_OPTIONS } from "@core/unlock/lockOptions"
-import { drawShape, pressButtons } from "@test/support/input"
+import { advanceTime, drawShape, pressButtons, pressKeys } from "@test/support/input"
 import { captureLoggedErrors } from "@test/support/loggedErrors"
 import { createOwnerState } from "@test/support/ownerState"
 import { renderApp, renderLockScreen } from "@test/support/renderApp"
 import { createPendingPromise, createTestApp, flushPromises } from "@test/support/stores"
+
+import { HINT_DURATION_MS } from "./LockHint"
 
 const BUTTON_NAME = "Unlock with fingerprint"
 const lockOptions = { ...DEFAULT_LOCK_OPTIONS, isFingerprintEnabled: true }
@@ -51,6 +53,37 @@ it.each([
   await pressButtons(BUTTON_NAME)
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen()
+})
+
+describe("the explanation of a result", () => {
+  async function showExplanation() {
+    await renderLockScreen({ lockOptions, fingerprintResult: "lockedOut" })
+    await pressButtons("Use recovery PIN", BUTTON_NAME)
+  }
+
+  it("stays after HINT_DURATION_MS", async () => {
+    await showExplanation()
+
+    await advanceTime(HINT_DURATION_MS)
+
+    expect(screen.getByText(/^Fingerprint is blocked/)).toBeOnTheScreen()
+  })
+
+  it("ends when an attempt starts", async () => {
+    await showExplanation()
+
+    await pressKeys("7")
+
+    expect(screen.getByText("Enter recovery PIN")).toBeOnTheScreen()
+  })
+
+  it("ends when the method changes", async () => {
+    await showExplanation()
+
+    await pressButtons("Back")
+
+    expect(screen.getByText("Draw to unlock")).toBeOnTheScreen()
+  })
 })
 
 it("treats a native error as unavailable", async () => {

@@ -18,7 +18,9 @@ export const FingerprintButton = observer(function FingerprintButton() {
       reaction(
         () => unlockStore.fingerprintFailure,
         (failure) => {
-          if (failure) showHint(t(`lockOptions.fingerprint.failure.${failure}`))
+          if (!failure) return
+          // Android's prompt can still cover the screen when its result arrives.
+          showHint(t(`lockOptions.fingerprint.failure.${failure}`), { isPersistent: true })
         }
       ),
     [showHint, t, unlockStore]

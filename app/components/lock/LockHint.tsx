@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, use, useCallback, useEffect, useState } from "react"
-import { when } from "mobx"
+import { compareShallow, reaction } from "mobx"
 import { observer } from "mobx-react-lite"
 
 import { useRootStore } from "@/models/useRootStore"
@@ -8,11 +8,16 @@ import { useAnnouncement } from "../base"
 
 export const HINT_DURATION_MS = 3_000
 
+type HintOptions = {
+  /** Keeps the hint after HINT_DURATION_MS. */
+  isPersistent?: boolean
+}
+
 type LockHint = {
   /** Replaces the lock screen's prompt while it is not null. */
   hintText: string | null
-  /** Shows `text` for HINT_DURATION_MS, and has TalkBack speak it. */
-  showHint: (text: string) => void
+  /** Shows `text` until the next attempt at the latest, and has TalkBack speak it. */
+  showHint: (text: string, options?: HintOptions) => void
 }
 
 const LockHintContext = createContext<LockHint>({ hintText: null, showHint: () => undefined })
@@ -28,23 +33,37 @@ export const LockHintProvider = observer(function LockHintProvider({
 }) {
   const { lockStore, unlockStore } = useRootStore().lock
   // The state is an object, so that the same text again restarts the timer.
-  const [hint, setHint] = useState<{ text: string } | null>(null)
-  const showHint = useCallback((text: string) => setHint({ text }), [])
+  const [hint, setHint] = useState<({ text: string } & HintOptions) | null>(null)
+  const showHint = useCallback(
+    (text: string, options?: HintOptions) => setHint({ text, ...options }),
+    []
+  )
   useAnnouncement(hint?.text)
 
   useEffect(() => {
     if (!hint) return undefined
     const hideHint = (): void => setHint(null)
-    const timer = setTimeout(hideHint, HINT_DURATION_MS)
-    // The prompt has to report a failed attempt at once.
-    const { failedCount } = unlockStore
-    const dispose = when(
-      () => !lockStore.isScreenOn || unlockStore.failedCount > failedCount,
-      hideHint
-    )
+    const timer = hint.isPersistent ? undefined : setTimeout(hideHint, HINT_DURATION_MS)
+    const disposers = [
+      // Each of these changes what the prompt has to say.
+      reaction(
+        () => [
+          lockStore.isScreenOn,
+          unlockStore.phase,
+          unlockStore.method,
+          unlockStore.failedCount,
+        ],
+        hideHint,
+        { equals: compareShallow }
+      ),
+      reaction(
+        () => unlockStore.hasAttempt,
+        (hasAttempt) => hasAttempt && hideHint()
+      ),
+    ]
     return () => {
       clearTimeout(timer)
-      dispose()
+      for (const dispose of disposers) dispose()
     }
   }, [hint, lockStore, unlockStore])
 

@@ -31,7 +31,7 @@ export const NotificationButton = observer(function NotificationButton({
 
   function selectNotification(): void {
     notificationStore.selectNotification(key)
-    showHint(t("widgets.notifications.unlockToOpen"))
+    showHint(t("widgets.notifications.unlockToOpen"), { isPersistent: true })
   }
 
   return (

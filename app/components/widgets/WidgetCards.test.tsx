@@ -16,6 +16,8 @@ import { renderMeasuredLockScreen } from "@test/support/lockLayout"
 import { captureLoggedErrors } from "@test/support/loggedErrors"
 import { EMAIL_SETTINGS } from "@test/support/ownerState"
 
+import { HINT_DURATION_MS } from "../lock/LockHint"
+
 function renderNotifications(notificationMode: string, options = {}) {
   const notifications = createNotifications(5)
   return renderMeasuredLockScreen({ notifications, widgets: { notificationMode }, ...options })
@@ -153,8 +155,10 @@ describe("a tapped notification", () => {
     return app
   }
 
-  it("asks for the unlock", async () => {
+  it("keeps asking for the unlock", async () => {
     await tapNotification()
+
+    await advanceTime(HINT_DURATION_MS)
 
     expect(screen.getByText("Unlock to open it")).toBeOnTheScreen()
   })
