@@ -2,10 +2,10 @@ import { z } from "zod"
 
 import type { Drawing } from "../gesture/drawing"
 import { MonotonicTimeSchema } from "../time/deadline"
+import { isWithinDuration } from "../time/isWithinDuration"
 import type { FailedAttempt } from "../unlock/attempt"
 import { addCounts, AttemptCountsSchema, subtractCounts, sumAttempts } from "./attemptCounts"
 import { createEvent, type IntruderEvent } from "./intruderEvent"
-import { isWithinDuration } from "./isWithinDuration"
 import { compactDrawing, MAX_WRONG_DRAWING_COUNT, WrongDrawingsSchema } from "./wrongDrawings"
 
 const EVENT_DURATION_MS = 5 * 60_000

@@ -1,10 +1,10 @@
 import { z } from "zod"
 
 import { type MonotonicTime, MonotonicTimeSchema } from "../time/deadline"
+import { isWithinDuration } from "../time/isWithinDuration"
 import { addCounts, AttemptCountsSchema, createCounts, subtractCounts } from "./attemptCounts"
 import type { EventChange } from "./eventOrder"
 import type { IntruderEvent } from "./intruderEvent"
-import { isWithinDuration } from "./isWithinDuration"
 
 const OWNER_FAILURE_MAX_AGE_MS = 60_000
 
