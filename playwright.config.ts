@@ -17,7 +17,11 @@ export default defineConfig({
     baseURL: `http://localhost:${BUILD_PORT}`,
     hasTouch: true,
     timezoneId: "Europe/London",
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium") },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium"),
+      // Emulating a GPU doubles the duration on a machine that has none.
+      args: ["--disable-gpu"],
+    },
   },
   // The journeys exercise `npm run dev`. The other projects open many pages, and a build is faster.
   projects: [
