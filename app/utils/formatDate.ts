@@ -25,6 +25,11 @@ export function formatDayAndTime(time: number, now: Date, is24Hour: boolean): st
   return `${isRecent ? formatDay(time, now) : format(time, pattern)}, ${formatTime(time, is24Hour)}`
 }
 
+/** For text that leaves the phone, whose reader can be in another time zone. */
+export function formatDateWithZone(time: number): string {
+  return format(time, "EEEE, d MMMM yyyy, HH:mm (OOOO)")
+}
+
 /** Formats `durationMs` as m:ss, rounded up to a whole second. */
 export function formatCountdown(durationMs: number): string {
   const seconds = Math.ceil(durationMs / 1000)

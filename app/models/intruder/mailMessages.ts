@@ -1,9 +1,8 @@
-import { format } from "date-fns/format"
-
 import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import type { MailAlert } from "@core/mail/mailAlert"
 import { i18n } from "@/i18n"
 import { describeAttempts, describeHeadline, describeLocation } from "@/utils/describeEvent"
+import { formatDateWithZone } from "@/utils/formatDate"
 
 export type MailMessage = { subject: string; body: string; attachmentPath: string | null }
 
@@ -41,7 +40,7 @@ export function composeAlertMessage(content: AlertContent): MailMessage {
 function describeCapture({ alert, model }: AlertContent): string {
   const { capturedAt, attemptCounts, batteryPercent } = alert
   const lines = [
-    i18n.t("mail.message.time", { time: format(capturedAt, "EEEE, d MMMM yyyy, HH:mm (OOOO)") }),
+    i18n.t("mail.message.time", { time: formatDateWithZone(capturedAt) }),
     i18n.t("mail.message.attempts", { attempts: describeAttempts(attemptCounts) }),
     i18n.t("mail.message.model", { model }),
     batteryPercent !== null && i18n.t("mail.message.battery", { percent: batteryPercent }),
