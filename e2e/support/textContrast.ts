@@ -5,8 +5,8 @@ import { computeLuminance, computeLuminanceRatio } from "@core/color/color"
 const HIDDEN_TEXT_STYLE = "* { -webkit-text-fill-color: transparent !important }"
 
 /**
- * Returns, for each line of text in `root`, its contrast with every rendered pixel behind it, in
- * ascending order. The pixels come from a screenshot without the glyphs.
+ * Returns, for each line of text in `root`, its lowest contrast with a rendered pixel behind it.
+ * The pixels come from a screenshot without the glyphs.
  */
 export async function measureTextContrasts(page: Page, root: Locator) {
   await root.evaluate(waitForPaint)
@@ -26,7 +26,7 @@ export async function measureTextContrasts(page: Page, root: Locator) {
       )
       return computeLuminanceRatio(computeLuminance(foreground), computeLuminance(background))
     })
-    return { text, isClock, contrasts: contrasts.sort() }
+    return { text, isClock, minContrast: contrasts.sort()[0] }
   })
 }
 

@@ -5,15 +5,18 @@ import type { Size } from "@core/wallpaper/geometry"
 
 import { computeNoise } from "./computeNoise"
 
+/** White text has 4.5:1 on this colour, under a control's fill too. */
+const STAR_COLOR = "#565D7E"
+
 const LAYERS = [
-  { seed: 0, count: 34, diameter: 1.1, opacity: 0.35 },
-  { seed: 100, count: 24, diameter: 1.6, opacity: 0.5 },
-  { seed: 200, count: 12, diameter: 2.1, opacity: 0.7 },
+  { seed: 0, count: 34, diameter: 1.4 },
+  { seed: 100, count: 24, diameter: 2 },
+  { seed: 200, count: 12, diameter: 2.8 },
 ]
 
 /** Each layer is one path of round dots, so that the sky costs three native views. */
 export function Stars({ width, height }: Size): ReactNode {
-  return LAYERS.map(({ seed, count, diameter, opacity }) => {
+  return LAYERS.map(({ seed, count, diameter }) => {
     const dots = Array.from({ length: count }, (_, index) => {
       const x = Math.round(computeNoise(seed + 2 * index) * width)
       const y = Math.round(computeNoise(seed + 2 * index + 1) * height)
@@ -23,10 +26,9 @@ export function Stars({ width, height }: Size): ReactNode {
       <Path
         key={seed}
         d={dots.join("")}
-        stroke="#FFFFFF"
+        stroke={STAR_COLOR}
         strokeLinecap="round"
         strokeWidth={diameter}
-        strokeOpacity={opacity}
       />
     )
   })

@@ -59,13 +59,13 @@ function AuroraShapes({ orientation }: ShapesProps): ReactNode {
       <GradientGroup stops={SKY}>
         <Rect {...size} />
       </GradientGroup>
-      <Stars width={size.width} height={size.height * 0.66} />
       <GradientGroup stops={FAR_CURTAIN}>
         <Path d={paths.farCurtain} />
       </GradientGroup>
       <GradientGroup stops={NEAR_CURTAIN}>
         <Path d={paths.nearCurtain} />
       </GradientGroup>
+      <Stars width={size.width} height={size.height * 0.42} />
       <Path d={paths.mountains} fill="#0A1C30" />
       <Path d={buildForestPath(size)} fill="#040B16" />
     </>

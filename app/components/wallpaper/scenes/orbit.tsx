@@ -42,10 +42,10 @@ function OrbitShapes({ orientation, radiusScaleX }: ShapesProps): ReactNode {
       <GradientGroup stops={SKY}>
         <Rect {...size} />
       </GradientGroup>
-      <Stars width={size.width} height={size.height * 0.77} />
       <G fill="none" stroke="#FFB48A" strokeOpacity={0.16}>
         {RING_RADII.map((radius) => renderCircle({ ...planet, radius: radius * planet.radius }))}
       </G>
+      <Stars width={size.width} height={size.height * 0.77} />
       <GradientGroup stops={PLANET} slant={0.25}>
         {renderCircle(planet)}
       </GradientGroup>
