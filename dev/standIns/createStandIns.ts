@@ -33,7 +33,7 @@ export function createStandIns(device: Device, runMailTask: () => void): Service
       getInstant: () => getDeviceInstant(device),
       waitFor: (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs)),
     },
-    deviceInfo: { model: "Pixel 8" },
+    deviceInfo: { model: "Pixel 8", apiLevel: 35 },
     fileStore: createFileStore(device),
     imageReader: createImageReader(device),
     location: createLocationService(device),

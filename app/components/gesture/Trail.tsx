@@ -5,7 +5,9 @@ import Svg from "react-native-svg"
 
 import type { DrawingBuffer } from "./DrawingBuffer"
 import { GLOW_EXTENT, TrailGlow } from "./TrailGlow"
+import { TrailHalo } from "./TrailHalo"
 import { type StrokeStyle, TrailSegmentPaths } from "./TrailSegmentPaths"
+import { HALO_EXTRA_WIDTH } from "./trailStyle"
 
 type TrailProps = StrokeStyle & { buffer: DrawingBuffer }
 
@@ -13,8 +15,13 @@ type TrailProps = StrokeStyle & { buffer: DrawingBuffer }
 const GRID_SIZE = 32
 
 export function Trail(props: TrailProps): ReactNode {
+  const haloWidth = props.width + HALO_EXTRA_WIDTH
   return (
     <View testID="trail" style={styles.trail}>
+      <TrailHalo style={StyleSheet.absoluteFill}>
+        <CompletedSegments {...props} width={haloWidth} />
+        <ActiveSegment {...props} width={haloWidth} />
+      </TrailHalo>
       <CompletedSegments {...props} />
       <ActiveSegment {...props} />
     </View>

@@ -10,7 +10,7 @@ const BLUR_RADIUS = 5
 
 /**
  * Makes `children` glow on a dark wallpaper. The GPU draws it, so a touch move paints the trail's
- * bitmap once. Android 10 and 11 ignore the filter.
+ * bitmap once. Android 10 and 11 ignore the filter, and show TrailHalo instead.
  */
 export function TrailGlow({
   color,

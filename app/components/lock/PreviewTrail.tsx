@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react"
+import { type ReactNode, useMemo, useState } from "react"
 import { type LayoutChangeEvent, StyleSheet } from "react-native"
 import { observer } from "mobx-react-lite"
 import Svg from "react-native-svg"
@@ -7,7 +7,9 @@ import { useRootStore } from "@/models/useRootStore"
 
 import { buildFlourishTrail } from "../gesture/flourishPath"
 import { TrailGlow } from "../gesture/TrailGlow"
+import { TrailHalo } from "../gesture/TrailHalo"
 import { TrailSegmentPaths } from "../gesture/TrailSegmentPaths"
+import { HALO_EXTRA_WIDTH } from "../gesture/trailStyle"
 import { useTrailColor } from "./useTrailColor"
 
 /** In dp. The flourish is smaller only where its parent is. */
@@ -25,14 +27,21 @@ export const PreviewTrail = observer(function PreviewTrail() {
     setSize(Math.min(layout.width, layout.height, FLOURISH_SIZE))
   }
 
+  const renderFlourish = (width: number, testID?: string): ReactNode => (
+    <Svg testID={testID} width={size} height={size}>
+      {segments.map((segment, index) => (
+        <TrailSegmentPaths key={index} segment={segment} color={color} width={width} />
+      ))}
+    </Svg>
+  )
+
   return (
-    <TrailGlow color={color} onLayout={handleLayout} style={styles.trail}>
-      <Svg testID="preview-trail" width={size} height={size}>
-        {segments.map((segment, index) => (
-          <TrailSegmentPaths key={index} segment={segment} color={color} width={trailWidth} />
-        ))}
-      </Svg>
-    </TrailGlow>
+    <>
+      <TrailHalo style={styles.trail}>{renderFlourish(trailWidth + HALO_EXTRA_WIDTH)}</TrailHalo>
+      <TrailGlow color={color} onLayout={handleLayout} style={styles.trail}>
+        {renderFlourish(trailWidth, "preview-trail")}
+      </TrailGlow>
+    </>
   )
 })
 

@@ -2,6 +2,6 @@ import { Platform, type PlatformAndroidStatic } from "react-native"
 
 import type { DeviceInfo } from "./DeviceInfo"
 
-export const androidDeviceInfo: DeviceInfo = {
-  model: (Platform as PlatformAndroidStatic).constants.Model,
-}
+const { Model, Version } = (Platform as PlatformAndroidStatic).constants
+
+export const androidDeviceInfo: DeviceInfo = { model: Model, apiLevel: Version }
