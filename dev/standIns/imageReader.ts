@@ -1,6 +1,7 @@
 import type { ImageReader } from "@/services/imageReader/ImageReader"
 
 import type { Device } from "../device"
+import { createFile } from "./fileStore"
 
 const IMAGE_SIZE = { width: 1755, height: 2340 }
 
@@ -13,5 +14,6 @@ export function createImageReader(device: Device): ImageReader {
       }
       return { size: IMAGE_SIZE, pixels: new Uint8Array(sampleSize * sampleSize * 4) }
     },
+    createScaledCopy: async (path) => createFile(device, device.files[path]),
   }
 }

@@ -2,7 +2,7 @@ import { Image, type ImageErrorEvent, type ImageStyle, StyleSheet } from "react-
 import type { ReactNode } from "react"
 
 import type { Photo } from "@core/wallpaper/photo"
-import { MAX_PHOTO_PIXEL_COUNT } from "@core/wallpaper/photoSize"
+import { isWithinPixelLimit } from "@core/wallpaper/photoSize"
 import { useRootStore } from "@/models/useRootStore"
 import { useServices } from "@/services/useServices"
 import { logError } from "@/utils/logger"
@@ -13,9 +13,6 @@ type PhotoImageProps = { photo: Photo; style?: ImageStyle }
 export function PhotoImage({ photo: { path, measurement }, style }: PhotoImageProps): ReactNode {
   const { wallpaperStore } = useRootStore().appearance
   const { fileStore } = useServices()
-  const isWithinPixelLimit =
-    measurement !== null &&
-    measurement.size.width * measurement.size.height <= MAX_PHOTO_PIXEL_COUNT
 
   function handleError({ nativeEvent }: ImageErrorEvent): void {
     logError("Showing the wallpaper", new Error(nativeEvent.error))
@@ -27,7 +24,7 @@ export function PhotoImage({ photo: { path, measurement }, style }: PhotoImagePr
       testID="wallpaper-image"
       source={{ uri: fileStore.getUri(path) }}
       // Any method but "none" shrinks a file to about 2,048 pixels and encodes it again.
-      resizeMethod={isWithinPixelLimit ? "none" : "resize"}
+      resizeMethod={measurement && isWithinPixelLimit(measurement.size) ? "none" : "resize"}
       fadeDuration={0}
       onError={handleError}
       style={[styles.image, style]}

@@ -1,4 +1,5 @@
 import formatV1 from "@dev/samples/formatV1.json"
+import { createFile } from "@dev/standIns/fileStore"
 import { createPhoto } from "@test/fakes/FakeWallpaperSearch"
 import { captureLoggedErrors } from "@test/support/loggedErrors"
 import {
@@ -119,5 +120,50 @@ describe("a photo that format 1 stored", () => {
     await loadTestApp(app)
 
     expect(app.wallpaperStore.source.photo.path).toBe("/wallpapers/photo")
+  })
+})
+
+describe("a photo over 8 megapixels that format 1 stored", () => {
+  /** The content of each file is its size as JSON. */
+  function createUpgradedApp() {
+    const files = { "/wallpapers/photo": JSON.stringify({ width: 4267, height: 2400 }) }
+    const app = createTestApp({ ...formatV1, files })
+    const { imageReader } = app.services
+    jest.spyOn(imageReader, "sampleImage").mockImplementation(async (path, sampleSize) => ({
+      size: JSON.parse(app.device.files[path]),
+      pixels: new Uint8Array(sampleSize ** 2 * 4),
+    }))
+    jest
+      .spyOn(imageReader, "createScaledCopy")
+      .mockImplementation(async (_path, size) => createFile(app.device, JSON.stringify(size)))
+    return app
+  }
+
+  it("is replaced by a copy within the limit", async () => {
+    const app = createUpgradedApp()
+    await loadTestApp(app)
+
+    const { wallpaperStore } = await restartStores(app)
+
+    expect(wallpaperStore.source.photo.measurement.size).toEqual({ width: 3752, height: 2111 })
+  })
+
+  it("leaves only the copy's file", async () => {
+    const app = createUpgradedApp()
+
+    await loadTestApp(app)
+
+    expect(Object.values(app.device.files)).toEqual(['{"width":3752,"height":2111}'])
+  })
+
+  it("stays the wallpaper when its copy cannot be decoded", async () => {
+    captureLoggedErrors()
+    const app = createUpgradedApp()
+    app.services.imageReader.createScaledCopy.mockImplementation(async () =>
+      createFile(app.device, "truncated")
+    )
+    await loadTestApp(app)
+
+    expect(app.device.files[app.wallpaperStore.source.photo.path]).toContain("4267")
   })
 })

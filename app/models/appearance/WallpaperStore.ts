@@ -2,6 +2,7 @@ import { getEnv, type Instance, types } from "mobx-state-tree"
 
 import type { Gradient } from "@core/wallpaper/gradient"
 import type { Photo } from "@core/wallpaper/photo"
+import { computePhotoSize, isWithinPixelLimit } from "@core/wallpaper/photoSize"
 import type { BundledWallpaperName, WallpaperSource } from "@/config/appearance"
 
 import { removeUnusedFile } from "../persistence/fileCleanup"
@@ -47,7 +48,7 @@ const WallpaperModel = types
   }))
   .actions((self) => {
     const environment = getEnv<Dependencies>(self)
-    const { appearanceSettings, cancelImport, fileStore } = environment
+    const { appearanceSettings, cancelImport, fileStore, imageReader } = environment
     const settings = appearanceSettings.value
 
     function applyChoice(changes: Partial<Appearance>): void {
@@ -89,10 +90,26 @@ const WallpaperModel = types
       if (path === settings.wallpaperPath) appearanceSettings.updateValue({ photoMeasurement })
     }
 
+    /** Replaces a photo over the pixel limit, which only format 1 stored, with a smaller copy. */
+    async function scaleDownLastPhoto(): Promise<void> {
+      const photo = self.lastPhoto
+      if (!photo?.measurement || isWithinPixelLimit(photo.measurement.size)) return
+      const size = computePhotoSize(photo.measurement.size, photo.measurement.size)
+      const temporaryPath = await imageReader.createScaledCopy(photo.path, size)
+      const wallpaperPath = await fileStore.importFile(temporaryPath, "wallpapers")
+      const photoMeasurement = await measurePhoto(environment, wallpaperPath)
+      if (photo.path !== settings.wallpaperPath) return releasePhoto(wallpaperPath)
+      appearanceSettings.updateValue({ wallpaperPath, photoMeasurement })
+      await releasePhoto(photo.path)
+    }
+
     return {
       savePhoto,
       releasePhoto,
-      measureLastPhoto,
+      async migrateLastPhoto(): Promise<void> {
+        await measureLastPhoto()
+        await scaleDownLastPhoto()
+      },
       saveGradient(gradient: Gradient): Promise<void> {
         return saveChoice({ wallpaperType: "gradient", gradient })
       },

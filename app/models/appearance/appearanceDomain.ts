@@ -15,7 +15,7 @@ export type AppearanceDomain = {
   soundPickerStore: SoundPickerStore
   wallpaperStore: WallpaperStore
   wallpaperSearchStore: WallpaperSearchStore
-  /** Loads the settings, removes the files that they do not refer to, and measures an old photo. */
+  /** Loads the settings, removes the files that they do not refer to, and migrates an old photo. */
   loadAppearance(): Promise<void>
 }
 
@@ -32,7 +32,7 @@ export function createAppearanceDomain(environment: Environment): AppearanceDoma
     await Promise.all([
       removeUnreferencedFiles(environment, "wallpapers", () => paths),
       removeUnreferencedFiles(environment, "sounds", () => paths),
-      paths.then(wallpaperStore.measureLastPhoto),
+      paths.then(wallpaperStore.migrateLastPhoto),
     ])
   }
 

@@ -13,4 +13,6 @@ export interface ImageReader {
    * side. Rejects when the file is missing or is not an image.
    */
   sampleImage(path: string, sampleSize: number): Promise<ImageSample>
+  /** Resolves with the temporary path of a copy that is scaled down to `size`, in pixels. */
+  createScaledCopy(path: string, size: Size): Promise<string>
 }

@@ -1,8 +1,10 @@
+import ImageResizer from "@bam.tech/react-native-image-resizer"
 import { Images } from "react-native-nitro-image"
 
 import { deviceImageReader } from "./deviceImageReader"
 
 jest.mock("react-native-nitro-image", () => ({ Images: { loadFromFileAsync: jest.fn() } }))
+jest.mock("@bam.tech/react-native-image-resizer", () => ({ createResizedImage: jest.fn() }))
 
 function mockImage(pixelFormat = "RGBA") {
   const image = {
@@ -41,4 +43,13 @@ it.each(["RGBA", "ABGR"])("frees the full-size bitmap after reading %s", async (
   await Promise.allSettled([deviceImageReader.sampleImage("/files/photo", 2)])
 
   expect(image.dispose).toHaveBeenCalledTimes(1)
+})
+
+it("passes a file URI and the short side of the size to the resizer", async () => {
+  ImageResizer.createResizedImage.mockResolvedValue({ path: "/cache/copy" })
+
+  await deviceImageReader.createScaledCopy("/files/photo", { width: 3000, height: 2000 })
+
+  const resizerArguments = ImageResizer.createResizedImage.mock.lastCall
+  expect(resizerArguments.slice(0, 3)).toEqual(["file:///files/photo", 2000, 2000])
 })

@@ -1,6 +1,9 @@
 import { type Image, Images } from "react-native-nitro-image"
 
+import { convertPathToUri } from "@/services/fileStore/filePaths"
+
 import type { ImageReader, ImageSample } from "./ImageReader"
+import { scaleImage } from "./scaleImage"
 
 async function sampleImage(path: string, sampleSize: number): Promise<ImageSample> {
   const image = await Images.loadFromFileAsync(path)
@@ -20,4 +23,7 @@ async function readPixels(image: Image): Promise<Uint8Array> {
   return new Uint8Array(buffer)
 }
 
-export const deviceImageReader: ImageReader = { sampleImage }
+export const deviceImageReader: ImageReader = {
+  sampleImage,
+  createScaledCopy: (path, size) => scaleImage(convertPathToUri(path), size),
+}

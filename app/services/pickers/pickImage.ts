@@ -1,11 +1,9 @@
-import ImageResizer from "@bam.tech/react-native-image-resizer"
 import { type Asset, launchImageLibrary } from "react-native-image-picker"
 
 import { computePhotoSize } from "@core/wallpaper/photoSize"
 import { removeCacheFiles } from "@/services/fileStore/fileRemoval"
+import { scaleImage } from "@/services/imageReader/scaleImage"
 import { getScreenPixelSize } from "@/utils/getScreenPixelSize"
-
-const JPEG_QUALITY = 90
 
 /** The picker copies each image into the cache twice, and returns the URI of only one copy. */
 const PICKER_COPY_PREFIX = "rn_image_picker_lib_temp_"
@@ -26,8 +24,7 @@ export async function pickImage(): Promise<string | null> {
   }
 }
 
-/** The resizer subsamples while it decodes, and applies the EXIF orientation before it scales. */
-async function scaleToScreen({ uri, width = 0, height = 0 }: Asset): Promise<string> {
+function scaleToScreen({ uri, width = 0, height = 0 }: Asset): Promise<string> {
   if (!uri || width <= 0 || height <= 0) {
     throw new Error(`The image at uri ${uri} cannot be decoded: width ${width}, height ${height}`)
   }
@@ -35,19 +32,5 @@ async function scaleToScreen({ uri, width = 0, height = 0 }: Asset): Promise<str
   // Covering a square keeps the photo sharp in landscape too, and leaves room to zoom in.
   const sideLength = Math.max(screen.width, screen.height)
   const size = computePhotoSize({ width, height }, { width: sideLength, height: sideLength })
-  // The target is a square, so that it holds whichever way the EXIF orientation turns the photo.
-  const shortSideLength = Math.min(size.width, size.height)
-
-  const { path } = await ImageResizer.createResizedImage(
-    uri,
-    shortSideLength,
-    shortSideLength,
-    "JPEG",
-    JPEG_QUALITY,
-    0, // rotation
-    null, // outputPath
-    false, // keepMeta
-    { mode: "cover", onlyScaleDown: true }
-  )
-  return path
+  return scaleImage(uri, size)
 }
