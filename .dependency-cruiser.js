@@ -14,7 +14,7 @@ module.exports = {
     {
       name: "no-react-or-native-code-in-core",
       from: { path: "^core/", pathNot: TEST_FILE },
-      to: { pathNot: "^core/|node_modules/(crypto-es|zod)/" },
+      to: { pathNot: "^core/|node_modules/(crypto-es|punycode\\.js|zod)/" },
     },
     {
       name: "no-stores-or-interface-in-services",
@@ -25,6 +25,12 @@ module.exports = {
       name: "no-interface-in-stores",
       from: { path: "^app/models/" },
       to: { path: "^app/(components|navigators|screens)/|node_modules/react-native" },
+    },
+    {
+      // $1 is the importing domain. RootStore and startup would give it every other one.
+      name: "no-imports-between-store-domains",
+      from: { path: "^app/models/(\\w+)/", pathNot: TEST_FILE },
+      to: { path: "^app/models/", pathNot: "^app/models/($1/|persistence/|environment\\.ts$)" },
     },
     {
       name: "no-screens-in-components",
