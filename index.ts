@@ -39,6 +39,9 @@ import { deviceTorch } from "@/services/torch/deviceTorch"
 import { createUnsplashSearch } from "@/services/wallpaperSearch/unsplashSearch"
 import { SettingsApp } from "@/SettingsApp"
 import { SystemThemeProvider } from "@/SystemThemeProvider"
+import { logUnhandledRejections } from "@/utils/logger"
+
+logUnhandledRejections()
 
 const services: Services = {
   battery: deviceBattery,

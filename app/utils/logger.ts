@@ -16,6 +16,22 @@ export async function logRejection(operation: string, promise: Promise<unknown>)
   }
 }
 
+type RejectionTracker = {
+  enablePromiseRejectionTracker?(options: {
+    allRejections: boolean
+    onUnhandled(rejectionId: number, error: unknown): void
+  }): void
+}
+
+/** React Native enables Hermes's tracker only in debug builds, so a release build discards these. */
+export function logUnhandledRejections(): void {
+  const { HermesInternal: tracker } = globalThis as { HermesInternal?: RejectionTracker }
+  tracker?.enablePromiseRejectionTracker?.({
+    allRejections: true,
+    onUnhandled: (_rejectionId, error) => logError("A promise with no rejection handler", error),
+  })
+}
+
 function formatError(error: unknown): string {
   if (typeof error !== "object" || error === null) return `a thrown ${typeof error}`
   const { name, code, message, stack } = error as Partial<Error & { code: string }>

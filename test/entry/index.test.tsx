@@ -4,6 +4,7 @@ import { fireEvent, render, screen } from "@testing-library/react-native"
 import { bootDevice, engageLock, pressPowerButton, updateDevice } from "@dev/device"
 
 import { advanceTime, drawShape, runAndSettle } from "../support/input"
+import { captureLoggedErrors } from "../support/loggedErrors"
 import { createOwnerState, EMAIL_SETTINGS, MINUTE_MS, START_TIME } from "../support/ownerState"
 import { installNativeModules } from "./nativeModules"
 
@@ -23,6 +24,7 @@ const device = bootDevice(
   createOwnerState({ intruderSettings: { ...EMAIL_SETTINGS, notifyOnUnlock: false } })
 )
 const nativeModules = installNativeModules(device)
+let rejectionTracker
 let entryPoint: ReturnType<typeof loadEntryPoint>
 
 /** Runs index.ts, as a process does once, and returns what it has registered. */
@@ -51,6 +53,9 @@ async function renderLockRoot() {
 
 beforeAll(() => {
   for (const name of MISSING_INTL_APIS) Reflect.deleteProperty(Intl, name)
+  global.HermesInternal = {
+    enablePromiseRejectionTracker: (options) => (rejectionTracker = options),
+  }
   jest.useFakeTimers({ now: START_TIME })
   entryPoint = loadEntryPoint()
 })
@@ -98,4 +103,12 @@ it("sends an alert that was queued offline when the mail task runs", async () =>
     expect.objectContaining({ host: "smtp.gmail.com" }),
     expect.objectContaining({ subject: "Someone tried to unlock your phone (3 attempts)" })
   )
+})
+
+it("logs a rejection that nothing handles", () => {
+  const loggedErrors = captureLoggedErrors()
+
+  rejectionTracker.onUnhandled(1, new Error("simulated failure"))
+
+  expect(loggedErrors).toEqual([expect.stringContaining("simulated failure")])
 })
