@@ -3,13 +3,12 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import { PERMISSION_ICONS } from "@/components/permissions/permissionIcons"
+import { useLockToggle } from "@/components/protection/useLockToggle"
 import { LinkRow, Section } from "@/components/settings"
 import type { LockRequirement } from "@/models/lock/LockStore"
 import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 import { useUnlockModeSetup } from "@/navigators/useUnlockModeSetup"
-
-import { useLockToggle } from "./useLockToggle"
 
 /** What is left to do while the lock is off. */
 export const SetupChecklist = observer(function SetupChecklist() {

@@ -3,12 +3,11 @@ import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { Icon, SwitchIndicator, Text, Touchable } from "@/components/base"
+import { useLockToggle } from "@/components/protection/useLockToggle"
 import { DimmedWallpaper } from "@/components/wallpaper/DimmedWallpaper"
 import type { Verdict } from "@/models/lock/ProtectionStore"
 import { useRootStore } from "@/models/useRootStore"
 import { ColorsContext, maxFontScales, radius, spacing, wallpaperColors } from "@/theme"
-
-import { useLockToggle } from "./useLockToggle"
 
 const VERDICT_STYLES = {
   protected: { icon: "shieldCheck", wallpaper: "forest" },

@@ -5,6 +5,8 @@ import { useTranslation } from "react-i18next"
 import { Banner } from "@/components/base"
 import { useRootStore } from "@/models/useRootStore"
 
+import { LockOffBanner } from "./LockOffBanner"
+
 /** Shows the result of a lock test that finishes after it has been mounted. */
 export const LockTestBanner = observer(function LockTestBanner() {
   const { t } = useTranslation()
@@ -12,9 +14,7 @@ export const LockTestBanner = observer(function LockTestBanner() {
   const lockTest = protectionStore.status?.lockTest
   const [previousTestMs] = useState(lockTest?.finishedAtMs)
 
-  if (protectionStore.verdict === "off") {
-    return <Banner tone="warning" message={t("home.enableFirst")} />
-  }
+  if (protectionStore.verdict === "off") return <LockOffBanner />
   if (!lockTest || lockTest.finishedAtMs === previousTestMs) {
     return <Banner tone="primary" icon="clock" message={t("protection.lockTestWaiting")} />
   }

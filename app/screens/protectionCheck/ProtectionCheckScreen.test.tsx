@@ -124,12 +124,28 @@ describe("the lock test", () => {
     expect(screen.getByText("Passed. The lock screen appeared.")).toBeOnTheScreen()
   })
 
-  it("asks for the lock to be turned on", async () => {
+  it("does not wait for a screen-off while the lock is off", async () => {
     await openCheck({ lockTest: null }, { isLockEnabled: false })
 
     await pressButtons("Lock test")
 
-    expect(screen.getByText("Turn the lock on first.")).toBeOnTheScreen()
+    expect(screen.queryByText("Waiting for the screen to turn off.")).toBeNull()
+  })
+})
+
+describe("with the lock off", () => {
+  it("turns it on", async () => {
+    const app = await openCheck({}, { isLockEnabled: false })
+
+    await pressButtons("Turn on")
+
+    expect(app.device.isLockEnabled).toBe(true)
+  })
+
+  it("names the permission that keeps it off", async () => {
+    await openCheck({}, { isLockEnabled: false, grants: { ...ALL_GRANTS, overlay: false } })
+
+    expect(screen.getByText("Allow Paraph to display over apps first.")).toBeOnTheScreen()
   })
 })
 

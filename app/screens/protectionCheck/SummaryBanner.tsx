@@ -5,20 +5,13 @@ import { Banner } from "@/components/base"
 import { ProblemBanner } from "@/components/protection/ProblemBanner"
 import { useRootStore } from "@/models/useRootStore"
 
+import { LockOffBanner } from "./LockOffBanner"
+
 export const SummaryBanner = observer(function SummaryBanner() {
   const { t } = useTranslation()
   const { verdict, confirmedSteps } = useRootStore().lock.protectionStore
 
-  if (verdict === "off") {
-    return (
-      <Banner
-        tone="warning"
-        icon="shieldSlash"
-        title={t("protection.offTitle")}
-        message={t("protection.offMessage")}
-      />
-    )
-  }
+  if (verdict === "off") return <LockOffBanner />
   if (verdict !== "protected") return <ProblemBanner />
   return (
     <Banner
