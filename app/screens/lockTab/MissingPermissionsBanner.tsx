@@ -3,6 +3,8 @@ import { useTranslation } from "react-i18next"
 
 import { Banner } from "@/components/base"
 import { PermissionBanner } from "@/components/permissions/PermissionBanner"
+import { PERMISSION_ICONS } from "@/components/permissions/permissionIcons"
+import { LinkRow, Section } from "@/components/settings"
 import { useRootStore } from "@/models/useRootStore"
 import { areCardsEnabled } from "@/models/widgets/widgetSettings"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
@@ -36,14 +38,22 @@ export const MissingPermissionsBanner = observer(function MissingPermissionsBann
     )
   }
   return (
-    <Banner
-      tone="warning"
-      title={t("home.missingPermissionsTitle", { count: permissions.length })}
-      message={t("home.missingPermissionsMessage")}
-      actions={permissions.map((permission) => ({
-        label: t(`permissions.${permission}.name`),
-        onPress: () => openStep(permission),
-      }))}
-    />
+    <>
+      <Banner
+        tone="warning"
+        title={t("home.missingPermissionsTitle", { count: permissions.length })}
+        message={t("home.missingPermissionsMessage")}
+      />
+      <Section>
+        {permissions.map((permission) => (
+          <LinkRow
+            key={permission}
+            icon={PERMISSION_ICONS[permission]}
+            label={t(`permissions.${permission}.name`)}
+            onPress={() => openStep(permission)}
+          />
+        ))}
+      </Section>
+    </>
   )
 })
