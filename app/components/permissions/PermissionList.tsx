@@ -18,7 +18,7 @@ export const PermissionList = observer(function PermissionList({
 }: PermissionListProps) {
   const { t } = useTranslation()
   const { permissionStore } = useRootStore().lock
-  const { isLandscape, isTall } = useContentSize()
+  const { hasNarrowPanes, isLandscape, isTall } = useContentSize()
   const isSetupPermission = SETUP_PERMISSIONS.some((name) => name === currentPermission)
   const listedPermissions =
     isSetupPermission && (isTall || isLandscape) ? SETUP_PERMISSIONS : [currentPermission]
@@ -36,7 +36,7 @@ export const PermissionList = observer(function PermissionList({
       {listedPermissions.map((permission) => (
         <Row
           key={permission}
-          icon={PERMISSION_ICONS[permission]}
+          icon={hasNarrowPanes ? undefined : PERMISSION_ICONS[permission]}
           label={t(`permissions.${permission}.name`)}
         >
           <Badge {...getBadge(permission)} />

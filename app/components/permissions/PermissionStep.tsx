@@ -35,7 +35,7 @@ export const PermissionStep = observer(function PermissionStep({
   const { t } = useTranslation()
   const { permissionStore } = useRootStore().lock
   const openSettingsPage = useOpenSettingsPage()
-  const { isLandscape, isTall } = useContentSize()
+  const { hasNarrowPanes, isLandscape, isTall } = useContentSize()
   const [isDisclosureOpen, setIsDisclosureOpen] = useState(false)
   const isGranted = permissionStore.isGranted(permission)
   const promptStatus = permissionStore.promptStatuses[permission]
@@ -74,6 +74,15 @@ export const PermissionStep = observer(function PermissionStep({
     )
   }
 
+  const explanation = (
+    <>
+      <Text color="textSecondary">{t(`permissions.${permission}.reason`)}</Text>
+      {isSpecialPermission(permission) && !isGranted && (
+        <RestrictedSettingsHelp onOpenAppInfo={openAppInfo} />
+      )}
+    </>
+  )
+
   const introduction = (
     <View style={styles.introduction}>
       {!isLandscape && !isBlocked && !isUnanswered && (
@@ -82,10 +91,7 @@ export const PermissionStep = observer(function PermissionStep({
       <Text role="heading" variant="headline" style={!isLandscape && styles.spacedHeadline}>
         {t(`permissions.${permission}.headline`)}
       </Text>
-      <Text color="textSecondary">{t(`permissions.${permission}.reason`)}</Text>
-      {isSpecialPermission(permission) && !isGranted && (
-        <RestrictedSettingsHelp onOpenAppInfo={openAppInfo} />
-      )}
+      {!hasNarrowPanes && explanation}
     </View>
   )
 
@@ -106,6 +112,7 @@ export const PermissionStep = observer(function PermissionStep({
           actions={[{ label: t("permissions.openAppInfo"), onPress: openAppInfo }]}
         />
       )}
+      {hasNarrowPanes && explanation}
       <PermissionList currentPermission={permission} laterPermissions={laterPermissions} />
 
       {isDisclosureOpen && hasDisclosure(permission) && (

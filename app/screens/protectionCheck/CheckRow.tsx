@@ -8,6 +8,7 @@ import { PERMISSION_ICONS } from "@/components/permissions/permissionIcons"
 import { getFix } from "@/components/protection/checkGuides"
 import { Row } from "@/components/settings"
 import { useRootStore } from "@/models/useRootStore"
+import { useContentSize } from "@/utils/useContentSize"
 
 import { useDayAndTimeFormatter } from "./useDayAndTimeFormatter"
 
@@ -29,6 +30,7 @@ export const CheckRow = observer(function CheckRow({ check, onPress }: CheckRowP
   const { t } = useTranslation()
   const { status, confirmations } = useRootStore().lock.protectionStore
   const formatDayAndTime = useDayAndTimeFormatter()
+  const { hasNarrowPanes } = useContentSize()
   const { id, result } = check
   const fix = getFix(check)
 
@@ -42,7 +44,7 @@ export const CheckRow = observer(function CheckRow({ check, onPress }: CheckRowP
 
   return (
     <Row
-      icon={CHECK_ICONS[id]}
+      icon={hasNarrowPanes ? undefined : CHECK_ICONS[id]}
       label={t(
         fix.kind === "guide" ? `protection.guides.${fix.id}.name` : `permissions.${fix.id}.name`
       )}

@@ -58,12 +58,18 @@ export const GuideSheet = observer(function GuideSheet({ guideId, onClose }: Gui
     )
   }
 
+  // In landscape the reason follows the steps, which would otherwise not fit.
+  const reason = (
+    <Text color="textSecondary">
+      {t(`protection.guides.${guideId}.reason`, { maker: makerName })}
+    </Text>
+  )
+
   return (
     <Sheet title={t(`protection.guides.${guideId}.name`)} onClose={onClose} footer={renderFooter()}>
-      <Text color="textSecondary">
-        {t(`protection.guides.${guideId}.reason`, { maker: makerName })}
-      </Text>
+      {!isLandscape && reason}
       <NumberedSteps steps={STEPS.map((step) => t(`protection.guides.${guideId}.${step}`))} />
+      {isLandscape && reason}
       {isMakerStep(guideId) && (
         <Text variant="secondary" color="textSecondary">
           {t("protection.unverifiable")}
