@@ -1,6 +1,6 @@
 import { selectHeaderSize } from "./headerSize"
 
-const HEIGHTS = { large: 190, medium: 120, small: 100 }
+const HEIGHTS = { large: 190, medium: 120, small: 100, compact: 60 }
 
 function createSpace(availableHeight: number, changes = {}) {
   return { maxSize: "large", availableHeight, minCardsHeight: 0, ...changes }
@@ -10,7 +10,8 @@ it.each([
   ["large", 190],
   ["medium", 189],
   ["small", 100],
-  ["minimal", 99],
+  ["compact", 99],
+  ["minimal", 59],
 ])("selects %s in a height of %d", (expectedSize, availableHeight) => {
   expect(selectHeaderSize(createSpace(availableHeight), HEIGHTS)).toBe(expectedSize)
 })

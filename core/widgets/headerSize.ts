@@ -1,5 +1,5 @@
-/** Largest first. "minimal" has the small clock, no status line and a shortened message. */
-const HEADER_SIZES = ["large", "medium", "small", "minimal"] as const
+/** Largest first. "compact" is "small" with no status line. "minimal" also shortens the message. */
+const HEADER_SIZES = ["large", "medium", "small", "compact", "minimal"] as const
 export type HeaderSize = (typeof HEADER_SIZES)[number]
 
 /** The height of the lock screen's header at each size that has been rendered so far. */
@@ -19,11 +19,18 @@ type HeaderSpace = {
  */
 export function selectHeaderSize(space: HeaderSpace, heights: HeaderHeights): HeaderSize {
   const { maxSize, availableHeight, minCardsHeight } = space
-  const fullSizes = HEADER_SIZES.slice(HEADER_SIZES.indexOf(maxSize), -1)
+  const fullSizes = HEADER_SIZES.slice(
+    HEADER_SIZES.indexOf(maxSize),
+    HEADER_SIZES.indexOf("compact")
+  )
 
-  function findSize(maxHeight: number): HeaderSize | undefined {
-    return fullSizes.find((size) => (heights[size] ?? 0) <= maxHeight)
+  function findSize(sizes: HeaderSize[], maxHeight: number): HeaderSize | undefined {
+    return sizes.find((size) => (heights[size] ?? 0) <= maxHeight)
   }
 
-  return findSize(availableHeight - minCardsHeight) ?? findSize(availableHeight) ?? "minimal"
+  return (
+    findSize(fullSizes, availableHeight - minCardsHeight) ??
+    findSize([...fullSizes, "compact"], availableHeight) ??
+    "minimal"
+  )
 }

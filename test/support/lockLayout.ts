@@ -4,11 +4,14 @@ import { runAndSettle } from "./input"
 import type { OwnerOptions } from "./ownerState"
 import { renderLockScreen } from "./renderApp"
 
+const CLOCK_SIZE_COUNT = 3
+
 /** Jest computes no layout, and the cards appear only once the room for them has been measured. */
 export async function renderMeasuredLockScreen(options?: OwnerOptions, bodyHeight = 700) {
   const app = await renderLockScreen(options)
   await reportHeight("lock-body", bodyHeight)
-  await reportHeight("lock-header", 190)
+  // A header that leaves no room for a card is measured again at each smaller clock size.
+  for (let index = 0; index < CLOCK_SIZE_COUNT; index++) await reportHeight("lock-header", 190)
   return app
 }
 

@@ -7,8 +7,6 @@ import { createOwnerState } from "@test/support/ownerState"
 import { renderApp, renderLockScreen } from "@test/support/renderApp"
 import { createPendingPromise, createTestApp, flushPromises } from "@test/support/stores"
 
-import { HINT_DURATION_MS } from "./LockHint"
-
 const BUTTON_NAME = "Unlock with fingerprint"
 const lockOptions = { ...DEFAULT_LOCK_OPTIONS, isFingerprintEnabled: true }
 
@@ -61,10 +59,10 @@ describe("the explanation of a result", () => {
     await pressButtons("Use recovery PIN", BUTTON_NAME)
   }
 
-  it("stays after HINT_DURATION_MS", async () => {
+  it("has no timeout", async () => {
     await showExplanation()
 
-    await advanceTime(HINT_DURATION_MS)
+    await advanceTime(10_000)
 
     expect(screen.getByText(/^Fingerprint is blocked/)).toBeOnTheScreen()
   })

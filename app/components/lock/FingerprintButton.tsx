@@ -11,19 +11,15 @@ import { ShortcutButton } from "./ShortcutButton"
 export const FingerprintButton = observer(function FingerprintButton() {
   const { t } = useTranslation()
   const { lockOptionsStore, unlockStore } = useRootStore().lock
-  const { showHint } = useLockHint()
+  const { setHintText } = useLockHint()
 
   useEffect(
     () =>
       reaction(
         () => unlockStore.fingerprintFailure,
-        (failure) => {
-          if (!failure) return
-          // Android's prompt can still cover the screen when its result arrives.
-          showHint(t(`lockOptions.fingerprint.failure.${failure}`), { isPersistent: true })
-        }
+        (failure) => setHintText(failure && t(`lockOptions.fingerprint.failure.${failure}`))
       ),
-    [showHint, t, unlockStore]
+    [setHintText, t, unlockStore]
   )
 
   if (!lockOptionsStore.isFingerprintEnabled || unlockStore.lockout) return null

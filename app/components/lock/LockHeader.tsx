@@ -14,14 +14,21 @@ import { Padlock } from "./Padlock"
 type LockHeaderProps = {
   size: HeaderSize
   message: string
+  hasNotificationCount: boolean
   isUnlocked: boolean
   onLayout: (event: LayoutChangeEvent) => void
 }
 
 /** The padlock, the clock, the status line and the owner's message. */
-export function LockHeader({ size, message, isUnlocked, onLayout }: LockHeaderProps): ReactNode {
+export function LockHeader({
+  size,
+  message,
+  hasNotificationCount,
+  isUnlocked,
+  onLayout,
+}: LockHeaderProps): ReactNode {
   const { isTall } = useContentSize()
-  const isMinimal = size === "minimal"
+  const hasStatusLine = size !== "compact" && size !== "minimal"
   return (
     <WallpaperRegion
       name={CLOCK_REGION}
@@ -35,10 +42,10 @@ export function LockHeader({ size, message, isUnlocked, onLayout }: LockHeaderPr
           <Padlock isOpen={isUnlocked} />
         </View>
       )}
-      <LockClock size={isMinimal ? "small" : size} />
-      {!isMinimal && (
+      <LockClock size={hasStatusLine ? size : "small"} />
+      {hasStatusLine && (
         <ErrorBoundary fallback={null}>
-          <StatusLine />
+          <StatusLine hasNotificationCount={hasNotificationCount} />
         </ErrorBoundary>
       )}
       {message !== "" && (
@@ -46,7 +53,7 @@ export function LockHeader({ size, message, isUnlocked, onLayout }: LockHeaderPr
           variant="secondary"
           weight="medium"
           isCentered
-          numberOfLines={isMinimal ? 2 : undefined}
+          numberOfLines={size === "minimal" ? 2 : undefined}
           maxFontSizeMultiplier={maxFontScales.small}
           style={styles.message}
         >

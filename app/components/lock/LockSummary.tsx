@@ -32,6 +32,7 @@ export function LockSummary({
   )
   const headerHeight = headerHeights[size]
   const isMeasured = headerHeight !== undefined && Number.isFinite(availableHeight)
+  const areCardsHidden = isMeasured && availableHeight - headerHeight < MIN_CARD_ROW_HEIGHT
 
   function handleHeaderLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     setHeaderHeights((heights) => ({ ...heights, [size]: layout.height }))
@@ -40,7 +41,13 @@ export function LockSummary({
   return (
     <View style={styles.summary}>
       {/* The key causes a layout event at each size, even if two sizes are equally high. */}
-      <LockHeader key={size} {...headerProps} size={size} onLayout={handleHeaderLayout} />
+      <LockHeader
+        key={size}
+        {...headerProps}
+        size={size}
+        hasNotificationCount={hasCards && areCardsHidden}
+        onLayout={handleHeaderLayout}
+      />
       {hasCards && isMeasured && (
         <ErrorBoundary fallback={null}>
           <WidgetCards

@@ -33,11 +33,11 @@ export function MusicCard({ session, availableWidth }: MusicCardProps): ReactNod
   const cardStyles = useCardStyles()
   const styles = useStyles()
   const { musicStore } = useRootStore().widgets
-  const { showHint } = useLockHint()
+  const { setHintText } = useLockHint()
 
   async function sendCommand(command: MusicCommand): Promise<void> {
     const isSuccess = await musicStore.sendCommand(session.id, command)
-    if (!isSuccess) showHint(t("widgets.music.failed"))
+    setHintText(isSuccess ? null : t("widgets.music.failed"))
   }
 
   function renderButton(command: MusicCommand, isEnabled: boolean): ReactNode {

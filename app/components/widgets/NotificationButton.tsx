@@ -1,5 +1,5 @@
+import { type ReactNode, useRef } from "react"
 import { observer } from "mobx-react-lite"
-import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import type { StyleProp, ViewStyle } from "react-native"
 
@@ -7,6 +7,7 @@ import { useRootStore } from "@/models/useRootStore"
 import type { LockNotification } from "@/models/widgets/NotificationStore"
 
 import { Touchable } from "../base"
+import { DOUBLE_TAP_TIMEOUT_MS } from "../base/doubleTap"
 import { useLockHint } from "../lock/LockHint"
 import { SenderIcon } from "./SenderIcon"
 
@@ -17,7 +18,7 @@ type NotificationButtonProps = {
   children?: ReactNode
 }
 
-/** A tap selects the notification to open after the unlock. */
+/** A tap or a double tap selects the notification to open after the unlock. A later tap undoes it. */
 export const NotificationButton = observer(function NotificationButton({
   notification: { key, sender, title, text },
   style,
@@ -25,19 +26,23 @@ export const NotificationButton = observer(function NotificationButton({
 }: NotificationButtonProps) {
   const { t } = useTranslation()
   const { notificationStore } = useRootStore().widgets
-  const { showHint } = useLockHint()
+  const { setHintText } = useLockHint()
+  const lastPressTimeMs = useRef(-Infinity)
   const isSelected = notificationStore.selectedKey === key
   const appName = sender?.appName || t("widgets.notifications.unknownApp")
 
-  function selectNotification(): void {
-    notificationStore.selectNotification(key)
-    showHint(t("widgets.notifications.unlockToOpen"), { isPersistent: true })
+  function toggleSelection(): void {
+    const isDoubleTap = performance.now() - lastPressTimeMs.current < DOUBLE_TAP_TIMEOUT_MS
+    lastPressTimeMs.current = performance.now()
+    const shouldSelect = !isSelected || isDoubleTap
+    notificationStore.selectNotification(shouldSelect ? key : null)
+    setHintText(shouldSelect ? t("widgets.notifications.unlockToOpen") : null)
   }
 
   return (
     <Touchable
       aria-label={[appName, title, text].filter(Boolean).join(", ")}
-      onPress={selectNotification}
+      onPress={toggleSelection}
       style={style}
     >
       <SenderIcon sender={sender} isSelected={isSelected} />

@@ -9,24 +9,32 @@ import { useRootStore } from "@/models/useRootStore"
 import type { BatteryStatus } from "@/services/battery/Battery"
 import { maxFontScales, spacing, typography } from "@/theme"
 import { formatTime } from "@/utils/formatDate"
+import { useContentSize } from "@/utils/useContentSize"
 import { useCurrentTime } from "@/utils/useCurrentTime"
 
 import { Icon, type IconName, Text } from "../base"
 
+type StatusLineProps = {
+  /** For a screen that has no room for the cards. */
+  hasNotificationCount: boolean
+}
+
 /** The battery and the next alarm. It has its height before they are read, so nothing moves. */
-export const StatusLine = observer(function StatusLine() {
+export const StatusLine = observer(function StatusLine({ hasNotificationCount }: StatusLineProps) {
   const { widgetSettings } = useRootStore().widgets
   if (!widgetSettings.value.isStatusLineEnabled) return null
   return (
     <View style={styles.line}>
       <BatteryItem />
       <AlarmItem />
+      {hasNotificationCount && <NotificationItem />}
     </View>
   )
 })
 
 const BatteryItem = observer(function BatteryItem() {
   const { t } = useTranslation()
+  const { isTall } = useContentSize()
   const { batteryStatus } = useRootStore().widgets.statusLineStore
   if (!batteryStatus) return null
   const state = getChargeState(batteryStatus)
@@ -34,7 +42,10 @@ const BatteryItem = observer(function BatteryItem() {
   return (
     <StatusItem
       icon={getBatteryIcon(batteryStatus)}
-      text={t(`widgets.status.battery.${state}`, { level })}
+      // On a small screen the icon alone shows charging, so that the line does not wrap.
+      text={t(isTall ? `widgets.status.battery.${state}` : "widgets.status.batteryLevel", {
+        level,
+      })}
       label={t(`widgets.status.batteryLabel.${state}`, { level })}
     />
   )
@@ -53,6 +64,19 @@ const AlarmItem = observer(function AlarmItem() {
   })
   return (
     <StatusItem icon="alarm" text={text} label={t("widgets.status.alarmLabel", { time: text })} />
+  )
+})
+
+const NotificationItem = observer(function NotificationItem() {
+  const { t } = useTranslation()
+  const count = useRootStore().widgets.notificationStore.summary.totalCount
+  if (count === 0) return null
+  return (
+    <StatusItem
+      icon="bell"
+      text={t("widgets.notifications.shortCount.new", { count })}
+      label={t("widgets.status.notificationsLabel", { count })}
+    />
   )
 })
 

@@ -13,8 +13,6 @@ import { captureLoggedErrors } from "@test/support/loggedErrors"
 import { renderApp, renderLockScreen } from "@test/support/renderApp"
 import { failAttempts, startStores } from "@test/support/stores"
 
-import { HINT_DURATION_MS } from "../lock/LockHint"
-
 const LIT_TORCH = { isPresent: true, isOn: true }
 
 function getTorch() {
@@ -70,10 +68,10 @@ describe("after a tap", () => {
     expect(screen.getByText("Hold for the torch")).toBeOnTheScreen()
   })
 
-  it("restores the prompt after HINT_DURATION_MS", async () => {
+  it("restores the prompt once the torch has switched", async () => {
     await tapTorch()
 
-    await advanceTime(HINT_DURATION_MS)
+    await holdTorch()
 
     expect(screen.getByText("Draw to unlock")).toBeOnTheScreen()
   })

@@ -16,7 +16,7 @@ import { renderMeasuredLockScreen } from "@test/support/lockLayout"
 import { captureLoggedErrors } from "@test/support/loggedErrors"
 import { EMAIL_SETTINGS } from "@test/support/ownerState"
 
-import { HINT_DURATION_MS } from "../lock/LockHint"
+import { DOUBLE_TAP_TIMEOUT_MS } from "../base/doubleTap"
 
 function renderNotifications(notificationMode: string, options = {}) {
   const notifications = createNotifications(5)
@@ -32,6 +32,17 @@ it("shows no notification by default", async () => {
   await renderMeasuredLockScreen({ notifications: createNotifications(5) })
 
   expect(screen.queryByTestId("lock-cards")).toBeNull()
+})
+
+it.each([
+  ["has the count when no row fits", 450, 1],
+  ["has no count when a row fits", 500, 0],
+])("the status line %s", async (_name, bodyHeight, expectedLength) => {
+  const options = { notifications: createNotifications(5), widgets: { notificationMode: "icons" } }
+
+  await renderMeasuredLockScreen(options, bodyHeight)
+
+  expect(screen.queryAllByLabelText("5 new notifications")).toHaveLength(expectedLength)
 })
 
 describe("in the mode icons", () => {
@@ -155,10 +166,8 @@ describe("a tapped notification", () => {
     return app
   }
 
-  it("keeps asking for the unlock", async () => {
+  it("asks for the unlock", async () => {
     await tapNotification()
-
-    await advanceTime(HINT_DURATION_MS)
 
     expect(screen.getByText("Unlock to open it")).toBeOnTheScreen()
   })
@@ -188,6 +197,25 @@ describe("a tapped notification", () => {
     await pressButtons("Use recovery PIN")
     await submitPin(SAMPLE_RECOVERY_PIN)
     await advanceTime(durationsMs.unlock)
+
+    expect(app.device.openedNotification.title).toBe("City Library")
+  })
+
+  it("does not open after a later tap on it", async () => {
+    const app = await tapNotification()
+    await advanceTime(DOUBLE_TAP_TIMEOUT_MS)
+
+    await pressButtons(/^Mail/)
+    await unlockByDrawing()
+
+    expect(app.device.openedNotification).toBeNull()
+  })
+
+  it("opens after a double tap", async () => {
+    const app = await renderNotifications("icons")
+
+    await pressButtons("Mail", "Mail")
+    await unlockByDrawing()
 
     expect(app.device.openedNotification.title).toBe("City Library")
   })

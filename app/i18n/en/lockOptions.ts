@@ -19,8 +19,8 @@ export const lockOptions = {
     button: "Unlock with fingerprint",
     failure: {
       cancelled: "Fingerprint cancelled",
-      lockedOut: "Fingerprint is blocked for now. Unlock another way.",
-      unavailable: "Fingerprint isn’t available. Unlock another way.",
+      lockedOut: "Fingerprint is blocked for now",
+      unavailable: "Fingerprint isn’t available",
     },
   },
   delay: {

@@ -6,6 +6,7 @@ export const widgets = {
   status: {
     label: "Battery and next alarm",
     battery: { discharging: "{{level}}%", charging: "{{level}}% · Charging", charged: "Charged" },
+    batteryLevel: "{{level}}%",
     batteryLabel: {
       discharging: "Battery {{level}}%",
       charging: "Battery {{level}}%, charging",
@@ -13,6 +14,8 @@ export const widgets = {
     },
     alarm: { time: "{{time}}", weekdayAndTime: "{{weekday}} {{time}}" },
     alarmLabel: "Next alarm {{time}}",
+    notificationsLabel_one: "1 new notification",
+    notificationsLabel_other: "{{count}} new notifications",
   },
   torch: {
     label: "Torch",
