@@ -3,6 +3,7 @@ import { fireEvent, render, screen } from "@testing-library/react-native"
 
 import { Button } from "./Button"
 import { DOUBLE_TAP_TIMEOUT_MS } from "./doubleTap"
+import { Touchable } from "./Touchable"
 
 jest.useFakeTimers()
 afterEach(() => jest.advanceTimersByTime(DOUBLE_TAP_TIMEOUT_MS))
@@ -40,6 +41,17 @@ it.each([
   jest.advanceTimersByTime(delayMs)
 
   tapButton(nativeEvent)
+
+  expect(onPress).toHaveBeenCalledTimes(1)
+})
+
+it("withholds the second tap of a double tap from a control that the first has checked", () => {
+  const onPress = jest.fn()
+  render(<Touchable aria-checked={false} onPress={onPress} />)
+  tapButton()
+  screen.rerender(<Touchable aria-checked onPress={onPress} />)
+
+  tapButton()
 
   expect(onPress).toHaveBeenCalledTimes(1)
 })

@@ -28,8 +28,8 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactNode {
   const styles = useStyles()
-  // A control whose label changes has become another control.
-  const controlId = `${useId()} ${pressableProps["aria-label"]}`
+  // A control whose label or checked state changes has become another control.
+  const controlId = `${useId()} ${pressableProps["aria-label"]} ${pressableProps["aria-checked"]}`
 
   function handlePress(event: GestureResponderEvent): void {
     if (acceptPress(controlId, event.nativeEvent.pageX, event.nativeEvent.pageY)) onPress?.(event)
