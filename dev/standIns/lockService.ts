@@ -81,7 +81,10 @@ export function createLockService(device: Device): LockService {
     getFingerprintAvailability: async () => device.fingerprintAvailability,
     requestFingerprint,
     getRecoveryPin: async () => device.recoveryPin,
-    setRecoveryPin: async (recoveryPin) => updateDevice(device, { recoveryPin }),
+    async setRecoveryPin(recoveryPin) {
+      await simulateBehavior(device, "storage")
+      updateDevice(device, { recoveryPin })
+    },
     async verifyRecoveryPin(pin) {
       const record = device.recoveryPin
       return (
@@ -101,7 +104,7 @@ export function createLockService(device: Device): LockService {
     addFallbackAttemptListener: (listener) =>
       reaction(
         () => device.fallbackAttempts.at(-1)?.id,
-        () => runAsynchronously(listener)
+        (lastId) => lastId && runAsynchronously(listener)
       ),
   }
 }

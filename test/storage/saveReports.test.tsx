@@ -23,6 +23,17 @@ async function saveTimePin() {
   await pressButtons("Save")
 }
 
+it("hides the error of a failed save during the next save", async () => {
+  captureLoggedErrors()
+  const app = await renderHome({ behaviors: { storage: "fail" } })
+  await saveTimePin()
+  await changeDevice(app, { behaviors: { storage: "hang" } })
+
+  await pressButtons("Save")
+
+  expect(screen.queryByText(/^That change couldn’t be saved/)).toBeNull()
+})
+
 describe.each([
   ["Gesture saved", saveGesture],
   ["Time PIN saved", saveTimePin],

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next"
 
 import { isPinValid } from "@core/pin/pin"
 import { useRootStore } from "@/models/useRootStore"
-import { logError } from "@/utils/logger"
 
 import { showToast } from "../base"
 import { useFailureFeedback } from "../lock/useFailureFeedback"
+import { useSaveAction } from "../storage/useSaveAction"
 import { PinPrompt } from "./PinPrompt"
 
 type NewPinStepsProps = { onSaved: () => void; skipButton?: ReactNode }
@@ -19,6 +19,12 @@ export function NewPinSteps({ onSaved, skipButton }: NewPinStepsProps): ReactNod
   const [firstPin, setFirstPin] = useState<string | null>(null)
   const [error, setError] = useState<string | null>(null)
   const step = firstPin === null ? "new" : "confirm"
+  const [savePin, isSaving] = useSaveAction({
+    save: recoveryPinStore.savePin,
+    successMessage: t("recoveryPin.saved"),
+    onSaved,
+    onFailed: () => restartWithError(t("recoveryPin.saveFailed")),
+  })
 
   function restartWithError(message: string): void {
     setFirstPin(null)
@@ -32,22 +38,16 @@ export function NewPinSteps({ onSaved, skipButton }: NewPinStepsProps): ReactNod
     setError(null)
   }
 
-  async function submitSecondPin(pin: string): Promise<void> {
-    if (pin !== firstPin) return restartWithError(t("recoveryPin.mismatch"))
-    try {
-      await recoveryPinStore.savePin(pin)
-    } catch (saveError) {
-      logError("Saving the recovery PIN", saveError)
-      return restartWithError(t("recoveryPin.saveFailed"))
-    }
-    showToast("success", t("recoveryPin.saved"))
-    onSaved()
+  function submitSecondPin(pin: string): void {
+    if (isSaving) return
+    if (pin === firstPin) void savePin(pin)
+    else restartWithError(t("recoveryPin.mismatch"))
   }
 
   return (
     <PinPrompt
       headline={t(`recoveryPin.${step}.headline`)}
-      hint={t(`recoveryPin.${step}.hint`)}
+      hint={t(isSaving ? "recoveryPin.saving" : `recoveryPin.${step}.hint`)}
       error={error}
       shakeStyle={shakeStyle}
       skipButton={skipButton}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next"
 import { logError } from "@/utils/logger"
 import { type AsyncAction, useAsyncAction } from "@/utils/useAsyncAction"
 
-import { showToast } from "../base"
+import { hideErrorToast, showToast } from "../base"
 
 type SaveOptions<Arguments extends unknown[]> = {
   /** Resolves once the change is stored. */
@@ -12,6 +12,8 @@ type SaveOptions<Arguments extends unknown[]> = {
   successMessage: string
   /** It is not called if the owner has left the screen during the save. */
   onSaved?: () => void
+  /** Replaces the error toast. */
+  onFailed?: () => void
 }
 
 /** Returns an action that reports success only after its write, and whether it is pending. */
@@ -19,6 +21,7 @@ export function useSaveAction<Arguments extends unknown[]>({
   save,
   successMessage,
   onSaved,
+  onFailed,
 }: SaveOptions<Arguments>): [runSave: AsyncAction<Arguments>, isSaving: boolean] {
   const { t } = useTranslation()
   const isMounted = useRef(false)
@@ -31,11 +34,13 @@ export function useSaveAction<Arguments extends unknown[]>({
   }, [])
 
   return useAsyncAction(async (...saveArguments: Arguments) => {
+    hideErrorToast()
     try {
       await save(...saveArguments)
     } catch (error) {
       logError("Saving a change", error)
-      showToast("error", t("storage.writeFailedToast"))
+      if (onFailed) onFailed()
+      else showToast("error", t("storage.writeFailedToast"))
       return
     }
     showToast("success", successMessage)

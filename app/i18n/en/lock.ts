@@ -25,6 +25,7 @@ export const recoveryPin = {
   confirm: { headline: "Enter it again", hint: "It can’t be reset if you forget it." },
   invalidLength: "4–8 digits",
   mismatch: "The PINs didn’t match. Start again.",
+  saving: "Saving…",
   saveFailed: "The PIN couldn’t be saved. Try again.",
   saved: "Recovery PIN saved",
   lockoutMessage: "You can try again when the time is up.",

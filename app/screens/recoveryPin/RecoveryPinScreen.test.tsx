@@ -4,6 +4,7 @@ import { screen } from "@testing-library/react-native"
 import { SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
 import {
   advanceTime,
+  changeDevice,
   drawShape,
   pressButtons,
   runAndSettle,
@@ -67,9 +68,18 @@ it("starts again when the two entries differ", async () => {
 it("reports a PIN that cannot be saved", async () => {
   captureLoggedErrors()
   const app = await submitPins(SAMPLE_RECOVERY_PIN, "2580")
-  jest.spyOn(app.services.lock, "setRecoveryPin").mockRejectedValue(new Error("disk full"))
+  await changeDevice(app, { behaviors: { storage: "fail" } })
 
   await submitPin("2580")
 
   expect(screen.getByText("The PIN couldn’t be saved. Try again.")).toBeOnTheScreen()
+})
+
+it("shows a slow save as pending", async () => {
+  const app = await submitPins(SAMPLE_RECOVERY_PIN, "2580")
+  await changeDevice(app, { behaviors: { storage: "hang" } })
+
+  await submitPin("2580")
+
+  expect(screen.getByText("Saving…")).toBeOnTheScreen()
 })
