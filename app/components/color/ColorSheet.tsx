@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   landscapeContent: { flexDirection: "row" },
   column: { flex: 1 },
   shadePanel: { height: 168, borderRadius: radius.card },
-  landscapeShadePanel: { height: 112 },
+  landscapeShadePanel: { height: 96 },
   hueSlider: { borderRadius: radius.hero },
   sample: { paddingRight: spacing.sm },
 })

@@ -56,6 +56,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: radius.round,
-    opacity: 0.35,
+    opacity: 0.6,
   },
 }))

@@ -9,6 +9,8 @@ import { Text } from "../base"
 const LINE_HEIGHT = 1.08
 const STACKED_LINE_HEIGHT = 0.85
 const SECONDS_SCALE = 0.4
+/** The width of the seconds over the font size. Equal padding keeps stacked digits centred. */
+const SECONDS_WIDTH_RATIO = 0.62
 
 type ClockFaceProps = {
   time: Date
@@ -46,11 +48,17 @@ export function ClockFace({
     fontSize: fontSize * SECONDS_SCALE,
     letterSpacing: 0,
   }
+  const paddingLeft = isStacked && hasSeconds ? fontSize * SECONDS_WIDTH_RATIO : 0
   const hour = format(time, is24Hour ? "HH" : "h")
   const minute = format(time, "mm")
 
   return (
-    <Text testID="clock-face" isTabular allowFontScaling={false} style={digitsStyle}>
+    <Text
+      testID="clock-face"
+      isTabular
+      allowFontScaling={false}
+      style={[digitsStyle, { paddingLeft }]}
+    >
       {isStacked ? `${hour.padStart(2, "0")}\n${minute}` : `${hour}:${minute}`}
       {hasSeconds && (
         <Text isTabular allowFontScaling={false} style={secondsStyle}>

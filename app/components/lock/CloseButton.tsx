@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { radius, spacing } from "@/theme"
 import { getRegionColors } from "@/theme/regionColors"
+import { useContentSize } from "@/utils/useContentSize"
 
 import { IconButton } from "../base"
 import { LegibilityContext } from "../wallpaper/LegibilityContext"
@@ -17,7 +18,12 @@ type CloseButtonProps = { label: string; onPress: () => void }
 export function CloseButton({ label, onPress }: CloseButtonProps): ReactNode {
   const insets = useSafeAreaInsets()
   const legibility = use(LegibilityContext).getLegibility(REGION_NAME)
-  const position = { top: insets.top + spacing.xxs, left: insets.left + spacing.sm }
+  const { isLandscape } = useContentSize()
+  const top = insets.top + spacing.xxs
+  // In landscape the clock is at the top left.
+  const position = isLandscape
+    ? { top, right: insets.right + spacing.sm }
+    : { top, left: insets.left + spacing.sm }
   return (
     <WallpaperRegion name={REGION_NAME} content="icons" style={[styles.region, position]}>
       <StatusBar barStyle={`${legibility.textShade}-content`} />

@@ -42,6 +42,7 @@ export const clock = {
   positionLabel: "Position",
   position: { top: "Top", center: "Centre" },
   note: "Doesn’t change your time PIN",
+  stackedNote: "The time takes one line when there’s no room for two.",
   timePinNote: "The keypad needs the room, so in portrait the clock stays small and at the top.",
   keypadNote: "The clock moves to the top while a keypad needs the room.",
 }

@@ -22,7 +22,7 @@ export function PreviewButton({ transition }: { transition: ThumbnailTransition 
     <Touchable
       aria-label={t("appearance.preview")}
       onPress={() => navigation.navigate("LockPreview")}
-      style={styles.button}
+      style={isLandscape ? styles.landscapeButton : styles.button}
     >
       <View aria-hidden>
         <LockThumbnail height={Math.round(height * heightRatio)} transition={transition} />
@@ -36,6 +36,7 @@ export function PreviewButton({ transition }: { transition: ThumbnailTransition 
 
 const useStyles = createThemedStyles((colors) => ({
   button: { alignSelf: "center" },
+  landscapeButton: { alignSelf: "flex-start" },
   badge: {
     position: "absolute",
     top: -spacing.xxs,

@@ -29,6 +29,14 @@ it.each([
   expect(screen.getByText(text)).toHaveStyle({ fontFamily })
 })
 
+it("says that the style Stacked can fall back to one line", async () => {
+  await openClockSettings()
+
+  await pressControl("radio", "Stacked")
+
+  expect(screen.getByText(/^The time takes one line/)).toBeOnTheScreen()
+})
+
 describe("the colour", () => {
   it("applies to the lock's clock", async () => {
     const app = await openClockSettings({ appearance: { bundledWallpaper: "peaks" } })

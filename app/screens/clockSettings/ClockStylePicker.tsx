@@ -2,7 +2,7 @@ import { View } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import { Touchable } from "@/components/base"
+import { Text, Touchable } from "@/components/base"
 import { ClockFace } from "@/components/lock/ClockFace"
 import { SectionTitle } from "@/components/settings"
 import { CLOCK_STYLES } from "@/config/appearance"
@@ -49,12 +49,18 @@ export const ClockStylePicker = observer(function ClockStylePicker() {
           )
         })}
       </View>
+      {appearanceSettings.value.clockStyle === "stacked" && (
+        <Text variant="secondary" color="textSecondary" style={styles.note}>
+          {t("clock.stackedNote")}
+        </Text>
+      )}
     </View>
   )
 })
 
 const useStyles = createThemedStyles((colors) => ({
   section: { gap: spacing.xs },
+  note: { marginHorizontal: spacing.xxs },
   tiles: { flexDirection: "row", gap: spacing.xs },
   tile: {
     flex: 1,

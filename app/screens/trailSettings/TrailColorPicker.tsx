@@ -31,6 +31,11 @@ export const TrailColorPicker = observer(function TrailColorPicker() {
     appearanceSettings.updateValue({ trailColor: color, customTrailColor })
   }
 
+  function editCustomColor(): void {
+    if (customTrailColor !== null) selectColor(customTrailColor)
+    setIsSheetOpen(true)
+  }
+
   return (
     <>
       <View role="radiogroup" aria-label={t("appearance.trailColor")} style={styles.swatches}>
@@ -61,7 +66,7 @@ export const TrailColorPicker = observer(function TrailColorPicker() {
           <Swatch
             label={t("appearance.trailSwatch.custom")}
             isSelected={isCustom}
-            onPress={() => setIsSheetOpen(true)}
+            onPress={editCustomColor}
           >
             <LinearGradient {...CUSTOM_COLOR_GRADIENT} />
             {customTrailColor !== null && <ColorDot color={customTrailColor} />}

@@ -72,3 +72,11 @@ it.each(["Invisible", "Auto", "Gold"])(
     expect(screen.getByLabelText("Hex code")).toHaveDisplayValue("#FF8800")
   }
 )
+
+it("selects the kept custom colour when its swatch is pressed", async () => {
+  const app = await openTrailSettings({ trailColor: null, customTrailColor: "#FF8800" })
+
+  await pressControl("radio", "Custom colour")
+
+  expect(app.appearanceSettings.value.trailColor).toBe("#FF8800")
+})

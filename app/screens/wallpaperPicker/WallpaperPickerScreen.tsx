@@ -17,11 +17,12 @@ import { GradientEditor } from "./GradientEditor"
 import { UnsplashSection } from "./UnsplashSection"
 
 const TABS = ["gallery", "gradient", "unsplash"] as const
+const HEADER_AND_FOOTER_HEIGHT = 144
 
 export const WallpaperPickerScreen = observer(function WallpaperPickerScreen() {
   const { t } = useTranslation()
   const { appearanceSettings, photoImportStore, wallpaperStore } = useRootStore().appearance
-  const { isLandscape, isTall } = useContentSize()
+  const { height, isLandscape, isTall } = useContentSize()
   const [selectedTab, setSelectedTab] = useState<(typeof TABS)[number]>(
     appearanceSettings.value.wallpaperType === "gradient" ? "gradient" : "gallery"
   )
@@ -60,7 +61,10 @@ export const WallpaperPickerScreen = observer(function WallpaperPickerScreen() {
       }
       leading={
         selectedTab === "gradient" && (
-          <LockThumbnail height={isTall ? 248 : 168} wallpaper={{ kind: "gradient", gradient }} />
+          <LockThumbnail
+            height={Math.min(isTall ? 248 : 168, height - HEADER_AND_FOOTER_HEIGHT)}
+            wallpaper={{ kind: "gradient", gradient }}
+          />
         )
       }
       footer={
