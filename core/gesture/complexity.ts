@@ -1,6 +1,6 @@
 import type { Drawing } from "./drawing"
 import { computeSum } from "./math"
-import { createPaths, getPosition, type Path } from "./path"
+import { createPaths, type Path, samplePositions } from "./path"
 
 /** Turning is measured between chords of this length, which is long enough to ignore input noise. */
 const CHORD_LENGTH = 0.1
@@ -19,9 +19,9 @@ export function computeComplexity(drawing: Drawing): number {
 /** Returns the total absolute change of direction in radians. */
 function computeTurning(path: Path): number {
   const chordCount = Math.min(Math.round(path.length / CHORD_LENGTH), MAX_CHORD_COUNT)
-  const angles = Array.from({ length: chordCount }, (_, index) => {
-    const start = getPosition(path, (path.length * index) / chordCount)
-    const end = getPosition(path, (path.length * (index + 1)) / chordCount)
+  const positions = samplePositions(path, 0, path.length / chordCount, chordCount + 1)
+  const angles = positions.slice(1).map((end, startIndex) => {
+    const start = positions[startIndex]
     return Math.atan2(end.y - start.y, end.x - start.x)
   })
   return computeSum(angles.slice(1), (angle, previousIndex) => {

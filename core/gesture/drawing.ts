@@ -25,7 +25,8 @@ export function computeBounds(drawing: Pick<Point, "x" | "y">[][]): Bounds {
   let right = -Infinity
   let bottom = -Infinity
   for (const stroke of drawing) {
-    for (const { x, y } of stroke) {
+    for (let index = 0; index < stroke.length; index++) {
+      const { x, y } = stroke[index]
       if (x < left) left = x
       if (x > right) right = x
       if (y < top) top = y
@@ -43,12 +44,17 @@ export function computeSize(drawing: Drawing): number {
 
 /** A tap has fewer than 10 points or fits in 24 dp. The rule applies to the whole drawing. */
 export function isTap(drawing: Drawing): boolean {
-  return countPoints(drawing) < MIN_POINT_COUNT || computeSize(drawing) <= MAX_TAP_SIZE_DP
+  if (countPoints(drawing) < MIN_POINT_COUNT) return true
+  return drawing.every(isDot) && computeSize(drawing) <= MAX_TAP_SIZE_DP
 }
 
 /** Unlike isTap, this is false for a fast stroke that has few points. */
 export function isDot(stroke: Stroke): boolean {
-  return computeSize([stroke]) <= MAX_TAP_SIZE_DP
+  // This ends after a few points of a long stroke, whereas computeSize reads all of them.
+  const isNearStart = stroke.every(
+    ({ x, y }) => Math.max(Math.abs(x - stroke[0].x), Math.abs(y - stroke[0].y)) <= MAX_TAP_SIZE_DP
+  )
+  return isNearStart && computeSize([stroke]) <= MAX_TAP_SIZE_DP
 }
 
 export function findExceededLimit(drawing: Drawing): DrawingLimit | null {

@@ -1,4 +1,4 @@
-import type { Drawing, Point, Stroke } from "./drawing"
+import type { Drawing, Point } from "./drawing"
 import { computeMean } from "./math"
 
 const MOTION_POINT_COUNT = 96
@@ -26,7 +26,7 @@ export type Motion = {
 
 /** `drawing` must contain at least one point. */
 export function createMotion(drawing: Drawing): Motion {
-  const positions = resampleByTime(joinStrokes(drawing))
+  const positions = resampleByTime(drawing)
   const centroidX = computeMean(positions, ({ x }) => x)
   const centroidY = computeMean(positions, ({ y }) => y)
   const variance = computeMean(positions, ({ x, y }) => (x - centroidX) ** 2 + (y - centroidY) ** 2)
@@ -49,30 +49,33 @@ export function createMotion(drawing: Drawing): Motion {
   }
 }
 
-/** Returns one stroke whose timestamps start at 0 and never decrease. */
-function joinStrokes(drawing: Drawing): Stroke {
-  const points: Point[] = []
+/** Returns a time for each point of the joined strokes. They start at 0 and never decrease. */
+function computeJoinedTimes(drawing: Drawing): number[] {
+  const times: number[] = []
   let time = 0
-  for (const stroke of drawing) {
-    const startTime = points.length === 0 ? 0 : time + LIFT_DURATION_MS
-    for (const { x, y, t } of stroke) {
-      time = Math.max(time, startTime + t - stroke[0].t)
-      points.push({ x, y, t: time })
+  for (const stroke of drawing.filter((each) => each.length > 0)) {
+    const shift = (times.length === 0 ? 0 : time + LIFT_DURATION_MS) - stroke[0].t
+    for (let index = 0; index < stroke.length; index++) {
+      const shiftedTime = stroke[index].t + shift
+      if (shiftedTime > time) time = shiftedTime
+      times.push(time)
     }
   }
-  return points
+  return times
 }
 
-function resampleByTime(stroke: Stroke): Point[] {
-  const durationMs = stroke[stroke.length - 1].t
+function resampleByTime(drawing: Drawing): Point[] {
+  const points = drawing.flat()
+  const times = computeJoinedTimes(drawing)
+  const durationMs = times[times.length - 1]
   let endIndex = 0
   return Array.from({ length: MOTION_POINT_COUNT }, (_, index) => {
     const t = durationMs * (index / (MOTION_POINT_COUNT - 1))
-    while (stroke[endIndex].t < t) endIndex++
-    if (endIndex === 0) return stroke[0]
-    const start = stroke[endIndex - 1]
-    const end = stroke[endIndex]
-    const fraction = (t - start.t) / (end.t - start.t)
+    while (times[endIndex] < t) endIndex++
+    const end = points[endIndex]
+    if (endIndex === 0) return { x: end.x, y: end.y, t }
+    const start = points[endIndex - 1]
+    const fraction = (t - times[endIndex - 1]) / (times[endIndex] - times[endIndex - 1])
     return {
       x: start.x + fraction * (end.x - start.x),
       y: start.y + fraction * (end.y - start.y),

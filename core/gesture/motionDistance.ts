@@ -1,4 +1,4 @@
-import { clampValue, computeSum } from "./math"
+import { clampValue } from "./math"
 import type { Motion, MotionPoint } from "./motion"
 
 /** Half the angle between the rotations that the shape search tries. */
@@ -36,37 +36,36 @@ export function computeMotionDistance(
     ROTATION_WEIGHT * Math.abs(radians)
   // A drawing without movement or without duration gives NaN.
   if (Number.isNaN(penalty) || penalty >= maxDistance) return Infinity
-  const alignedPoints = rotatePoints(attempt.points, radians)
-  return penalty + computeWarpDistance(alignedPoints, sample.points, maxDistance - penalty)
+  return (
+    penalty + computeWarpDistance(attempt.points, sample.points, radians, maxDistance - penalty)
+  )
 }
 
 /** Returns the least-squares angle from `points` to `targets`, up to MAX_ROTATION_RADIANS. */
 function estimateRotation(points: MotionPoint[], targets: MotionPoint[]): number {
-  const cross = computeSum(points, ({ x, y }, index) => x * targets[index].y - y * targets[index].x)
-  const dot = computeSum(points, ({ x, y }, index) => x * targets[index].x + y * targets[index].y)
+  let cross = 0
+  let dot = 0
+  for (let index = 0; index < points.length; index++) {
+    const { x, y } = points[index]
+    const { x: targetX, y: targetY } = targets[index]
+    cross += x * targetY - y * targetX
+    dot += x * targetX + y * targetY
+  }
   return clampValue(Math.atan2(cross, dot), -MAX_ROTATION_RADIANS, MAX_ROTATION_RADIANS)
 }
 
-function rotatePoints(points: MotionPoint[], radians: number): MotionPoint[] {
-  const cosine = Math.cos(radians)
-  const sine = Math.sin(radians)
-  return points.map(({ x, y, velocityX, velocityY }) => ({
-    x: x * cosine - y * sine,
-    y: x * sine + y * cosine,
-    velocityX: velocityX * cosine - velocityY * sine,
-    velocityY: velocityX * sine + velocityY * cosine,
-  }))
-}
-
 /**
- * Dynamic time warping of two sequences of equal length, over that length. This is an inner loop
- * and Hermes inlines no calls, so the minimums are written out.
+ * Dynamic time warping of two sequences of equal length, over that length. `rowPoints` are rotated
+ * by `radians`. This is an inner loop and Hermes inlines no calls, so the minimums are written out.
  */
 function computeWarpDistance(
   rowPoints: MotionPoint[],
   columnPoints: MotionPoint[],
+  radians: number,
   maxDistance: number
 ): number {
+  const cosine = Math.cos(radians)
+  const sine = Math.sin(radians)
   const pointCount = rowPoints.length
   const bandWidth = Math.round(MAX_WARP_FRACTION * pointCount)
   const maxCost = maxDistance * pointCount
@@ -74,7 +73,7 @@ function computeWarpDistance(
   const costs: number[] = Array(pointCount).fill(Infinity)
 
   for (let row = 0; row < pointCount; row++) {
-    const { x, y, velocityX, velocityY } = rowPoints[row]
+    const { x, y, velocityX, velocityY } = rotatePoint(rowPoints[row], cosine, sine)
     const firstColumn = Math.max(row - bandWidth, 0)
     const lastColumn = Math.min(row + bandWidth, pointCount - 1)
     let diagonalCost = row === 0 ? 0 : (costs[firstColumn - 1] ?? Infinity)
@@ -86,11 +85,14 @@ function computeWarpDistance(
       if (diagonalCost < cost) cost = diagonalCost
       diagonalCost = upperCost
       const point = columnPoints[column]
-      const dx = point.x - x
-      const dy = point.y - y
       const velocityDx = point.velocityX - velocityX
       const velocityDy = point.velocityY - velocityY
-      const square = dx * dx + dy * dy + velocityDx * velocityDx + velocityDy * velocityDy
+      let square = velocityDx * velocityDx + velocityDy * velocityDy
+      if (square < MAX_POINT_SQUARE) {
+        const dx = point.x - x
+        const dy = point.y - y
+        square += dx * dx + dy * dy
+      }
       cost += square < MAX_POINT_SQUARE ? Math.sqrt(square) : MAX_POINT_DISTANCE
       costs[column] = cost
       if (cost < minRowCost) minRowCost = cost
@@ -99,4 +101,14 @@ function computeWarpDistance(
     if (minRowCost >= progress * maxCost) return Infinity
   }
   return costs[pointCount - 1] < maxCost ? costs[pointCount - 1] / pointCount : Infinity
+}
+
+function rotatePoint(point: MotionPoint, cosine: number, sine: number): MotionPoint {
+  const { x, y, velocityX, velocityY } = point
+  return {
+    x: x * cosine - y * sine,
+    y: x * sine + y * cosine,
+    velocityX: velocityX * cosine - velocityY * sine,
+    velocityY: velocityX * sine + velocityY * cosine,
+  }
 }

@@ -46,24 +46,32 @@ function computeOffsets(stroke: Stroke, { x: scaleX, y: scaleY }: Vector): numbe
   return offsets
 }
 
-/** Returns the position in the unit box at arc length `offset`, clamped to the path's ends. */
-export function getPosition(path: Path, offset: number): Vector {
-  const { stroke, origin, scale, offsets, length } = path
-  let low = 0
-  let high = offsets.length - 1
-  let fraction = offset <= 0 ? 0 : 1
-  if (offset > 0 && offset < length) {
-    while (high - low > 1) {
-      const middle = (low + high) >> 1
-      if (offsets[middle] <= offset) low = middle
-      else high = middle
+/**
+ * Returns `count` positions in the unit box, at the arc lengths `firstOffset + index * spacing`.
+ * An arc length outside the path gives the nearer end.
+ */
+export function samplePositions(
+  { stroke, origin, scale, offsets, length }: Path,
+  firstOffset: number,
+  spacing: number,
+  count: number
+): Vector[] {
+  const lastPoint = stroke[stroke.length - 1]
+  const positions: Vector[] = []
+  let endIndex = 0
+  for (let index = 0; index < count; index++) {
+    const offset = firstOffset + index * spacing
+    let { x, y } = offset <= 0 ? stroke[0] : lastPoint
+    if (offset > 0 && offset < length) {
+      while (offsets[endIndex] <= offset) endIndex++
+      const start = stroke[endIndex - 1]
+      const end = stroke[endIndex]
+      const startOffset = offsets[endIndex - 1]
+      const fraction = (offset - startOffset) / (offsets[endIndex] - startOffset)
+      x = start.x + fraction * (end.x - start.x)
+      y = start.y + fraction * (end.y - start.y)
     }
-    fraction = (offset - offsets[low]) / (offsets[high] - offsets[low])
+    positions[index] = { x: (x - origin.x) * scale.x, y: (y - origin.y) * scale.y }
   }
-  const start = stroke[low]
-  const end = stroke[high]
-  return {
-    x: (start.x - origin.x + fraction * (end.x - start.x)) * scale.x,
-    y: (start.y - origin.y + fraction * (end.y - start.y)) * scale.y,
-  }
+  return positions
 }

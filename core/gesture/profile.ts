@@ -1,7 +1,8 @@
 import { countPoints, type Drawing } from "./drawing"
 import { runAllSteps, type Steps } from "./IncrementalValue"
+import { computeMotionDistance } from "./motionDistance"
 import { attachMotion, computeSignatureDistance, createSample, type Sample } from "./sample"
-import { createVariants, findShapeMatch, type ShapeVariant } from "./shapeSearch"
+import { createVariants, findShapeMatch, type ShapePair, type ShapeVariant } from "./shapeSearch"
 import { computeShapeThreshold, computeSignatureThreshold } from "./thresholds"
 
 export const MAX_LEARNED_SAMPLE_COUNT = 5
@@ -30,7 +31,7 @@ export type Profile = {
 export type FailedCheck = "shape" | "motion"
 
 export type Comparison =
-  | { isAccepted: true; attempt: Sample; shapeDistance: number }
+  | { isAccepted: true; variant: ShapeVariant; shapeDistance: number }
   | { isAccepted: false; failedCheck: FailedCheck }
 
 type ProfileOptions = { isMotionChecked: boolean; learnedSamples?: Drawing[] }
@@ -84,7 +85,7 @@ export function updateProfile(profile: Profile, strokes: Drawing): Profile {
     LEARNING_THRESHOLD_FACTOR
   )
   const learnedSamples = comparison.isAccepted
-    ? [...profile.learnedSamples, comparison.attempt].slice(-MAX_LEARNED_SAMPLE_COUNT)
+    ? [...profile.learnedSamples, attachMotion(comparison.variant)].slice(-MAX_LEARNED_SAMPLE_COUNT)
     : profile.learnedSamples
   return { ...profile, learnedSamples }
 }
@@ -97,18 +98,24 @@ function compareWithSamples(
   const samples = [...learnedSamples, ...recordedSamples]
   const shapeMatch = findShapeMatch(variants, samples, thresholdFactor * shapeThreshold)
   if (!shapeMatch) return { isAccepted: false, failedCheck: "shape" }
-  const attempt = attachMotion(shapeMatch.variant)
   if (
     signatureThreshold !== null &&
-    !hasSignatureMatch(attempt, samples, thresholdFactor * signatureThreshold)
+    !hasSignatureMatch(shapeMatch, samples, thresholdFactor * signatureThreshold)
   ) {
     return { isAccepted: false, failedCheck: "motion" }
   }
-  return { isAccepted: true, attempt, shapeDistance: shapeMatch.distance }
+  return { isAccepted: true, variant: shapeMatch.variant, shapeDistance: shapeMatch.distance }
 }
 
-function hasSignatureMatch(attempt: Sample, samples: Sample[], maxDistance: number): boolean {
+/** Starts with the sample of `shapeMatch`, because its shape distance is already known. */
+function hasSignatureMatch(shapeMatch: ShapePair, samples: Sample[], maxDistance: number): boolean {
+  const { variant, sampleIndex, distance } = shapeMatch
+  const attempt = attachMotion(variant)
+  const { motion } = samples[sampleIndex]
+  const motionDistance = computeMotionDistance(attempt.motion, motion, maxDistance)
+  if (motionDistance + distance / variant.penalty < maxDistance) return true
   return samples.some(
-    (sample) => computeSignatureDistance(attempt, sample, maxDistance) < maxDistance
+    (sample, index) =>
+      index !== sampleIndex && computeSignatureDistance(attempt, sample, maxDistance) < maxDistance
   )
 }

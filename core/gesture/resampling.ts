@@ -1,4 +1,4 @@
-import { getPosition, type Path } from "./path"
+import { type Path, samplePositions } from "./path"
 
 const CLOUD_POINT_COUNT = 64
 
@@ -55,25 +55,30 @@ function allocatePoints(lengths: number[]): number[] {
 function resamplePath(path: Path, pointCount: number): CloudPoint[] {
   const spacing = path.length / pointCount
   const weight = ORIENTATION_WEIGHT * Math.min(path.length / DOT_LENGTH, 1)
-  const sampleOffsets = Array.from({ length: pointCount }, (_, index) => (index + 0.5) * spacing)
-  const offsets = [0, ...sampleOffsets, path.length]
-  const positions = offsets.map((offset) => getPosition(path, offset))
+  const positions = samplePositions(path, spacing / 2, spacing, pointCount)
+  const positionsBefore = samplePositions(path, spacing / 2 - CURVATURE_SPAN, spacing, pointCount)
+  const positionsAfter = samplePositions(path, spacing / 2 + CURVATURE_SPAN, spacing, pointCount)
+  const [pathStart, pathEnd] = samplePositions(path, 0, path.length, 2)
 
-  return sampleOffsets.map((offset, index) => {
-    const { x, y } = positions[index + 1]
-    const dx = positions[index + 2].x - positions[index].x
-    const dy = positions[index + 2].y - positions[index].y
-    const arcLength = offsets[index + 2] - offsets[index]
-    // The chord shrinks at a sharp turn, where the path has no single orientation.
-    const magnitude = arcLength > 0 ? (weight * Math.hypot(dx, dy)) / arcLength : 0
-    const angle = 2 * Math.atan2(dy, dx)
-    const before = getPosition(path, offset - CURVATURE_SPAN)
-    const after = getPosition(path, offset + CURVATURE_SPAN)
+  return positions.map(({ x, y }, index) => {
+    const isFirst = index === 0
+    const isLast = index === pointCount - 1
+    const previous = isFirst ? pathStart : positions[index - 1]
+    const next = isLast ? pathEnd : positions[index + 1]
+    const arcLength = spacing * ((isFirst ? 0.5 : 1) + (isLast ? 0.5 : 1))
+    const dx = next.x - previous.x
+    const dy = next.y - previous.y
+    const chordLength = Math.sqrt(dx * dx + dy * dy)
+    // The magnitude is weight * chordLength / arcLength, which shrinks at a sharp turn, where the
+    // path has no single orientation. Squaring the chord as a complex number doubles its angle.
+    const orientationScale = chordLength > 0 ? weight / (chordLength * arcLength) : 0
+    const before = positionsBefore[index]
+    const after = positionsAfter[index]
     return {
       x,
       y,
-      orientationX: magnitude * Math.cos(angle),
-      orientationY: magnitude * Math.sin(angle),
+      orientationX: orientationScale * (dx * dx - dy * dy),
+      orientationY: orientationScale * 2 * dx * dy,
       curvatureX: (before.x + after.x) / 2 - x,
       curvatureY: (before.y + after.y) / 2 - y,
     }

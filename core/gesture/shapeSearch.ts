@@ -24,7 +24,8 @@ export type Shape = { drawing: Drawing; cloud: Cloud; histogram: Histogram }
 /** An attempt at one rotation. Its distances are multiplied by `penalty`. */
 export type ShapeVariant = Shape & { penalty: number }
 
-export type ShapeMatch = { variant: ShapeVariant; distance: number }
+/** `distance` includes the penalty of `variant`. */
+export type ShapePair = { variant: ShapeVariant; sampleIndex: number; distance: number }
 
 /** `strokes` must contain at least one point. */
 export function createShape(strokes: Drawing): Shape {
@@ -52,24 +53,32 @@ export function findShapeMatch(
   variants: ShapeVariant[],
   samples: Shape[],
   maxDistance: number
-): ShapeMatch | null {
-  const pairs = variants
-    .flatMap((variant) =>
-      samples.map((sample) => ({
-        variant,
-        sample,
-        estimate: computeHistogramDistance(variant.histogram, sample.histogram),
-      }))
-    )
-    .filter(({ estimate }) => estimate < MAX_HISTOGRAM_DISTANCE)
-    .sort(
-      (first, second) =>
-        first.estimate * first.variant.penalty - second.estimate * second.variant.penalty
-    )
-  for (const { variant, sample } of pairs.slice(0, MAX_COMPARISON_COUNT)) {
+): ShapePair | null {
+  for (const { variant, sampleIndex } of selectCandidatePairs(variants, samples)) {
     const maxCost = (maxDistance / variant.penalty) ** 2
-    const cost = computeCloudCost(variant.cloud, sample.cloud, maxCost)
-    if (cost < maxCost) return { variant, distance: Math.sqrt(cost) * variant.penalty }
+    const cost = computeCloudCost(variant.cloud, samples[sampleIndex].cloud, maxCost)
+    if (cost < maxCost) return { variant, sampleIndex, distance: Math.sqrt(cost) * variant.penalty }
   }
   return null
+}
+
+/** Returns the pairs with the lowest histogram distances, in ascending order. */
+function selectCandidatePairs(variants: ShapeVariant[], samples: Shape[]): ShapePair[] {
+  const pairs: ShapePair[] = []
+  for (const variant of variants) {
+    for (let sampleIndex = 0; sampleIndex < samples.length; sampleIndex++) {
+      const { histogram } = samples[sampleIndex]
+      const distance = computeHistogramDistance(
+        variant.histogram,
+        histogram,
+        MAX_HISTOGRAM_DISTANCE
+      )
+      if (distance < MAX_HISTOGRAM_DISTANCE) {
+        pairs.push({ variant, sampleIndex, distance: distance * variant.penalty })
+      }
+    }
+  }
+  return pairs
+    .sort((first, second) => first.distance - second.distance)
+    .slice(0, MAX_COMPARISON_COUNT)
 }
