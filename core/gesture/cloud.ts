@@ -32,6 +32,20 @@ export function createCloud(drawing: Drawing): Cloud {
   }
 }
 
+/** Returns 0 for a straight line and 0.5 for a circle. A rotation does not change the result. */
+export function computeThickness({ points }: Cloud): number {
+  let sumXX = 0
+  let sumXY = 0
+  let sumYY = 0
+  for (const { x, y } of points) {
+    sumXX += x * x
+    sumXY += x * y
+    sumYY += y * y
+  }
+  const determinant = Math.max(sumXX * sumYY - sumXY * sumXY, 0)
+  return Math.sqrt(determinant) / (sumXX + sumYY)
+}
+
 function subtractCentroid(points: CloudPoint[]): void {
   const centroidX = computeSum(points, ({ x }) => x) / points.length
   const centroidY = computeSum(points, ({ y }) => y) / points.length

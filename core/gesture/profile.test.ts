@@ -65,6 +65,41 @@ describe.each(["Z", "X", "loops"])("isAttemptAccepted for the shape %s", (shape)
   })
 })
 
+describe("isAttemptAccepted for an arc of 60 degrees", () => {
+  const arc = Array.from({ length: 41 }, (_, index) => {
+    const radians = (Math.PI / 3) * (index / 40 - 0.5)
+    return { x: 200 * Math.cos(radians), y: 200 * Math.sin(radians), t: 10 * index }
+  })
+  const profile = createShapeProfile([[arc]])
+
+  it("accepts a tilt of 20 degrees", () => {
+    expect(isAttemptAccepted(rotateDrawing([arc], 20), profile)).toBe(true)
+  })
+
+  it("rejects its first half", () => {
+    expect(isAttemptAccepted([arc.slice(0, 21)], profile)).toBe(false)
+  })
+})
+
+describe("isAttemptAccepted at 99% of the shape threshold", () => {
+  const [first, second] = createDrawing("X")
+
+  it.each([
+    ["accepts the recorded stroke count", [first, second], true],
+    ["rejects a surplus stroke", [first, second.slice(0, 6), second.slice(5)], false],
+  ])("%s", (_, attempt, expected) => {
+    const profile = createShapeProfile(createSamples("X").slice(0, 1))
+    const { shapeDistance } = compareAttempt(createVariants(attempt), {
+      ...profile,
+      shapeThreshold: 1,
+    })
+
+    const shapeThreshold = shapeDistance / 0.99
+
+    expect(isAttemptAccepted(attempt, { ...profile, shapeThreshold })).toBe(expected)
+  })
+})
+
 describe("compareAttempt for a signature", () => {
   const profile = createProfile(createSignatureSamples("loops"), { isMotionChecked: true })
   const [stroke] = createDrawing("loops")

@@ -11,6 +11,12 @@ export const MAX_LEARNED_SAMPLE_COUNT = 5
 const THRESHOLD_DECREASE_PER_LEARNED_SAMPLE = 0.008
 
 /**
+ * For an attempt with more strokes than any sample of a multi-stroke gesture. The cloud cost counts
+ * surplus strokes as a fraction of all strokes, so there a stray line costs little.
+ */
+const SURPLUS_STROKE_THRESHOLD_DECREASE = 0.03
+
+/**
  * A drawing is learned only within this multiple of the thresholds from a recorded sample. That
  * bounds how far any sequence of accepted drawings can move a profile.
  */
@@ -73,7 +79,13 @@ export function isAttemptAccepted(strokes: Drawing, profile: Profile): boolean {
 
 /** `variants` comes from createVariants, so that several profiles can share that work. */
 export function compareAttempt(variants: ShapeVariant[], profile: Profile): Comparison {
-  const decrease = THRESHOLD_DECREASE_PER_LEARNED_SAMPLE * profile.learnedSamples.length
+  const { learnedSamples, maxStrokeCount } = profile
+  const hasSurplusStroke =
+    maxStrokeCount > 1 && variants.some(({ drawing }) => drawing.length > maxStrokeCount)
+  const decrease = Math.max(
+    THRESHOLD_DECREASE_PER_LEARNED_SAMPLE * learnedSamples.length,
+    hasSurplusStroke ? SURPLUS_STROKE_THRESHOLD_DECREASE : 0
+  )
   return compareWithSamples(variants, profile, 1 - decrease)
 }
 

@@ -16,8 +16,8 @@ export function createSample(drawing: Drawing): Sample {
   return attachMotion(createShape(drawing))
 }
 
-export function attachMotion({ drawing, cloud, histogram }: Shape): Sample {
-  return { drawing, cloud, histogram, motion: createMotion(drawing) }
+export function attachMotion({ drawing, cloud, histogram, thickness }: Shape): Sample {
+  return { drawing, cloud, histogram, thickness, motion: createMotion(drawing) }
 }
 
 export const computeShapeDistance: ComputeDistance = (attempt, sample, maxDistance) =>

@@ -1,4 +1,4 @@
-import { type Cloud, createCloud } from "./cloud"
+import { type Cloud, computeThickness, createCloud } from "./cloud"
 import { computeCloudCost } from "./cloudCost"
 import { countPoints, type Drawing } from "./drawing"
 import { computeHistogramDistance, createHistogram, type Histogram } from "./histogram"
@@ -10,6 +10,13 @@ const TILT_DEGREES = 18
 /** A rotated attempt must be closer by this factor, because it is two more chances to match. */
 const TILT_PENALTY = 1.15
 
+/**
+ * Half of a shallow arc resembles the tilted arc, but is thinner. A rotated attempt therefore needs
+ * this fraction of a sample's thickness, less a tolerance for the input noise in a straight line.
+ */
+const MIN_THICKNESS_RATIO = 0.8
+const THICKNESS_TOLERANCE = 0.04
+
 /** Few matching clouds have more distant histograms, and few unrelated ones have closer ones. */
 const MAX_HISTOGRAM_DISTANCE = 0.17
 
@@ -19,7 +26,7 @@ const MAX_COMPARISON_COUNT = 8
 /** Bounds the time of a comparison, and the stored size of a learned sample. */
 const MAX_SHAPE_POINT_COUNT = 500
 
-export type Shape = { drawing: Drawing; cloud: Cloud; histogram: Histogram }
+export type Shape = { drawing: Drawing; cloud: Cloud; histogram: Histogram; thickness: number }
 
 /** An attempt at one rotation. Its distances are multiplied by `penalty`. */
 export type ShapeVariant = Shape & { penalty: number }
@@ -31,7 +38,12 @@ export type ShapePair = { variant: ShapeVariant; sampleIndex: number; distance: 
 export function createShape(strokes: Drawing): Shape {
   const drawing = downsampleDrawing(strokes, MAX_SHAPE_POINT_COUNT)
   const cloud = createCloud(drawing)
-  return { drawing, cloud, histogram: createHistogram(cloud.points) }
+  return {
+    drawing,
+    cloud,
+    histogram: createHistogram(cloud.points),
+    thickness: computeThickness(cloud),
+  }
 }
 
 /** Returns `strokes` as drawn, and rotated in each direction. Without points there is no variant. */
@@ -67,13 +79,13 @@ function selectCandidatePairs(variants: ShapeVariant[], samples: Shape[]): Shape
   const pairs: ShapePair[] = []
   for (const variant of variants) {
     for (let sampleIndex = 0; sampleIndex < samples.length; sampleIndex++) {
-      const { histogram } = samples[sampleIndex]
+      const sample = samples[sampleIndex]
       const distance = computeHistogramDistance(
         variant.histogram,
-        histogram,
+        sample.histogram,
         MAX_HISTOGRAM_DISTANCE
       )
-      if (distance < MAX_HISTOGRAM_DISTANCE) {
+      if (distance < MAX_HISTOGRAM_DISTANCE && !isTooThin(variant, sample)) {
         pairs.push({ variant, sampleIndex, distance: distance * variant.penalty })
       }
     }
@@ -81,4 +93,9 @@ function selectCandidatePairs(variants: ShapeVariant[], samples: Shape[]): Shape
   return pairs
     .sort((first, second) => first.distance - second.distance)
     .slice(0, MAX_COMPARISON_COUNT)
+}
+
+function isTooThin(variant: ShapeVariant, sample: Shape): boolean {
+  const minThickness = MIN_THICKNESS_RATIO * sample.thickness - THICKNESS_TOLERANCE
+  return variant.penalty === TILT_PENALTY && variant.thickness < minThickness
 }
