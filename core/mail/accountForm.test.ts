@@ -1,5 +1,6 @@
 import {
   changeAddress,
+  changePort,
   changeProvider,
   changeSecurity,
   createAccountForm,
@@ -69,6 +70,14 @@ it.each([
   ["2525", "2525"],
 ])("changes port %s to %s for STARTTLS", (port, expectedPort) => {
   expect(changeSecurity({ ...createEmptyForm(""), port }, "starttls").port).toBe(expectedPort)
+})
+
+it.each([
+  ["587", "starttls"],
+  ["５８７", "starttls"],
+  ["2525", "tls"],
+])("gives port %s the security %s", (port, expectedSecurity) => {
+  expect(changePort(createEmptyForm(""), port).security).toBe(expectedSecurity)
 })
 
 it.each([

@@ -1,10 +1,12 @@
 import { getDomain } from "./address"
+import { normalizeInput } from "./inputText"
 import {
   DEFAULT_PORTS,
   detectProvider,
   MAIL_PROVIDERS,
   type MailProvider,
   SETUP_PAGE_URLS,
+  SMTP_SECURITIES,
   type SmtpSecurity,
 } from "./providers"
 import type { SmtpAccount, SmtpAccountForm } from "./smtpAccount"
@@ -58,6 +60,14 @@ export function changeProvider(form: SmtpAccountForm, provider: MailProvider): S
 export function changeSecurity(form: SmtpAccountForm, security: SmtpSecurity): SmtpAccountForm {
   const hasDefaultPort = form.port === String(DEFAULT_PORTS[form.security])
   return { ...form, security, port: hasDefaultPort ? String(DEFAULT_PORTS[security]) : form.port }
+}
+
+/** A standard port selects its security. */
+export function changePort(form: SmtpAccountForm, port: string): SmtpAccountForm {
+  const security = SMTP_SECURITIES.find(
+    (candidate) => String(DEFAULT_PORTS[candidate]) === normalizeInput(port)
+  )
+  return { ...form, port, security: security ?? form.security }
 }
 
 /** Returns the provider's page for creating an app password or allowing mail apps. */

@@ -47,6 +47,11 @@ export function detectProvider(address: string): MailProvider {
   return PRESET_PROVIDERS.find((provider) => DOMAIN_PATTERNS[provider].test(domain)) ?? "other"
 }
 
+/** True for an address such as "anna@gmail.co", which is valid but probably still being typed. */
+export function isUnfinishedPresetAddress(address: string): boolean {
+  return detectProvider(`${address}m`) !== "other"
+}
+
 /** Microsoft's consumer accounts accept only OAuth, so they can receive alerts but not send them. */
 export function isOAuthOnlyAddress(address: string): boolean {
   return MICROSOFT_DOMAIN_PATTERN.test(getDomain(address))

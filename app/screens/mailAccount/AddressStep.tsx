@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import { changeAddress, changeProvider, listProviderOptions } from "@core/mail/accountForm"
+import { changeProvider, listProviderOptions } from "@core/mail/accountForm"
 import { getDomain } from "@core/mail/address"
 import { findZohoServer, ZOHO_SERVERS } from "@core/mail/zoho"
 import { TextField } from "@/components/base"
@@ -22,7 +22,7 @@ export function AddressStep({ form }: { form: AccountForm }): ReactNode {
         inputMode="email"
         autoComplete="email"
         error={errors.address && t(`mail.addressError.${errors.address}`)}
-        onChangeText={(address) => updateValues((current) => changeAddress(current, address))}
+        onChangeText={form.setAddress}
       />
       {guide !== "unknown" && !isPresetDetected && (
         <SelectField

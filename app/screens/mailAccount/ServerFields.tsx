@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import { changeSecurity } from "@core/mail/accountForm"
+import { changePort, changeSecurity } from "@core/mail/accountForm"
 import { SMTP_SECURITIES } from "@core/mail/providers"
 import { SegmentedControl, Text, TextField } from "@/components/base"
 import { spacing } from "@/theme"
@@ -38,6 +38,7 @@ export function ServerFields({ form }: { form: AccountForm }): ReactNode {
         label={t("mailAccount.port")}
         inputMode="numeric"
         error={errors.port && t(`mailAccount.error.${errors.port}`)}
+        onChangeText={(port) => updateValues((current) => changePort(current, port))}
       />
     </>
   )

@@ -1,8 +1,8 @@
 import { useRef, useState } from "react"
 import { compareShallow } from "mobx"
 
-import { createAccountForm, createEmptyForm } from "@core/mail/accountForm"
-import { detectProvider, type MailProvider } from "@core/mail/providers"
+import { changeAddress, createAccountForm, createEmptyForm } from "@core/mail/accountForm"
+import { detectProvider, isUnfinishedPresetAddress, type MailProvider } from "@core/mail/providers"
 import {
   findAccountErrors,
   normalizeAccount,
@@ -27,6 +27,7 @@ export type AccountForm = {
   isPresetDetected: boolean
   hasChanges: boolean
   updateValues: (update: (current: SmtpAccountForm) => SmtpAccountForm) => void
+  setAddress: (address: string) => void
   getInputProps: (name: InputName) => Omit<TextFieldProps, "label">
   /** Returns the account, or shows the errors, reveals the first and returns null. */
   submitForm: () => SmtpAccount | null
@@ -44,21 +45,38 @@ export function useAccountForm(
   const [values, setValues] = useState(savedValues)
   const [areErrorsShown, setAreErrorsShown] = useState(false)
   const inputs = useRef(new Map<InputName, TextInputHandle | null>())
+  /** Null unless the latest action was a change of the address. */
+  const valuesBeforeAddressEdit = useRef<SmtpAccountForm | null>(null)
   const account = normalizeAccount(values)
   const errors = findAccountErrors(account)
   const immediateErrors = errors.address === "oauthOnly" ? { address: errors.address } : {}
   const isPreset = values.provider !== "other"
+  const isAddressUnfinished =
+    errors.address !== undefined ||
+    (isUnfinishedPresetAddress(values.address) && values.host === "" && !areErrorsShown)
+
+  function updateValues(update: (current: SmtpAccountForm) => SmtpAccountForm): void {
+    valuesBeforeAddressEdit.current = null
+    setValues(update)
+  }
+
+  /** Every keystroke applies to the values before the edit, so retyping a domain loses nothing. */
+  function setAddress(address: string): void {
+    valuesBeforeAddressEdit.current ??= values
+    setValues(changeAddress(valuesBeforeAddressEdit.current, address))
+  }
 
   function getInputProps(name: InputName): Omit<TextFieldProps, "label"> {
     return {
       ...VERBATIM_INPUT,
       ref: (input) => void inputs.current.set(name, input),
       value: values[name],
-      onChangeText: (text) => setValues((current) => ({ ...current, [name]: text })),
+      onChangeText: (text) => updateValues((current) => ({ ...current, [name]: text })),
     }
   }
 
   function submitForm(): SmtpAccount | null {
+    valuesBeforeAddressEdit.current = null
     const invalidName = INPUT_NAMES.find((name) => errors[name])
     setAreErrorsShown(invalidName !== undefined)
     if (invalidName === undefined) return account
@@ -70,10 +88,11 @@ export function useAccountForm(
   return {
     values,
     errors: areErrorsShown ? errors : immediateErrors,
-    guide: isPreset || !errors.address ? values.provider : "unknown",
+    guide: isPreset || !isAddressUnfinished ? values.provider : "unknown",
     isPresetDetected: isPreset && values.provider === detectProvider(values.address),
     hasChanges: !compareShallow(values, savedValues),
-    updateValues: setValues,
+    updateValues,
+    setAddress,
     getInputProps,
     submitForm,
     markSaved: () => setSavedValues(values),
