@@ -19,10 +19,11 @@ const TABS = [
 /** The ad slot and the tabs: stacked in portrait, and side by side in landscape to save height. */
 export const TabBar = observer(function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation()
-  const { intruderLogStore } = useRootStore().intruder
+  const { intruderLogStore, mailAccountStore } = useRootStore().intruder
   const { AdBanner } = useServices()
   const { isLandscape } = useContentSize()
   const styles = useStyles()
+  const mailWarning = mailAccountStore.isFailing ? t("intruderStatus.email.failing") : undefined
   const insetPadding = {
     paddingLeft: insets.left,
     paddingRight: insets.right,
@@ -44,6 +45,7 @@ export const TabBar = observer(function TabBar({ state, navigation, insets }: Bo
             icon={icon}
             label={t(`home.tabs.${name}`)}
             badgeCount={name === "IntruderTab" ? intruderLogStore.newEventCount : 0}
+            warning={name === "IntruderTab" ? mailWarning : undefined}
             isSelected={state.routes[state.index].name === name}
             onPress={() => navigation.navigate(name)}
           />

@@ -11,6 +11,8 @@ type TabButtonProps = {
   icon: IconName
   label: string
   badgeCount: number
+  /** Shown as "!" while `badgeCount` is 0, and always read by a screen reader. */
+  warning?: string
   isSelected: boolean
   onPress: () => void
 }
@@ -19,17 +21,20 @@ export function TabButton({
   icon,
   label,
   badgeCount,
+  warning,
   isSelected,
   onPress,
 }: TabButtonProps): ReactNode {
   const { t } = useTranslation()
   const styles = useStyles()
   const color = isSelected ? "primary" : "textSecondary"
+  const name = badgeCount > 0 ? t("home.tabWithBadge", { label, count: badgeCount }) : label
+  const countText = badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount
   return (
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      aria-label={badgeCount > 0 ? t("home.tabWithBadge", { label, count: badgeCount }) : label}
+      aria-label={warning === undefined ? name : `${name}, ${warning}`}
       onPress={onPress}
       style={styles.tab}
     >
@@ -42,7 +47,7 @@ export function TabButton({
       >
         {label}
       </Text>
-      {badgeCount > 0 && (
+      {(badgeCount > 0 || warning !== undefined) && (
         <View style={styles.badge}>
           <Text
             variant="caption"
@@ -51,7 +56,7 @@ export function TabButton({
             isCentered
             allowFontScaling={false}
           >
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+            {badgeCount > 0 ? countText : "!"}
           </Text>
         </View>
       )}

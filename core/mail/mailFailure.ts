@@ -23,8 +23,11 @@ export const MAIL_FAILURE_KINDS = [
 
 export type MailFailureKind = (typeof MAIL_FAILURE_KINDS)[number]
 
-/** Why a test message was not sent. "noInternet" is a failure for which isCausedByNetwork holds. */
-export type MailProblem = MailFailureKind | "offline" | "noInternet"
+/** "noInternet" is a failure for which isCausedByNetwork holds. */
+export type NetworkProblem = "offline" | "noInternet"
+
+/** Why a message was not sent. */
+export type MailProblem = MailFailureKind | NetworkProblem
 
 export type SendFailure = {
   kind: MailFailureKind

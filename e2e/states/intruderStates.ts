@@ -60,7 +60,7 @@ export const intruderStates: ScreenState[] = [
   {
     name: "event-queued",
     navigate: openEvent("PIN · 6 attempts"),
-    expectedText: "Friday, 8 January",
+    expectedText: "Fri, 8 Jan",
   },
   {
     name: "event-failed",

@@ -27,6 +27,7 @@ export const mail = {
   failedTitle: "The e-mail wasn’t sent",
   queuedTitle: "The e-mail is waiting",
   waitingForNetwork: "It will be sent as soon as the phone is online.",
+  waitingForInternet: "This network may have no internet access. Paraph will keep trying.",
   waitingForSwitch: "It will be sent when you turn e-mail alerts on again.",
   nextAttempt: "{{reason}} The alert will be retried at {{time}}.",
   addressError: {
@@ -93,6 +94,7 @@ export const intruderStatus = {
   camera: {
     label: "Camera",
     ready: "Ready",
+    offMessage: "No photos are taken, and no alerts are sent.",
     notAllowed: "Not allowed",
     notAllowedMessage: "Wrong attempts are recorded without a photo.",
     failedMessage: "The last photo failed. {{reason}}",
@@ -108,6 +110,8 @@ export const intruderStatus = {
     setUpMessage: "Get the photo in your inbox, even when the phone is gone.",
     setUp: "Set up e-mail",
     accountUnreadable: "Your sending account couldn’t be read. Enter it again.",
+    failing: "E-mail isn’t working",
+    sendingAlert: "An alert is being sent.",
     unsentCount_one: "1 alert is waiting.",
     unsentCount_other: "{{count}} alerts are waiting.",
   },

@@ -28,6 +28,7 @@ const MailAccountModel = types
     /** Its password is blank. Only the Mailer uses the real one, from the secret store. */
     account: null as SmtpAccount | null,
     accountStatus: "loading" as "loading" | "loaded" | "unreadable",
+    pendingTestCount: 0,
   }))
   .views((self) => ({
     /** The sending address, unless the owner has entered another. It is empty without either. */
@@ -35,11 +36,20 @@ const MailAccountModel = types
       const { email } = getEnv<Dependencies>(self).intruderSettings.value
       return email || (self.account?.address ?? "")
     },
+    /** Whether e-mail is on, but there is no usable account or the latest send failed. */
+    get isFailing(): boolean {
+      const { emailEnabled, lastSendResult } = getEnv<Dependencies>(self).intruderSettings.value
+      if (!emailEnabled || self.accountStatus === "loading") return false
+      return self.account === null || (lastSendResult !== null && lastSendResult !== "sent")
+    },
   }))
   .actions((self) => ({
     setAccount(account: SmtpAccount | null): void {
       self.account = account && { ...account, password: "" }
       self.accountStatus = "loaded"
+    },
+    changePendingTestCount(change: number): void {
+      self.pendingTestCount += change
     },
     markUnreadable(): void {
       self.accountStatus = "unreadable"
@@ -101,7 +111,12 @@ const MailAccountModel = types
     }
 
     /** Resolves with null when the test has passed. */
-    async function sendTestMessage(): Promise<MailProblem | null> {
+    function sendTestMessage(): Promise<MailProblem | null> {
+      self.changePendingTestCount(1)
+      return runTest().finally(() => self.changePendingTestCount(-1))
+    }
+
+    async function runTest(): Promise<MailProblem | null> {
       if (!(await network.isOnline())) return "offline"
       const failure = await sendToRecipient(composeTestMessage(deviceInfo.model))
       if (failure) return isCausedByNetwork(failure) ? "noInternet" : failure.kind

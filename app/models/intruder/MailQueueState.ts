@@ -1,6 +1,7 @@
 import { getEnv, types } from "mobx-state-tree"
 
 import type { MailAlert } from "@core/mail/mailAlert"
+import type { NetworkProblem } from "@core/mail/mailFailure"
 import { listQueueItems, type QueueItem } from "@core/mail/mailQueue"
 
 import type { Environment } from "../environment"
@@ -23,8 +24,8 @@ export const MailQueueStateModel = types
   .model("MailQueueStore")
   .volatile(() => ({
     sendingAlertId: null as string | null,
-    /** Whether the latest run found no usable network. */
-    isOffline: false,
+    /** Null unless the latest run found no usable network. */
+    networkProblem: null as NetworkProblem | null,
   }))
   .views((self) => {
     const { intruderLogStore, intruderSettings } = getEnv<QueueStateDependencies>(self)
@@ -37,7 +38,7 @@ export const MailQueueStateModel = types
       },
       /** Whether `alert` is being sent, or waits only for its capture or for another send. */
       isSending({ id, status, retryDeadline }: MailAlert): boolean {
-        const canSend = intruderSettings.value.emailEnabled && !self.isOffline
+        const canSend = intruderSettings.value.emailEnabled && self.networkProblem === null
         return status === "queued" && (id === self.sendingAlertId || (canSend && !retryDeadline))
       },
     }
@@ -46,8 +47,8 @@ export const MailQueueStateModel = types
     setSendingAlertId(id: string | null): void {
       self.sendingAlertId = id
     },
-    setOffline(isOffline: boolean): void {
-      self.isOffline = isOffline
+    setNetworkProblem(problem: NetworkProblem | null): void {
+      self.networkProblem = problem
     },
     updateAlerts(items: QueueItem[], update: AlertUpdate): void {
       const eventIds = new Set(items.map(({ eventId }) => eventId))

@@ -11,7 +11,7 @@ import {
   recordSendSuccess,
   requeueAlert,
 } from "@core/mail/mailAlert"
-import { isCausedByNetwork, type SendFailure } from "@core/mail/mailFailure"
+import { isCausedByNetwork, type MailProblem, type SendFailure } from "@core/mail/mailFailure"
 import { computeNextRunDelayMs, listDueItems, type QueueItem } from "@core/mail/mailQueue"
 import { applyTimeout } from "@/services/clock/applyTimeout"
 import { logError, logRejection } from "@/utils/logger"
@@ -73,8 +73,9 @@ const MailQueueModel = MailQueueStateModel.actions((self) => {
 
   /** Resolves with whether the run should continue. */
   async function sendNextAlert(): Promise<boolean> {
-    self.setOffline(!(await network.isOnline()))
-    if (self.isOffline || !intruderSettings.value.emailEnabled) return false
+    const isOnline = await network.isOnline()
+    self.setNetworkProblem(isOnline ? null : "offline")
+    if (!isOnline || !intruderSettings.value.emailEnabled) return false
     const dueItems = listDueItems(self.getItems("queued"), clock.getInstant()).filter(
       ({ alert }) => !pendingCaptures.has(alert.id)
     )
@@ -89,7 +90,7 @@ const MailQueueModel = MailQueueStateModel.actions((self) => {
     if (!failure) return true
 
     ownFailureCounts.set(item.alert.id, getOwnFailureCount(item) + 1)
-    self.setOffline(isCausedByNetwork(failure))
+    if (isCausedByNetwork(failure)) self.setNetworkProblem("noInternet")
     // The other due alerts would fail in the same way, so one attempt counts for all of them.
     const now = clock.getInstant()
     await self.updateInBatches(dueItems, (alert) => recordSendFailure(alert, failure, now))
@@ -155,12 +156,15 @@ const MailQueueModel = MailQueueStateModel.actions((self) => {
       isRequeueRequested = true
       void processQueue()
     },
-    sendEventAlerts(eventId: string): Promise<void> {
+    /** Resolves with null when every alert of the event has been sent. */
+    async sendEventAlerts(eventId: string): Promise<MailProblem | null> {
       const items = self.unsentItems.filter(
         (item) => item.eventId === eventId && item.alert.id !== self.sendingAlertId
       )
       self.updateAlerts(items, requeueAlert)
-      return processQueue()
+      await processQueue()
+      const unsentItem = self.unsentItems.find((item) => item.eventId === eventId)
+      return unsentItem ? (self.networkProblem ?? unsentItem.alert.lastFailure) : null
     },
   }
 })

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native"
 
-import { changeDevice, doubleTap, openTab, pressButtons } from "@test/support/input"
+import { changeDevice, doubleTap, fillField, openTab, pressButtons } from "@test/support/input"
 import { captureWithEmail, createAlertEvents, FAILED_ALERT } from "@test/support/mail"
 import { EMAIL_SETTINGS, type OwnerOptions } from "@test/support/ownerState"
 import { renderApp, renderHome } from "@test/support/renderApp"
@@ -34,6 +34,20 @@ it("says when an alert to a busy server will be retried", async () => {
   ).toBeOnTheScreen()
 })
 
+it("sends the alert to a recipient that is corrected on the record", async () => {
+  const app = await openNewRecord({
+    behaviors: { mailer: "fail" },
+    mailFailureKind: "recipientRefused",
+  })
+  await changeDevice(app, { behaviors: {} })
+
+  await pressButtons("Change recipient")
+  fillField("E-mail address", "anna@example.com")
+  await pressButtons("Save")
+
+  expect(app.device.outbox).toMatchObject([{ to: "anna@example.com" }])
+})
+
 describe("Send now", () => {
   it("sends a queued alert once for a double tap", async () => {
     const app = await openNewRecord({ behaviors: { mailer: "fail" } })
@@ -58,6 +72,20 @@ describe("Send now", () => {
       expect(app.device.outbox).toHaveLength(1)
     }
   )
+
+  it.each([
+    [{ mailFailureKind: "serverBusy" }, "The server is busy."],
+    [
+      { mailFailureKind: "connectionFailed", isInternetUnverified: true },
+      "The server couldn’t be reached. This network may have no internet access.",
+    ],
+  ] as const)("reports a repeated failure with %j", async (options, expectedText) => {
+    await openNewRecord({ behaviors: { mailer: "fail" }, ...options })
+
+    await pressButtons("Send now")
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen()
+  })
 
   it("says when the phone is offline", async () => {
     await openNewRecord({ isAirplaneMode: true })

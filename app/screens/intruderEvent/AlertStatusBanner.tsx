@@ -1,3 +1,4 @@
+import { type ReactNode, useState } from "react"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
@@ -5,11 +6,14 @@ import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import { computeSendDelayMs, findWorstAlert, type MailAlert } from "@core/mail/mailAlert"
 import { getMailFix } from "@core/mail/mailFailure"
 import { Banner, showToast } from "@/components/base"
+import { RecipientSheet } from "@/components/intruder/RecipientSheet"
 import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 import { useServices } from "@/services/useServices"
 import { formatTime } from "@/utils/formatDate"
 import { useAsyncAction } from "@/utils/useAsyncAction"
+
+type BannerAction = { label: string; onPress: () => void }
 
 /** Says why the event's e-mail has not been sent, and what happens next. */
 export const AlertStatusBanner = observer(function AlertStatusBanner({
@@ -22,20 +26,23 @@ export const AlertStatusBanner = observer(function AlertStatusBanner({
   const { appearanceSettings } = useRootStore().appearance
   const { intruderSettings, mailQueueStore } = useRootStore().intruder
   const navigation = useStackNavigation()
+  const [isRecipientOpen, setIsRecipientOpen] = useState(false)
   const { emailEnabled } = intruderSettings.value
   const alert = findWorstAlert(event.alerts)
 
   const [sendNow] = useAsyncAction(async () => {
     intruderSettings.updateValue({ emailEnabled: true })
-    await mailQueueStore.sendEventAlerts(event.id)
-    if (mailQueueStore.isOffline) showToast("error", t("mail.failure.offline"))
+    const problem = await mailQueueStore.sendEventAlerts(event.id)
+    if (problem) showToast("error", t(`mail.failure.${problem}`))
   })
 
   function describeWait(queuedAlert: MailAlert): string {
     if (!emailEnabled) return t("mail.waitingForSwitch")
     const now = clock.getInstant()
     const delayMs = computeSendDelayMs(queuedAlert, now)
-    if (delayMs === 0 && mailQueueStore.isOffline) return t("mail.waitingForNetwork")
+    const { networkProblem } = mailQueueStore
+    if (delayMs === 0 && networkProblem === "offline") return t("mail.waitingForNetwork")
+    if (delayMs === 0 && networkProblem === "noInternet") return t("mail.waitingForInternet")
     return t("mail.nextAttempt", {
       reason: describeFailure(queuedAlert),
       time: formatTime(now.epochMs + delayMs, appearanceSettings.value.clock.h24),
@@ -46,32 +53,46 @@ export const AlertStatusBanner = observer(function AlertStatusBanner({
     return t(`mail.failure.${lastFailure ?? "unknown"}`)
   }
 
-  if (!alert || alert.status === "sent") return null
+  function listActions({ lastFailure }: MailAlert): BannerAction[] {
+    const sendAction = {
+      label: t(emailEnabled ? "mail.sendNow" : "mail.enableAndSend"),
+      onPress: sendNow,
+    }
+    const fix = lastFailure && getMailFix(lastFailure)
+    if (fix === null || fix === "sendTest") return [sendAction]
+    const fixHandlers = {
+      editAccount: (): void => navigation.navigate("MailAccount"),
+      editRecipient: (): void => setIsRecipientOpen(true),
+    }
+    return [{ label: t(`mail.fix.${fix}`), onPress: fixHandlers[fix] }, sendAction]
+  }
 
-  const fixAction = {
-    label: t("mail.fix.editAccount"),
-    onPress: () => navigation.navigate("MailAccount"),
+  function renderBanner(): ReactNode {
+    if (!alert || alert.status === "sent") return null
+    const actions = listActions(alert)
+    if (alert.status === "failed") {
+      const message = describeFailure(alert)
+      return (
+        <Banner tone="error" title={t("mail.failedTitle")} message={message} actions={actions} />
+      )
+    }
+    // The record's badge says "Sending…".
+    if (event.alerts.some(mailQueueStore.isSending)) return null
+    return (
+      <Banner
+        tone="warning"
+        icon="clock"
+        title={t("mail.queuedTitle")}
+        message={describeWait(alert)}
+        actions={actions}
+      />
+    )
   }
-  const sendAction = {
-    label: t(emailEnabled ? "mail.sendNow" : "mail.enableAndSend"),
-    onPress: sendNow,
-  }
-  const isAccountFault = alert.lastFailure && getMailFix(alert.lastFailure) === "editAccount"
-  const actions = isAccountFault ? [fixAction, sendAction] : [sendAction]
 
-  if (alert.status === "failed") {
-    const message = describeFailure(alert)
-    return <Banner tone="error" title={t("mail.failedTitle")} message={message} actions={actions} />
-  }
-  // The record's badge says "Sending…".
-  if (event.alerts.some(mailQueueStore.isSending)) return null
   return (
-    <Banner
-      tone="warning"
-      icon="clock"
-      title={t("mail.queuedTitle")}
-      message={describeWait(alert)}
-      actions={actions}
-    />
+    <>
+      {renderBanner()}
+      {isRecipientOpen && <RecipientSheet onClose={() => setIsRecipientOpen(false)} />}
+    </>
   )
 })

@@ -60,7 +60,7 @@ const EventRecord = observer(function EventRecord({ event, onDelete }: EventReco
   }, [intruderLogStore, wrongDrawingStore, id])
 
   const header = (
-    <Header title={format(event.occurredAt, "EEEE, d MMMM")}>
+    <Header title={format(event.occurredAt, "EEE, d MMM")}>
       <ShareButton event={event} />
       <DeleteButton
         label={t("intruderRecord.delete")}

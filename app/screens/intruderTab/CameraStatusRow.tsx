@@ -17,7 +17,12 @@ export const CameraStatusRow = observer(function CameraStatusRow() {
   const [isTestPhotoOpen, setIsTestPhotoOpen] = useState(false)
 
   function getStatus(): Status {
-    if (!intruderSettings.value.enabled) return { badge: { label: t("intruderStatus.off") } }
+    if (!intruderSettings.value.enabled) {
+      return {
+        badge: { label: t("intruderStatus.off") },
+        message: t("intruderStatus.camera.offMessage"),
+      }
+    }
     if (!permissionStore.isGranted("camera")) {
       return {
         badge: { tone: "warning", label: t("intruderStatus.camera.notAllowed") },

@@ -9,21 +9,19 @@ import { CaptureSection } from "./CaptureSection"
 import { LatestSection } from "./LatestSection"
 import { MailSection } from "./MailSection"
 import { MailStatusRow } from "./MailStatusRow"
-import { useTestMessage } from "./useTestMessage"
 
 export function IntruderTabScreen(): ReactNode {
   const { t } = useTranslation()
-  const testMessage = useTestMessage()
 
   return (
     <Screen tabTitle={t("home.tabs.IntruderTab")}>
       <Section>
         <CameraStatusRow />
-        <MailStatusRow {...testMessage} />
+        <MailStatusRow />
       </Section>
       <LatestSection />
       <CaptureSection />
-      <MailSection {...testMessage} />
+      <MailSection />
     </Screen>
   )
 }

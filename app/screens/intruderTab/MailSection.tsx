@@ -2,17 +2,18 @@ import { useState } from "react"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
+import { RecipientSheet } from "@/components/intruder/RecipientSheet"
 import { LinkRow, Section, SwitchRow } from "@/components/settings"
 import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 
-import { RecipientSheet } from "./RecipientSheet"
-import type { TestMessage } from "./useTestMessage"
+import { useTestMessage } from "./useTestMessage"
 
-export const MailSection = observer(function MailSection({ sendTest, isSending }: TestMessage) {
+export const MailSection = observer(function MailSection() {
   const { t } = useTranslation()
   const { intruderSettings, mailAccountStore } = useRootStore().intruder
   const navigation = useStackNavigation()
+  const { sendTest, isSending } = useTestMessage()
   const [isRecipientOpen, setIsRecipientOpen] = useState(false)
   const { account, recipient } = mailAccountStore
 

@@ -4,24 +4,28 @@ import { useTranslation } from "react-i18next"
 
 import { getMailFix, type MailFix } from "@core/mail/mailFailure"
 import { Button } from "@/components/base"
+import { RecipientSheet } from "@/components/intruder/RecipientSheet"
 import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 import { describeMailFailure } from "@/utils/describeMailFailure"
 
-import { RecipientSheet } from "./RecipientSheet"
 import { type Status, StatusRow } from "./StatusRow"
-import type { TestMessage } from "./useTestMessage"
+import { useTestMessage } from "./useTestMessage"
 
-export const MailStatusRow = observer(function MailStatusRow({ sendTest, isSending }: TestMessage) {
+export const MailStatusRow = observer(function MailStatusRow() {
   const { t } = useTranslation()
   const { intruderSettings, mailAccountStore, mailQueueStore } = useRootStore().intruder
   const navigation = useStackNavigation()
+  const { sendTest, isSending } = useTestMessage()
   const [isRecipientOpen, setIsRecipientOpen] = useState(false)
   const { emailEnabled, lastSendResult } = intruderSettings.value
   const { account, accountStatus } = mailAccountStore
-  const { unsentItems, isOffline, sendingAlertId } = mailQueueStore
+  const { unsentItems, networkProblem } = mailQueueStore
   const unsentCount = unsentItems.length
-  const unsentMessage = t("intruderStatus.email.unsentCount", { count: unsentCount })
+  const isSendingAlerts = unsentItems.some(({ alert }) => mailQueueStore.isSending(alert))
+  const unsentMessage = isSendingAlerts
+    ? t("intruderStatus.email.sendingAlert")
+    : t("intruderStatus.email.unsentCount", { count: unsentCount })
 
   const fixHandlers: Record<MailFix, () => void> = {
     editAccount: () => navigation.navigate("MailAccount"),
@@ -65,16 +69,16 @@ export const MailStatusRow = observer(function MailStatusRow({ sendTest, isSendi
       label: t("intruderStatus.email.working"),
     } as const
     if (unsentCount === 0) return { badge }
-    if (isOffline) return { badge, message: appendUnsentCount(t("mail.failure.offline")) }
-    const isBusy = sendingAlertId !== null
     return {
       badge,
-      message: unsentMessage,
-      action: (
+      message: networkProblem
+        ? appendUnsentCount(t(`mail.failure.${networkProblem}`))
+        : unsentMessage,
+      action: networkProblem !== "offline" && (
         <Button
           variant="outlined"
-          label={t(isBusy ? "mail.status.sending" : "mail.sendNow")}
-          isBusy={isBusy}
+          label={t(isSendingAlerts ? "mail.status.sending" : "mail.sendNow")}
+          isBusy={isSendingAlerts}
           onPress={mailQueueStore.sendUnsentAlerts}
         />
       ),

@@ -50,6 +50,35 @@ describe("e-mail", () => {
     expect(screen.getByText(/2 alerts are waiting/)).toBeOnTheScreen()
   })
 
+  it("marks the tab while it is not working", async () => {
+    await renderHome({ intruderSettings: { ...EMAIL_SETTINGS, lastSendResult: "timeout" } })
+
+    expect(screen.getByRole("tab", { name: "Intruder, E-mail isn’t working" })).toBeOnTheScreen()
+  })
+
+  it("says that an alert is being sent after an earlier failure", async () => {
+    await openIntruderTab({
+      intruderSettings: { lastSendResult: "timeout" },
+      behaviors: { mailer: "hang" },
+      events: createAlertEvents(1),
+    })
+
+    expect(screen.getByText(/An alert is being sent/)).toBeOnTheScreen()
+  })
+
+  it("offers Send now on a network without reported internet access", async () => {
+    await openIntruderTab({
+      intruderSettings: { lastSendResult: "sent" },
+      behaviors: { mailer: "fail" },
+      mailFailureKind: "connectionFailed",
+      isInternetUnverified: true,
+      events: createAlertEvents(1),
+    })
+
+    expect(screen.getByText(/This network may have no internet access/)).toBeOnTheScreen()
+    expect(screen.getByRole("button", { name: "Send now" })).toBeOnTheScreen()
+  })
+
   it("is not working when the account is unreadable", async () => {
     captureLoggedErrors()
 
@@ -72,6 +101,12 @@ describe("e-mail", () => {
 })
 
 describe("the camera", () => {
+  it("says that no alerts are sent while capture is off", async () => {
+    await openIntruderTab({ intruderSettings: { enabled: false } })
+
+    expect(screen.getByText(/no alerts are sent/)).toBeOnTheScreen()
+  })
+
   it("offers its permission when that is missing", async () => {
     await openIntruderTab({ grants: { ...ALL_GRANTS, camera: false } })
 

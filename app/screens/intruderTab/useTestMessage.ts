@@ -2,20 +2,20 @@ import { useTranslation } from "react-i18next"
 
 import { showToast } from "@/components/base"
 import { useRootStore } from "@/models/useRootStore"
-import { useAsyncAction } from "@/utils/useAsyncAction"
 
-export type TestMessage = { sendTest: () => Promise<void>; isSending: boolean }
+type TestMessage = { sendTest: () => Promise<void>; isSending: boolean }
 
-/** Sends a test message, and reports its result in a toast. */
+/** Sends one test message at a time, and reports its result in a toast. Call it in an observer. */
 export function useTestMessage(): TestMessage {
   const { t } = useTranslation()
   const { mailAccountStore } = useRootStore().intruder
 
-  const [sendTest, isSending] = useAsyncAction(async () => {
+  async function sendTest(): Promise<void> {
+    if (mailAccountStore.pendingTestCount > 0) return
     const problem = await mailAccountStore.sendTestMessage()
     if (problem) showToast("error", t(`mail.failure.${problem}`))
     else showToast("success", t("mail.testSent"))
-  })
+  }
 
-  return { sendTest, isSending }
+  return { sendTest, isSending: mailAccountStore.pendingTestCount > 0 }
 }

@@ -87,6 +87,15 @@ describe("Save and send test", () => {
     expect(screen.getByText("Not working")).toBeOnTheScreen()
   })
 
+  it("allows no second test after the owner has left during the first", async () => {
+    const app = await enterGmailAccount({ behaviors: { mailer: "hang" } })
+
+    await pressButtons("Save and send test", "Back", "Test e-mail")
+    await changeDevice(app, { behaviors: {} })
+
+    expect(app.device.outbox).toHaveLength(1)
+  })
+
   it("keeps the typed values when saving fails", async () => {
     captureLoggedErrors()
     const app = await enterGmailAccount()
@@ -157,6 +166,51 @@ it("replaces a selected provider when the address changes to another one's", asy
   fillField(ADDRESS_LABEL, "anna@yahoo.com")
 
   expect(screen.getByRole("heading", { name: "Send with Yahoo" })).toBeOnTheScreen()
+})
+
+it("keeps the password when the last letter of the address is retyped", async () => {
+  await enterGmailAccount()
+
+  fillField(ADDRESS_LABEL, "anna@gmail.co")
+  fillField(ADDRESS_LABEL, "anna@gmail.com")
+
+  expect(screen.getByLabelText(GMAIL_PASSWORD_LABEL)).toHaveDisplayValue(/^abcd/)
+})
+
+it("clears a submitted password when the address changes to another provider's", async () => {
+  await enterAddress("", { isAirplaneMode: true })
+  fillField("App password", "secret")
+  fillField(ADDRESS_LABEL, "anna@gmail.com")
+  await pressButtons("Save and send test")
+
+  fillField(ADDRESS_LABEL, "anna@yahoo.com")
+
+  expect(screen.getByLabelText("App password")).toHaveDisplayValue("")
+})
+
+describe("an address that lacks the last letter of a preset's domain", () => {
+  it("shows no server fields while it is typed", async () => {
+    await enterAddress("anna@gmail.co")
+
+    expect(screen.queryByLabelText("SMTP server")).not.toBeOnTheScreen()
+  })
+
+  it("shows the server fields when it is submitted", async () => {
+    await enterAddress("anna@gmail.co")
+
+    await pressButtons("Save and send test")
+
+    expect(screen.getByLabelText("SMTP server")).toBeOnTheScreen()
+  })
+})
+
+it("opens with the reason that the latest send failed", async () => {
+  await renderHome({ intruderSettings: { emailEnabled: true, lastSendResult: "wrongCredentials" } })
+
+  await openTab("Intruder", "Fix e-mail")
+
+  expect(screen.getByText("E-mail isn’t working")).toBeOnTheScreen()
+  expect(screen.getByText(/^The address or password is wrong/)).toBeOnTheScreen()
 })
 
 it("offers a custom server for a recognised address", async () => {

@@ -1,4 +1,4 @@
-import { useState } from "react"
+import { type ReactNode, useState } from "react"
 import { Keyboard, StyleSheet, View } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
@@ -24,7 +24,7 @@ export const MailAccountScreen = observer(function MailAccountScreen({
   navigation,
 }: ScreenProps<"MailAccount">) {
   const { t } = useTranslation()
-  const { mailAccountStore } = useRootStore().intruder
+  const { intruderSettings, mailAccountStore } = useRootStore().intruder
   const { account, recipient } = mailAccountStore
   const { scrollRef, contentRef, scrollToTop, revealInput } = useFormScroll()
   const form = useAccountForm(account, recipient, revealInput)
@@ -69,6 +69,19 @@ export const MailAccountScreen = observer(function MailAccountScreen({
     }
   })
 
+  /** A failure concerns the stored account, so it is hidden once the form names another provider. */
+  function renderFailure(): ReactNode {
+    if (isBusy || account?.provider !== provider) return null
+    if (testFailureMessage !== null) {
+      const title = t("mailAccount.savedWithoutTest")
+      return <Banner tone="error" title={title} message={testFailureMessage} />
+    }
+    const { lastSendResult } = intruderSettings.value
+    if (lastSendResult === null || lastSendResult === "sent") return null
+    const message = describeMailFailure(lastSendResult, provider)
+    return <Banner tone="error" title={t("intruderStatus.email.failing")} message={message} />
+  }
+
   const presetTitle = t("mailAccount.presetTitle", {
     provider: t(`mailAccount.provider.${provider}`),
   })
@@ -98,13 +111,7 @@ export const MailAccountScreen = observer(function MailAccountScreen({
   return (
     <Screen header={header} footer={footer} scrollRef={scrollRef}>
       <View ref={contentRef} collapsable={false} style={styles.content}>
-        {testFailureMessage !== null && (
-          <Banner
-            tone="error"
-            title={t("mailAccount.savedWithoutTest")}
-            message={testFailureMessage}
-          />
-        )}
+        {renderFailure()}
         <Section note={t("mailAccount.passwordNote")}>
           <AddressStep form={form} />
           <ProviderStep form={form} />

@@ -2,8 +2,9 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import { findAddressError } from "@core/mail/address"
-import { TextFieldSheet, VERBATIM_INPUT } from "@/components/base"
 import { useRootStore } from "@/models/useRootStore"
+
+import { TextFieldSheet, VERBATIM_INPUT } from "../base"
 
 export function RecipientSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation()
