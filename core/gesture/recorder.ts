@@ -52,9 +52,17 @@ export function setDrawing(state: RecorderState, strokes: Drawing): RecorderStat
   const exceededLimit = findExceededLimit(strokes)
   if (exceededLimit) return clearDrawing(state, { type: exceededLimit })
   if (isRecordingComplete(state)) return clearDrawing(state)
-  if (state.kind !== "single") return { ...state, drawing: strokes, error: null }
+  if (state.kind !== "single") return { ...state, drawing: removeExpiredTap(strokes), error: null }
   const drawing = strokes.every(isDot) ? strokes.slice(-1) : removeStrayDots(strokes, 1)
   return { ...state, drawing, error: null }
+}
+
+/** Removes a tap that a long pause separates from the last stroke, because the lock ignores it. */
+function removeExpiredTap(strokes: Drawing): Drawing {
+  const earlierStrokes = strokes.slice(0, -1)
+  const isExpiredTap =
+    earlierStrokes.every(isDot) && isTap(earlierStrokes) && hasLongPause(strokes.slice(-2))
+  return isExpiredTap ? strokes.slice(-1) : strokes
 }
 
 /** Keeps the drawing, and the samples that `kind` can use. */

@@ -4,23 +4,32 @@ import type { ReactNode } from "react"
 import { spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 
-type DrawingLayoutProps = { top?: ReactNode; pad: ReactNode; bottom: ReactNode }
+type DrawingLayoutProps = {
+  top?: ReactNode
+  pad: ReactNode
+  bottom: ReactNode
+  /** Stays in view when `top` and `bottom` scroll. */
+  footer?: ReactNode
+}
 
 /** Keeps `pad` outside any scrolling view: between the controls, or beside them in landscape. */
-export function DrawingLayout({ top, pad, bottom }: DrawingLayoutProps): ReactNode {
+export function DrawingLayout({ top, pad, bottom, footer }: DrawingLayoutProps): ReactNode {
   const { isLandscape } = useContentSize()
   return (
     <View style={[styles.layout, isLandscape && styles.landscapeLayout]}>
       {!isLandscape && top}
       {pad}
-      {isLandscape ? (
-        <ScrollView style={styles.sidePanel} contentContainerStyle={styles.sidePanelContent}>
-          {top}
-          {bottom}
-        </ScrollView>
-      ) : (
-        bottom
-      )}
+      <View style={isLandscape && styles.sidePanel}>
+        {isLandscape ? (
+          <ScrollView contentContainerStyle={styles.sidePanelContent}>
+            {top}
+            {bottom}
+          </ScrollView>
+        ) : (
+          bottom
+        )}
+        {footer}
+      </View>
     </View>
   )
 }

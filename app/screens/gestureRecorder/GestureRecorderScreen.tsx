@@ -1,5 +1,4 @@
 import { useState } from "react"
-import { View } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
@@ -112,12 +111,8 @@ export const GestureRecorderScreen = observer(function GestureRecorderScreen({
           </>
         }
         pad={<RecorderPad recorder={recorder} />}
-        bottom={
-          <View>
-            <DrawingFeedback recorder={recorder} />
-            {buttons}
-          </View>
-        }
+        bottom={<DrawingFeedback recorder={recorder} />}
+        footer={buttons}
       />
       {isNameSheetOpen && (
         <GestureNameSheet

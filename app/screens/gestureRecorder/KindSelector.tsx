@@ -8,14 +8,15 @@ import { useContentSize } from "@/utils/useContentSize"
 
 import type { Recorder } from "./useRecorder"
 
-/** On a narrower screen the three labels do not fit on one line. */
+/** In a narrower column the three labels do not fit on one line. */
 const MIN_SINGLE_LINE_WIDTH = 360
 
 /** Asks before a change of kind discards a sample. */
 export function KindSelector({ recorder }: { recorder: Recorder }): ReactNode {
   const { t } = useTranslation()
   const { state, updateState } = recorder
-  const { width } = useContentSize()
+  const { width, isLandscape } = useContentSize()
+  const columnWidth = isLandscape ? width / 2 : width
   const [pendingKind, setPendingKind] = useState<GestureKind | null>(null)
 
   function applyKind(kind: GestureKind): void {
@@ -35,7 +36,7 @@ export function KindSelector({ recorder }: { recorder: Recorder }): ReactNode {
         value={state.kind}
         getOptionLabel={(kind) => t(`gestures.kind.${kind}`)}
         onSelect={handleSelect}
-        hasEqualWidths={width < MIN_SINGLE_LINE_WIDTH}
+        hasEqualWidths={columnWidth < MIN_SINGLE_LINE_WIDTH}
       />
       {pendingKind && (
         <ConfirmSheet

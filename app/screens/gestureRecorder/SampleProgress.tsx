@@ -68,7 +68,7 @@ export function SampleProgress({ state }: { state: RecorderState }): ReactNode {
           })}
         </Text>
       </View>
-      <View style={[styles.row, isSignature && styles.smallSlotRow]}>
+      <View style={[styles.row, styles.slotRow, isSignature && styles.smallSlotRow]}>
         {Array.from({ length: sampleCount }, (_, index) => renderSlot(index))}
       </View>
     </View>
@@ -83,9 +83,11 @@ function getStepName(state: RecorderState): "first" | "next" | "last" | "complet
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  slotRow: { flexShrink: 1 },
   smallSlotRow: { gap: spacing.xxs, minHeight: sizes.touchTarget },
-  texts: { flex: 1 },
+  texts: { flexGrow: 1 },
   slot: {
+    flexShrink: 1,
     alignItems: "center",
     justifyContent: "center",
     width: sizes.touchTarget,
