@@ -1,6 +1,6 @@
 import { INTERRUPTIONS, type MachineOptions, TestMachine } from "@test/support/unlockMachine"
 
-import { PIN_CHANGE_TIMEOUT_MS, PIN_IDLE_TIMEOUT_MS } from "./pinInput"
+import { PIN_CHANGE_TIMEOUT_MS, PIN_IDLE_TIMEOUT_MS, SURPLUS_DIGIT_TIMEOUT_MS } from "./pinInput"
 
 const UNPADDED_AT_NINE = {
   timePin: { preset: "custom", parts: ["H", "F", "F", "M"], fillerDigit: "8", padding: false },
@@ -79,6 +79,35 @@ describe("the time keypad", () => {
       interruptAttempt(machine)
 
       expect(machine.failures).toEqual([])
+    })
+  })
+
+  describe.each([
+    ["a pause", "4829", PIN_IDLE_TIMEOUT_MS],
+    ["the longest accepted length", "448291", 0],
+  ])("with digits typed just after an entry has failed at %s", (_name, digits, pauseMs) => {
+    function typeSurplusDigits() {
+      const machine = typeEntry(digits)
+      machine.advanceTime(pauseMs)
+      machine.completeVerifications()
+      for (const digit of "16") {
+        machine.advanceTime(SURPLUS_DIGIT_TIMEOUT_MS - 1)
+        machine.typeDigits(digit)
+      }
+      return machine
+    }
+
+    it("keeps showing the failure", () => {
+      expect(typeSurplusDigits().state.rejection).toEqual({ method: "timePin" })
+    })
+
+    it("accepts the next entry", () => {
+      const machine = typeSurplusDigits()
+      machine.advanceTime(SURPLUS_DIGIT_TIMEOUT_MS)
+
+      machine.typeDigits("0935")
+
+      expect(machine.isAuthenticated).toBe(true)
     })
   })
 

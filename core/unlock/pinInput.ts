@@ -1,5 +1,5 @@
 import { appendPinDigit } from "../pin/pin"
-import type { Instant } from "../time/deadline"
+import { computeRemainingMs, createDeadline, type Instant } from "../time/deadline"
 import { computeAcceptedPins } from "../timePin/timePin"
 import {
   abortAttempt,
@@ -19,12 +19,17 @@ import {
 
 /** A time keypad entry that has been compared fails after this long without another digit. */
 export const PIN_IDLE_TIMEOUT_MS = 1_000
+/** After an entry has ended by itself, digits are ignored until the typing pauses this long. */
+export const SURPLUS_DIGIT_TIMEOUT_MS = 600
 /** How long the current recovery PIN authorises its replacement. */
 export const PIN_CHANGE_TIMEOUT_MS = 120_000
 
 export function appendDigit(state: UnlockState, digit: string, context: UnlockContext): Transition {
   const method = getCurrentMethod(state, context.activeMethods)
   if (!isAcceptingInput(state) || method === "gesture") return createTransition(state)
+  if (isDigitSurplus(state, context.now)) {
+    return createTransition(ignoreSurplusDigits(state, context.now))
+  }
   const previousAttempt = getPinAttempt(state) ?? createPinAttempt(method, "")
   if (previousAttempt.isSubmitted) return createTransition(state)
 
@@ -53,6 +58,15 @@ export function submitEntry(state: UnlockState, now: Instant): Transition {
   // The time keypad has compared the entry digit by digit, so only a pending result can accept it.
   if (attempt.verificationId !== null) return createTransition({ ...state, attempt })
   return rejectAttempt(state, attempt.method, now)
+}
+
+/** The owner may still be typing. Those digits would start the next entry, and fail it too. */
+export function submitEntryAutomatically(state: UnlockState, now: Instant): Transition {
+  return submitEntry(ignoreSurplusDigits(state, now), now)
+}
+
+export function isDigitSurplus({ surplusDigitDeadline }: UnlockState, now: Instant): boolean {
+  return surplusDigitDeadline !== null && computeRemainingMs(surplusDigitDeadline, now) > 0
 }
 
 export function submitCurrentPin(state: UnlockState, pin: string, now: Instant): Transition {
@@ -97,10 +111,14 @@ function compareTimeKeypadEntry(
       : createTransition(isTimePinCompared ? markAttemptCompared(state, "timePin") : state)
 
   if (digits.length >= Math.max(...timePinLengths, recoveryPinLength ?? 0)) {
-    return joinTransitions(comparison, submitEntry(comparison.state, now))
+    return joinTransitions(comparison, submitEntryAutomatically(comparison.state, now))
   }
   if (comparison.state.counter.comparedMethod === null) return comparison
   return joinTransitions(comparison, startTimer(comparison.state, PIN_IDLE_TIMEOUT_MS))
+}
+
+function ignoreSurplusDigits(state: UnlockState, now: Instant): UnlockState {
+  return { ...state, surplusDigitDeadline: createDeadline(now, SURPLUS_DIGIT_TIMEOUT_MS) }
 }
 
 function requestVerification(state: UnlockState, attempt: PinAttempt): Transition {

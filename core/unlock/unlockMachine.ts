@@ -19,6 +19,7 @@ import {
   deleteDigit,
   submitCurrentPin,
   submitEntry,
+  submitEntryAutomatically,
 } from "./pinInput"
 import { createTransition, joinTransitions, type Transition } from "./transition"
 import type { UnlockEvent } from "./unlockEvent"
@@ -125,6 +126,7 @@ function applyLockStatus(state: UnlockState, status: LockStatus, now: Instant): 
     phase,
     selectedMethod,
     rejection: null,
+    surplusDigitDeadline: null,
     fingerprintVerificationId: null,
     isPinChangeAuthorized: false,
   }
@@ -151,14 +153,15 @@ function computePhase({ phase }: UnlockState, { lockId }: LockStatus): UnlockPha
 function handleTimeout(state: UnlockState, { gestures, now }: UnlockContext): Transition {
   const { attempt } = state
   if (attempt === null) return startLockoutTimer({ ...state, isPinChangeAuthorized: false }, now)
-  if (attempt.method !== "gesture") return submitEntry(state, now)
+  if (attempt.method !== "gesture") return submitEntryAutomatically(state, now)
   return applyGestureResult(state, evaluateTimeout(attempt.strokes, gestures), now)
 }
 
 function selectMethod(state: UnlockState, method: LockScreenMethod, now: Instant): Transition {
   if (state.phase !== "input") return createTransition(state)
   const aborted = abortAttempt(state, now)
-  return { ...aborted, state: { ...aborted.state, selectedMethod: method, rejection: null } }
+  const changes = { selectedMethod: method, rejection: null, surplusDigitDeadline: null }
+  return { ...aborted, state: { ...aborted.state, ...changes } }
 }
 
 function openShortcut(state: UnlockState, shortcut: Shortcut, now: Instant): Transition {

@@ -1,6 +1,6 @@
 import type { Drawing } from "../gesture/drawing"
 import type { EnrolledGesture } from "../gesture/gestureAttempt"
-import type { Instant } from "../time/deadline"
+import type { Deadline, Instant } from "../time/deadline"
 import type { TimePinConfig } from "../timePin/timePin"
 import type { AttemptMethod, LockScreenMethod } from "./attempt"
 import { type AttemptCounter, INITIAL_ATTEMPT_COUNTER } from "./attemptCounter"
@@ -31,6 +31,8 @@ export type UnlockState = {
   counter: AttemptCounter
   /** The latest failure, until the next input. Each failure creates a new object. */
   rejection: { method: AttemptMethod } | null
+  /** Until then, a digit is the remainder of an entry that the time keypad ended by itself. */
+  surplusDigitDeadline: Deadline | null
   /** Identifies the open fingerprint prompt. Any change of the lock or the screen clears it. */
   fingerprintVerificationId: number | null
   /** Why the latest fingerprint prompt did not unlock, until the next prompt. */
@@ -62,6 +64,7 @@ export const INITIAL_UNLOCK_STATE: UnlockState = {
   attempt: null,
   counter: INITIAL_ATTEMPT_COUNTER,
   rejection: null,
+  surplusDigitDeadline: null,
   fingerprintVerificationId: null,
   fingerprintFailure: null,
   isPinChangeAuthorized: false,
