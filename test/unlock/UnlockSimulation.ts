@@ -1,6 +1,7 @@
 import { format } from "date-fns/format"
 
 import type { FingerprintResult, LockOptions } from "@core/unlock/lockOptions"
+import { isDigitSurplus } from "@core/unlock/pinInput"
 import { pressPowerButton } from "@dev/device"
 import { SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
 
@@ -18,7 +19,7 @@ import { type Action, STROKES } from "./unlockActions"
 
 const VERIFICATION_DELAY_MS = 50
 
-/** What one action did. `endedInput` is worked out from the actions, not read from the machine. */
+/** What one action did. The machine says when an attempt ends; its input comes from the actions. */
 export type Step = {
   action: Action
   startMs: number
@@ -26,9 +27,11 @@ export type Step = {
   /** The input of the attempt that was in progress, if this action ended it. */
   endedInput: { isCompared: boolean; isCorrect: boolean } | null
   isAccepted: boolean
+  /** Whether the action completed a secret that unlocks with no timeout and no verification. */
+  isUnlockDue: boolean
   /** Whether the action may unlock with no secret, worked out from the actions too. */
   expectedRelease: "fingerprint" | "lockDelay" | null
-  /** The result of a PIN that the native keypad checked. */
+  /** The result of a PIN that the fallback keypad checked. */
   fallbackResult: "accepted" | "rejected" | null
   previousFailedCount: number
   failedCount: number
@@ -40,6 +43,7 @@ export type Step = {
 export class UnlockSimulation {
   app: TestApp
   private input = createEmptyInput()
+  private isUnlockDue = false
   /** Whether the button was pressed for this lock, with the screen on since. */
   private isPromptCurrent = false
   private resolvePrompt?: (result: FingerprintResult) => void
@@ -75,6 +79,7 @@ export class UnlockSimulation {
     const startMs = performance.now()
     const isFallbackChecked = action.type === "submitFallbackPin" && this.isEntryOpen()
     const expectedRelease = this.findExpectedRelease(action)
+    this.isUnlockDue = false
 
     await this.applyAction(action)
     await flushPromises()
@@ -94,6 +99,7 @@ export class UnlockSimulation {
       endMs: performance.now(),
       endedInput,
       isAccepted: hasUnlocked || (isPinChangeAuthorized && !wasAuthorized),
+      isUnlockDue: this.isUnlockDue,
       expectedRelease,
       fallbackResult: isFallbackChecked ? fallbackResult : null,
       previousFailedCount,
@@ -169,23 +175,26 @@ export class UnlockSimulation {
   private drawStroke(name: keyof typeof STROKES) {
     if (this.isEntryOpen() && this.app.unlockStore.method === "gesture") {
       const { strokeNames } = this.input
-      strokeNames.push(name)
-      this.input.isCompared ||= name !== "tap"
-      this.input.isCorrect ||=
-        name === "Z" || (strokeNames.includes("firstOfX") && strokeNames.includes("secondOfX"))
+      if (name !== "tap") strokeNames.push(name)
+      const isZ = strokeNames.slice(0, 2).includes("Z")
+      const isX = [...new Set(strokeNames)].sort().join() === "firstOfX,secondOfX"
+      Object.assign(this.input, { isCompared: strokeNames.length > 0, isCorrect: isZ || isX })
+      this.isUnlockDue = isZ
     }
     return sendDrawing(this.app, [STROKES[name]])
   }
 
   private pressDigit(digit: string) {
-    const { method, sendEvent } = this.app.unlockStore
-    if (this.isEntryOpen() && method !== "gesture" && !this.input.isSubmitted) {
+    const { method, sendEvent, state } = this.app.unlockStore
+    const isSurplus = isDigitSurplus(state, this.app.services.clock.getInstant())
+    if (this.isEntryOpen() && method !== "gesture" && !this.input.isSubmitted && !isSurplus) {
       const digits = this.input.digits + digit
       this.input.digits = digits.slice(0, 9)
       if (method === "timePin") {
         this.input.isCompared ||= digits.length === 4
         this.input.isSubmitted = digits.length === SAMPLE_RECOVERY_PIN.length
         this.input.isCorrect = [...this.getTimePins(), SAMPLE_RECOVERY_PIN].includes(digits)
+        this.isUnlockDue = this.getTimePins().includes(digits)
       }
     }
     sendEvent({ type: "digitPressed", digit })

@@ -31,6 +31,12 @@ function countFailures({ endedInput, isAccepted, expectedRelease, fallbackResult
   )
 }
 
+/** Returns 0 unless the step counted a tenth or later failure. */
+function getNewLockoutMs({ previousFailedCount, failedCount }: Step) {
+  if (failedCount <= previousFailedCount || failedCount < 10) return 0
+  return LOCKOUTS_MS[failedCount - 10] ?? 300_000
+}
+
 function isCountReset({ isAccepted, fallbackResult }: Step) {
   return isAccepted || fallbackResult === "accepted"
 }
@@ -44,6 +50,11 @@ it("unlocks only for a correct secret, an enabled fingerprint or a wake within t
     )
 
     expect(wrongUnlocks).toEqual([])
+  }))
+
+it("unlocks for every correct single-stroke gesture and time PIN outside a lockout", () =>
+  checkSequences(6, ({ steps }) => {
+    expect(steps.filter((step) => step.isUnlockDue && !step.isAccepted)).toEqual([])
   }))
 
 it("unlocks for every valid fingerprint, unless the guess that it ends starts a lockout", () =>
@@ -68,17 +79,26 @@ it("counts every compared attempt once", () =>
 it("shortens no lockout", () =>
   checkSequences(3, ({ steps }) => {
     let lockoutEndMs = 0
-    const openSteps = steps.filter(
-      ({ previousFailedCount, failedCount, startMs, endMs, isLockedOut }) => {
-        if (failedCount > previousFailedCount && failedCount >= 10) {
-          // A timeout counts its failure during a wait, so the wait's start is a lower bound.
-          lockoutEndMs = startMs + (LOCKOUTS_MS[failedCount - 10] ?? 300_000)
-        }
-        return endMs < lockoutEndMs && !isLockedOut
-      }
-    )
+    const openSteps = steps.filter((step) => {
+      // A timeout counts its failure during a wait, so the wait's start is a lower bound.
+      if (getNewLockoutMs(step) > 0) lockoutEndMs = step.startMs + getNewLockoutMs(step)
+      return step.endMs < lockoutEndMs && !step.isLockedOut
+    })
 
     expect(openSteps).toEqual([])
+  }))
+
+it("ends every lockout on time, counted from its failure or the latest reboot", () =>
+  checkSequences(7, ({ steps }) => {
+    let lockoutStartMs = 0
+    let lockoutMs = 0
+    const blockedSteps = steps.filter((step) => {
+      if (getNewLockoutMs(step) > 0) lockoutMs = getNewLockoutMs(step)
+      if (getNewLockoutMs(step) > 0 || step.action.type === "reboot") lockoutStartMs = step.endMs
+      return step.isLockedOut && step.endMs >= lockoutStartMs + lockoutMs
+    })
+
+    expect(blockedSteps).toEqual([])
   }))
 
 it("puts every failure of a run that reaches the threshold in one event", () =>
