@@ -2,11 +2,17 @@ import { View } from "react-native"
 import { fireEvent, render, screen } from "@testing-library/react-native"
 
 import { Button } from "./Button"
-import { DOUBLE_TAP_TIMEOUT_MS } from "./doubleTap"
+import {
+  acceptPress,
+  DOUBLE_TAP_TIMEOUT_MS,
+  KEYPAD_ID,
+  NEXT_KEY_TIMEOUT_MS,
+  reportKeypadClosed,
+} from "./doubleTap"
 import { Touchable } from "./Touchable"
 
 jest.useFakeTimers()
-afterEach(() => jest.advanceTimersByTime(DOUBLE_TAP_TIMEOUT_MS))
+afterEach(() => jest.advanceTimersByTime(NEXT_KEY_TIMEOUT_MS))
 
 function tapButton(nativeEvent: object = { pageX: 100, pageY: 500 }) {
   fireEvent.press(screen.getByRole("button"), { nativeEvent })
@@ -64,4 +70,40 @@ it("passes repeated taps to one control", () => {
   tapButton()
 
   expect(onPress).toHaveBeenCalledTimes(2)
+})
+
+it("withholds the third of three quick taps from the new control", () => {
+  const onPress = tapAndReplaceButton()
+
+  for (let index = 0; index < 2; index++) {
+    jest.advanceTimersByTime(DOUBLE_TAP_TIMEOUT_MS - 1)
+    tapButton()
+  }
+
+  expect(onPress).not.toHaveBeenCalled()
+})
+
+it("withholds a second tap that is held past the timeout", () => {
+  const onPress = tapAndReplaceButton()
+
+  fireEvent(screen.getByRole("button"), "pressIn")
+  jest.advanceTimersByTime(DOUBLE_TAP_TIMEOUT_MS)
+  tapButton()
+
+  expect(onPress).not.toHaveBeenCalled()
+})
+
+it.each([
+  [NEXT_KEY_TIMEOUT_MS - 1, 0],
+  [NEXT_KEY_TIMEOUT_MS, 1],
+])("passes a tap %i ms after the last key of a closed keypad %i times", (delayMs, callCount) => {
+  const onPress = jest.fn()
+  acceptPress(KEYPAD_ID, 250, 300)
+  reportKeypadClosed()
+  render(<Button label="That was me" onPress={onPress} />)
+  jest.advanceTimersByTime(delayMs)
+
+  tapButton()
+
+  expect(onPress).toHaveBeenCalledTimes(callCount)
 })

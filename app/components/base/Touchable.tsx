@@ -1,4 +1,4 @@
-import { type ReactNode, use, useId } from "react"
+import { type ReactNode, use, useId, useRef } from "react"
 import {
   type GestureResponderEvent,
   Pressable,
@@ -13,7 +13,7 @@ import { createThemedStyles } from "@/theme"
 import { acceptPress } from "./doubleTap"
 import { InertContext } from "./InertContext"
 
-export type TouchableProps = Omit<PressableProps, "style" | "children"> & {
+export type TouchableProps = Omit<PressableProps, "style" | "children" | "onPressIn"> & {
   children?: ReactNode
   style?: StyleProp<ViewStyle>
   /** "highlight" suits a row that spans its card, and "scale" a control that stands alone. */
@@ -30,9 +30,11 @@ export function Touchable({
   const styles = useStyles()
   // A control whose label or checked state changes has become another control.
   const controlId = `${useId()} ${pressableProps["aria-label"]} ${pressableProps["aria-checked"]}`
+  const pressStartMs = useRef<number>(undefined)
 
   function handlePress(event: GestureResponderEvent): void {
-    if (acceptPress(controlId, event.nativeEvent.pageX, event.nativeEvent.pageY)) onPress?.(event)
+    const { pageX, pageY } = event.nativeEvent
+    if (acceptPress(controlId, pageX, pageY, pressStartMs.current)) onPress?.(event)
   }
 
   if (use(InertContext)) return <View style={style}>{pressableProps.children}</View>
@@ -40,6 +42,7 @@ export function Touchable({
     <Pressable
       {...pressableProps}
       role={role}
+      onPressIn={() => (pressStartMs.current = performance.now())}
       onPress={handlePress}
       style={({ pressed }) => [
         style,

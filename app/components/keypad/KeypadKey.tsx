@@ -1,11 +1,11 @@
-import { type ReactNode, use, useState } from "react"
+import { type ReactNode, use, useEffect, useState } from "react"
 import { View } from "react-native"
 import { GestureDetector, useTapGesture } from "react-native-gesture-handler"
 
 import { useRootStore } from "@/models/useRootStore"
 import { createThemedStyles, radius, spacing } from "@/theme"
 
-import { acceptPress } from "../base/doubleTap"
+import { acceptPress, KEYPAD_ID, reportKeypadClosed } from "../base/doubleTap"
 import { InertContext } from "../base/InertContext"
 
 const MAX_KEY_SIZE = 72
@@ -36,6 +36,7 @@ function InteractiveKey({ label, isFilled, onPress, children }: KeypadKeyProps):
   const styles = useStyles()
   const { playHaptic } = useRootStore().widgets
   const [isPressed, setIsPressed] = useState(false)
+  useEffect(() => reportKeypadClosed, [])
 
   function handleTouchDown({
     absoluteX,
@@ -44,8 +45,7 @@ function InteractiveKey({ label, isFilled, onPress, children }: KeypadKeyProps):
     absoluteX: number
     absoluteY: number
   }): void {
-    // All keys share an id, so that fast typing on neighbouring keys is never refused.
-    if (!acceptPress("keypad", absoluteX, absoluteY)) return
+    if (!acceptPress(KEYPAD_ID, absoluteX, absoluteY)) return
     setIsPressed(true)
     playHaptic("key")
     onPress()
