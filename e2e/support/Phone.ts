@@ -1,6 +1,6 @@
 import type { CDPSession, FrameLocator, Page } from "@playwright/test"
 
-import { DOUBLE_TAP_TIMEOUT_MS } from "@/components/base/doubleTap"
+import { DOUBLE_TAP_TIMEOUT_MS, NEXT_KEY_TIMEOUT_MS } from "@/components/base/doubleTap"
 import type { RootStore } from "@/models/RootStore"
 import type { Services } from "@/services/Services"
 import type { Device } from "@dev/device"
@@ -86,6 +86,7 @@ export class Phone {
 
   async submitPin(pin: string) {
     await this.tapButtons(...pin, "Submit")
+    await this.page.waitForTimeout(NEXT_KEY_TIMEOUT_MS)
   }
 
   async drawShape(
