@@ -13,7 +13,6 @@ import { createRootStore } from "@/models/RootStore"
 import { deviceBattery } from "@/services/battery/deviceBattery"
 import { deviceCamera } from "@/services/camera/deviceCamera"
 import { deviceClock } from "@/services/clock/deviceClock"
-import { androidDeviceInfo } from "@/services/deviceInfo/androidDeviceInfo"
 import { readLockWindowMetrics } from "@/services/display/deviceWindowMetrics"
 import { deviceFileStore } from "@/services/fileStore/deviceFileStore"
 import { deviceHaptics } from "@/services/haptics/deviceHaptics"
@@ -28,6 +27,7 @@ import { deviceNetworkStatus } from "@/services/network/deviceNetworkStatus"
 import { deviceNextAlarm } from "@/services/nextAlarm/deviceNextAlarm"
 import { deviceNotifications } from "@/services/notifications/deviceNotifications"
 import { devicePermissionService } from "@/services/permissions/devicePermissionService"
+import { devicePhoneInfo } from "@/services/phoneInfo/devicePhoneInfo"
 import { devicePickers } from "@/services/pickers/devicePickers"
 import { deviceProtectionService } from "@/services/protection/deviceProtectionService"
 import { deviceSecretStore } from "@/services/secretStore/deviceSecretStore"
@@ -47,7 +47,6 @@ const services: Services = {
   battery: deviceBattery,
   camera: deviceCamera,
   clock: deviceClock,
-  deviceInfo: androidDeviceInfo,
   fileStore: deviceFileStore,
   imageReader: deviceImageReader,
   haptics: deviceHaptics,
@@ -60,6 +59,7 @@ const services: Services = {
   nextAlarm: deviceNextAlarm,
   notifications: deviceNotifications,
   permissions: devicePermissionService,
+  phoneInfo: devicePhoneInfo,
   pickers: devicePickers,
   protection: deviceProtectionService,
   secretStore: deviceSecretStore,

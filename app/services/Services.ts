@@ -2,7 +2,6 @@ import type { AdBanner } from "./ads/AdBanner"
 import type { Battery } from "./battery/Battery"
 import type { Camera } from "./camera/Camera"
 import type { Clock } from "./clock/Clock"
-import type { DeviceInfo } from "./deviceInfo/DeviceInfo"
 import type { FileStore } from "./fileStore/FileStore"
 import type { Haptics } from "./haptics/Haptics"
 import type { ImageReader } from "./imageReader/ImageReader"
@@ -16,6 +15,7 @@ import type { NetworkStatus } from "./network/NetworkStatus"
 import type { NextAlarm } from "./nextAlarm/NextAlarm"
 import type { Notifications } from "./notifications/Notifications"
 import type { PermissionService } from "./permissions/PermissionService"
+import type { PhoneInfo } from "./phoneInfo/PhoneInfo"
 import type { Pickers } from "./pickers/Pickers"
 import type { ProtectionService } from "./protection/ProtectionService"
 import type { SecretStore } from "./secretStore/SecretStore"
@@ -30,7 +30,6 @@ export type Services = {
   battery: Battery
   camera: Camera
   clock: Clock
-  deviceInfo: DeviceInfo
   fileStore: FileStore
   imageReader: ImageReader
   haptics: Haptics
@@ -43,6 +42,7 @@ export type Services = {
   nextAlarm: NextAlarm
   notifications: Notifications
   permissions: PermissionService
+  phoneInfo: PhoneInfo
   pickers: Pickers
   protection: ProtectionService
   secretStore: SecretStore

@@ -10,7 +10,7 @@ it.each([
   ["shows no halo on Android 12", "forest", 31, 0],
 ])("%s", async (_title, bundledWallpaper, apiLevel, expectedCount) => {
   const app = createTestApp(createOwnerState({ shapes: ["X"], appearance: { bundledWallpaper } }))
-  app.services.deviceInfo.apiLevel = apiLevel
+  app.services.phoneInfo.apiLevel = apiLevel
   await loadTestApp(app)
 
   await renderApp(app)

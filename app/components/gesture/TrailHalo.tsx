@@ -11,9 +11,9 @@ const MIN_GLOW_API_LEVEL = 31
 
 /** Replaces TrailGlow below MIN_GLOW_API_LEVEL. `children` is a wider copy of the trail. */
 export function TrailHalo({ style, children }: Pick<ViewProps, "style" | "children">): ReactNode {
-  const { deviceInfo } = useServices()
+  const { phoneInfo } = useServices()
   const { isDrawingAreaDark } = use(LegibilityContext)
-  if (!isDrawingAreaDark || deviceInfo.apiLevel >= MIN_GLOW_API_LEVEL) return null
+  if (!isDrawingAreaDark || phoneInfo.apiLevel >= MIN_GLOW_API_LEVEL) return null
   return (
     // The halo is translucent as a whole, so its segments do not brighten where they overlap.
     <View testID="trail-halo" needsOffscreenAlphaCompositing style={[style, styles.halo]}>

@@ -57,7 +57,7 @@ const MailAccountModel = types
   }))
   .actions((self) => {
     const dependencies = getEnv<Dependencies>(self)
-    const { clock, deviceInfo, intruderSettings, network, secretStore, sendUnsentAlerts } =
+    const { clock, phoneInfo, intruderSettings, network, secretStore, sendUnsentAlerts } =
       dependencies
 
     async function loadAccount(): Promise<void> {
@@ -118,7 +118,7 @@ const MailAccountModel = types
 
     async function runTest(): Promise<MailProblem | null> {
       if (!(await network.isOnline())) return "offline"
-      const failure = await sendToRecipient(composeTestMessage(deviceInfo.model))
+      const failure = await sendToRecipient(composeTestMessage(phoneInfo.model))
       if (failure) return isCausedByNetwork(failure) ? "noInternet" : failure.kind
       sendUnsentAlerts()
       return null

@@ -29,7 +29,7 @@ export const BATTERY_TIMEOUT_MS = 500
 const MailQueueModel = MailQueueStateModel.actions((self) => {
   const dependencies = getEnv<Dependencies>(self)
   const { intruderLogStore, intruderSettings, mailAccountStore, persistence } = dependencies
-  const { battery, clock, deviceInfo, fileStore, mailScheduler, network } = dependencies
+  const { battery, clock, phoneInfo, fileStore, mailScheduler, network } = dependencies
   const runExclusively = pLimit(1)
   /** By alert id. Not stored: after a restart the photo never arrives, and the alert goes without. */
   const pendingCaptures = new Map<string, { item: QueueItem; batteryRead: Promise<void> }>()
@@ -60,7 +60,7 @@ const MailQueueModel = MailQueueStateModel.actions((self) => {
     const event = intruderLogStore.findEvent(eventId)
     if (!event) return null
 
-    const message = composeAlertMessage({ event, alert, attachmentPath, model: deviceInfo.model })
+    const message = composeAlertMessage({ event, alert, attachmentPath, model: phoneInfo.model })
     const failure = await mailAccountStore.sendToRecipient(message)
     // The caller decides whether a failed attempt counts.
     self.updateAlerts([item], (current) => (failure ? alert : recordSendSuccess(current)))

@@ -1,7 +1,7 @@
 import { Platform, type PlatformAndroidStatic } from "react-native"
 
-import type { DeviceInfo } from "./DeviceInfo"
+import type { PhoneInfo } from "./PhoneInfo"
 
 const { Model, Version } = (Platform as PlatformAndroidStatic).constants
 
-export const androidDeviceInfo: DeviceInfo = { model: Model, apiLevel: Version }
+export const devicePhoneInfo: PhoneInfo = { model: Model, apiLevel: Version }
