@@ -76,6 +76,17 @@ it("keeps the previous file when the change cannot be written", async () => {
   expect(Object.keys(app.device.files)).toContain(previousPath)
 })
 
+it("keeps the previous wallpaper when the change cannot be written", async () => {
+  captureLoggedErrors()
+  const app = await startWithPhoto()
+  const expectedSource = app.wallpaperStore.source
+  app.updateDevice({ behaviors: { storage: "fail" } })
+
+  await Promise.allSettled([setUnsplashPhoto(app, createPhoto("John Roe"))])
+
+  expect(app.wallpaperStore.source).toEqual(expectedSource)
+})
+
 describe("a photo that format 1 stored", () => {
   function createUpgradedApp() {
     return createTestApp({ ...formatV1, files: { "/wallpapers/photo": "photo" } })

@@ -1,3 +1,4 @@
+import { compareShallow } from "mobx"
 import { getEnv, type Instance, types } from "mobx-state-tree"
 
 import type { Gradient } from "@core/wallpaper/gradient"
@@ -56,12 +57,18 @@ const WallpaperModel = types
       appearanceSettings.updateValue(changes)
     }
 
-    /** Resolves once the choice is stored. It applies at once, so that a later choice wins. */
+    /**
+     * Resolves once the choice is stored. It applies at once, so that a later choice wins, and a
+     * failed write reverts it.
+     */
     async function saveChoice(changes: Partial<Appearance>): Promise<void> {
       if (!appearanceSettings.isLoaded) throw new Error("appearanceSettings has not been loaded")
+      const previousEntries = Object.entries(settings).filter(([field]) => field in changes)
       applyChoice(changes)
-      const isWritten = await appearanceSettings.flushValue()
-      if (!isWritten) throw new Error(`wallpaperType "${changes.wallpaperType}" was not written`)
+      if (await appearanceSettings.flushValue()) return
+      const isStillApplied = compareShallow({ ...settings }, { ...settings, ...changes })
+      if (isStillApplied) appearanceSettings.updateValue(Object.fromEntries(previousEntries))
+      throw new Error(`wallpaperType "${changes.wallpaperType}" was not written`)
     }
 
     async function savePhoto({ path, measurement, framing, credit }: PhotoDraft): Promise<void> {
