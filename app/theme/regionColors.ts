@@ -33,12 +33,12 @@ export const REGION_COLORS: Record<TextShade, Colors> = {
   },
 }
 
-/** This fill gives a white icon 3:1 on any background. */
+/** This fill gives white text 4.5:1 on any background. */
 const DARK_FILL_COLORS: Colors = {
   ...REGION_COLORS.light,
-  controlBackground: "rgba(32, 32, 32, 0.52)",
+  controlBackground: "rgba(32, 32, 32, 0.64)",
 }
 
-export function getRegionColors({ textShade, hasDarkFill }: Legibility): Colors {
-  return hasDarkFill ? DARK_FILL_COLORS : REGION_COLORS[textShade]
+export function getRegionColors({ textShade, isFillRequired }: Legibility): Colors {
+  return isFillRequired && textShade === "light" ? DARK_FILL_COLORS : REGION_COLORS[textShade]
 }

@@ -57,10 +57,24 @@ describe("computeLegibility", () => {
   it.each([
     [["#000000", "#FFFFFF"], true],
     [["#000000", "#11504B"], false],
-  ])("gives icon buttons on %j no scrim, and a dark fill: %s", (colors, hasDarkFill) => {
+  ])("gives icon buttons on %j no scrim, and a dark fill: %s", (colors, isFillRequired) => {
     const [legibility] = computeLegibility([{ ...createRegion(colors), content: "icons" }])
 
-    expect(legibility).toMatchObject({ scrimOpacity: 0, hasDarkFill })
+    expect(legibility).toMatchObject({ scrimOpacity: 0, isFillRequired })
+  })
+
+  it("gives keys on a busy area a fill and no scrim", () => {
+    const region = { ...createRegion(["#000000", "#FFFFFF"]), content: "keys" }
+
+    expect(computeLegibility([region])).toMatchObject([{ scrimOpacity: 0, isFillRequired: true }])
+  })
+
+  it("keeps dark text on a clear sky above keys on a busy area", () => {
+    const keys = { ...createRegion(["#000000", "#000000", "#FFFFFF"], 160), content: "keys" }
+
+    const [sky] = computeLegibility([createRegion(["#8EC8F8"]), keys])
+
+    expect(sky).toMatchObject({ textShade: "dark", scrimOpacity: 0 })
   })
 
   it("gives text 4.5:1 on every colour of a region, also on a control", () => {

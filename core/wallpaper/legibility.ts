@@ -11,8 +11,8 @@ import { clamp, type Rect } from "./geometry"
 /** Light text takes a black scrim, and dark text a white one. */
 export type TextShade = "light" | "dark"
 
-/** Text alone; text that can also lie on a key, a button or a card; or only icons on buttons. */
-export type RegionContent = "text" | "controls" | "icons"
+/** Text alone; text that can also lie on a button or a card; a keypad; or only icons on buttons. */
+export type RegionContent = "text" | "controls" | "keys" | "icons"
 
 /** A part of the screen that holds text, with the wallpaper's brightness behind it. */
 export type TextRegion = { area: Rect; brightness: Brightness; content: RegionContent }
@@ -21,8 +21,8 @@ export type Legibility = {
   area: Rect
   textShade: TextShade
   scrimOpacity: number
-  /** Whether its buttons need a dark fill. They take one in place of a scrim. */
-  hasDarkFill: boolean
+  /** Whether the fill of its keys or buttons has to give the contrast, in place of a scrim. */
+  isFillRequired: boolean
   /** The wallpaper under the scrim. */
   background: Brightness
 }
@@ -47,6 +47,9 @@ const MIN_LEVEL_UNDER_DARK_TEXT = encodeGamma(
 
 /** A white scrim desaturates a picture, so it must change less than a black one to be chosen. */
 const WHITE_SCRIM_PENALTY = 2
+
+/** A keypad covers half of the screen, so a stronger scrim would hide the wallpaper's colours. */
+const MAX_KEYPAD_SCRIM_OPACITIES: Record<TextShade, number> = { light: 0.3, dark: 0 }
 
 /** Returns, for each of `regions`, a text shade and the least scrim that gives it 4.5:1. */
 export function computeLegibility(regions: TextRegion[]): Legibility[] {
@@ -97,12 +100,15 @@ function computeScrimCost(regions: TextRegion[], textShade: TextShade): number {
   }, 0)
 }
 
-/** Returns the least scrim that gives `textShade` 4.5:1 in `region`. */
+/** Returns the least scrim that gives `textShade` 4.5:1 in `region`, or none if its keys give that. */
 export function applyScrim(region: TextRegion, textShade: TextShade): Legibility {
   const { area, brightness } = region
-  const scrimOpacity = Math.max(computeRequiredOpacity(region, textShade), 0)
+  const requiredOpacity = Math.max(computeRequiredOpacity(region, textShade), 0)
+  const isFillRequired =
+    region.content === "keys" && requiredOpacity > MAX_KEYPAD_SCRIM_OPACITIES[textShade]
+  const scrimOpacity = isFillRequired ? 0 : requiredOpacity
   const background = blendBrightness(brightness, textShade === "light" ? 0 : 255, scrimOpacity)
-  return { area, textShade, scrimOpacity, hasDarkFill: false, background }
+  return { area, textShade, scrimOpacity, isFillRequired, background }
 }
 
 /** The result is negative when the region needs no scrim. */
@@ -110,7 +116,7 @@ function computeRequiredOpacity(region: TextRegion, textShade: TextShade): numbe
   const { min, max } = region.brightness
   if (textShade === "dark") return 1 - (255 - MIN_LEVEL_UNDER_DARK_TEXT) / Math.max(255 - min, 1)
   const maxLevel =
-    region.content === "controls"
+    region.content === "controls" || region.content === "keys"
       ? removeControlFill(MAX_LEVEL_UNDER_LIGHT_TEXT)
       : MAX_LEVEL_UNDER_LIGHT_TEXT
   return 1 - maxLevel / Math.max(max, 1)
@@ -118,9 +124,9 @@ function computeRequiredOpacity(region: TextRegion, textShade: TextShade): numbe
 
 /** A scrim spans the screen's width, which is too much to cover for a button in a corner. */
 function chooseButtonFill({ area, brightness }: TextRegion, textShade: TextShade): Legibility {
-  const hasDarkFill =
+  const isFillRequired =
     textShade === "light" && brightness.max > removeControlFill(MAX_LEVEL_UNDER_LIGHT_ICON)
-  return { area, textShade, scrimOpacity: 0, hasDarkFill, background: brightness }
+  return { area, textShade, scrimOpacity: 0, isFillRequired, background: brightness }
 }
 
 /** Returns the grey level that a control's white fill raises to `level`. */

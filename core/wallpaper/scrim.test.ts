@@ -35,3 +35,9 @@ it("applies the stronger of two overlapping scrims", () => {
 
   expect(getColorAt(regions, 200)).toBe("rgba(0, 0, 0, 0.500)")
 })
+
+it("keeps the full opacity between two regions that are 96 dp apart", () => {
+  const regions = [createRegion(40, "light", 0.5), createRegion(296, "light", 0.5)]
+
+  expect(getColorAt(regions, 248)).toBe("rgba(0, 0, 0, 0.500)")
+})

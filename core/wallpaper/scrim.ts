@@ -42,15 +42,22 @@ function computeScrimColor(regions: Legibility[], y: number): string {
   return isWhite ? `rgba(255, 255, 255, ${opacity})` : `rgba(0, 0, 0, ${opacity})`
 }
 
-/** Overlapping scrims do not add up: the strongest one applies. */
+/**
+ * The strongest scrim at `y` applies, or the weighted mean of all if that is higher. The mean closes
+ * the bright stripe between two regions whose scrims both fade there.
+ */
 function computeOpacity(regions: Legibility[], textShade: TextShade, y: number): number {
-  const opacities = regions
-    .filter((region) => region.textShade === textShade)
-    .map((region) => {
-      const progress = Math.min(computeDistance(region, y) / SCRIM_FADE_LENGTH, 1)
-      return (region.scrimOpacity * (1 + Math.cos(Math.PI * progress))) / 2
-    })
-  return Math.max(0, ...opacities)
+  let weightSum = 0
+  let opacitySum = 0
+  let maxOpacity = 0
+  for (const region of regions.filter((each) => each.textShade === textShade)) {
+    const progress = Math.min(computeDistance(region, y) / SCRIM_FADE_LENGTH, 1)
+    const weight = (1 + Math.cos(Math.PI * progress)) / 2
+    weightSum += weight
+    opacitySum += weight * region.scrimOpacity
+    maxOpacity = Math.max(maxOpacity, weight * region.scrimOpacity)
+  }
+  return Math.max(maxOpacity, opacitySum / Math.max(weightSum, 1))
 }
 
 function isWithinFade(region: Legibility, y: number): boolean {

@@ -30,6 +30,8 @@ type KeypadProps = {
   digits?: string[]
   /** For a parent that scrolls, and therefore sets no limit. */
   maxHeight?: number
+  /** Gives Delete and Submit the fill of the digits. */
+  areIconKeysFilled?: boolean
 }
 
 /** Shrinks to fit its parent, down to the minimum touch target. */
@@ -37,6 +39,7 @@ export function Keypad({
   entry,
   digits = KEYPAD_DIGITS,
   maxHeight = Infinity,
+  areIconKeysFilled,
 }: KeypadProps): ReactNode {
   const { t } = useTranslation()
   const { width, height, fontSize } = FULL_SIZES[useContentSize().isTall ? "tall" : "short"]
@@ -57,11 +60,19 @@ export function Keypad({
       <View style={styles.row}>{digits.slice(3, 6).map(renderDigit)}</View>
       <View style={styles.row}>{digits.slice(6, 9).map(renderDigit)}</View>
       <View style={styles.row}>
-        <KeypadKey label={t("keypad.delete")} onPress={entry.deleteDigit}>
+        <KeypadKey
+          label={t("keypad.delete")}
+          isFilled={areIconKeysFilled}
+          onPress={entry.deleteDigit}
+        >
           <Icon name="backspace" size={ICON_SIZE} />
         </KeypadKey>
         {renderDigit(digits[9])}
-        <KeypadKey label={t("keypad.submit")} onPress={entry.submitPin}>
+        <KeypadKey
+          label={t("keypad.submit")}
+          isFilled={areIconKeysFilled}
+          onPress={entry.submitPin}
+        >
           <Icon name="arrowRight" size={ICON_SIZE} />
         </KeypadKey>
       </View>

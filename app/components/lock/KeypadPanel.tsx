@@ -1,11 +1,14 @@
+import { type ReactNode, use } from "react"
 import { StyleSheet, type ViewStyle } from "react-native"
-import type { ReactNode } from "react"
 import type { AnimatedStyle } from "react-native-reanimated"
 
 import { Keypad, type PinEntry } from "../keypad/Keypad"
 import { PinDots } from "../keypad/PinDots"
+import { LegibilityContext } from "../wallpaper/LegibilityContext"
 import { WallpaperRegion } from "../wallpaper/WallpaperRegion"
 import { LockPrompt } from "./LockPrompt"
+
+const REGION_NAME = "keypad"
 
 type KeypadPanelProps = {
   prompt: string
@@ -16,12 +19,15 @@ type KeypadPanelProps = {
 }
 
 export function KeypadPanel({ prompt, entry, digits, shakeStyle }: KeypadPanelProps): ReactNode {
+  const { isFillRequired } = use(LegibilityContext).getLegibility(REGION_NAME)
   return (
     <>
       <LockPrompt text={prompt} shakeStyle={shakeStyle} />
-      <WallpaperRegion name="panel" style={styles.panel}>
-        <PinDots digitCount={entry.digitCount} />
-        <Keypad entry={entry} digits={digits} />
+      <WallpaperRegion name={REGION_NAME} content="keys" style={styles.panel}>
+        <WallpaperRegion name="dots" content="text" style={styles.dots}>
+          <PinDots digitCount={entry.digitCount} />
+        </WallpaperRegion>
+        <Keypad entry={entry} digits={digits} areIconKeysFilled={isFillRequired} />
       </WallpaperRegion>
     </>
   )
@@ -29,4 +35,5 @@ export function KeypadPanel({ prompt, entry, digits, shakeStyle }: KeypadPanelPr
 
 const styles = StyleSheet.create({
   panel: { flexShrink: 1, alignSelf: "center" },
+  dots: { flexShrink: 1 },
 })
