@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next"
 import { isPinValid } from "@core/pin/pin"
 import { useRootStore } from "@/models/useRootStore"
 
-import { showToast } from "../base"
 import { useFailureFeedback } from "../lock/useFailureFeedback"
 import { useSaveAction } from "../storage/useSaveAction"
 import { PinPrompt } from "./PinPrompt"
