@@ -74,7 +74,8 @@ export function GestureCanvas({
   })
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.width === canvasWidth.current) return
+    // A hidden canvas has the width 0.
+    if (layout.width === 0 || layout.width === canvasWidth.current) return
     canvasWidth.current = layout.width
     cancelStroke()
     onWidthChange?.(layout)

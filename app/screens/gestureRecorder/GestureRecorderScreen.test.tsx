@@ -12,6 +12,7 @@ import {
   recordSamples,
   runAndSettle,
 } from "@test/support/input"
+import { captureLoggedErrors } from "@test/support/loggedErrors"
 import { renderHome } from "@test/support/renderApp"
 
 const SHORT_STROKE = createDrawing("O")[0].slice(0, 3)
@@ -147,4 +148,17 @@ it("refuses the name of another gesture", async () => {
   await pressButtons("Save")
 
   expect(screen.getByText("Another gesture has this name.")).toBeOnTheScreen()
+})
+
+it("keeps the typed name after a failed save", async () => {
+  captureLoggedErrors()
+  const app = await openRecorder()
+  await recordSamples("Z", "Z", "Z")
+  fillField("Name", "Zigzag")
+  await runAndSettle(() => app.updateDevice({ behaviors: { storage: "fail" } }))
+  await pressButtons("Save")
+
+  await pressButtons("Save")
+
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Zigzag")
 })

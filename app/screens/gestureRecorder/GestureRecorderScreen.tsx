@@ -39,6 +39,7 @@ export const GestureRecorderScreen = observer(function GestureRecorderScreen({
   const { discardSheet, allowExit } = useDiscardGuard(hasDrawing || state.samples.length > 0)
   const setUpUnlockMode = useUnlockModeSetup()
   const [isNameSheetOpen, setIsNameSheetOpen] = useState(false)
+  const [submittedName, setSubmittedName] = useState<string | null>(null)
 
   function exitRecorder(): void {
     allowExit()
@@ -59,6 +60,12 @@ export const GestureRecorderScreen = observer(function GestureRecorderScreen({
   function startSave(completeState: RecorderState): void {
     if (existingGesture) void saveGesture(existingGesture.name, completeState)
     else setIsNameSheetOpen(true)
+  }
+
+  /** Keeps `name` for another try, because the save can fail. */
+  function submitName(name: string): void {
+    setSubmittedName(name)
+    void saveGesture(name, state)
   }
 
   function handleDone(): void {
@@ -117,8 +124,8 @@ export const GestureRecorderScreen = observer(function GestureRecorderScreen({
       {isNameSheetOpen && (
         <GestureNameSheet
           title={t("recorder.nameTitle")}
-          initialValue={createDefaultName()}
-          onSave={(name) => saveGesture(name, state)}
+          initialValue={submittedName ?? createDefaultName()}
+          onSave={submitName}
           onClose={() => setIsNameSheetOpen(false)}
         />
       )}

@@ -157,3 +157,14 @@ it("fits the drawing into the canvas after a rotation", async () => {
   const { top, height } = computeBounds(app.gestureStore.gestures[0].samples[0])
   expect([top, top + height]).toEqual([5, 95])
 })
+
+it("keeps the drawing while the canvas is hidden", async () => {
+  await openRecorder("One stroke")
+  await resizeCanvas(400, 400)
+  await drawShape("Z")
+
+  await resizeCanvas(0, 0)
+  await pressButtons("Done")
+
+  expect(screen.getByText("Drawing 2 of 3")).toBeOnTheScreen()
+})

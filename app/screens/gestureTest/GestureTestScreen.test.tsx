@@ -43,7 +43,7 @@ it("says in Time PIN mode that gestures are not in use", async () => {
 })
 
 it.each([
-  ["O", "The shape isn’t one of your gestures."],
+  ["O", "The shape isn’t one of your saved gestures."],
   ["loops", "The shape is “loops”, but the order, direction or speed differs."],
 ])("for a slowly drawn %s against a signature, shows %j", async (shape, expectedText) => {
   await renderHome({ shapes: ["X"], signatureShapes: ["loops"] })
