@@ -92,16 +92,15 @@ export function GestureCanvas({
           testID={testID}
           onLayout={handleLayout}
           style={StyleSheet.absoluteFill}
-        >
-          {trailColor !== null && (
-            <Animated.View style={[StyleSheet.absoluteFill, trailStyle]}>
-              <Trail buffer={buffer} color={trailColor} width={trailWidth} />
-            </Animated.View>
-          )}
-        </View>
+        />
         <View {...controlsProps} style={styles.controls}>
           {children}
         </View>
+        {trailColor !== null && (
+          <Animated.View style={[styles.trail, trailStyle]}>
+            <Trail buffer={buffer} color={trailColor} width={trailWidth} />
+          </Animated.View>
+        )}
       </View>
     </GestureDetector>
   )
@@ -109,4 +108,5 @@ export function GestureCanvas({
 
 const styles = StyleSheet.create({
   controls: { position: "absolute", inset: 0, pointerEvents: "box-none" },
+  trail: { position: "absolute", inset: 0, pointerEvents: "none" },
 })
