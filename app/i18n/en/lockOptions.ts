@@ -19,7 +19,7 @@ export const lockOptions = {
     button: "Unlock with fingerprint",
     failure: {
       cancelled: "Fingerprint cancelled",
-      lockedOut: "Fingerprint is blocked for now",
+      lockedOut: "Fingerprint is blocked for\u00A0now",
       unavailable: "Fingerprint isn’t available",
     },
   },
