@@ -64,7 +64,8 @@ export function createLockService(device: Device): LockService {
     reportContentReady: () => undefined,
     reportAuthentication: (lockId) =>
       runAsynchronously(() => {
-        if (lockId === device.lockCount) updateDevice(device, { isLocked: false })
+        if (lockId !== device.lockCount || !device.isScreenOn) return
+        updateDevice(device, { isLocked: false })
       }),
     reportJavaScriptFailure: () => undefined,
     requestDismiss: () =>

@@ -1,3 +1,4 @@
+import { updateDevice } from "@dev/device"
 import { createDrawing } from "@dev/samples/drawings"
 import { SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
 import { captureLoggedErrors } from "@test/support/loggedErrors"
@@ -25,6 +26,20 @@ it("reports each authentication with the id of its own lock", async () => {
   await sendDrawing(app, createDrawing("Z"))
 
   expect(reportAuthentication.mock.calls).toEqual([[1], [2]])
+})
+
+it("stays locked when the screen turns off before the authentication arrives", async () => {
+  const app = await startStores()
+  const { reportAuthentication } = app.services.lock
+  jest.spyOn(app.services.lock, "reportAuthentication").mockImplementation((lockId) => {
+    updateDevice(app.device, { isScreenOn: false })
+    reportAuthentication(lockId)
+  })
+
+  await sendDrawing(app, createDrawing("Z"))
+
+  expect(app.device).toMatchObject({ isScreenOn: false, isLocked: true })
+  expect(app.unlockStore.phase).toBe("input")
 })
 
 it("counts a guess that was compared just before the process was killed", async () => {
