@@ -2,6 +2,7 @@ import { type ReactNode, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { Button } from "./Button"
+import { ConfirmSheet } from "./ConfirmSheet"
 import { Sheet } from "./Sheet"
 import { TextField, type TextFieldProps } from "./TextField"
 
@@ -16,6 +17,7 @@ type TextFieldSheetProps = {
   onClose: () => void
 }
 
+/** Edits one text. Closing it with an unsaved change asks first. */
 export function TextFieldSheet({
   title,
   initialValue,
@@ -27,6 +29,7 @@ export function TextFieldSheet({
   const { t } = useTranslation()
   const [value, setValue] = useState(initialValue)
   const [hasSubmitted, setHasSubmitted] = useState(false)
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false)
   const hasSaved = useRef(false)
   const error = findError(value)
 
@@ -38,10 +41,26 @@ export function TextFieldSheet({
     onSave(value)
   }
 
+  function handleClose(): void {
+    if (value === initialValue) onClose()
+    else setIsConfirmingDiscard(true)
+  }
+
+  if (isConfirmingDiscard) {
+    return (
+      <ConfirmSheet
+        title={t("common.discardTitle")}
+        message={t("common.discardTextMessage")}
+        confirmLabel={t("common.discard")}
+        onConfirm={onClose}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
+    )
+  }
   return (
     <Sheet
       title={title}
-      onClose={onClose}
+      onClose={handleClose}
       footer={<Button label={t("common.save")} onPress={handleSubmit} />}
     >
       <TextField

@@ -19,6 +19,7 @@ export const common = {
   tooLong: "Use {{max}} characters or fewer.",
   discardTitle: "Discard changes?",
   discardMessage: "What you have done on this screen hasn’t been saved.",
+  discardTextMessage: "What you typed hasn’t been saved.",
   discard: "Discard",
   linkFailed: "No app on this phone can open that link.",
   crashTitle: "Paraph couldn’t open",
