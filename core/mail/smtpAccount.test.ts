@@ -73,6 +73,8 @@ it.each([
   [{ address: "jo@hotmail.com" }, { address: "oauthOnly" }],
   [{ password: "" }, { password: "emptyPassword" }],
   [{ password: " \u200B " }, { password: "emptyPassword" }],
+  [{ provider: "gmail", password: "Hunter2!" }, { password: "notGmailAppPassword" }],
+  [{ provider: "gmail", password: "abcd efgh ijkl mnop" }, {}],
   [{ host: "192.0.2.7" }, {}],
   [{ host: "smtp.example.com 587" }, { host: "hostHasSpace" }],
   [{ host: "smtp.example.com:587" }, { host: "hostHasPort" }],

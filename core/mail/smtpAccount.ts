@@ -35,12 +35,13 @@ export type SmtpAccountErrors = {
   host?: HostError
   port?: "invalidPort"
   username?: "tooLong"
-  password?: "emptyPassword" | "tooLong"
+  password?: "emptyPassword" | "tooLong" | "notGmailAppPassword"
 }
 
 const MAX_PORT = 65_535
 /** Long enough for the API keys that relay services use as passwords. */
 const MAX_CREDENTIAL_LENGTH = 1_000
+const GMAIL_APP_PASSWORD_LENGTH = 16
 
 export function normalizeAccount(form: SmtpAccountForm): SmtpAccount {
   const { provider } = form
@@ -62,6 +63,9 @@ export function findAccountErrors(account: SmtpAccount): SmtpAccountErrors {
   if (username.length > MAX_CREDENTIAL_LENGTH) errors.username = "tooLong"
   if (password.length > MAX_CREDENTIAL_LENGTH) errors.password = "tooLong"
   else if (normalizeInput(password) === "") errors.password = "emptyPassword"
+  else if (account.provider === "gmail" && password.length !== GMAIL_APP_PASSWORD_LENGTH) {
+    errors.password = "notGmailAppPassword"
+  }
   return errors
 }
 

@@ -26,6 +26,15 @@ const NEW_OWNER = {
   prepare: () => preview.rootStore.lock.lockSettings.updateValue({ isOnboardingComplete: true }),
 }
 
+const FAILED_SEND_ON_VPN = {
+  device: {
+    isInternetUnverified: true,
+    mailFailureKind: "connectionFailed",
+    behaviors: { mailer: "fail" },
+  },
+  prepare: () => preview.rootStore.intruder.mailQueueStore.sendUnsentAlerts(),
+} as const
+
 function setLongRecipient() {
   preview.rootStore.intruder.mailAccountStore.changeRecipient(
     "wilhelmina.featherstonehaugh@correspondence.example.co.uk"
@@ -46,6 +55,28 @@ export const mailStates: ScreenState[] = [
     prepare: () => preview.rootStore.intruder.mailAccountStore.sendTestMessage(),
     navigate: openIntruderTab(),
     expectedText: "Fix e-mail",
+  },
+  {
+    name: "mail-account-not-working",
+    device: { behaviors: { mailer: "fail" } },
+    prepare: () => preview.rootStore.intruder.mailAccountStore.sendTestMessage(),
+    navigate: openIntruderTab("Fix e-mail"),
+    expectedText: "E-mail isn’t working",
+  },
+  {
+    name: "mail-vpn",
+    ...FAILED_SEND_ON_VPN,
+    navigate: openIntruderTab(),
+    expectedText: /This network may have no internet access/,
+  },
+  {
+    name: "mail-vpn-record",
+    ...FAILED_SEND_ON_VPN,
+    navigate: async (phone) => {
+      await phone.openTab("Intruder", "All records")
+      await phone.getText("PIN · 6 attempts").tap()
+    },
+    expectedText: /Paraph will keep trying/,
   },
   {
     name: "mail-working",
@@ -97,6 +128,15 @@ export const mailStates: ScreenState[] = [
     expectedText: /^An address can’t contain a space/,
   },
   {
+    name: "mail-recipient-discard",
+    navigate: async (phone) => {
+      await phone.openTab("Intruder", "Send to")
+      await phone.fillField("E-mail address", "anna@example.org")
+      await phone.tapButtons("Close")
+    },
+    expectedText: "Discard changes?",
+  },
+  {
     name: "mail-account-empty",
     ...NEW_OWNER,
     navigate: enterSender(""),
@@ -107,6 +147,16 @@ export const mailStates: ScreenState[] = [
     ...NEW_OWNER,
     navigate: enterGmailAccount(),
     expectedText: "Your address",
+  },
+  {
+    name: "mail-account-short-password",
+    ...NEW_OWNER,
+    navigate: async (phone) => {
+      await enterSender("anna@gmail.com")(phone)
+      await phone.fillField("16-letter app password", "Hunter2!")
+      await phone.tapButtons("Save and send test")
+    },
+    expectedText: /^An app password has 16 letters/,
   },
   {
     name: "mail-account-gmx",

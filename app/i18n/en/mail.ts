@@ -7,7 +7,7 @@ export const mail = {
     "Leave it empty to use the sending address. Choose an inbox that you can open without this phone.",
   address: "E-mail address",
   sendTest: "Send test",
-  testSent: "Test sent. Check your inbox.",
+  testSent: "Test sent to {{address}}. Check that inbox.",
   sendNow: "Send now",
   enableAndSend: "Turn on e-mail and send",
   fix: { editAccount: "Fix e-mail", editRecipient: "Change recipient", sendTest: "Test again" },
@@ -123,6 +123,8 @@ export const mailAccount = {
   stepLabel: "Step {{number}}: {{title}}",
   addressTitle: "Your address",
   addressLabel: "Alerts are sent from",
+  sameAddressHint: "They arrive at this address too.",
+  recipientHint: "They arrive at {{recipient}}.",
   providerLabel: "Provider",
   provider: {
     gmail: "Gmail",
@@ -216,6 +218,8 @@ export const mailAccount = {
   usernameHint: "Leave it empty if you sign in with your address.",
   error: {
     emptyPassword: "Enter the password.",
+    notGmailAppPassword:
+      "An app password has 16 letters. Gmail doesn’t accept your usual password.",
     tooLong: "Enter at most 1,000 characters.",
     hostHasSpace: "A server name can’t contain a space. The port has its own field.",
     hostHasPort: "Enter only the name here. The port has its own field.",

@@ -61,7 +61,7 @@ describe("the recipient", () => {
 
 describe("Send test", () => {
   it.each([
-    [{}, "Test sent. Check your inbox."],
+    [{}, "Test sent to owner@example.com. Check that inbox."],
     [{ behaviors: { mailer: "hang" } }, "Sending…"],
     [{ behaviors: { mailer: "fail" } }, "The address or password is wrong."],
     [{ isAirplaneMode: true }, "Your phone is offline."],

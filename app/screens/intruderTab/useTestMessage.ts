@@ -12,9 +12,10 @@ export function useTestMessage(): TestMessage {
 
   async function sendTest(): Promise<void> {
     if (mailAccountStore.pendingTestCount > 0) return
+    const address = mailAccountStore.recipient
     const problem = await mailAccountStore.sendTestMessage()
     if (problem) showToast("error", t(`mail.failure.${problem}`))
-    else showToast("success", t("mail.testSent"))
+    else showToast("success", t("mail.testSent", { address }))
   }
 
   return { sendTest, isSending: mailAccountStore.pendingTestCount > 0 }

@@ -10,7 +10,13 @@ import { SelectField } from "./SelectField"
 import { SetupStep } from "./SetupStep"
 import type { AccountForm } from "./useAccountForm"
 
-export function AddressStep({ form }: { form: AccountForm }): ReactNode {
+type AddressStepProps = {
+  form: AccountForm
+  /** Empty when alerts go to the sending address. */
+  recipient: string
+}
+
+export function AddressStep({ form, recipient }: AddressStepProps): ReactNode {
   const { t } = useTranslation()
   const { values, errors, guide, isPresetDetected, updateValues } = form
 
@@ -19,6 +25,11 @@ export function AddressStep({ form }: { form: AccountForm }): ReactNode {
       <TextField
         {...form.getInputProps("address")}
         label={t("mailAccount.addressLabel")}
+        hint={
+          recipient
+            ? t("mailAccount.recipientHint", { recipient })
+            : t("mailAccount.sameAddressHint")
+        }
         inputMode="email"
         autoComplete="email"
         error={errors.address && t(`mail.addressError.${errors.address}`)}

@@ -78,6 +78,27 @@ describe("Save and send test", () => {
     expect(screen.getByText(/needs an app password. Gmail doesn’t accept/)).toBeOnTheScreen()
   })
 
+  it("keeps an edit that was made during a passing test", async () => {
+    const app = await enterGmailAccount({ behaviors: { mailer: "hang" } })
+    await pressButtons("Save and send test")
+    fillField(ADDRESS_LABEL, "anna.smith@gmail.com")
+
+    await changeDevice(app, { behaviors: {} })
+
+    expect(screen.getByText(/^Test sent to Anna@gmail.com/)).toBeOnTheScreen()
+    expect(screen.getByLabelText(ADDRESS_LABEL)).toHaveDisplayValue("anna.smith@gmail.com")
+  })
+
+  it("refuses a Gmail password that is too short to be an app password", async () => {
+    const app = await enterGmailAccount()
+    fillField(GMAIL_PASSWORD_LABEL, "Hunter2!")
+
+    await pressButtons("Save and send test")
+
+    expect(screen.getByText(/^An app password has 16 letters/)).toBeOnTheScreen()
+    expect(await readSavedAccount(app)).toBeNull()
+  })
+
   it("lets the owner leave during the test", async () => {
     const app = await enterGmailAccount({ behaviors: { mailer: "hang" } })
 
@@ -179,7 +200,7 @@ it("keeps the password when the last letter of the address is retyped", async ()
 
 it("clears a submitted password when the address changes to another provider's", async () => {
   await enterAddress("", { isAirplaneMode: true })
-  fillField("App password", "secret")
+  fillField("App password", "abcdefghijklmnop")
   fillField(ADDRESS_LABEL, "anna@gmail.com")
   await pressButtons("Save and send test")
 
@@ -211,6 +232,15 @@ it("opens with the reason that the latest send failed", async () => {
 
   expect(screen.getByText("E-mail isn’t working")).toBeOnTheScreen()
   expect(screen.getByText(/^The address or password is wrong/)).toBeOnTheScreen()
+})
+
+it.each([
+  ["", "They arrive at this address too."],
+  ["owner@example.com", "They arrive at owner@example.com."],
+])("says where alerts go when the recipient is %j", async (email, expectedHint) => {
+  await enterAddress("anna@gmail.com", { intruderSettings: { email } })
+
+  expect(screen.getByText(expectedHint)).toBeOnTheScreen()
 })
 
 it("offers a custom server for a recognised address", async () => {

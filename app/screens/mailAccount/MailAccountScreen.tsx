@@ -56,6 +56,7 @@ export const MailAccountScreen = observer(function MailAccountScreen({
   }
 
   const [saveAndSendTest, isBusy] = useAsyncAction(async () => {
+    const submittedEditCount = form.getEditCount()
     if (!isSaved && !(await saveAccount())) return
     Keyboard.dismiss()
     setTestFailureMessage(null)
@@ -64,8 +65,9 @@ export const MailAccountScreen = observer(function MailAccountScreen({
       setTestFailureMessage(describeMailFailure(problem, provider))
       scrollToTop()
     } else {
-      showToast("success", t("mail.testSent"))
-      exitScreen()
+      showToast("success", t("mail.testSent", { address: mailAccountStore.recipient }))
+      // Leaving would discard the edits made during the test.
+      if (form.getEditCount() === submittedEditCount) exitScreen()
     }
   })
 
@@ -113,7 +115,7 @@ export const MailAccountScreen = observer(function MailAccountScreen({
       <View ref={contentRef} collapsable={false} style={styles.content}>
         {renderFailure()}
         <Section note={t("mailAccount.passwordNote")}>
-          <AddressStep form={form} />
+          <AddressStep form={form} recipient={intruderSettings.value.email} />
           <ProviderStep form={form} />
           <PasswordStep form={form} isSaved={isSaved} onSubmit={saveAndSendTest} />
         </Section>

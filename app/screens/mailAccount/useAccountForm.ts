@@ -26,6 +26,8 @@ export type AccountForm = {
   /** Whether the provider is a preset that follows from the address. */
   isPresetDetected: boolean
   hasChanges: boolean
+  /** Returns the number of edits so far. It is current in a closure of an earlier render too. */
+  getEditCount: () => number
   updateValues: (update: (current: SmtpAccountForm) => SmtpAccountForm) => void
   setAddress: (address: string) => void
   getInputProps: (name: InputName) => Omit<TextFieldProps, "label">
@@ -45,6 +47,7 @@ export function useAccountForm(
   const [values, setValues] = useState(savedValues)
   const [areErrorsShown, setAreErrorsShown] = useState(false)
   const inputs = useRef(new Map<InputName, TextInputHandle | null>())
+  const editCount = useRef(0)
   /** Null unless the latest action was a change of the address. */
   const valuesBeforeAddressEdit = useRef<SmtpAccountForm | null>(null)
   const account = normalizeAccount(values)
@@ -57,12 +60,14 @@ export function useAccountForm(
 
   function updateValues(update: (current: SmtpAccountForm) => SmtpAccountForm): void {
     valuesBeforeAddressEdit.current = null
+    editCount.current += 1
     setValues(update)
   }
 
   /** Every keystroke applies to the values before the edit, so retyping a domain loses nothing. */
   function setAddress(address: string): void {
     valuesBeforeAddressEdit.current ??= values
+    editCount.current += 1
     setValues(changeAddress(valuesBeforeAddressEdit.current, address))
   }
 
@@ -91,6 +96,7 @@ export function useAccountForm(
     guide: isPreset || !isAddressUnfinished ? values.provider : "unknown",
     isPresetDetected: isPreset && values.provider === detectProvider(values.address),
     hasChanges: !compareShallow(values, savedValues),
+    getEditCount: () => editCount.current,
     updateValues,
     setAddress,
     getInputProps,
