@@ -8,7 +8,11 @@ import { type CameraStore, createCameraStore } from "./CameraStore"
 import { type CaptureStore, createCaptureStore } from "./CaptureStore"
 import { type CleanupStore, createCleanupStore } from "./CleanupStore"
 import { createIntruderLogStore, type IntruderLogStore } from "./IntruderLogStore"
-import { DEFAULT_INTRUDER_SETTINGS, type IntruderSettings } from "./intruderSettings"
+import {
+  DEFAULT_INTRUDER_SETTINGS,
+  FALLBACK_INTRUDER_SETTINGS,
+  type IntruderSettings,
+} from "./intruderSettings"
 import { createLocationStore } from "./LocationStore"
 import { createMailAccountStore, type MailAccountStore } from "./MailAccountStore"
 import { createMailQueueStore, type MailQueueStore } from "./MailQueueStore"
@@ -67,7 +71,7 @@ export function createIntruderDomain(environment: Environment): IntruderDomain {
     void logRejection("Removing temporary files", fileStore.removeTemporaryFiles())
     void sharingStore.removeCopies()
     await Promise.all([
-      intruderSettings.loadValue(),
+      intruderSettings.loadValue(FALLBACK_INTRUDER_SETTINGS),
       captureStore.loadCapture(),
       noticeStore.loadSummary(),
       cameraStore.loadStatus(),

@@ -11,3 +11,6 @@ export const DEFAULT_INTRUDER_SETTINGS: IntruderSettings = {
   notifyOnUnlock: true,
   locationEnabled: false,
 }
+
+/** Applies when the stored settings are unreadable, because they may have had capture turned off. */
+export const FALLBACK_INTRUDER_SETTINGS: Partial<IntruderSettings> = { enabled: false }

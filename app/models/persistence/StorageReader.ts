@@ -65,6 +65,11 @@ export class StorageReader {
     return filterInSlices(keys ?? [], (key) => key.startsWith(prefix), this.clock)
   }
 
+  /** Whether a read of `key` in this process failed, or found an invalid value or a newer format. */
+  hasReadFailed(key: string): boolean {
+    return this.protectedKeys.has(key) || this.quarantineMoves.has(key)
+  }
+
   /** Lists every key, so it is slow with a long log. */
   async hasUnreadableValues(kind: KeyKind): Promise<boolean> {
     if ((await this.listAllKeys()) === null) return true

@@ -25,15 +25,26 @@ export class StoredValue<T extends object> {
     return this.status.isLoaded
   }
 
-  /** It never rejects. A migrated value is written back in the current format. */
-  async loadValue(): Promise<void> {
+  /**
+   * It never rejects. A migrated value is written back in the current format. If the stored value
+   * is unreadable, `fallback` overrides the defaults.
+   */
+  async loadValue(fallback?: Partial<T>): Promise<void> {
     const [result] = await this.reader.readValues([this.key])
     if (this.isLoaded) return
+    const isFallbackUsed = fallback !== undefined && this.reader.hasReadFailed(this.key)
     runInAction(() => {
-      Object.assign(this.value, result?.value)
+      Object.assign(this.value, isFallbackUsed ? fallback : result?.value)
       this.status.isLoaded = true
     })
     if (result?.isMigrated) this.writer.enqueueWrite(this.key, result.value)
+    if (isFallbackUsed) {
+      // Quarantine empties the key, so the next start would otherwise use the plain defaults.
+      when(
+        () => !this.reader.protectedKeys.has(this.key),
+        () => this.writer.enqueueWrite(this.key, { ...this.value })
+      )
+    }
   }
 
   /** Applies `changes` at once, or after loading, and writes them in the background. */
