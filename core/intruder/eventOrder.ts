@@ -1,6 +1,6 @@
 import type { IntruderEvent } from "./intruderEvent"
 
-/** An insertion, an update or a removal. An update keeps `id` and `occurredAt`. */
+/** An insertion, an update or a removal. An update keeps `id`, `occurredAt` and `sortKey`. */
 export type EventChange =
   { previous?: IntruderEvent; next: IntruderEvent } | { previous: IntruderEvent; next?: undefined }
 
@@ -25,12 +25,26 @@ export function applyEventChanges(
   return ([] as IntruderEvent[]).concat(...ranges, events.slice(rangeStart))
 }
 
+/** Returns `newEvent`, made to sort as newer than `latestEvent` even if the date was set back. */
+export function assignSortKey(
+  newEvent: IntruderEvent,
+  latestEvent: IntruderEvent | undefined
+): IntruderEvent {
+  if (!latestEvent || newEvent.occurredAt > getSortKey(latestEvent)) return newEvent
+  return { ...newEvent, sortKey: getSortKey(latestEvent) + 1 }
+}
+
+function getSortKey(event: IntruderEvent): number {
+  return event.sortKey ?? event.occurredAt
+}
+
 function getChangedEvent(change: EventChange): IntruderEvent {
   return change.next === undefined ? change.previous : change.next
 }
 
 function compareEvents(first: IntruderEvent, second: IntruderEvent): number {
-  if (first.occurredAt !== second.occurredAt) return second.occurredAt - first.occurredAt
+  const keyDifference = getSortKey(second) - getSortKey(first)
+  if (keyDifference !== 0) return keyDifference
   if (first.id === second.id) return 0
   return first.id < second.id ? -1 : 1
 }

@@ -22,6 +22,8 @@ export type Photo = z.infer<typeof PhotoSchema>
 export const IntruderEventSchema = z.object({
   id: z.string(),
   occurredAt: TimestampSchema,
+  /** Replaces `occurredAt` in the log's order. Null unless an earlier event would sort as newer. */
+  sortKey: z.number().nullable().default(null),
   attemptCounts: AttemptCountsSchema,
   photos: z.array(PhotoSchema),
   /** Why the latest unsuccessful capture has no photo. */
@@ -45,6 +47,7 @@ export function createEvent(
   return {
     id,
     occurredAt,
+    sortKey: null,
     attemptCounts,
     photos: [],
     photoFailure: null,

@@ -1,6 +1,11 @@
 import { z } from "zod"
 
-import { type MonotonicTime, MonotonicTimeSchema } from "../time/deadline"
+import {
+  createDeadline,
+  type Deadline,
+  type MonotonicTime,
+  MonotonicTimeSchema,
+} from "../time/deadline"
 import { isWithinDuration } from "../time/isWithinDuration"
 import { addCounts, AttemptCountsSchema, createCounts, subtractCounts } from "./attemptCounts"
 import type { EventChange } from "./eventOrder"
@@ -23,8 +28,8 @@ export type UnseenTotals = Pick<NoticeSummary, "eventCount" | "attemptCounts">
 
 export type Notice = UnseenTotals & {
   latestEventId: string
-  /** True for one event that ended under a minute ago, which the owner may have caused. */
-  canBeOwner: boolean
+  /** When "That was me" expires. Null unless there is one event, which ended under a minute ago. */
+  ownerDeadline: Deadline | null
 }
 
 export function createEmptySummary(noticeNumber: number): NoticeSummary {
@@ -77,5 +82,8 @@ export function createNotice(summary: NoticeSummary, now: MonotonicTime): Notice
     eventCount === 1 &&
     latestFailure?.eventId === latestEventId &&
     isWithinDuration(latestFailure.time, now, OWNER_FAILURE_MAX_AGE_MS)
-  return { eventCount, attemptCounts, latestEventId, canBeOwner }
+  const ownerDeadline = canBeOwner
+    ? createDeadline(latestFailure.time, OWNER_FAILURE_MAX_AGE_MS)
+    : null
+  return { eventCount, attemptCounts, latestEventId, ownerDeadline }
 }

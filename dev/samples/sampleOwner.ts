@@ -128,6 +128,7 @@ function createEvent(device: Device, sample: SampleEvent, index: number): Intrud
   return {
     id: `event-${index}`,
     occurredAt,
+    sortKey: null,
     attemptCounts,
     photos: photoPaths.map((path, photoIndex) => ({
       path,

@@ -22,3 +22,15 @@ test("failed attempts reach the notice, the log and the outbox", async ({ page, 
   await expect(phone.getText("E-mail sent")).toBeVisible()
   await expect(page.getByRole("group", { name: "Outbox" })).toContainText(summary)
 })
+
+test("a swipe on a record's photo selects the next one", async ({ panel, phone }) => {
+  await panel.loadSampleOwner()
+  await phone.openTab("Intruder", "All records")
+  await phone.getText("PIN · 6 attempts").tap()
+  await expect(phone.getControl("Photo 1 of 2", "radio")).toBeChecked()
+  const { x, y } = await phone.findCenter("Front-camera photo")
+
+  await phone.drawStroke([90, 70, 40, 0, -40, -90].map((offset) => ({ x: x + offset, y })))
+
+  await expect(phone.getControl("Photo 2 of 2", "radio")).toBeChecked()
+})

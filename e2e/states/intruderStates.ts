@@ -67,6 +67,16 @@ export const intruderStates: ScreenState[] = [
     navigate: openEvent("Recovery PIN · 3 attempts"),
     expectedText: "Send now",
   },
+  {
+    name: "event-photo-pending",
+    prepare: () => {
+      const { captureStore, intruderLogStore } = preview.rootStore.intruder
+      intruderLogStore.updateEvent("event-0", () => ({ photos: [], alerts: [] }))
+      captureStore.addPendingPhoto("event-0")
+    },
+    navigate: openIntruderTab("Taking the photo…"),
+    expectedText: "Taking the photo…",
+  },
   { name: "event-no-photo", navigate: openEvent("Gesture · 4 attempts"), expectedText: "No photo" },
   {
     name: "event-delete",

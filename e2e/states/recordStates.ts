@@ -96,7 +96,7 @@ export const recordStates: ScreenState[] = [
         eventCount: 1,
         attemptCounts: {},
         latestEventId: "absent",
-        canBeOwner: false,
+        ownerDeadline: null,
       }),
     expectedText: "This record isn’t available",
   },

@@ -89,6 +89,7 @@ function createEvent(overrides: Partial<IntruderEvent>, index: number): Intruder
   return {
     id: `event-${index}`,
     occurredAt: START_TIME - (index + 1) * 60 * MINUTE_MS,
+    sortKey: null,
     attemptCounts: { gesture: 3 },
     photos: [],
     photoFailure: null,

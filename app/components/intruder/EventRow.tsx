@@ -1,8 +1,10 @@
 import { StyleSheet, View } from "react-native"
+import { observer } from "mobx-react-lite"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import type { IntruderEvent } from "@core/intruder/intruderEvent"
+import { useRootStore } from "@/models/useRootStore"
 import { spacing } from "@/theme"
 import { summarizeAttempts } from "@/utils/describeEvent"
 
@@ -16,11 +18,21 @@ type EventRowProps = {
   onPress: () => void
 }
 
-export function EventRow({ event, title, badge, onPress }: EventRowProps): ReactNode {
+export const EventRow = observer(function EventRow({
+  event,
+  title,
+  badge,
+  onPress,
+}: EventRowProps) {
   const { t } = useTranslation()
+  const { captureStore } = useRootStore().intruder
   return (
     <Touchable feedback="highlight" onPress={onPress} style={styles.row}>
-      <IntruderPhoto path={event.photos.at(0)?.path} style={styles.photo} />
+      <IntruderPhoto
+        path={event.photos.at(0)?.path}
+        isPending={captureStore.isPhotoPending(event.id)}
+        style={styles.photo}
+      />
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Text weight="medium" style={styles.title}>
@@ -35,7 +47,7 @@ export function EventRow({ event, title, badge, onPress }: EventRowProps): React
       </View>
     </Touchable>
   )
-}
+})
 
 const styles = StyleSheet.create({
   row: {

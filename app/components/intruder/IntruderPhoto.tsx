@@ -5,13 +5,15 @@ import { useTranslation } from "react-i18next"
 import { useServices } from "@/services/useServices"
 import { createThemedStyles, radius } from "@/theme"
 
-import { Icon } from "../base"
+import { Icon, Spinner } from "../base"
 
 export const PHOTO_ASPECT_RATIO = 3 / 4
 const BLUR_RADIUS = 24
 
 type IntruderPhotoProps = {
   path: string | undefined
+  /** Whether the camera is still working. Without `path`, it shows a spinner. */
+  isPending?: boolean
   /** Gives the photo its size. */
   style: StyleProp<ViewStyle>
   /** With "contain", a blurred copy fills the rest of the frame. */
@@ -21,6 +23,7 @@ type IntruderPhotoProps = {
 /** Shows a crossed-out camera when there is no photo or its file cannot be read. */
 export function IntruderPhoto({
   path,
+  isPending = false,
   style,
   resizeMode = "cover",
 }: IntruderPhotoProps): ReactNode {
@@ -29,11 +32,13 @@ export function IntruderPhoto({
   const styles = useStyles()
   const [unreadablePath, setUnreadablePath] = useState<string>()
   const hasPhoto = path !== undefined && path !== unreadablePath
+  const placeholderLabel = t(isPending ? "intruder.photoPending" : "intruder.noPhoto")
+  const placeholder = isPending ? <Spinner /> : <Icon name="cameraSlash" color="textSecondary" />
   return (
     <View
       accessible
       role="img"
-      aria-label={t(hasPhoto ? "intruder.photo" : "intruder.noPhoto")}
+      aria-label={hasPhoto ? t("intruder.photo") : placeholderLabel}
       style={[styles.frame, style]}
     >
       {hasPhoto && resizeMode === "contain" && (
@@ -53,7 +58,7 @@ export function IntruderPhoto({
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Icon name="cameraSlash" color="textSecondary" />
+        placeholder
       )}
     </View>
   )

@@ -37,6 +37,7 @@ export const intruder = {
   new: "New",
   photo: "Front-camera photo",
   noPhoto: "No photo",
+  photoPending: "Taking the photo…",
   capture: "Capture",
   captureNote_one: "A photo is taken after 1 wrong attempt.",
   captureNote_other: "A photo is taken after {{count}} wrong attempts.",

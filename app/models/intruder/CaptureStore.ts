@@ -1,7 +1,8 @@
-import { when } from "mobx"
+import { observable, when } from "mobx"
 import { getEnv, type Instance, types } from "mobx-state-tree"
 import { nanoid } from "nanoid"
 
+import { assignSortKey } from "@core/intruder/eventOrder"
 import { applyFailure, EMPTY_FAILURE_RUN, type FailureRun } from "@core/intruder/failureRun"
 import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import type { FailedAttempt } from "@core/unlock/attempt"
@@ -32,15 +33,23 @@ const CaptureModel = types
   .model("CaptureStore")
   .volatile(() => ({
     isLoaded: false,
-    /** While this is above 0, a file in photos/ may be about to join its event. */
-    pendingPhotoCount: 0,
+    /** One entry for each photo in progress, whose file may be in photos/ before its event lists it. */
+    pendingPhotoEventIds: observable.array<string>(),
+  }))
+  .views((self) => ({
+    isPhotoPending(eventId: string): boolean {
+      return self.pendingPhotoEventIds.includes(eventId)
+    },
   }))
   .actions((self) => ({
     completeLoading(): void {
       self.isLoaded = true
     },
-    changePendingPhotoCount(change: number): void {
-      self.pendingPhotoCount += change
+    addPendingPhoto(eventId: string): void {
+      self.pendingPhotoEventIds.push(eventId)
+    },
+    removePendingPhoto(eventId: string): void {
+      self.pendingPhotoEventIds.remove(eventId)
     },
   }))
   .actions((self) => {
@@ -78,13 +87,16 @@ const CaptureModel = types
       const { enabled, threshold } = intruderSettings.value
       if (!enabled) return
 
+      const newEventId = nanoid()
       const { run, updates, capturedEvent } = applyFailure(currentRun ?? storedRun.value, attempt, {
         threshold,
-        newEventId: nanoid(),
+        newEventId,
         findEvent: intruderLogStore.findEvent,
       })
       for (const { event, drawings } of updates) {
-        intruderLogStore.putEvent(event)
+        intruderLogStore.putEvent(
+          event.id === newEventId ? assignSortKey(event, intruderLogStore.latestEvent) : event
+        )
         wrongDrawingStore.setDrawings(event.id, drawings)
       }
       setRun(run)
@@ -110,7 +122,7 @@ const CaptureModel = types
     }
 
     async function addPhoto(eventId: string, attempt: FailedAttempt): Promise<string | null> {
-      self.changePendingPhotoCount(1)
+      self.addPendingPhoto(eventId)
       const photo: PhotoResult = attempt.isFromFallback
         ? { path: null, failure: "fallback" }
         : await cameraStore.captureStoredPhoto(eventId)
@@ -119,7 +131,7 @@ const CaptureModel = types
           ? { photoFailure: photo.failure }
           : { photos: [...photos, { path: photo.path, takenAt: clock.getTime() }] }
       )
-      self.changePendingPhotoCount(-1)
+      self.removePendingPhoto(eventId)
 
       const wasEventDeleted = !intruderLogStore.findEvent(eventId)
       if (wasEventDeleted && photo.path) await cameraStore.discardPhoto(photo.path)

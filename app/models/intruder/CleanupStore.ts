@@ -29,7 +29,7 @@ const CleanupModel = types.model("CleanupStore").actions((self) => {
 
   async function listUnreferencedPhotos(): Promise<string[]> {
     const paths = await fileStore.listFiles("photos")
-    await when(() => captureStore.pendingPhotoCount === 0)
+    await when(() => captureStore.pendingPhotoEventIds.length === 0)
     const referencedPaths = new Set<string>()
     await forEachInSlices(
       intruderLogStore.events,

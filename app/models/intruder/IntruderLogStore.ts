@@ -10,7 +10,9 @@ import { EventIndex, type UnsentStatus } from "./EventIndex"
 /** The number of events that one task reads, rewrites or deletes. It has to fit in a frame. */
 const BATCH_SIZE = 25
 
-type EventUpdate = (event: IntruderEvent) => Partial<Omit<IntruderEvent, "id" | "occurredAt">>
+type EventUpdate = (
+  event: IntruderEvent
+) => Partial<Omit<IntruderEvent, "id" | "occurredAt" | "sortKey">>
 type ChangeListener = (changes: EventChange[]) => void
 
 const IntruderLogModel = types

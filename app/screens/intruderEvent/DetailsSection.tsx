@@ -3,7 +3,7 @@ import { observer } from "mobx-react-lite"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import { sumAttempts } from "@core/intruder/attemptCounts"
+import { listMethods, sumAttempts } from "@core/intruder/attemptCounts"
 import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import { createMapUrl, type EventLocation, formatCoordinates } from "@core/intruder/location"
 import { ExternalLink, Text } from "@/components/base"
@@ -37,9 +37,11 @@ export const DetailsSection = observer(function DetailsSection({
         label={t("intruderRecord.attempts")}
         description={describeAttempts(attemptCounts)}
       >
-        <Text variant="secondary" color="textSecondary">
-          {sumAttempts(attemptCounts)}
-        </Text>
+        {listMethods(attemptCounts).length > 1 && (
+          <Text variant="secondary" color="textSecondary">
+            {sumAttempts(attemptCounts)}
+          </Text>
+        )}
       </Row>
       {location && <LocationRow location={location} />}
       <Row icon="envelopeSimple" label={t("intruderRecord.email")}>

@@ -1,5 +1,6 @@
 import { Linking } from "react-native"
 import { screen } from "@testing-library/react-native"
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils"
 
 import { SAMPLE_POSITION } from "@dev/samples/position"
 import {
@@ -8,6 +9,7 @@ import {
   openTab,
   pressButtons,
   pressControl,
+  runAndSettle,
   submitPin,
 } from "@test/support/input"
 import { failAndUnlock } from "@test/support/intrusion"
@@ -42,7 +44,56 @@ it("shows the attempts by method", async () => {
   expect(screen.getByText("5 gestures, 1 recovery PIN")).toBeOnTheScreen()
 })
 
+it.each([
+  [{ gesture: 5, recovery: 1 }, true],
+  [{ gesture: 6 }, false],
+])("shows a total beside the attempts %j: %s", async (attemptCounts, isShown) => {
+  await openRecord({ attemptCounts })
+
+  expect(screen.queryByText("6") !== null).toBe(isShown)
+})
+
+describe("while the camera is working", () => {
+  async function openPendingRecord() {
+    const app = await renderHome({ behaviors: { camera: "hang" } })
+    await failAndUnlock(app, "View")
+    return app
+  }
+
+  it("says so instead of reporting no photo", async () => {
+    await openPendingRecord()
+
+    expect(screen.getByText("Taking the photo…")).toBeOnTheScreen()
+    expect(screen.queryByText("No photo")).not.toBeOnTheScreen()
+  })
+
+  it("reports no photo once the camera has timed out", async () => {
+    captureLoggedErrors()
+    await openPendingRecord()
+
+    await advanceTime(20_000)
+
+    expect(screen.getByText("No photo")).toBeOnTheScreen()
+  })
+})
+
 describe("photos", () => {
+  it.each([
+    ["left", -80, "Photo 2 of 2"],
+    ["right", 80, "Photo 1 of 2"],
+  ])(
+    "after a swipe to the %s by %i dp on the first one, selects %s",
+    async (_direction, translationX, name) => {
+      await openRecord()
+
+      await runAndSettle(() =>
+        fireGestureHandler(getByGestureTestId("photo-swipe"), [{ translationX }])
+      )
+
+      expect(screen.getByRole("radio", { name })).toBeChecked()
+    }
+  )
+
   it("shows the time of the selected one", async () => {
     await openRecord()
 

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react"
+import { type ReactNode, useEffect, useState } from "react"
 import { useIsFocused } from "@react-navigation/native"
 import { format } from "date-fns/format"
 import { observer } from "mobx-react-lite"
@@ -50,7 +50,7 @@ type EventRecordProps = { event: IntruderEvent; onDelete: () => Promise<void> }
 
 const EventRecord = observer(function EventRecord({ event, onDelete }: EventRecordProps) {
   const { t } = useTranslation()
-  const { intruderLogStore, wrongDrawingStore } = useRootStore().intruder
+  const { captureStore, intruderLogStore, wrongDrawingStore } = useRootStore().intruder
   const { id } = event
   const drawings = wrongDrawingStore.getDrawings(id)
 
@@ -73,17 +73,27 @@ const EventRecord = observer(function EventRecord({ event, onDelete }: EventReco
   )
 
   const hasPhotos = event.photos.length > 0
-  const photoFailure = (event.photoFailure !== null || !hasPhotos) && (
-    <Banner
-      tone="warning"
-      icon="cameraSlash"
-      title={t(hasPhotos ? "intruderRecord.photoMissing" : "intruder.noPhoto")}
-      message={t(`intruder.photoFailure.${event.photoFailure ?? "unfinished"}`)}
-    />
-  )
+
+  function renderPhotoStatus(): ReactNode {
+    if (captureStore.isPhotoPending(id)) {
+      return <Banner tone="primary" icon="camera" message={t("intruder.photoPending")} />
+    }
+    if (hasPhotos && event.photoFailure === null) return null
+    return (
+      <Banner
+        tone="warning"
+        icon="cameraSlash"
+        title={t(hasPhotos ? "intruderRecord.photoMissing" : "intruder.noPhoto")}
+        message={t(`intruder.photoFailure.${event.photoFailure ?? "unfinished"}`)}
+      />
+    )
+  }
 
   return (
-    <Screen leading={hasPhotos ? <PhotoSection event={event} /> : photoFailure} header={header}>
+    <Screen
+      leading={hasPhotos ? <PhotoSection event={event} /> : renderPhotoStatus()}
+      header={header}
+    >
       {event.attemptCounts.pinChange !== undefined && (
         <Banner
           tone="error"
@@ -95,7 +105,7 @@ const EventRecord = observer(function EventRecord({ event, onDelete }: EventReco
       <AlertStatusBanner event={event} />
       {drawings.length > 0 && <DrawingsSection drawings={drawings} />}
       <DetailsSection event={event} />
-      {hasPhotos && photoFailure}
+      {hasPhotos && renderPhotoStatus()}
     </Screen>
   )
 })

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
+import { GestureDetector, usePanGesture } from "react-native-gesture-handler"
 
 import type { IntruderEvent, Photo } from "@core/intruder/intruderEvent"
 import { Icon, Text, Touchable } from "@/components/base"
@@ -16,8 +17,9 @@ import { useContentSize } from "@/utils/useContentSize"
 const PHOTO_HEIGHT_FRACTIONS = { portrait: 0.34, landscape: 0.58 }
 /** White text on this has a contrast of 4.5 over any photo. */
 const CHIP_COLOR = "rgba(0, 0, 0, 0.6)"
+const MIN_SWIPE_DISTANCE = 16
 
-/** One whole photo at a time, with a thumbnail of each when there are several. */
+/** One whole photo at a time, selected by a swipe or by its thumbnail. */
 export const PhotoSection = observer(function PhotoSection({ event }: { event: IntruderEvent }) {
   const { t } = useTranslation()
   const { h24 } = useRootStore().appearance.appearanceSettings.value.clock
@@ -28,6 +30,17 @@ export const PhotoSection = observer(function PhotoSection({ event }: { event: I
   const { photos } = event
   const { path, takenAt } = photos[selectedIndex]
   const photoHeight = height * PHOTO_HEIGHT_FRACTIONS[isLandscape ? "landscape" : "portrait"]
+  const swipeGesture = usePanGesture({
+    testID: "photo-swipe",
+    runOnJS: true,
+    activeOffsetX: [-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE],
+    failOffsetY: [-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE],
+    onDeactivate: ({ canceled, translationX }) => {
+      if (canceled) return
+      const nextIndex = selectedIndex - Math.sign(translationX)
+      if (nextIndex >= 0 && nextIndex < photos.length) setSelectedIndex(nextIndex)
+    },
+  })
 
   function openViewer(): void {
     navigation.navigate("IntruderPhoto", { eventId: event.id, initialIndex: selectedIndex })
@@ -53,28 +66,30 @@ export const PhotoSection = observer(function PhotoSection({ event }: { event: I
 
   return (
     <View style={styles.section}>
-      <Touchable accessibilityHint={t("intruderRecord.openPhoto")} onPress={openViewer}>
-        <IntruderPhoto
-          path={path}
-          resizeMode="contain"
-          style={[styles.photo, { height: photoHeight }]}
-        />
-        {takenAt !== null && (
-          <View style={[styles.chip, styles.timeChip]}>
-            <Text
-              variant="secondary"
-              weight="medium"
-              color="onFill"
-              maxFontSizeMultiplier={maxFontScales.small}
-            >
-              {formatTimeWithSeconds(takenAt, h24)}
-            </Text>
+      <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+        <Touchable accessibilityHint={t("intruderRecord.openPhoto")} onPress={openViewer}>
+          <IntruderPhoto
+            path={path}
+            resizeMode="contain"
+            style={[styles.photo, { height: photoHeight }]}
+          />
+          {takenAt !== null && (
+            <View style={[styles.chip, styles.timeChip]}>
+              <Text
+                variant="secondary"
+                weight="medium"
+                color="onFill"
+                maxFontSizeMultiplier={maxFontScales.small}
+              >
+                {formatTimeWithSeconds(takenAt, h24)}
+              </Text>
+            </View>
+          )}
+          <View style={[styles.chip, styles.expandChip]}>
+            <Icon name="arrowsOutSimple" size={16} color="onFill" weight="bold" />
           </View>
-        )}
-        <View style={[styles.chip, styles.expandChip]}>
-          <Icon name="arrowsOutSimple" size={16} color="onFill" weight="bold" />
-        </View>
-      </Touchable>
+        </Touchable>
+      </GestureDetector>
       {photos.length > 1 && <View style={styles.thumbnails}>{photos.map(renderThumbnail)}</View>}
     </View>
   )

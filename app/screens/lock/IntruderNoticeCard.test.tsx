@@ -1,3 +1,4 @@
+import { Image } from "react-native"
 import { screen } from "@testing-library/react-native"
 
 import { durationsMs } from "@/theme"
@@ -16,6 +17,17 @@ it("uses the singular for one attempt", async () => {
   await unlockWithEvents([{ attemptCounts: { gesture: 1 }, isNew: true }])
 
   expect(screen.getByText("Someone tried to unlock your phone (1 attempt)")).toBeOnTheScreen()
+})
+
+it("shows the photo on which the record opens", async () => {
+  const photos = ["/photos/a", "/photos/b"].map((path) => ({ path, takenAt: null }))
+  const files = { "/photos/a": "a", "/photos/b": "b" }
+  const { services } = await renderLockScreen({ events: [{ isNew: true, photos }], files })
+
+  await drawShape("Z")
+
+  const image = screen.getByRole("img", { name: "Front-camera photo" }).findByType(Image)
+  expect(image.props.source.uri).toBe(services.fileStore.getUri("/photos/a"))
 })
 
 it("has no timeout", async () => {
@@ -76,6 +88,23 @@ describe("That was me", () => {
 
     expect(screen.queryByRole("button", { name: "That was me" })).not.toBeOnTheScreen()
   })
+
+  it.each([
+    [19_000, true],
+    [21_000, false],
+  ])(
+    "is offered %i ms after an unlock that followed the failures by 40 s: %s",
+    async (durationMs, isOffered) => {
+      await renderLockScreen()
+      for (const shape of ["O", "O", "O"] as const) await drawShape(shape)
+      await advanceTime(40_000)
+      await drawShape("Z")
+
+      await advanceTime(durationMs)
+
+      expect(screen.queryByRole("button", { name: "That was me" }) !== null).toBe(isOffered)
+    }
+  )
 
   it("deletes the event", async () => {
     const app = await renderLockScreen()

@@ -22,7 +22,7 @@ export const IntruderNoticeCard = observer(function IntruderNoticeCard({
 }) {
   const { t } = useTranslation()
   const { appearanceSettings } = useRootStore().appearance
-  const { intruderLogStore, noticeStore } = useRootStore().intruder
+  const { captureStore, intruderLogStore, noticeStore } = useRootStore().intruder
   const { unlockStore } = useRootStore().lock
   const styles = useStyles()
   const { isLandscape, isTall } = useContentSize()
@@ -52,7 +52,8 @@ export const IntruderNoticeCard = observer(function IntruderNoticeCard({
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.summary}>
           <IntruderPhoto
-            path={event?.photos.at(-1)?.path}
+            path={event?.photos.at(0)?.path}
+            isPending={captureStore.isPhotoPending(notice.latestEventId)}
             style={isTall ? styles.photo : styles.smallPhoto}
           />
           <View style={styles.texts}>
@@ -70,7 +71,13 @@ export const IntruderNoticeCard = observer(function IntruderNoticeCard({
             )}
           </View>
         </View>
-        {event && notice.canBeOwner && <ThatWasMeButton event={event} onDeleted={dismissNotice} />}
+        {event && notice.ownerDeadline && (
+          <ThatWasMeButton
+            event={event}
+            deadline={notice.ownerDeadline}
+            onDeleted={dismissNotice}
+          />
+        )}
       </ScrollView>
       <ButtonRow>
         <Button variant="outlined" label={t("common.dismiss")} onPress={dismissNotice} />
