@@ -2,6 +2,7 @@ import type { ShapeName } from "@dev/samples/drawings"
 import { createLandscapeUri } from "@dev/samples/pictures"
 
 import type { Phone } from "../support/Phone"
+import { createPatternUri, setPhotoWallpaper } from "../support/pictures"
 import type { ScreenState } from "./ScreenState"
 
 function lockPhone(...buttonNames: string[]) {
@@ -15,13 +16,11 @@ function drawOnLock(shape: ShapeName, shouldEndTouch = true) {
   }
 }
 
-function setWhitePhoto() {
-  const svg = '<svg xmlns="http://www.w3.org/2000/svg" style="background: white"/>'
-  preview.updateDevice({ files: { "/wallpapers/white": `data:image/svg+xml;base64,${btoa(svg)}` } })
-  preview.rootStore.appearance.appearanceSettings.updateValue({
-    wallpaperType: "gallery",
-    wallpaperPath: "/wallpapers/white",
-  })
+function lockWithWhitePhoto(...buttonNames: string[]) {
+  return async (phone: Phone) => {
+    await setPhotoWallpaper(phone.page, await createPatternUri(phone.page, "white"))
+    await phone.tapButtons("Lock now", ...buttonNames)
+  }
 }
 
 export const lockStates: ScreenState[] = [
@@ -87,26 +86,21 @@ export const lockStates: ScreenState[] = [
   },
   {
     name: "lock-white-photo",
-    prepare: setWhitePhoto,
-    navigate: lockPhone(),
+    navigate: lockWithWhitePhoto(),
     expectedText: "Draw to unlock",
   },
   {
     name: "lock-white-photo-keypad",
-    prepare: setWhitePhoto,
-    navigate: lockPhone("Enter PIN"),
+    navigate: lockWithWhitePhoto("Enter PIN"),
     expectedText: "Draw instead",
   },
   { name: "lock-idle", navigate: lockPhone(), expectedText: "Draw to unlock" },
   {
     name: "lock-photo-drawing",
-    device: { files: { "/wallpapers/photo": createLandscapeUri(4) } },
-    prepare: () =>
-      preview.rootStore.appearance.appearanceSettings.updateValue({
-        wallpaperType: "gallery",
-        wallpaperPath: "/wallpapers/photo",
-      }),
-    navigate: drawOnLock("Z", false),
+    async navigate(phone) {
+      await setPhotoWallpaper(phone.page, createLandscapeUri(4))
+      await drawOnLock("Z", false)(phone)
+    },
     expectedText: "Draw to unlock",
   },
   {
