@@ -2,7 +2,7 @@ import { computeCoverScale } from "./framing"
 import type { Size } from "./geometry"
 
 /** 32 MB of decoded pixels, at 4 bytes each. */
-export const MAX_PHOTO_PIXEL_COUNT = 8_000_000
+const MAX_PHOTO_PIXEL_COUNT = 8_000_000
 
 /** Leaves room for a resizer that rounds a side up. */
 const TARGET_PIXEL_COUNT = 0.99 * MAX_PHOTO_PIXEL_COUNT
