@@ -71,7 +71,8 @@ describe("with both single-stroke and multi-stroke gestures", () => {
 
   it.each([
     ["two wrong strokes", () => drawStroke(CIRCLE)],
-    ["33 strokes", () => drawStrokes(Array(32).fill(CIRCLE.slice(0, 3)))],
+    ["four wrong strokes", () => drawStrokes(Array(3).fill(CIRCLE))],
+    ["a wrong stroke and 32 dots", () => drawStrokes(Array(32).fill(CIRCLE.slice(0, 1)))],
     ["a wrong stroke followed by a cancelled one", () => drawStroke(CIRCLE, State.CANCELLED)],
     ["a wrong stroke followed by a switch to the keypad", () => pressButtons("Use recovery PIN")],
   ])("counts %s as one failure", async (_name, continueAttempt) => {
