@@ -7,7 +7,7 @@ function readInsets(cutout: object) {
   nativeDisplay.getDisplayMetrics.mockReturnValue({ ...NO_CUTOUT, ...cutout })
   // The spec looks its native module up when it is first loaded.
   jest.spyOn(TurboModuleRegistry, "getEnforcing").mockReturnValue(nativeDisplay)
-  return jest.requireActual("./readLockWindowMetrics").readLockWindowMetrics().insets
+  return jest.requireActual("./deviceWindowMetrics").readLockWindowMetrics().insets
 }
 
 it.each(["cutoutLeft", "cutoutRight"])("applies %s to both sides", (side) => {
