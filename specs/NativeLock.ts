@@ -39,6 +39,8 @@ export interface Spec extends TurboModule {
   /** The lock screen is laid out and accepts input for `lockId`. */
   reportContentReady(lockId: number): void
   reportAuthentication(lockId: number): void
+  /** Whether the app shows through LockActivity. Android 10 and a secure keyguard prevent that. */
+  isLockTranslucent(): Promise<boolean>
   /** The lock screen cannot render. The overlay then offers its recovery keypad. */
   reportJavaScriptFailure(): void
   /** Finishes LockActivity after authentication, and starts MainActivity if requested. */

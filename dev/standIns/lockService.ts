@@ -67,6 +67,7 @@ export function createLockService(device: Device): LockService {
         if (lockId !== device.lockCount || !device.isScreenOn) return
         updateDevice(device, { isLocked: false })
       }),
+    isLockTranslucent: async () => true,
     reportJavaScriptFailure: () => undefined,
     requestDismiss: () =>
       runAsynchronously(() => updateDevice(device, { isLockVisible: device.isLocked })),

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native"
 import { screen } from "@testing-library/react-native"
+import { getAnimatedStyle } from "react-native-reanimated"
 
 import { durationsMs } from "@/theme"
 import { advanceTime, drawShape, turnScreenOffAndOn } from "@test/support/input"
@@ -59,5 +60,33 @@ describe.each(["fade", "slide", "zoom"])("the animation %s", (animation) => {
     await turnScreenOffAndOn(app)
 
     expect(getTransition()).toHaveAnimatedStyle(COVERING_STYLE)
+  })
+})
+
+describe("in a window that Android keeps opaque", () => {
+  async function unlockInOpaqueWindow(elapsedMs: number) {
+    const app = await renderLockScreen()
+    jest.spyOn(app.services.lock, "isLockTranslucent").mockResolvedValue(false)
+    await drawShape("Z")
+    await advanceTime(elapsedMs)
+    return app
+  }
+
+  it("keeps the wallpaper", async () => {
+    await unlockInOpaqueWindow(120)
+
+    expect(getAnimatedStyle(getTransition())).toMatchObject(COVERING_STYLE)
+  })
+
+  it("animates the content", async () => {
+    await unlockInOpaqueWindow(120)
+
+    expect(getAnimatedStyle(screen.getByTestId("content-transition")).opacity).toBeLessThan(1)
+  })
+
+  it("closes the lock afterwards", async () => {
+    const app = await unlockInOpaqueWindow(1_000)
+
+    expect(app.device.isLockVisible).toBe(false)
   })
 })

@@ -17,6 +17,7 @@ type UnlockTransitionProps = {
   animation: UnlockAnimation
   isExiting: boolean
   onExited: () => void
+  testID?: string
   children: ReactNode
 }
 
@@ -24,6 +25,7 @@ export function UnlockTransition({
   animation,
   isExiting,
   onExited,
+  testID,
   children,
 }: UnlockTransitionProps): ReactNode {
   const { height } = useSafeAreaFrame()
@@ -52,7 +54,7 @@ export function UnlockTransition({
 
   return (
     <Animated.View
-      testID="unlock-transition"
+      testID={testID}
       // Android otherwise fades each child on its own, and the backdrop shows through the picture.
       needsOffscreenAlphaCompositing
       style={[StyleSheet.absoluteFill, exitStyle]}

@@ -17,6 +17,7 @@ import { ColorsContext, useColors } from "@/theme"
 import { GestureEntry } from "./GestureEntry"
 import { IntruderNoticeCard } from "./IntruderNoticeCard"
 import { KeypadEntry } from "./KeypadEntry"
+import { useIsWindowOpaque } from "./useIsWindowOpaque"
 
 export const LockScreen = observer(function LockScreen({ lockId }: { lockId: number }) {
   const { t } = useTranslation()
@@ -26,6 +27,12 @@ export const LockScreen = observer(function LockScreen({ lockId }: { lockId: num
   const { lock } = useServices()
   const systemColors = useColors()
   const { lockout, method, phase, sendEvent } = unlockStore
+  const isExiting = phase === "dismissing"
+  const isWindowOpaque = useIsWindowOpaque(isExiting)
+  const transition = {
+    animation: appearanceSettings.value.animation,
+    onExited: () => sendEvent({ type: "unlockAnimationEnded" }),
+  }
 
   function renderContent(): ReactNode {
     if (phase === "notice" && noticeStore.notice) {
@@ -60,13 +67,20 @@ export const LockScreen = observer(function LockScreen({ lockId }: { lockId: num
       onLayout={() => lock.reportContentReady(lockId)}
       style={styles.screen}
     >
+      {/* An opaque window has nothing behind it, so its wallpaper stays until the lock closes. */}
       <UnlockTransition
-        animation={appearanceSettings.value.animation}
-        isExiting={phase === "dismissing"}
-        onExited={() => sendEvent({ type: "unlockAnimationEnded" })}
+        {...transition}
+        testID="unlock-transition"
+        isExiting={isExiting && !isWindowOpaque}
       >
         <LockBackdrop>
-          <LockHintProvider>{renderContent()}</LockHintProvider>
+          <UnlockTransition
+            {...transition}
+            testID="content-transition"
+            isExiting={isExiting && isWindowOpaque}
+          >
+            <LockHintProvider>{renderContent()}</LockHintProvider>
+          </UnlockTransition>
         </LockBackdrop>
       </UnlockTransition>
     </View>

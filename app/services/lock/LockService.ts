@@ -16,6 +16,7 @@ export interface LockService {
   requestLock(): void
   reportContentReady(lockId: number): void
   reportAuthentication(lockId: number): void
+  isLockTranslucent(): Promise<boolean>
   reportJavaScriptFailure(): void
   requestDismiss(options: { shouldOpenSettings: boolean }): void
   openShortcut(shortcut: Shortcut): void

@@ -17,6 +17,7 @@ export const deviceLockService: LockService = {
   requestLock: () => NativeLock.requestLock(),
   reportContentReady: (lockId) => NativeLock.reportContentReady(lockId),
   reportAuthentication: (lockId) => NativeLock.reportAuthentication(lockId),
+  isLockTranslucent: () => NativeLock.isLockTranslucent(),
   reportJavaScriptFailure: () => NativeLock.reportJavaScriptFailure(),
   requestDismiss: ({ shouldOpenSettings }) => NativeLock.requestDismiss(shouldOpenSettings),
   openShortcut: (shortcut) => NativeLock.openShortcut(shortcut),
