@@ -17,7 +17,8 @@ test("a new owner sets Paraph up and unlocks by drawing", async ({ page, panel, 
 
   await phone.drawShape("Z")
 
-  await expect(phone.getText("Locks when the screen is off")).toBeVisible()
+  await expect(phone.getControl("Call")).toBeHidden()
+  await expect(phone.getControl("Lock enabled", "switch")).toBeChecked()
 })
 
 test("the time PIN unlocks in landscape", async ({ page, panel, phone }) => {
