@@ -28,7 +28,7 @@ it.each([
   ["the screen cannot render", (services) => (services.LinearGradient = throwError)],
 ])("asks for the native keypad when %s", async (_name, breakServices) => {
   jest.mocked(console.error).mockImplementation()
-  const app = createTestApp(createOwnerState())
+  const app = createTestApp(createOwnerState({ appearance: { wallpaperType: "gradient" } }))
   const reportJavaScriptFailure = jest.spyOn(app.services.lock, "reportJavaScriptFailure")
   breakServices(app.services)
 
