@@ -15,6 +15,7 @@ import {
 } from "../device"
 import { SAMPLE_RECOVERY_PIN } from "../samples/sampleOwner"
 import { Checkbox } from "./Checkbox"
+import { saveDevice } from "./deviceDatabase"
 import { FingerprintFieldset } from "./FingerprintFieldset"
 import { MailFieldsets } from "./MailFieldsets"
 import { ProtectionFieldset } from "./ProtectionFieldset"
@@ -48,7 +49,7 @@ export const DevicePanel = observer(function DevicePanel({ device }: { device: D
       <fieldset>
         <legend>Phone</legend>
         <button onClick={() => pressPowerButton(device)}>Power</button>
-        <button onClick={() => location.reload()}>Reboot</button>
+        <button onClick={() => saveDevice(device).then(() => location.reload())}>Reboot</button>
         <button onClick={() => updateDevice(device, { isLandscape: !device.isLandscape })}>
           Rotate
         </button>
