@@ -4,11 +4,11 @@ import { DEFAULT_FRAMING } from "@core/wallpaper/framing"
 import type { Size } from "@core/wallpaper/geometry"
 import { buildDownloadUrl } from "@/services/wallpaperSearch/buildDownloadUrl"
 import type { WallpaperPhoto } from "@/services/wallpaperSearch/WallpaperSearch"
+import { createRequestTracker } from "@/utils/createRequestTracker"
 import { logError, logRejection } from "@/utils/logger"
 
 import type { Environment } from "../environment"
 import type { PhotoDraft, UnsplashCredit } from "./appearanceSettings"
-import { createRequestTracker } from "./createRequestTracker"
 import { measurePhoto } from "./measurePhoto"
 
 /** `photoId` is null for a gallery photo. `progress` runs from 0 to 1. */

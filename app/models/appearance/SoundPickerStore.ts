@@ -1,11 +1,11 @@
 import { getEnv, type Instance, types } from "mobx-state-tree"
 
 import { BUNDLED_SOUNDS, type SoundEvent } from "@/config/sounds"
+import { createRequestTracker, type IsLatest } from "@/utils/createRequestTracker"
 import { logError, logRejection } from "@/utils/logger"
 
 import { removeUnusedFile } from "../persistence/fileCleanup"
 import type { AppearanceEnvironment, SoundFile } from "./appearanceSettings"
-import { createRequestTracker, type IsLatest } from "./createRequestTracker"
 import type { SoundStore } from "./SoundStore"
 
 const MAX_SOUND_FILE_BYTES = 20_000_000

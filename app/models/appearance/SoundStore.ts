@@ -2,10 +2,10 @@ import { getEnv, type Instance, types } from "mobx-state-tree"
 
 import { BUNDLED_SOUNDS, SOUND_EVENTS, type SoundEvent } from "@/config/sounds"
 import { applyTimeout } from "@/services/clock/applyTimeout"
+import { createRequestTracker, type IsLatest } from "@/utils/createRequestTracker"
 import { logError } from "@/utils/logger"
 
 import type { AppearanceEnvironment } from "./appearanceSettings"
-import { createRequestTracker, type IsLatest } from "./createRequestTracker"
 
 export const SOUND_LOAD_TIMEOUT_MS = 3_000
 const MAX_SOUND_DURATION_MS = 5_000

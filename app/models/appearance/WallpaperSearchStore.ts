@@ -7,10 +7,10 @@ import type {
   SearchResult,
   WallpaperPhoto,
 } from "@/services/wallpaperSearch/WallpaperSearch"
+import { createRequestTracker } from "@/utils/createRequestTracker"
 import { logError } from "@/utils/logger"
 
 import type { Environment } from "../environment"
-import { createRequestTracker } from "./createRequestTracker"
 
 /** Longer than the client's own 10 s timeout, so it ends only a call that never settles. */
 export const SEARCH_TIMEOUT_MS = 11_000

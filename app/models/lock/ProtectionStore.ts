@@ -12,6 +12,7 @@ import {
 } from "@core/protection/checks"
 import { findMaker, isMakerStep, type MakerStep } from "@core/protection/makers"
 import { applyTimeout } from "@/services/clock/applyTimeout"
+import { createRequestTracker } from "@/utils/createRequestTracker"
 import { logError } from "@/utils/logger"
 
 import type { Environment } from "../environment"
@@ -88,7 +89,7 @@ const ProtectionModel = types
   .actions((self) => {
     const { clock, lockSettings, lockStore, permissionStore, protection } =
       getEnv<Dependencies>(self)
-    let latestReadId = 0
+    const beginRead = createRequestTracker()
 
     async function readStatus(): Promise<SystemStatus | null> {
       try {
@@ -103,9 +104,9 @@ const ProtectionModel = types
 
     /** It never rejects. */
     async function refreshStatus(): Promise<void> {
-      const readId = ++latestReadId
+      const isLatest = beginRead()
       const status = await readStatus()
-      if (readId === latestReadId) self.setStatus(status)
+      if (isLatest()) self.setStatus(status)
     }
 
     /** The reads would compete with the lock screen at each wake. */
