@@ -61,7 +61,7 @@ const IntruderLogModel = types
 
     /** An event that is already in memory is newer than its stored copy, so it is kept. */
     async function readEvents(ids: string[]): Promise<void> {
-      const events = await collection.readEntries(ids, BATCH_SIZE)
+      const events = await collection.readEntries(ids)
       const absentEvents = events.filter(({ id }) => !self.findEvent(id) && !deletedIds.has(id))
       self.index.applyChanges(absentEvents.map((next) => ({ next })))
     }

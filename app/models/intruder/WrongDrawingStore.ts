@@ -41,7 +41,7 @@ const WrongDrawingModel = types.model("WrongDrawingStore").extend((self) => {
         else collection.removeEntry(eventId)
       },
       async loadDrawings(eventId: string): Promise<void> {
-        const [entry] = await collection.readEntries([eventId], 1)
+        const [entry] = await collection.readEntries([eventId])
         // Drawings that are already in memory are newer than their stored copy.
         if (!entry || drawingsByEventId.has(eventId)) return
         runInAction(() => drawingsByEventId.set(eventId, entry.drawings))

@@ -70,7 +70,7 @@ const GestureModel = types
     /** Reads one gesture a task, because a gesture can have thousands of points. */
     async function readGestures(ids: string[]): Promise<void> {
       for (const id of ids.filter((each) => !self.findGesture(each))) {
-        const [gesture] = await collection.readEntries([id], 1)
+        const [gesture] = await collection.readEntries([id])
         if (gesture) self.cacheGesture(gesture, loadProfile(gesture))
       }
     }

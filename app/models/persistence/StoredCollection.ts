@@ -16,18 +16,10 @@ export class StoredCollection<Entry extends { id: string }> {
     return (await this.reader.listKeys(prefix)).map((key) => key.slice(prefix.length))
   }
 
-  /**
-   * Leaves out absent and unreadable entries. Each batch is decoded in a task of its own, so
-   * `batchSize` limits how long touches wait.
-   */
-  async readEntries(ids: string[], batchSize: number): Promise<Entry[]> {
-    const entries: Entry[] = []
-    for (let start = 0; start < ids.length; start += batchSize) {
-      const keys = ids.slice(start, start + batchSize).map((id) => this.getKey(id))
-      const results = await this.reader.readValues(keys)
-      entries.push(...results.map(({ value }) => value as Entry))
-    }
-    return entries
+  /** Leaves out absent and unreadable entries. It decodes all of `ids` in one task. */
+  async readEntries(ids: string[]): Promise<Entry[]> {
+    const results = await this.reader.readValues(ids.map((id) => this.getKey(id)))
+    return results.map(({ value }) => value as Entry)
   }
 
   /** Writes in the background, and retries with later writes. */
