@@ -5,11 +5,12 @@ const DEV_PORT = 4173
 const BUILD_PORT = 4174
 const VITE_OPTIONS = "--config dev/vite.config.mts --logLevel warn"
 
+const reuseExistingServer = !process.env.CI
+
 export default defineConfig({
   fullyParallel: true,
   outputDir: "build/test-results",
   reporter: "dot",
-  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
@@ -34,10 +35,11 @@ export default defineConfig({
     { name: "screenshots", testDir: "e2e/screenshots" },
   ],
   webServer: [
-    { command: `npm run dev -- --port ${DEV_PORT}`, port: DEV_PORT },
+    { command: `npm run dev -- --port ${DEV_PORT}`, port: DEV_PORT, reuseExistingServer },
     {
       command: `vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS} --port ${BUILD_PORT}`,
       port: BUILD_PORT,
+      reuseExistingServer,
     },
   ],
 })
