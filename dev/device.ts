@@ -60,6 +60,7 @@ export type PersistentState = LockServiceState &
     /** Whether Android reports no internet access on a connected network, as on some VPNs. */
     isInternetUnverified: boolean
     isDarkMode: boolean
+    fontScale: number
     isLandscape: boolean
     clockOffsetMs: number
     behaviors: Partial<Record<ConfigurableService, Behavior>>
@@ -108,6 +109,7 @@ const FACTORY_STATE: PersistentState = {
   isAirplaneMode: false,
   isInternetUnverified: false,
   isDarkMode: false,
+  fontScale: 1,
   isLandscape: false,
   clockOffsetMs: 0,
   behaviors: {},

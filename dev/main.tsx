@@ -18,6 +18,7 @@ import {
 import { bootStoredDevice, saveDevice } from "./preview/deviceDatabase"
 import { DevicePanel } from "./preview/DevicePanel"
 import { Phone } from "./preview/Phone"
+import { simulateFontScale } from "./preview/simulateFontScale"
 import { suppressRetargetedClicks } from "./preview/suppressRetargetedClicks"
 import { loadSampleOwner } from "./samples/sampleOwner"
 import { createStandIns } from "./standIns/createStandIns"
@@ -45,6 +46,7 @@ renderInto(
 )
 renderInto(parent.document.getElementById("panel"), <DevicePanel device={device} />)
 autorun(updateFrame)
+simulateFontScale(device)
 suppressRetargetedClicks()
 
 // For the Playwright tests and the browser's console.

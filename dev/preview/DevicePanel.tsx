@@ -61,6 +61,12 @@ export const DevicePanel = observer(function DevicePanel({ device }: { device: D
             onChange={(event) => setClock(event.target.value)}
           />
         </label>
+        <Select
+          label="Font scale"
+          options={[1, 1.3, 2]}
+          value={device.fontScale}
+          onChange={(fontScale) => updateDevice(device, { fontScale })}
+        />
         {renderFlag("isDarkMode", "Dark mode")}
         {renderFlag("isAirplaneMode", "Airplane mode")}
       </fieldset>

@@ -6,6 +6,7 @@ import type { AppProps } from "@/AppProviders"
 import { LockApp } from "@/LockApp"
 import { SettingsApp } from "@/SettingsApp"
 import { ColorsContext, darkColors, lightColors } from "@/theme"
+import { FontScaleContext } from "@/utils/useIsTextLarge"
 
 import { type Device, updateDevice } from "../device"
 import { StatusBar } from "./StatusBar"
@@ -28,27 +29,29 @@ export const Phone = observer(function Phone({
     <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
       <SafeAreaInsetsContext value={insets}>
         <ColorsContext value={device.isDarkMode ? darkColors : lightColors}>
-          <div
-            className={device.isLocked ? "window" : "window uncovered"}
-            inert={isLockVisible || !isScreenOn}
-          >
-            <SettingsApp {...appProps} />
-            <StatusBar device={device} height={insets.top} />
-          </div>
-          {isLockVisible && (
-            <div className="window above-sheets" inert={openShortcut !== null || !isScreenOn}>
-              <LockApp {...appProps} />
+          <FontScaleContext value={device.fontScale}>
+            <div
+              className={device.isLocked ? "window" : "window uncovered"}
+              inert={isLockVisible || !isScreenOn}
+            >
+              <SettingsApp {...appProps} />
+              <StatusBar device={device} height={insets.top} />
             </div>
-          )}
-          {openShortcut && (
-            <div className="window above-sheets system-app">
-              <h1>{openShortcut === "call" ? dialerName : "Clock"}</h1>
-              This app is open above the lock.
-              <button onClick={() => updateDevice(device, { openShortcut: null })}>Back</button>
-            </div>
-          )}
-          <div className="home-indicator above-sheets" />
-          {!isScreenOn && <div className="window above-sheets screen-off" />}
+            {isLockVisible && (
+              <div className="window above-sheets" inert={openShortcut !== null || !isScreenOn}>
+                <LockApp {...appProps} />
+              </div>
+            )}
+            {openShortcut && (
+              <div className="window above-sheets system-app">
+                <h1>{openShortcut === "call" ? dialerName : "Clock"}</h1>
+                This app is open above the lock.
+                <button onClick={() => updateDevice(device, { openShortcut: null })}>Back</button>
+              </div>
+            )}
+            <div className="home-indicator above-sheets" />
+            {!isScreenOn && <div className="window above-sheets screen-off" />}
+          </FontScaleContext>
         </ColorsContext>
       </SafeAreaInsetsContext>
     </SafeAreaFrameContext>

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react"
 
-type SelectProps<Option extends string> = {
+type SelectProps<Option extends string | number> = {
   label: string
   options: readonly Option[]
   value: Option
   onChange: (value: Option) => void
 }
 
-export function Select<Option extends string>({
+export function Select<Option extends string | number>({
   label,
   options,
   value,
