@@ -17,4 +17,11 @@
         android:id="@+id/keypad_detail"
         style="@style/OverlayText.Detail"
         android:layout_marginTop="4dp" />
+
+    <TextView
+        android:id="@+id/keypad_warning"
+        style="@style/OverlayText"
+        android:layout_marginTop="8dp"
+        android:accessibilityLiveRegion="polite"
+        android:textSize="14sp" />
 </LinearLayout>

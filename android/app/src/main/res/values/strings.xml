@@ -33,6 +33,15 @@
         <item quantity="one">Try again in %d second.</item>
         <item quantity="other">Try again in %d seconds.</item>
     </plurals>
+    <!-- It names no duration, because this keypad's own delay outlasts the first lockout. -->
+    <plurals name="keypad_attempts_left">
+        <item quantity="one">%d attempt left before all unlocking is paused</item>
+        <item quantity="other">%d attempts left before all unlocking is paused</item>
+    </plurals>
+    <plurals name="keypad_next_lockout">
+        <item quantity="one">Another wrong attempt means a %d-minute wait</item>
+        <item quantity="other">Another wrong attempt means a %d-minute wait</item>
+    </plurals>
     <plurals name="keypad_digit_count">
         <item quantity="one">%d digit entered</item>
         <item quantity="other">%d digits entered</item>
