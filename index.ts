@@ -18,6 +18,7 @@ import { deviceFileStore } from "@/services/fileStore/deviceFileStore"
 import { deviceHaptics } from "@/services/haptics/deviceHaptics"
 import { deviceImageReader } from "@/services/imageReader/deviceImageReader"
 import { DeviceLinearGradient } from "@/services/linearGradient/DeviceLinearGradient"
+import { deviceLocaleService } from "@/services/locale/deviceLocaleService"
 import { deviceLocationService } from "@/services/location/deviceLocationService"
 import { deviceLockService } from "@/services/lock/deviceLockService"
 import { createDeviceMailer } from "@/services/mailer/deviceMailer"
@@ -50,6 +51,7 @@ const services: Services = {
   fileStore: deviceFileStore,
   imageReader: deviceImageReader,
   haptics: deviceHaptics,
+  locale: deviceLocaleService,
   location: deviceLocationService,
   lock: deviceLockService,
   mailer: createDeviceMailer(deviceSecretStore, deviceClock),

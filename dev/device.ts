@@ -62,6 +62,8 @@ export type PersistentState = LockServiceState &
     isDarkMode: boolean
     fontScale: number
     isLandscape: boolean
+    languageTag: string
+    is24Hour: boolean
     clockOffsetMs: number
     behaviors: Partial<Record<ConfigurableService, Behavior>>
     /** How the mailer fails when it is set to. */
@@ -111,6 +113,8 @@ const FACTORY_STATE: PersistentState = {
   isDarkMode: false,
   fontScale: 1,
   isLandscape: false,
+  languageTag: "en-GB",
+  is24Hour: false,
   clockOffsetMs: 0,
   behaviors: {},
   mailFailureKind: "wrongCredentials",

@@ -6,6 +6,7 @@ import type { FileStore } from "./fileStore/FileStore"
 import type { Haptics } from "./haptics/Haptics"
 import type { ImageReader } from "./imageReader/ImageReader"
 import type { LinearGradient } from "./linearGradient/LinearGradient"
+import type { LocaleService } from "./locale/LocaleService"
 import type { LocationService } from "./location/LocationService"
 import type { LockService } from "./lock/LockService"
 import type { Mailer } from "./mailer/Mailer"
@@ -33,6 +34,7 @@ export type Services = {
   fileStore: FileStore
   imageReader: ImageReader
   haptics: Haptics
+  locale: LocaleService
   location: LocationService
   lock: LockService
   mailer: Mailer

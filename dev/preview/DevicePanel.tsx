@@ -17,6 +17,7 @@ import { SAMPLE_RECOVERY_PIN } from "../samples/sampleOwner"
 import { Checkbox } from "./Checkbox"
 import { saveDevice } from "./deviceDatabase"
 import { FingerprintFieldset } from "./FingerprintFieldset"
+import { LocaleControls } from "./LocaleControls"
 import { MailFieldsets } from "./MailFieldsets"
 import { ProtectionFieldset } from "./ProtectionFieldset"
 import { Select } from "./Select"
@@ -67,6 +68,7 @@ export const DevicePanel = observer(function DevicePanel({ device }: { device: D
           value={device.fontScale}
           onChange={(fontScale) => updateDevice(device, { fontScale })}
         />
+        <LocaleControls device={device} />
         {renderFlag("isDarkMode", "Dark mode")}
         {renderFlag("isAirplaneMode", "Airplane mode")}
       </fieldset>

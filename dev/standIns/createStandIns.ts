@@ -5,6 +5,7 @@ import { createPortraitUri } from "../samples/pictures"
 import { createLocationService, createSharingService } from "./evidenceServices"
 import { createFile, createFileStore } from "./fileStore"
 import { createImageReader } from "./imageReader"
+import { createLocaleService } from "./localeService"
 import { createLockService } from "./lockService"
 import { createMailer, createMailScheduler, createNetworkStatus } from "./mailServices"
 import { createPermissionService } from "./permissionService"
@@ -35,6 +36,7 @@ export function createStandIns(device: Device, runMailTask: () => void): Service
     },
     fileStore: createFileStore(device),
     imageReader: createImageReader(device),
+    locale: createLocaleService(device),
     location: createLocationService(device),
     lock: createLockService(device),
     mailer: createMailer(device),

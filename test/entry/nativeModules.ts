@@ -1,6 +1,7 @@
 import { NativeModules, TurboModuleRegistry } from "react-native"
 
 import { type Device, getDeviceInstant } from "@dev/device"
+import { createLocaleService } from "@dev/standIns/localeService"
 import { createLockService } from "@dev/standIns/lockService"
 
 // What these two libraries export are native objects.
@@ -32,6 +33,7 @@ function createStorageModule(values: Map<string, string>) {
  * do not need is unresponsive. Returns the modules that the tests inspect.
  */
 export function installNativeModules(device: Device) {
+  const locale = createLocaleService(device)
   const lock = createLockService(device)
   const modules = {
     ParaphLock: createUnresponsiveModule({
@@ -53,6 +55,10 @@ export function installNativeModules(device: Device) {
         cutoutBottom: 0,
         cutoutLeft: 0,
       }),
+    },
+    ParaphLocale: {
+      startObserving: () => undefined,
+      onSettingsChanged: (listener) => ({ remove: locale.addChangeListener(listener) }),
     },
     ParaphPermissions: new Proxy({}, { get: () => async () => true }),
     ParaphMail: { send: jest.fn(async () => undefined), scheduleQueueRun: async () => undefined },
@@ -76,6 +82,10 @@ export function installNativeModules(device: Device) {
       RNFSDocumentDirectoryPath: "/files",
       exists: async (path) => path in device.files,
     }),
+    RNLocalize: {
+      getLocales: () => locale.getLanguageTags().map((languageTag) => ({ languageTag })),
+      uses24HourClock: locale.is24Hour,
+    },
     RNSound: createUnresponsiveModule({
       getDirectories: () => ({}),
       prepare: (_fileName, _key, _options, onPrepared) => Promise.resolve(null).then(onPrepared),
