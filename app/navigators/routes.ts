@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
 import type { GestureKind } from "@core/gesture/enrollment"
 import type { UnlockMode } from "@core/unlock/unlockMode"
+import type { HelpTopic } from "@/config/helpTopics"
 import type { SoundEvent } from "@/config/sounds"
 import type { PhotoDraft } from "@/models/appearance/appearanceSettings"
 import type { Permission, SetupPermission } from "@/services/permissions/PermissionService"
@@ -41,6 +42,10 @@ export type StackRoutes = {
   LockWidgets: undefined
   ProtectionCheck: undefined
   Privacy: undefined
+  Help: undefined
+  HelpTopic: { topic: HelpTopic }
+  Licenses: undefined
+  LicenseText: { libraryIndex: number }
 }
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>

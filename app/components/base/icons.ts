@@ -1,4 +1,5 @@
 // Each icon has its own import, because Metro would bundle the whole set from the package root.
+import { AirplaneTiltIcon } from "phosphor-react-native/src/icons/AirplaneTilt"
 import { AlarmIcon } from "phosphor-react-native/src/icons/Alarm"
 import { AppWindowIcon } from "phosphor-react-native/src/icons/AppWindow"
 import { ArrowClockwiseIcon } from "phosphor-react-native/src/icons/ArrowClockwise"
@@ -41,6 +42,7 @@ import { EnvelopeSimpleIcon } from "phosphor-react-native/src/icons/EnvelopeSimp
 import { EyeIcon } from "phosphor-react-native/src/icons/Eye"
 import { EyeSlashIcon } from "phosphor-react-native/src/icons/EyeSlash"
 import { FileAudioIcon } from "phosphor-react-native/src/icons/FileAudio"
+import { FileTextIcon } from "phosphor-react-native/src/icons/FileText"
 import { FingerprintIcon } from "phosphor-react-native/src/icons/Fingerprint"
 import { FlashlightIcon } from "phosphor-react-native/src/icons/Flashlight"
 import { HandTapIcon } from "phosphor-react-native/src/icons/HandTap"
@@ -100,6 +102,7 @@ import { XIcon } from "phosphor-react-native/src/icons/X"
 import { XCircleIcon } from "phosphor-react-native/src/icons/XCircle"
 
 export const ICONS = {
+  airplaneTilt: AirplaneTiltIcon,
   alarm: AlarmIcon,
   appWindow: AppWindowIcon,
   arrowClockwise: ArrowClockwiseIcon,
@@ -142,6 +145,7 @@ export const ICONS = {
   eye: EyeIcon,
   eyeSlash: EyeSlashIcon,
   fileAudio: FileAudioIcon,
+  fileText: FileTextIcon,
   fingerprint: FingerprintIcon,
   flashlight: FlashlightIcon,
   handTap: HandTapIcon,
