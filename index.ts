@@ -6,7 +6,7 @@ import BootSplash from "react-native-bootsplash"
 import { SafeAreaProvider } from "react-native-safe-area-context"
 
 import { BundledAdBanner } from "@/components/ads/BundledAdBanner"
-import { unsplashSettings } from "@/config/buildSettings"
+import { appVersion, unsplashSettings } from "@/config/buildSettings"
 import { LockApp } from "@/LockApp"
 import { LockWindowProvider } from "@/LockWindowProvider"
 import { createRootStore } from "@/models/RootStore"
@@ -45,6 +45,7 @@ import { logUnhandledRejections } from "@/utils/logger"
 logUnhandledRejections()
 
 const services: Services = {
+  appVersion,
   battery: deviceBattery,
   camera: deviceCamera,
   clock: deviceClock,

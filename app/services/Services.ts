@@ -28,6 +28,7 @@ import type { WallpaperSearch } from "./wallpaperSearch/WallpaperSearch"
 
 /** Everything that touches the phone. The entry point chooses the implementations. */
 export type Services = {
+  appVersion: string
   battery: Battery
   camera: Camera
   clock: Clock

@@ -1,5 +1,6 @@
 import type { Services } from "@/services/Services"
 
+import packageJson from "../../package.json"
 import { type Device, getDeviceInstant, updateDevice } from "../device"
 import { createPortraitUri } from "../samples/pictures"
 import { createLocationService, createSharingService } from "./evidenceServices"
@@ -23,6 +24,7 @@ export function createStandIns(device: Device, runMailTask: () => void): Service
   const getTime = (): number => getDeviceInstant(device).epochMs
 
   return {
+    appVersion: packageJson.version,
     camera: {
       async capturePhoto() {
         await simulateBehavior(device, "camera")
