@@ -1,5 +1,6 @@
 import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import type { MailAlert } from "@core/mail/mailAlert"
+import { FIND_PHONE_URL } from "@/config/findPhone"
 import { i18n } from "@/i18n"
 import { describeAttempts, describeHeadline, describeLocation } from "@/utils/describeEvent"
 import { formatDateWithZone } from "@/utils/formatDate"
@@ -12,8 +13,6 @@ type AlertContent = {
   attachmentPath: string | null
   model: string
 }
-
-const FIND_PHONE_URL = "https://www.google.com/android/find"
 
 export function composeTestMessage(model: string): MailMessage {
   return {
