@@ -9,7 +9,8 @@ import { hideErrorToast, showToast } from "../base"
 type SaveOptions<Arguments extends unknown[]> = {
   /** Resolves once the change is stored. */
   save: AsyncAction<Arguments>
-  successMessage: string
+  /** Omit it where the control itself shows the result. */
+  successMessage?: string
   /** It is not called if the owner has left the screen during the save. */
   onSaved?: () => void
   /** Replaces the error toast. */
@@ -43,7 +44,7 @@ export function useSaveAction<Arguments extends unknown[]>({
       else showToast("error", t("storage.writeFailedToast"))
       return
     }
-    showToast("success", successMessage)
+    if (successMessage !== undefined) showToast("success", successMessage)
     if (isMounted.current) onSaved?.()
   })
 }

@@ -23,6 +23,7 @@ export const protection = {
   unverifiable: "Paraph can’t read this setting, so it takes your word for it.",
   confirm: "I’ve done this",
   unconfirm: "Mark as not done",
+  confirmFailed: "Not saved. Try again.",
   confirmedByOwner: "Confirmed by you",
   stoppedSinceConfirmation: "Stopped since you confirmed it",
   lastStop: {

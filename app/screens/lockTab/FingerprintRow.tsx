@@ -3,17 +3,17 @@ import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { Row, SwitchRow } from "@/components/settings"
+import { useSaveLockOptions } from "@/components/storage/useSaveLockOptions"
 import { useRootStore } from "@/models/useRootStore"
 import { useServices } from "@/services/useServices"
 
 import { FingerprintSheet } from "./FingerprintSheet"
-import { useSaveLockOptions } from "./useSaveLockOptions"
 
 export const FingerprintRow = observer(function FingerprintRow() {
   const { t } = useTranslation()
   const { lockOptionsStore } = useRootStore().lock
   const { protection } = useServices()
-  const saveLockOptions = useSaveLockOptions()
+  const [saveLockOptions] = useSaveLockOptions()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const { fingerprintAvailability: availability, isFingerprintEnabled } = lockOptionsStore
 
@@ -32,7 +32,7 @@ export const FingerprintRow = observer(function FingerprintRow() {
 
   function handleChange(isEnabled: boolean): void {
     if (isEnabled) setIsSheetOpen(true)
-    else saveLockOptions({ isFingerprintEnabled: false })
+    else void saveLockOptions({ isFingerprintEnabled: false })
   }
 
   const label = t("lockOptions.fingerprint.label")

@@ -5,19 +5,18 @@ import { useTranslation } from "react-i18next"
 import { LOCK_DELAYS_MS, type LockDelayMs } from "@core/unlock/lockOptions"
 import { Sheet, Text } from "@/components/base"
 import { LinkRow, RadioRow } from "@/components/settings"
+import { useSaveLockOptions } from "@/components/storage/useSaveLockOptions"
 import { spacing } from "@/theme"
-
-import { useSaveLockOptions } from "./useSaveLockOptions"
 
 export function LockDelayRow({ lockDelayMs }: { lockDelayMs: LockDelayMs }): ReactNode {
   const { t } = useTranslation()
-  const saveLockOptions = useSaveLockOptions()
+  const [saveLockOptions] = useSaveLockOptions()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const label = t("lockOptions.delay.label")
 
   function selectDelay(delayMs: LockDelayMs): void {
     setIsSheetOpen(false)
-    saveLockOptions({ lockDelayMs: delayMs })
+    void saveLockOptions({ lockDelayMs: delayMs })
   }
 
   return (

@@ -3,17 +3,16 @@ import { useTranslation } from "react-i18next"
 
 import { ConfirmSheet } from "@/components/base"
 import { SwitchRow } from "@/components/settings"
-
-import { useSaveLockOptions } from "./useSaveLockOptions"
+import { useSaveLockOptions } from "@/components/storage/useSaveLockOptions"
 
 export function PhoneAppRow({ isAllowed }: { isAllowed: boolean }): ReactNode {
   const { t } = useTranslation()
-  const saveLockOptions = useSaveLockOptions()
+  const [saveLockOptions] = useSaveLockOptions()
   const [isWarningOpen, setIsWarningOpen] = useState(false)
 
   function handleChange(shouldAllow: boolean): void {
     if (shouldAllow) setIsWarningOpen(true)
-    else saveLockOptions({ isPhoneAppAllowed: false })
+    else void saveLockOptions({ isPhoneAppAllowed: false })
   }
 
   return (

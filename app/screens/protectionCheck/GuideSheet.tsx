@@ -7,11 +7,11 @@ import { isMakerStep } from "@core/protection/makers"
 import { Banner, Button, ButtonRow, Sheet, Text } from "@/components/base"
 import { useOpenSettingsPage } from "@/components/permissions/useOpenSettingsPage"
 import { GUIDE_PAGES, type GuideId } from "@/components/protection/checkGuides"
+import { ConfirmationButton } from "@/components/protection/ConfirmationButton"
 import { NumberedSteps } from "@/components/settings/NumberedSteps"
 import { useRootStore } from "@/models/useRootStore"
 import { useContentSize } from "@/utils/useContentSize"
 
-import { ConfirmationButton } from "./ConfirmationButton"
 import { LockTestBanner } from "./LockTestBanner"
 
 const STEPS = ["step1", "step2", "step3"] as const
@@ -43,7 +43,7 @@ export const GuideSheet = observer(function GuideSheet({ guideId, onClose }: Gui
         </>
       )
     }
-    const confirmationButton = <ConfirmationButton step={guideId} onSettled={onClose} />
+    const confirmationButton = <ConfirmationButton step={guideId} onSaved={onClose} />
     // In landscape, stacked buttons would push the last step out of view.
     return isLandscape ? (
       <ButtonRow>

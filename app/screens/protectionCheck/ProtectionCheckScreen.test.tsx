@@ -184,6 +184,14 @@ describe("the confirmation of a maker step", () => {
     expect(getRow("App launch").getByText("Stopped since you confirmed it")).toBeOnTheScreen()
   })
 
+  it("reports a failed save in its sheet", async () => {
+    captureLoggedErrors()
+
+    await confirmStep({ behaviors: { storage: "fail" } })
+
+    expect(screen.getByText("Not saved. Try again.")).toBeOnTheScreen()
+  })
+
   it("has no effect when it cannot be stored", async () => {
     captureLoggedErrors()
 
