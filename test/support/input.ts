@@ -44,6 +44,19 @@ export async function doubleTap(role: string, name: string) {
   })
 }
 
+let doubleTapCount = 0
+
+/** Taps the button `firstName`, and at once the button `secondName` that has taken its position. */
+export async function doubleTapButtons(firstName: string | RegExp, secondName: string | RegExp) {
+  // The app remembers the latest tap between tests, so each call has a position of its own.
+  doubleTapCount += 1
+  const nativeEvent = { pageX: 100, pageY: 100 * doubleTapCount }
+  for (const name of [firstName, secondName]) {
+    const button = screen.getAllByRole("button", { name, includeHiddenElements: true }).at(-1)
+    await runAndSettle(() => fireEvent.press(button, { nativeEvent }))
+  }
+}
+
 export async function openTab(name: string, ...buttonNames: (string | RegExp)[]) {
   await pressControl("tab", name)
   await pressButtons(...buttonNames)
