@@ -3,7 +3,7 @@ import type { FingerprintResult } from "./lockOptions"
 import { createTransition, joinTransitions, type Transition } from "./transition"
 import { isAcceptingInput, type UnlockContext, type UnlockState } from "./unlockState"
 
-/** Ends the attempt in progress, as any change of method does, and asks for Android's prompt. */
+/** Ends the attempt in progress, like every change of method, and asks for Android's prompt. */
 export function requestFingerprint(state: UnlockState, context: UnlockContext): Transition {
   const { lockId } = state
   const isPromptOpen = state.fingerprintVerificationId !== null

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native"
+import { ScrollView, StyleSheet } from "react-native"
 import { observer } from "mobx-react-lite"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
@@ -6,8 +6,10 @@ import { useTranslation } from "react-i18next"
 import { useRootStore } from "@/models/useRootStore"
 
 import { LockoutCountdown } from "../lock/LockoutCountdown"
+import { useLockoutWarning } from "../lock/useLockoutWarning"
 import { useRejectionFeedback } from "../lock/useRejectionFeedback"
 import { PinPrompt } from "./PinPrompt"
+import { usePinEntry } from "./usePinEntry"
 
 export const CurrentPinStep = observer(function CurrentPinStep({
   skipButton,
@@ -17,13 +19,15 @@ export const CurrentPinStep = observer(function CurrentPinStep({
   const { t } = useTranslation()
   const { unlockStore } = useRootStore().lock
   const shakeStyle = useRejectionFeedback("pinChange", t("lock.wrongPin"))
+  const warning = useLockoutWarning()
+  const entry = usePinEntry((pin) => unlockStore.sendEvent({ type: "currentPinSubmitted", pin }))
   const { lockout, rejection } = unlockStore
 
   if (lockout) {
     return (
-      <View style={styles.lockout}>
+      <ScrollView contentContainerStyle={styles.lockout}>
         <LockoutCountdown lockout={lockout} message={t("recoveryPin.lockoutMessage")} />
-      </View>
+      </ScrollView>
     )
   }
 
@@ -32,9 +36,10 @@ export const CurrentPinStep = observer(function CurrentPinStep({
       headline={t("recoveryPin.current.headline")}
       hint={t("recoveryPin.current.hint")}
       error={rejection ? t("lock.wrongPin") : null}
+      warning={warning}
+      entry={entry}
       shakeStyle={shakeStyle}
-      skipButton={skipButton}
-      onSubmit={(pin) => unlockStore.sendEvent({ type: "currentPinSubmitted", pin })}
+      button={skipButton}
     />
   )
 })

@@ -28,8 +28,8 @@ type KeypadProps = {
   entry: PinEntry
   /** The ten digits in reading order. */
   digits?: string[]
-  /** For a parent that scrolls, and therefore sets no limit. */
-  maxHeight?: number
+  /** Takes only the height that its siblings leave, instead of shrinking together with them. */
+  isSizedLast?: boolean
   /** Gives Delete and Submit the fill of the digits. */
   areIconKeysFilled?: boolean
 }
@@ -38,11 +38,14 @@ type KeypadProps = {
 export function Keypad({
   entry,
   digits = KEYPAD_DIGITS,
-  maxHeight = Infinity,
+  isSizedLast,
   areIconKeysFilled,
 }: KeypadProps): ReactNode {
   const { t } = useTranslation()
   const { width, height, fontSize } = FULL_SIZES[useContentSize().isTall ? "tall" : "short"]
+  const heightStyle = isSizedLast
+    ? { flexGrow: 1, height: MIN_HEIGHT, maxHeight: height }
+    : { height }
 
   function renderDigit(digit: string): ReactNode {
     return (
@@ -55,7 +58,7 @@ export function Keypad({
   }
 
   return (
-    <View style={[styles.keypad, { width, height: Math.min(height, maxHeight) }]}>
+    <View style={[styles.keypad, { width }, heightStyle]}>
       <View style={styles.row}>{digits.slice(0, 3).map(renderDigit)}</View>
       <View style={styles.row}>{digits.slice(3, 6).map(renderDigit)}</View>
       <View style={styles.row}>{digits.slice(6, 9).map(renderDigit)}</View>

@@ -2,37 +2,43 @@ import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { isPinValid } from "@core/pin/pin"
+import { findPinWeakness } from "@core/pin/pinWeakness"
 import { useRootStore } from "@/models/useRootStore"
 
+import { Button } from "../base"
 import { useFailureFeedback } from "../lock/useFailureFeedback"
 import { useSaveAction } from "../storage/useSaveAction"
 import { PinPrompt } from "./PinPrompt"
+import { usePinEntry } from "./usePinEntry"
 
+type NewPinError = "invalidLength" | "mismatch" | "saveFailed"
 type NewPinStepsProps = { onSaved: () => void; skipButton?: ReactNode }
 
-/** Asks for the new recovery PIN twice, and saves it. */
+/** Asks for the new recovery PIN twice, and saves it. It advises against a weak one in between. */
 export function NewPinSteps({ onSaved, skipButton }: NewPinStepsProps): ReactNode {
   const { t } = useTranslation()
   const { recoveryPinStore } = useRootStore().lock
   const { shakeStyle, signalFailure } = useFailureFeedback()
   const [firstPin, setFirstPin] = useState<string | null>(null)
-  const [error, setError] = useState<string | null>(null)
+  const [error, setError] = useState<NewPinError | null>(null)
   const step = firstPin === null ? "new" : "confirm"
+  const weakness = firstPin === null ? null : findPinWeakness(firstPin)
+  const entry = usePinEntry(step === "new" ? submitFirstPin : submitSecondPin)
   const [savePin, isSaving] = useSaveAction({
     save: recoveryPinStore.savePin,
     successMessage: t("recoveryPin.saved"),
     onSaved,
-    onFailed: () => restartWithError(t("recoveryPin.saveFailed")),
+    onFailed: () => restartWithError("saveFailed"),
   })
 
-  function restartWithError(message: string): void {
+  function restartWithError(newError: NewPinError): void {
     setFirstPin(null)
-    setError(message)
-    signalFailure(message)
+    setError(newError)
+    signalFailure(t(`recoveryPin.${newError}`))
   }
 
   function submitFirstPin(pin: string): void {
-    if (!isPinValid(pin)) return restartWithError(t("recoveryPin.invalidLength"))
+    if (!isPinValid(pin)) return restartWithError("invalidLength")
     setFirstPin(pin)
     setError(null)
   }
@@ -40,17 +46,34 @@ export function NewPinSteps({ onSaved, skipButton }: NewPinStepsProps): ReactNod
   function submitSecondPin(pin: string): void {
     if (isSaving) return
     if (pin === firstPin) void savePin(pin)
-    else restartWithError(t("recoveryPin.mismatch"))
+    else restartWithError("mismatch")
   }
+
+  function discardFirstPin(): void {
+    setFirstPin(null)
+    entry.clearPin()
+  }
+
+  // The key makes it a different control from skipButton, which a double tap must not reach.
+  const chooseAnotherButton = (
+    <Button
+      key="chooseAnother"
+      variant="plain"
+      label={t("recoveryPin.chooseAnother")}
+      isDisabled={isSaving}
+      onPress={discardFirstPin}
+    />
+  )
 
   return (
     <PinPrompt
       headline={t(`recoveryPin.${step}.headline`)}
       hint={t(isSaving ? "recoveryPin.saving" : `recoveryPin.${step}.hint`)}
-      error={error}
+      error={error && t(`recoveryPin.${error}`)}
+      warning={weakness && t(`recoveryPin.weakness.${weakness}`)}
+      entry={entry}
       shakeStyle={shakeStyle}
-      skipButton={skipButton}
-      onSubmit={firstPin === null ? submitFirstPin : submitSecondPin}
+      button={weakness ? chooseAnotherButton : skipButton}
     />
   )
 }

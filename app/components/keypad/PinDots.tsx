@@ -4,8 +4,6 @@ import { useTranslation } from "react-i18next"
 
 import { createThemedStyles, radius, spacing } from "@/theme"
 
-export const PIN_DOTS_HEIGHT = 36
-
 export function PinDots({ digitCount }: { digitCount: number }): ReactNode {
   const { t } = useTranslation()
   const styles = useStyles()
@@ -31,7 +29,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: "center",
     gap: spacing.sm,
     flexShrink: 1,
-    height: PIN_DOTS_HEIGHT,
+    height: 36,
   },
   dot: { width: 12, height: 12, borderRadius: radius.round, backgroundColor: colors.text },
 }))

@@ -1,71 +1,88 @@
-import { StyleSheet, View } from "react-native"
+import { ScrollView, StyleSheet, View } from "react-native"
 import type { ReactNode } from "react"
 import Animated from "react-native-reanimated"
 
 import { sizes, spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
+import { useIsTextLarge } from "@/utils/useIsTextLarge"
 
 import { Illustration, Text } from "../base"
 import type { FailureFeedback } from "../lock/useFailureFeedback"
-import { Keypad } from "./Keypad"
-import { PIN_DOTS_HEIGHT, PinDots } from "./PinDots"
-import { usePinEntry } from "./usePinEntry"
-
-/** The screen's header and bottom margin. */
-const LANDSCAPE_RESERVED_HEIGHT = sizes.row + spacing.md
-/** The headline and the hint, with their gaps. */
-const PROMPT_HEIGHT = 84
-const PORTRAIT_RESERVED_HEIGHT =
-  LANDSCAPE_RESERVED_HEIGHT + PROMPT_HEIGHT + PIN_DOTS_HEIGHT + sizes.touchTarget
+import { WarningPill } from "../lock/WarningPill"
+import { Keypad, type PinEntry } from "./Keypad"
+import { PinDots } from "./PinDots"
 
 type PinPromptProps = {
   headline: string
   hint: string
   /** Replaces `hint` until a digit is typed. */
   error: string | null
+  warning: string | null
+  entry: PinEntry
   shakeStyle: FailureFeedback["shakeStyle"]
-  skipButton?: ReactNode
-  onSubmit: (pin: string) => void
+  button?: ReactNode
 }
 
-/** One step of the recovery PIN form: a prompt and a keypad. */
+/** One step of the recovery PIN form. Only its text scrolls, so that every key stays on screen. */
 export function PinPrompt({
   headline,
   hint,
   error,
+  warning,
+  entry,
   shakeStyle,
-  skipButton,
-  onSubmit,
+  button,
 }: PinPromptProps): ReactNode {
-  const { height, isLandscape, isTall } = useContentSize()
-  const entry = usePinEntry(onSubmit)
+  const { isLandscape, isTall } = useContentSize()
+  const hasIllustration = !useIsTextLarge() && isTall && warning === null
   const visibleError = entry.digitCount === 0 ? error : null
-  const reservedHeight = isLandscape ? LANDSCAPE_RESERVED_HEIGHT : PORTRAIT_RESERVED_HEIGHT
 
-  return (
-    <View style={[styles.form, isLandscape && styles.landscapeForm]}>
-      <Animated.View style={[styles.prompt, isLandscape && styles.landscapePrompt, shakeStyle]}>
-        {isTall && <Illustration icon="key" size={96} />}
-        <Text role="heading" variant="headline" isCentered style={isTall && styles.spacedHeadline}>
+  const prompt = (
+    <Animated.View style={[styles.prompt, shakeStyle]}>
+      <ScrollView persistentScrollbar contentContainerStyle={styles.texts}>
+        {hasIllustration && <Illustration icon="key" size={96} />}
+        <Text role="heading" variant="headline" isCentered>
           {headline}
         </Text>
+        {warning !== null && <WarningPill text={warning} />}
         <Text color={visibleError ? "error" : "textSecondary"} isCentered>
           {visibleError ?? hint}
         </Text>
+      </ScrollView>
+      <View style={styles.dots}>
         <PinDots digitCount={entry.digitCount} />
-        {isLandscape && skipButton}
-      </Animated.View>
-      <Keypad entry={entry} maxHeight={height - reservedHeight} />
-      {!isLandscape && <View style={styles.skip}>{skipButton}</View>}
+      </View>
+    </Animated.View>
+  )
+  const keypad = <Keypad entry={entry} isSizedLast />
+
+  if (isLandscape) {
+    return (
+      <View style={styles.panes}>
+        <View style={styles.column}>
+          {prompt}
+          {button}
+        </View>
+        <View style={styles.keypadPane}>{keypad}</View>
+      </View>
+    )
+  }
+
+  return (
+    <View style={styles.column}>
+      {prompt}
+      {keypad}
+      <View style={styles.buttonRow}>{button}</View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  form: { flexGrow: 1 },
-  landscapeForm: { flexDirection: "row", gap: spacing.md, paddingRight: spacing.xl },
-  prompt: { flexGrow: 1, justifyContent: "center", gap: spacing.xs },
-  landscapePrompt: { flexBasis: 0 },
-  spacedHeadline: { marginTop: spacing.xs },
-  skip: { minHeight: sizes.touchTarget },
+  panes: { flex: 1, flexDirection: "row", gap: spacing.md },
+  column: { flex: 1 },
+  keypadPane: { justifyContent: "center", minWidth: "40%" },
+  prompt: { flexShrink: 1, marginVertical: "auto" },
+  texts: { gap: spacing.xs },
+  dots: { flexShrink: 0 },
+  buttonRow: { minHeight: sizes.touchTarget },
 })

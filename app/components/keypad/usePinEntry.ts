@@ -5,7 +5,7 @@ import { appendPinDigit } from "@core/pin/pin"
 import type { PinEntry } from "./Keypad"
 
 /** Collects the digits of a settings form for `onSubmit`. */
-export function usePinEntry(onSubmit: (pin: string) => void): PinEntry {
+export function usePinEntry(onSubmit: (pin: string) => void): PinEntry & { clearPin: () => void } {
   // Several keys can be pressed between two renders, so the digits are not state.
   const typedPin = useRef("")
   const [digitCount, setDigitCount] = useState(0)
@@ -27,5 +27,6 @@ export function usePinEntry(onSubmit: (pin: string) => void): PinEntry {
     appendDigit: (digit) => setPin(appendPinDigit(typedPin.current, digit)),
     deleteDigit: () => setPin(typedPin.current.slice(0, -1)),
     submitPin,
+    clearPin: () => setPin(""),
   }
 }

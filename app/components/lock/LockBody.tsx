@@ -20,17 +20,19 @@ export type LockContent = LockScreenMethod | "lockout" | "notice"
 
 type LockBodyProps = {
   content: LockContent
+  warning?: ReactNode
   /** Goes under the clock and the cards. Landscape has it beside them instead. */
   panel?: ReactNode
 }
 
-/** Everything above the footer. The clock and the cards get the height that `panel` can spare. */
-export const LockBody = observer(function LockBody({ content, panel }: LockBodyProps) {
+/** Everything above the footer. The clock and the cards get the height that the rest can spare. */
+export const LockBody = observer(function LockBody({ content, warning, panel }: LockBodyProps) {
   const { clock, clockStyle, message } = useRootStore().appearance.appearanceSettings.value
   const { lockStore } = useRootStore().lock
   const widgetSettings = useRootStore().widgets.widgetSettings.value
   const { width, isLandscape, isTall } = useContentSize()
   const [size, handleLayout] = useLayoutSize()
+  const [warningSize, handleWarningLayout] = useLayoutSize()
 
   const hasKeypad = content === "timePin" || content === "recovery"
   const isAboveKeypad = hasKeypad && !isLandscape
@@ -38,6 +40,7 @@ export const LockBody = observer(function LockBody({ content, panel }: LockBodyP
   const hasDetails = !hasKeypad || !lockStore.activeMethods.includes("gesture")
   const hasCards = hasDetails && content !== "notice" && areCardsEnabled(widgetSettings)
   const minPanelHeight = getMinPanelHeight()
+  const reservedHeight = minPanelHeight + (warningSize?.height ?? 0)
 
   function getMinPanelHeight(): number {
     if (isLandscape) return 0
@@ -62,12 +65,15 @@ export const LockBody = observer(function LockBody({ content, panel }: LockBodyP
           widgetSettings.isStatusLineEnabled,
         ])}
         availableWidth={size?.width ?? 0}
-        availableHeight={size ? size.height - minPanelHeight : Infinity}
+        availableHeight={size ? size.height - reservedHeight : Infinity}
         maxHeaderSize={getMaxHeaderSize()}
         message={hasDetails ? message : ""}
         hasCards={hasCards}
         isUnlocked={content === "notice"}
       />
+      <View onLayout={handleWarningLayout} style={styles.warning}>
+        {warning}
+      </View>
       <View
         style={
           // A card that arrives must not move the keys under a finger.
@@ -84,6 +90,7 @@ export const LockBody = observer(function LockBody({ content, panel }: LockBodyP
 
 const styles = StyleSheet.create({
   body: { flex: 1, pointerEvents: "box-none" },
+  warning: { pointerEvents: "none" },
   flexibleSpace: { flex: 1, pointerEvents: "box-none" },
   fixedSpace: { marginTop: "auto" },
 })

@@ -13,6 +13,8 @@ type LockLayoutProps = {
   content: LockContent
   /** A LockPrompt, which goes under the panel. */
   prompt?: ReactNode
+  /** Goes under the clock and the cards. */
+  warning?: ReactNode
   /** Fills the panel, which is otherwise free for drawing. */
   children?: ReactNode
 }
@@ -21,7 +23,7 @@ type LockLayoutProps = {
  * Places the clock, the cards, the panel and the controls. The panel is under the clock in portrait
  * and beside it in landscape. Touches outside a card or a control pass through.
  */
-export function LockLayout({ content, prompt, children }: LockLayoutProps): ReactNode {
+export function LockLayout({ content, prompt, warning, children }: LockLayoutProps): ReactNode {
   const insets = useSafeAreaInsets()
   const { isLandscape, isTall } = useContentSize()
   const hasShortcuts = content !== "notice"
@@ -36,7 +38,7 @@ export function LockLayout({ content, prompt, children }: LockLayoutProps): Reac
     return (
       <View style={[styles.layout, styles.landscapeLayout, insets]}>
         <View style={[styles.column, styles.narrowGap]}>
-          <LockBody content={content} />
+          <LockBody content={content} warning={warning} />
           <View style={styles.footer}>
             {hasShortcuts && <LeftShortcuts />}
             <View style={styles.column}>{actions}</View>
@@ -53,7 +55,7 @@ export function LockLayout({ content, prompt, children }: LockLayoutProps): Reac
 
   return (
     <View style={[styles.layout, isTall && styles.tallLayout, insets]}>
-      <LockBody content={content} panel={panel} />
+      <LockBody content={content} warning={warning} panel={panel} />
       <View style={styles.footer}>
         {hasShortcuts && <LeftShortcuts />}
         <View style={[styles.column, isTall ? styles.wideGap : styles.narrowGap]}>

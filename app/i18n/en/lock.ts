@@ -6,6 +6,10 @@ export const lock = {
   wrongPin: "Wrong PIN. Try again.",
   useRecoveryPin: "Use recovery PIN",
   drawInstead: "Draw instead",
+  firstLockoutWarning_one: "{{count}} attempt left before a {{seconds}}-second wait",
+  firstLockoutWarning_other: "{{count}} attempts left before a {{seconds}}-second wait",
+  nextLockoutWarning_one: "Another wrong attempt means a {{count}}-minute wait",
+  nextLockoutWarning_other: "Another wrong attempt means a {{count}}-minute wait",
   lockoutTitle: "Too many attempts",
   lockoutMessage: "Calls and alarms still work.",
   shortcut: { call: "Call", alarm: "Alarm" },
@@ -14,7 +18,7 @@ export const lock = {
 export const keypad = {
   delete: "Delete digit",
   submit: "Submit",
-  digitCount_one: "1 digit entered",
+  digitCount_one: "{{count}} digit entered",
   digitCount_other: "{{count}} digits entered",
 }
 
@@ -23,6 +27,13 @@ export const recoveryPin = {
   current: { headline: "Enter your current PIN", hint: "You need it to choose a new one." },
   new: { headline: "Choose a recovery PIN", hint: "Use 4 to 8 digits. It always unlocks." },
   confirm: { headline: "Enter it again", hint: "It can’t be reset if you forget it." },
+  weakness: {
+    repetition: "Repeated digits are easy to guess",
+    sequence: "Digits in order are easy to guess",
+    keypadPattern: "Keypad patterns are easy to guess",
+    date: "Years and dates are easy to guess",
+  },
+  chooseAnother: "Choose another PIN",
   invalidLength: "4–8 digits",
   mismatch: "The PINs didn’t match. Start again.",
   saving: "Saving…",

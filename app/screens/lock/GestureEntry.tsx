@@ -8,6 +8,7 @@ import { useRejectionFeedback } from "@/components/lock/useRejectionFeedback"
 import { useTrailColor } from "@/components/lock/useTrailColor"
 import { useRootStore } from "@/models/useRootStore"
 
+import { LockoutWarningPill } from "./LockoutWarningPill"
 import { useLockCanvas } from "./useLockCanvas"
 
 export const GestureEntry = observer(function GestureEntry() {
@@ -29,6 +30,7 @@ export const GestureEntry = observer(function GestureEntry() {
     >
       <LockLayout
         content="gesture"
+        warning={<LockoutWarningPill />}
         prompt={
           <LockPrompt
             text={t(rejection ? "lock.wrongGesture" : "lock.drawPrompt")}

@@ -17,6 +17,7 @@ import { ColorsContext, useColors } from "@/theme"
 import { GestureEntry } from "./GestureEntry"
 import { IntruderNoticeCard } from "./IntruderNoticeCard"
 import { KeypadEntry } from "./KeypadEntry"
+import { LockoutWarningPill } from "./LockoutWarningPill"
 import { useIsWindowOpaque } from "./useIsWindowOpaque"
 
 export const LockScreen = observer(function LockScreen({ lockId }: { lockId: number }) {
@@ -54,7 +55,7 @@ export const LockScreen = observer(function LockScreen({ lockId }: { lockId: num
     }
     if (method === "gesture") return <GestureEntry />
     return (
-      <LockLayout content={method}>
+      <LockLayout content={method} warning={<LockoutWarningPill />}>
         {/* The key shuffles the keypad again when the method changes or the screen turns off. */}
         <KeypadEntry key={`${method}-${lockStore.isScreenOn}`} />
       </LockLayout>

@@ -1,4 +1,4 @@
-import { AppState } from "react-native"
+import { AccessibilityInfo, AppState } from "react-native"
 import { screen } from "@testing-library/react-native"
 
 import { SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
@@ -7,6 +7,7 @@ import {
   changeDevice,
   drawShape,
   pressButtons,
+  pressKeys,
   runAndSettle,
   submitPin,
   turnScreenOffAndOn,
@@ -59,6 +60,12 @@ it("shares the lock screen's lockout", async () => {
   expect(screen.getByText("Too many attempts")).toBeOnTheScreen()
 })
 
+it("warns of the lockout three attempts before it", async () => {
+  await submitPins(...Array(7).fill("0"))
+
+  expect(screen.getByText("3 attempts left before a 30-second wait")).toBeOnTheScreen()
+})
+
 it("starts again when the two entries differ", async () => {
   await submitPins(SAMPLE_RECOVERY_PIN, "2580", "2581")
 
@@ -82,4 +89,45 @@ it("shows a slow save as pending", async () => {
   await submitPin("2580")
 
   expect(screen.getByText("Saving…")).toBeOnTheScreen()
+})
+
+describe("the advice against a weak PIN", () => {
+  const ADVICE = "Digits in order are easy to guess"
+
+  it("appears before the PIN is entered again", async () => {
+    await submitPins(SAMPLE_RECOVERY_PIN, "1234")
+
+    expect(screen.getByText(ADVICE)).toBeOnTheScreen()
+  })
+
+  it("is spoken by TalkBack", async () => {
+    await submitPins(SAMPLE_RECOVERY_PIN, "1234")
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(ADVICE)
+  })
+
+  it("is absent for a PIN with no weakness", async () => {
+    await submitPins(SAMPLE_RECOVERY_PIN, "8362")
+
+    expect(screen.queryByText(/easy to guess/)).not.toBeOnTheScreen()
+  })
+
+  it("lets the owner save another PIN instead", async () => {
+    const { services } = await submitPins(SAMPLE_RECOVERY_PIN, "1234")
+
+    await pressButtons("Choose another PIN")
+    await submitPin("8362")
+    await submitPin("8362")
+
+    expect(await services.lock.verifyRecoveryPin("8362")).toBe(true)
+  })
+
+  it("discards the typed digits when the owner chooses another PIN", async () => {
+    await submitPins(SAMPLE_RECOVERY_PIN, "1234")
+    await pressKeys("1", "2")
+
+    await pressButtons("Choose another PIN")
+
+    expect(screen.getByLabelText("0 digits entered")).toBeOnTheScreen()
+  })
 })

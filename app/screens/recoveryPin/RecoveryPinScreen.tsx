@@ -8,7 +8,7 @@ import type { ScreenProps } from "@/navigators/routes"
 export function RecoveryPinScreen({ navigation }: ScreenProps<"RecoveryPin">): ReactNode {
   const { t } = useTranslation()
   return (
-    <Screen header={<Header title={t("recoveryPin.title")} />}>
+    <Screen header={<Header title={t("recoveryPin.title")} />} isScrollable={false}>
       <RecoveryPinForm onSaved={navigation.goBack} />
     </Screen>
   )
