@@ -38,6 +38,8 @@ export const lightColors = {
   outline: palette.gray500,
   track: palette.gray200,
   controlBackground: palette.gray150,
+  /** The edge of a control on a wallpaper that can have the colour of its fill. */
+  controlBorder: "transparent",
   controlSelected: palette.white,
   pressed: "rgba(0, 0, 0, 0.06)",
   backdrop: "rgba(0, 0, 0, 0.45)",
@@ -68,6 +70,7 @@ export const darkColors: Colors = {
   outline: palette.gray500,
   track: palette.gray700,
   controlBackground: "rgba(255, 255, 255, 0.07)",
+  controlBorder: "transparent",
   controlSelected: "rgba(255, 255, 255, 0.16)",
   pressed: "rgba(255, 255, 255, 0.08)",
   backdrop: "rgba(0, 0, 0, 0.65)",

@@ -28,6 +28,7 @@ export const REGION_COLORS: Record<TextShade, Colors> = {
     textSecondary: TEXT_COLORS.dark,
     card: DARK_TEXT_FILL,
     controlBackground: DARK_TEXT_FILL,
+    controlBorder: "rgba(0, 0, 0, 0.14)",
     track: "rgba(0, 0, 0, 0.16)",
     pressed: "rgba(0, 0, 0, 0.12)",
   },

@@ -93,6 +93,10 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: "hidden",
     borderRadius: radius.round,
   },
-  filledKey: { backgroundColor: colors.controlBackground },
+  filledKey: {
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.controlBackground,
+  },
   highlight: { position: "absolute", inset: 0, backgroundColor: colors.pressed },
 }))

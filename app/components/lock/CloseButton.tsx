@@ -18,6 +18,7 @@ type CloseButtonProps = { label: string; onPress: () => void }
 export function CloseButton({ label, onPress }: CloseButtonProps): ReactNode {
   const insets = useSafeAreaInsets()
   const legibility = use(LegibilityContext).getLegibility(REGION_NAME)
+  const { controlBackground, controlBorder } = getRegionColors(legibility)
   const { isLandscape } = useContentSize()
   const top = insets.top + spacing.xxs
   // In landscape the clock is at the top left.
@@ -28,7 +29,7 @@ export function CloseButton({ label, onPress }: CloseButtonProps): ReactNode {
     <WallpaperRegion name={REGION_NAME} content="icons" style={[styles.region, position]}>
       <StatusBar barStyle={`${legibility.textShade}-content`} />
       <View
-        style={[styles.fill, { backgroundColor: getRegionColors(legibility).controlBackground }]}
+        style={[styles.fill, { borderColor: controlBorder, backgroundColor: controlBackground }]}
       >
         <IconButton icon="x" label={label} onPress={onPress} />
       </View>
@@ -38,5 +39,5 @@ export function CloseButton({ label, onPress }: CloseButtonProps): ReactNode {
 
 const styles = StyleSheet.create({
   region: { position: "absolute" },
-  fill: { borderRadius: radius.round },
+  fill: { borderWidth: 1, borderRadius: radius.round },
 })

@@ -27,6 +27,8 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.xs,
     height: sizes.touchTarget,
     paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
     borderRadius: radius.round,
     backgroundColor: colors.controlBackground,
   },

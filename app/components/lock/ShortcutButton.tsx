@@ -38,6 +38,8 @@ const useStyles = createThemedStyles((colors) => ({
   button: {
     alignItems: "center",
     justifyContent: "center",
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
     borderRadius: radius.round,
     backgroundColor: colors.controlBackground,
   },
