@@ -20,7 +20,6 @@ async function enrollGesture(shape: ShapeName, strokeModeLabel: string) {
   await pressButtons("Gestures", "Add gesture")
   await pressControl("radio", strokeModeLabel)
   await recordSamples(shape, shape, shape)
-  await pressButtons("Save")
   return app
 }
 

@@ -35,7 +35,6 @@ export const recorder = {
   changeKindTitle: "Switch to {{kind}}?",
   changeKindMessage: "The drawings that don’t fit this kind will be discarded.",
   changeKind: "Switch",
-  switchToMulti: "Switch to Several strokes",
   step: { first: "Draw it", next: "Draw it again", last: "Once more", complete: "They match" },
   signatureStep: {
     first: "Sign here",
@@ -56,9 +55,9 @@ export const recorder = {
   undo: "Undo",
   restart: "Start again",
   problem: {
-    multipleStrokes: "That’s more than one stroke.",
+    multipleStrokes: "That’s more than one stroke. Switch to Several strokes?",
     longPause:
-      "The lock waits only {{seconds}} seconds for your next stroke. Tap Clear and pause less.",
+      "The lock waits only {{seconds, number}} seconds between strokes. Tap Clear and pause less.",
   },
   conflict: {
     title: "Too close to “{{name}}”",

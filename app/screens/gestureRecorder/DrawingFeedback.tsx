@@ -1,37 +1,58 @@
-import { StyleSheet, View } from "react-native"
+import { View } from "react-native"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import { STROKE_TIMEOUT_MS } from "@core/gesture/gestureAttempt"
-import { changeKind, findDrawingProblem } from "@core/gesture/recorder"
-import { Banner } from "@/components/base"
-import { spacing } from "@/theme"
+import { findDrawingProblem, type RecorderState } from "@core/gesture/recorder"
+import { Icon, Text, useAnnouncement } from "@/components/base"
+import { createThemedStyles, maxFontScales, radius, sizes, spacing } from "@/theme"
 
 import { StrengthMeter } from "./StrengthMeter"
-import type { Recorder } from "./useRecorder"
 
-/** Says why the drawing cannot become a sample, or else how strong it is. */
-export function DrawingFeedback({ recorder }: { recorder: Recorder }): ReactNode {
+/**
+ * Says why the drawing cannot become a sample, or else how strong it is. Both have one height,
+ * because a pad that shrinks would crop the drawing.
+ */
+export function DrawingFeedback({ state }: { state: RecorderState }): ReactNode {
   const { t } = useTranslation()
-  const { state, updateState } = recorder
+  const styles = useStyles()
   const problem = findDrawingProblem(state)
-  if (!problem) return <StrengthMeter drawing={state.drawing ?? state.samples.at(-1)} />
+  const message =
+    problem && t(`recorder.problem.${problem}`, { seconds: STROKE_TIMEOUT_MS / 1_000 })
+  useAnnouncement(message)
 
-  const switchAction = {
-    label: t("recorder.switchToMulti"),
-    onPress: () => updateState((current) => changeKind(current, "multi")),
-  }
   return (
-    <View style={styles.problem}>
-      <Banner
-        tone="warning"
-        message={t(`recorder.problem.${problem}`, { seconds: STROKE_TIMEOUT_MS / 1_000 })}
-        actions={problem === "multipleStrokes" ? [switchAction] : []}
-      />
+    <View style={styles.feedback}>
+      {message ? (
+        <View style={styles.problem}>
+          <Icon name="warning" size={18} color="warning" weight="fill" />
+          <Text
+            variant="caption"
+            weight="medium"
+            color="warning"
+            maxFontSizeMultiplier={maxFontScales.small}
+            style={styles.message}
+          >
+            {message}
+          </Text>
+        </View>
+      ) : (
+        <StrengthMeter drawing={state.drawing ?? state.samples.at(-1)} />
+      )}
     </View>
   )
 }
 
-const styles = StyleSheet.create({
-  problem: { marginBottom: spacing.sm },
-})
+const useStyles = createThemedStyles((colors) => ({
+  feedback: { marginTop: -spacing.xxs, marginBottom: spacing.xs },
+  problem: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.button,
+    backgroundColor: colors.warningTint,
+  },
+  message: { flex: 1 },
+}))

@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native"
 
-import { createDrawing } from "@dev/samples/drawings"
+import { createDrawing, type ShapeName } from "@dev/samples/drawings"
 import {
+  changeDevice,
   doubleTap,
   drawShape,
   drawStroke,
@@ -17,11 +18,31 @@ import { renderHome } from "@test/support/renderApp"
 
 const SHORT_STROKE = createDrawing("O")[0].slice(0, 3)
 
-async function openRecorder() {
-  const app = await renderHome({ shapes: [] })
+async function openRecorder(...shapes: ShapeName[]) {
+  const app = await renderHome({ shapes })
   await pressButtons("Gestures", "Add gesture")
   return app
 }
+
+it("saves the first gesture without asking for a name", async () => {
+  const app = await openRecorder()
+
+  await recordSamples("Z", "Z", "Z")
+
+  expect(app.gestureStore.gestures).toMatchObject([{ name: "Gesture 1" }])
+})
+
+it("keeps the samples of the first gesture after a failed save", async () => {
+  captureLoggedErrors()
+  const app = await openRecorder()
+  await changeDevice(app, { behaviors: { storage: "fail" } })
+  await recordSamples("Z", "Z", "Z")
+  await changeDevice(app, { behaviors: {} })
+
+  await pressButtons("Save")
+
+  expect(app.gestureStore.gestures).toHaveLength(1)
+})
 
 it("refuses samples that differ", async () => {
   await openRecorder()
@@ -38,7 +59,7 @@ it("lets a wrong sample be undone", async () => {
   await pressButtons("Undo")
   await recordSamples("Z", "Z")
 
-  expect(screen.getByText("Name your gesture")).toBeOnTheScreen()
+  expect(screen.getByText("Gesture saved")).toBeOnTheScreen()
 })
 
 it("refuses a tap", async () => {
@@ -89,21 +110,21 @@ it("leaves one screen for a double tap on the last Done of a re-recording", asyn
 })
 
 it("saves one gesture for a double tap on Save", async () => {
-  const app = await openRecorder()
+  const app = await openRecorder("O")
   await recordSamples("Z", "Z", "Z")
 
   await doubleTap("button", "Save")
 
-  expect(app.gestureStore.gestures).toHaveLength(1)
+  expect(app.gestureStore.gestures).toHaveLength(2)
 })
 
 it("keeps the samples when the name sheet is closed", async () => {
-  const app = await openRecorder()
+  const app = await openRecorder("O")
   await recordSamples("Z", "Z", "Z")
 
   await pressButtons("Close", "Save", "Save")
 
-  expect(app.gestureStore.gestures).toHaveLength(1)
+  expect(app.gestureStore.gestures).toHaveLength(2)
 })
 
 it("asks before Back discards samples", async () => {
@@ -152,10 +173,10 @@ it("refuses the name of another gesture", async () => {
 
 it("keeps the typed name after a failed save", async () => {
   captureLoggedErrors()
-  const app = await openRecorder()
+  const app = await openRecorder("O")
   await recordSamples("Z", "Z", "Z")
   fillField("Name", "Zigzag")
-  await runAndSettle(() => app.updateDevice({ behaviors: { storage: "fail" } }))
+  await changeDevice(app, { behaviors: { storage: "fail" } })
   await pressButtons("Save")
 
   await pressButtons("Save")

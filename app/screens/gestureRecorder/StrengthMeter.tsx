@@ -74,12 +74,7 @@ export function StrengthMeter({ drawing }: { drawing: Drawing | undefined }): Re
 }
 
 const styles = StyleSheet.create({
-  meter: {
-    justifyContent: "center",
-    minHeight: sizes.touchTarget,
-    marginTop: -spacing.xxs,
-    marginBottom: spacing.xxs,
-  },
+  meter: { justifyContent: "center", minHeight: sizes.touchTarget },
   rating: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   advice: { alignSelf: "flex-end" },
 })

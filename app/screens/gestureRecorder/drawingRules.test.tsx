@@ -57,16 +57,15 @@ describe("in One stroke mode", () => {
 
     await drawShape("X")
 
-    expect(screen.getByRole("button", { name: "Done" })).toBeDisabled()
+    expect(screen.queryByRole("button", { name: "Done" })).toBeNull()
   })
 
   it("saves both strokes of an X after the offered switch", async () => {
     const app = await openRecorder("One stroke")
     await drawShape("X")
 
-    await pressButtons("Switch to Several strokes", "Done")
+    await pressButtons("Switch", "Done")
     await recordSamples("X", "X")
-    await pressButtons("Save")
 
     expect(app.gestureStore.gestures[0].samples.map(({ length }) => length)).toEqual([2, 2, 2])
   })
@@ -152,7 +151,6 @@ it("fits the drawing into the canvas after a rotation", async () => {
   await resizeCanvas(400, 100)
   await pressButtons("Done")
   await recordSamples("Z", "Z")
-  await pressButtons("Save")
 
   const { top, height } = computeBounds(app.gestureStore.gestures[0].samples[0])
   expect([top, top + height]).toEqual([5, 95])

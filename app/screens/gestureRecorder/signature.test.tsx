@@ -24,7 +24,6 @@ it.each([
   const app = await openRecorder()
 
   await recordSamples(...Array(5).fill(shape))
-  await pressButtons("Save")
 
   screen.unmount()
   const { gestureStore } = await restartStores(app)
@@ -45,5 +44,5 @@ it("needs only the differing drawing again", async () => {
 
   await recordSamples("Z")
 
-  expect(screen.getByText("Name your gesture")).toBeOnTheScreen()
+  expect(screen.getByText("Gesture saved")).toBeOnTheScreen()
 })

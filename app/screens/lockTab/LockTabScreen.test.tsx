@@ -145,7 +145,7 @@ describe("the unlock method", () => {
 
     await pressControl("radio", "Both")
     await recordSamples("Z", "Z", "Z")
-    await pressButtons("Save", "Save")
+    await pressButtons("Save")
 
     expect(screen.getByRole("radio", { name: "Both" })).toBeChecked()
   })
