@@ -3,6 +3,7 @@ import type { Services } from "@/services/Services"
 import { type AppearanceDomain, createAppearanceDomain } from "./appearance/appearanceDomain"
 import type { Environment } from "./environment"
 import { createIntruderDomain, type IntruderDomain } from "./intruder/intruderDomain"
+import { createLocaleStore, type LocaleStore } from "./LocaleStore"
 import { createLockDomain, type LockDomain } from "./lock/lockDomain"
 import { Persistence } from "./persistence/Persistence"
 import { createStartup, type Startup } from "./startup"
@@ -14,6 +15,7 @@ export type RootStore = {
   intruder: IntruderDomain
   appearance: AppearanceDomain
   widgets: WidgetsDomain
+  localeStore: LocaleStore
   storageStatusStore: StorageStatusStore
   startup: Startup
 }
@@ -37,13 +39,19 @@ export function createRootStore(services: Services): RootStore {
     hasNotificationAccess: () => lock.permissionStore.isGranted("notificationAccess"),
     isVibrationEnabled: () => appearance.appearanceSettings.value.vibration,
   })
+  const localeStore = createLocaleStore({
+    ...environment,
+    appearanceSettings: appearance.appearanceSettings,
+    lockSettings: lock.lockSettings,
+  })
 
   return {
     lock,
     intruder,
     appearance,
     widgets,
+    localeStore,
     storageStatusStore: createStorageStatusStore({ ...environment, settings: lock.lockSettings }),
-    startup: createStartup({ lock, intruder, appearance, widgets }),
+    startup: createStartup({ lock, intruder, appearance, widgets, localeStore }),
   }
 }

@@ -4,6 +4,7 @@ import { logError, logRejection } from "@/utils/logger"
 
 import type { AppearanceDomain } from "./appearance/appearanceDomain"
 import type { IntruderDomain } from "./intruder/intruderDomain"
+import type { LocaleStore } from "./LocaleStore"
 import type { LockDomain } from "./lock/lockDomain"
 import type { WidgetsDomain } from "./widgets/widgetsDomain"
 
@@ -12,6 +13,7 @@ type Domains = {
   intruder: IntruderDomain
   appearance: AppearanceDomain
   widgets: WidgetsDomain
+  localeStore: LocaleStore
 }
 type StartupStatus = "loading" | "ready" | "failed"
 
@@ -27,7 +29,7 @@ const StartupModel = types
     },
   }))
   .actions((self) => {
-    const { lock, intruder, appearance, widgets } = getEnv<Domains>(self)
+    const { lock, intruder, appearance, widgets, localeStore } = getEnv<Domains>(self)
 
     /** Loads what unlocking needs, and nothing else. It can be called again after "failed". */
     async function loadLock(): Promise<void> {
@@ -43,6 +45,8 @@ const StartupModel = types
 
     /** Resolves once everything has loaded. It never rejects. */
     async function loadStores(): Promise<void> {
+      // This is synchronous, so the first frame and the first mail are in the right language.
+      localeStore.startObserving()
       // These small reads start first, so that they usually finish before the first frame.
       // The lock does not wait for them.
       const earlyLoads = [

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 
 import { Icon, type IconName, Text, Touchable } from "@/components/base"
 import { createThemedStyles, maxFontScales, radius, sizes, spacing } from "@/theme"
+import { formatList } from "@/utils/formatList"
 
 const MAX_BADGE_COUNT = 99
 
@@ -34,7 +35,7 @@ export function TabButton({
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      aria-label={warning === undefined ? name : `${name}, ${warning}`}
+      aria-label={warning === undefined ? name : formatList([name, warning])}
       onPress={onPress}
       style={styles.tab}
     >

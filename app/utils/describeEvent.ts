@@ -2,6 +2,8 @@ import { type AttemptCounts, listMethods, sumAttempts } from "@core/intruder/att
 import { createMapUrl, type EventLocation, formatCoordinates } from "@core/intruder/location"
 import { i18n } from "@/i18n"
 
+import { formatList } from "./formatList"
+
 const METERS_PER_KILOMETER = 1_000
 
 /** "headline" addresses the owner. In "sharedHeadline", the owner speaks. */
@@ -16,9 +18,10 @@ export function describeHeadline(
 
 /** For example, "5 gestures, 1 recovery PIN". */
 export function describeAttempts(counts: AttemptCounts): string {
-  return listMethods(counts)
-    .map((method) => i18n.t(`intruder.methodCount.${method}`, { count: counts[method] ?? 0 }))
-    .join(", ")
+  const descriptions = listMethods(counts).map((method) =>
+    i18n.t(`intruder.methodCount.${method}`, { count: counts[method] ?? 0 })
+  )
+  return formatList(descriptions)
 }
 
 /** For example, "Gesture · 3 attempts", or the result of describeAttempts for several methods. */

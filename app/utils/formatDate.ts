@@ -2,36 +2,42 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays"
 import { format } from "date-fns/format"
 import { isSameYear } from "date-fns/isSameYear"
 
-import { i18n } from "@/i18n"
+import { getDateLocale, i18n } from "@/i18n"
+import type { Catalog } from "@/i18n/Catalog"
+
+export function formatDate(time: Date | number, patternName: keyof Catalog["datePattern"]): string {
+  return format(time, i18n.t(`datePattern.${patternName}`), { locale: getDateLocale() })
+}
 
 export function formatTime(time: Date | number, is24Hour: boolean): string {
-  return format(time, is24Hour ? "HH:mm" : "h:mm aaa")
+  return formatDate(time, is24Hour ? "time24" : "time12")
 }
 
 export function formatTimeWithSeconds(time: number, is24Hour: boolean): string {
-  return format(time, is24Hour ? "HH:mm:ss" : "h:mm:ss aaa")
+  return formatDate(time, is24Hour ? "time24WithSeconds" : "time12WithSeconds")
 }
 
 export function formatDay(time: number, now: Date): string {
-  const dayCount = differenceInCalendarDays(now, time)
-  if (dayCount === 0) return i18n.t("common.today")
-  if (dayCount === 1) return i18n.t("common.yesterday")
-  return format(time, isSameYear(time, now) ? "EEEE, d MMMM" : "d MMMM yyyy")
+  const patternName = isSameYear(time, now) ? "longWithWeekday" : "longWithYear"
+  return formatRecentDay(time, now) ?? formatDate(time, patternName)
 }
 
 export function formatDayAndTime(time: number, now: Date, is24Hour: boolean): string {
-  const isRecent = [0, 1].includes(differenceInCalendarDays(now, time))
-  const pattern = isSameYear(time, now) ? "d MMM" : "d MMM yyyy"
-  return `${isRecent ? formatDay(time, now) : format(time, pattern)}, ${formatTime(time, is24Hour)}`
-}
-
-/** For text that leaves the phone, whose reader can be in another time zone. */
-export function formatDateWithZone(time: number): string {
-  return format(time, "EEEE, d MMMM yyyy, HH:mm (OOOO)")
+  const patternName = isSameYear(time, now) ? "short" : "shortWithYear"
+  return i18n.t("common.dayAndTime", {
+    day: formatRecentDay(time, now) ?? formatDate(time, patternName),
+    time: formatTime(time, is24Hour),
+  })
 }
 
 /** Formats `durationMs` as m:ss, rounded up to a whole second. */
 export function formatCountdown(durationMs: number): string {
   const seconds = Math.ceil(durationMs / 1000)
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`
+}
+
+function formatRecentDay(time: number, now: Date): string | null {
+  const dayCount = differenceInCalendarDays(now, time)
+  if (dayCount === 0) return i18n.t("common.today")
+  return dayCount === 1 ? i18n.t("common.yesterday") : null
 }

@@ -21,7 +21,7 @@ export const StatusBar = observer(function StatusBar({
   const NetworkIcon = device.isAirplaneMode ? AirplaneIcon : WifiHighIcon
   return (
     <div aria-hidden className="status-bar" style={{ height }}>
-      <span>{format(now, "h:mm")}</span>
+      <span>{format(now, device.is24Hour ? "HH:mm" : "h:mm")}</span>
       <NetworkIcon {...ICON_PROPS} />
       <BatteryHighIcon {...ICON_PROPS} />
     </div>

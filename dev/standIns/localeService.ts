@@ -13,5 +13,7 @@ export function createLocaleService(device: Device): LocaleService {
         () => [device.languageTag, device.is24Hour],
         () => listener()
       ),
+    // The simulated phone has no native overlay.
+    setOverlayHourFormat: () => undefined,
   }
 }

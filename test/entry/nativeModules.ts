@@ -58,6 +58,7 @@ export function installNativeModules(device: Device) {
     },
     ParaphLocale: {
       startObserving: () => undefined,
+      setOverlayHourFormat: locale.setOverlayHourFormat,
       onSettingsChanged: (listener) => ({ remove: locale.addChangeListener(listener) }),
     },
     ParaphPermissions: new Proxy({}, { get: () => async () => true }),

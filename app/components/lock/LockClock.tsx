@@ -1,11 +1,11 @@
 import { use } from "react"
 import { StyleSheet, View } from "react-native"
-import { format } from "date-fns/format"
 import { observer } from "mobx-react-lite"
 
 import { useRootStore } from "@/models/useRootStore"
 import { maxFontScales, spacing, useColors } from "@/theme"
 import { findReadableClockColor } from "@/theme/clockColors"
+import { formatDate } from "@/utils/formatDate"
 import { useCurrentTime } from "@/utils/useCurrentTime"
 
 import { Text } from "../base"
@@ -13,7 +13,7 @@ import { LegibilityContext } from "../wallpaper/LegibilityContext"
 import { CLOCK_REGION } from "../wallpaper/WallpaperRegion"
 import { ClockFace } from "./ClockFace"
 
-const DATE_PATTERNS = { long: "EEEE, d MMMM", short: "EEE d MMM" }
+const DATE_PATTERN_NAMES = { long: "longWithWeekday", short: "compactWithWeekday" } as const
 
 const FONT_SIZES = { large: 92, medium: 64, small: 48 }
 /** The small clock has no room to stack. */
@@ -27,6 +27,7 @@ export type ClockSize = keyof typeof FONT_SIZES
 /** The date and the time. It belongs in the WallpaperRegion named CLOCK_REGION. */
 export const LockClock = observer(function LockClock({ size }: { size: ClockSize }) {
   const { clock, clockColor, clockStyle } = useRootStore().appearance.appearanceSettings.value
+  const { is24Hour } = useRootStore().localeStore
   const { autoClockColor, getLegibility } = use(LegibilityContext)
   const colors = useColors()
   const now = useCurrentTime(clock.showSeconds ? "second" : "minute")
@@ -37,7 +38,7 @@ export const LockClock = observer(function LockClock({ size }: { size: ClockSize
   return (
     <View accessible style={[styles.clock, isStacked && styles.stackedClock]}>
       <Text weight="medium" isCentered maxFontSizeMultiplier={maxFontScales.small}>
-        {format(now, DATE_PATTERNS[clock.dateStyle])}
+        {formatDate(now, DATE_PATTERN_NAMES[clock.dateStyle])}
       </Text>
       <ClockFace
         time={now}
@@ -46,7 +47,7 @@ export const LockClock = observer(function LockClock({ size }: { size: ClockSize
           (stackedFontSize ?? FONT_SIZES[size]) * (clock.showSeconds ? SCALE_WITH_SECONDS : 1)
         }
         color={color ?? colors.text}
-        is24Hour={clock.h24}
+        is24Hour={is24Hour}
         isStacked={isStacked}
         hasSeconds={clock.showSeconds}
       />

@@ -19,7 +19,7 @@ export const TimePinPreview = observer(function TimePinPreview({
   config: TimePinConfig
 }) {
   const { t } = useTranslation()
-  const { clock } = useRootStore().appearance.appearanceSettings.value
+  const { is24Hour } = useRootStore().localeStore
   const styles = useStyles()
   const now = useCurrentTime("second")
   const pin = computeTimePin(config, now)
@@ -44,7 +44,7 @@ export const TimePinPreview = observer(function TimePinPreview({
   return (
     <View style={styles.card}>
       <Text variant="secondary" color="textSecondary" isCentered>
-        {t("timePin.previewCaption", { time: formatTime(now, clock.h24) })}
+        {t("timePin.previewCaption", { time: formatTime(now, is24Hour) })}
       </Text>
       <View
         accessible

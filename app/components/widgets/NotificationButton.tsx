@@ -5,6 +5,7 @@ import type { StyleProp, ViewStyle } from "react-native"
 
 import { useRootStore } from "@/models/useRootStore"
 import type { LockNotification } from "@/models/widgets/NotificationStore"
+import { formatList } from "@/utils/formatList"
 
 import { Touchable } from "../base"
 import { DOUBLE_TAP_TIMEOUT_MS } from "../base/doubleTap"
@@ -41,7 +42,7 @@ export const NotificationButton = observer(function NotificationButton({
 
   return (
     <Touchable
-      aria-label={[appName, title, text].filter(Boolean).join(", ")}
+      aria-label={formatList([appName, title, text].filter(Boolean))}
       onPress={toggleSelection}
       style={style}
     >

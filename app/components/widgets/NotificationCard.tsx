@@ -1,5 +1,4 @@
 import { StyleSheet } from "react-native"
-import { format } from "date-fns/format"
 import { isSameDay } from "date-fns/isSameDay"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
@@ -7,7 +6,7 @@ import { useTranslation } from "react-i18next"
 import { useRootStore } from "@/models/useRootStore"
 import type { LockNotification } from "@/models/widgets/NotificationStore"
 import { spacing } from "@/theme"
-import { formatTime } from "@/utils/formatDate"
+import { formatDate, formatTime } from "@/utils/formatDate"
 import { useCurrentTime } from "@/utils/useCurrentTime"
 
 import { useCardStyles } from "./cardStyles"
@@ -20,7 +19,7 @@ export const NotificationCard = observer(function NotificationCard({
   notification: LockNotification
 }) {
   const { t } = useTranslation()
-  const { clock } = useRootStore().appearance.appearanceSettings.value
+  const { is24Hour } = useRootStore().localeStore
   const cardStyles = useCardStyles()
   const now = useCurrentTime("minute")
   const { postTime, sender, title, text } = notification
@@ -32,7 +31,7 @@ export const NotificationCard = observer(function NotificationCard({
         title={title || sender?.appName || t("widgets.notifications.unknownApp")}
         subtitle={hasText ? text : t("widgets.notifications.hiddenText")}
         caption={
-          isSameDay(postTime, now) ? formatTime(postTime, clock.h24) : format(postTime, "d MMM")
+          isSameDay(postTime, now) ? formatTime(postTime, is24Hour) : formatDate(postTime, "short")
         }
       />
     </NotificationButton>

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from "react-native"
-import { format } from "date-fns/format"
 import { observer } from "mobx-react-lite"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
@@ -8,7 +7,7 @@ import { selectAlarmFormat } from "@core/widgets/nextAlarm"
 import { useRootStore } from "@/models/useRootStore"
 import type { BatteryStatus } from "@/services/battery/Battery"
 import { maxFontScales, spacing, typography } from "@/theme"
-import { formatTime } from "@/utils/formatDate"
+import { formatDate, formatTime } from "@/utils/formatDate"
 import { useContentSize } from "@/utils/useContentSize"
 import { useCurrentTime } from "@/utils/useCurrentTime"
 
@@ -54,13 +53,13 @@ const BatteryItem = observer(function BatteryItem() {
 const AlarmItem = observer(function AlarmItem() {
   const { t } = useTranslation()
   const { alarm } = useRootStore().widgets.statusLineStore
-  const { clock } = useRootStore().appearance.appearanceSettings.value
+  const { is24Hour } = useRootStore().localeStore
   const now = useCurrentTime("minute")
   const alarmFormat = alarm && selectAlarmFormat(alarm, now.getTime())
   if (!alarmFormat) return null
   const text = t(`widgets.status.alarm.${alarmFormat}`, {
-    weekday: format(alarm.triggerTime, "EEE"),
-    time: formatTime(alarm.triggerTime, clock.h24),
+    weekday: formatDate(alarm.triggerTime, "weekday"),
+    time: formatTime(alarm.triggerTime, is24Hour),
   })
   return (
     <StatusItem icon="alarm" text={text} label={t("widgets.status.alarmLabel", { time: text })} />

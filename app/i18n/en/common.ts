@@ -14,6 +14,8 @@ export const common = {
   tryAgain: "Try again",
   today: "Today",
   yesterday: "Yesterday",
+  dayAndTime: "{{day}}, {{time}}",
+  listSeparator: ", ",
   increase: "{{label}}: increase",
   decrease: "{{label}}: decrease",
   tooLong: "Use {{max}} characters or fewer.",

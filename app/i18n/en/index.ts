@@ -1,5 +1,6 @@
 import { appearance, clock, color, sounds, unsplash, wallpaper } from "./appearance"
 import { ads, common, storage } from "./common"
+import { datePattern } from "./datePattern"
 import { gestures, gestureTest, recorder } from "./gestures"
 import { home } from "./home"
 import { intruder, intruderLog, intruderRecord } from "./intruder"
@@ -19,6 +20,7 @@ export const en = {
   clock,
   color,
   common,
+  datePattern,
   gestures,
   gestureTest,
   home,

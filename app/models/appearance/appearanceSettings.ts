@@ -28,7 +28,7 @@ export const DEFAULT_APPEARANCE: Appearance = {
   trailColor: DEFAULT_TRAIL_COLORS.light,
   customTrailColor: null,
   trailWidth: 6,
-  clock: { h24: false, showSeconds: false, dateStyle: "long", position: "top" },
+  clock: { h24: null, showSeconds: false, dateStyle: "long", position: "top" },
   clockStyle: "classic",
   clockColor: null,
   animation: "fade",

@@ -4,7 +4,7 @@ import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import { i18n } from "@/i18n"
 import type { SharedContent } from "@/services/sharing/SharingService"
 import { describeAttempts, describeHeadline, describeLocation } from "@/utils/describeEvent"
-import { formatDateWithZone } from "@/utils/formatDate"
+import { formatDate } from "@/utils/formatDate"
 
 /** The text is for a third party, so it has no e-mail address and states its time zone. */
 export function composeSharedContent(event: IntruderEvent): SharedContent {
@@ -12,7 +12,7 @@ export function composeSharedContent(event: IntruderEvent): SharedContent {
   const subject = describeHeadline(attemptCounts, "sharedHeadline")
   const summary = i18n.t("intruderRecord.sharedMessage", {
     headline: subject,
-    time: formatDateWithZone(occurredAt),
+    time: formatDate(occurredAt, "fullWithZone"),
     attempts: describeAttempts(attemptCounts),
   })
   const photos = event.photos.map(({ path, takenAt }, index) => ({

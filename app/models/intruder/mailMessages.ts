@@ -3,7 +3,7 @@ import type { MailAlert } from "@core/mail/mailAlert"
 import { FIND_PHONE_URL } from "@/config/findPhone"
 import { i18n } from "@/i18n"
 import { describeAttempts, describeHeadline, describeLocation } from "@/utils/describeEvent"
-import { formatDateWithZone } from "@/utils/formatDate"
+import { formatDate } from "@/utils/formatDate"
 
 export type MailMessage = { subject: string; body: string; attachmentPath: string | null }
 
@@ -39,7 +39,7 @@ export function composeAlertMessage(content: AlertContent): MailMessage {
 function describeCapture({ alert, model }: AlertContent): string {
   const { capturedAt, attemptCounts, batteryPercent } = alert
   const lines = [
-    i18n.t("mail.message.time", { time: formatDateWithZone(capturedAt) }),
+    i18n.t("mail.message.time", { time: formatDate(capturedAt, "fullWithZone") }),
     i18n.t("mail.message.attempts", { attempts: describeAttempts(attemptCounts) }),
     i18n.t("mail.message.model", { model }),
     batteryPercent !== null && i18n.t("mail.message.battery", { percent: batteryPercent }),

@@ -10,6 +10,7 @@ export const DEFAULT_LOCK_SETTINGS: LockSettings = {
   shuffleKeypad: false,
   acknowledgedKeys: [],
   makerStepConfirmations: {},
+  usesPhoneHourFormat: true,
 }
 
 /** There is no default pattern: one that the owner has not saved must never unlock. */

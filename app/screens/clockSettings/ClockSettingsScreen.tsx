@@ -23,6 +23,7 @@ export const ClockSettingsScreen = observer(function ClockSettingsScreen() {
   const { t } = useTranslation()
   const { appearanceSettings } = useRootStore().appearance
   const { lockStore } = useRootStore().lock
+  const { is24Hour } = useRootStore().localeStore
   const { isTall, isLandscape } = useContentSize()
   const [clockRegion, setClockRegion] = useState(DEFAULT_LEGIBILITY)
   const { clock, clockStyle } = appearanceSettings.value
@@ -61,7 +62,7 @@ export const ClockSettingsScreen = observer(function ClockSettingsScreen() {
         <SwitchRow
           label={t("clock.h24")}
           description={lockStore.activeMethods.includes("timePin") ? t("clock.note") : undefined}
-          value={clock.h24}
+          value={is24Hour}
           onChange={(h24) => updateClock({ h24 })}
         />
         <SwitchRow

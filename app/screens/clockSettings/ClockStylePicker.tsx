@@ -17,6 +17,7 @@ const STACKED_FONT_SIZE = 26
 export const ClockStylePicker = observer(function ClockStylePicker() {
   const { t } = useTranslation()
   const { appearanceSettings } = useRootStore().appearance
+  const { is24Hour } = useRootStore().localeStore
   const styles = useStyles()
   const colors = useColors()
   const now = useCurrentTime("minute")
@@ -42,7 +43,7 @@ export const ClockStylePicker = observer(function ClockStylePicker() {
                 clockStyle={clockStyle}
                 fontSize={isStacked ? STACKED_FONT_SIZE : FONT_SIZE}
                 color={colors.text}
-                is24Hour={appearanceSettings.value.clock.h24}
+                is24Hour={is24Hour}
                 isStacked={isStacked}
               />
             </Touchable>

@@ -23,7 +23,7 @@ export const AlertStatusBanner = observer(function AlertStatusBanner({
 }) {
   const { t } = useTranslation()
   const { clock } = useServices()
-  const { appearanceSettings } = useRootStore().appearance
+  const { is24Hour } = useRootStore().localeStore
   const { intruderSettings, mailQueueStore } = useRootStore().intruder
   const navigation = useStackNavigation()
   const [isRecipientOpen, setIsRecipientOpen] = useState(false)
@@ -45,7 +45,7 @@ export const AlertStatusBanner = observer(function AlertStatusBanner({
     if (delayMs === 0 && networkProblem === "noInternet") return t("mail.waitingForInternet")
     return t("mail.nextAttempt", {
       reason: describeFailure(queuedAlert),
-      time: formatTime(now.epochMs + delayMs, appearanceSettings.value.clock.h24),
+      time: formatTime(now.epochMs + delayMs, is24Hour),
     })
   }
 

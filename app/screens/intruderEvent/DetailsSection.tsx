@@ -1,4 +1,3 @@
-import { format } from "date-fns/format"
 import { observer } from "mobx-react-lite"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
@@ -11,7 +10,7 @@ import { EmailStatusBadge } from "@/components/intruder/EmailStatusBadge"
 import { Row, Section } from "@/components/settings"
 import { useRootStore } from "@/models/useRootStore"
 import { describeAttempts, formatDistance } from "@/utils/describeEvent"
-import { formatTime } from "@/utils/formatDate"
+import { formatDate, formatTime } from "@/utils/formatDate"
 
 export const DetailsSection = observer(function DetailsSection({
   event,
@@ -19,17 +18,17 @@ export const DetailsSection = observer(function DetailsSection({
   event: IntruderEvent
 }) {
   const { t } = useTranslation()
-  const { h24 } = useRootStore().appearance.appearanceSettings.value.clock
+  const { is24Hour } = useRootStore().localeStore
   const { attemptCounts, location, occurredAt } = event
   return (
     <Section>
       <Row
         icon="clock"
         label={t("intruderRecord.time")}
-        description={format(occurredAt, "d MMMM yyyy")}
+        description={formatDate(occurredAt, "longWithYear")}
       >
         <Text variant="secondary" color="textSecondary">
-          {formatTime(occurredAt, h24)}
+          {formatTime(occurredAt, is24Hour)}
         </Text>
       </Row>
       <Row

@@ -1,6 +1,5 @@
 import { type ReactNode, useEffect, useState } from "react"
 import { useIsFocused } from "@react-navigation/native"
-import { format } from "date-fns/format"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
@@ -9,6 +8,7 @@ import { Banner, DeleteButton, Header, Screen, showToast } from "@/components/ba
 import { MissingRecord } from "@/components/intruder/MissingRecord"
 import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
+import { formatDate } from "@/utils/formatDate"
 import { logRejection } from "@/utils/logger"
 
 import { AlertStatusBanner } from "./AlertStatusBanner"
@@ -60,7 +60,7 @@ const EventRecord = observer(function EventRecord({ event, onDelete }: EventReco
   }, [intruderLogStore, wrongDrawingStore, id])
 
   const header = (
-    <Header title={format(event.occurredAt, "EEE, d MMM")}>
+    <Header title={formatDate(event.occurredAt, "shortWithWeekday")}>
       <ShareButton event={event} />
       <DeleteButton
         label={t("intruderRecord.delete")}

@@ -22,7 +22,7 @@ const MIN_SWIPE_DISTANCE = 16
 /** One whole photo at a time, selected by a swipe or by its thumbnail. */
 export const PhotoSection = observer(function PhotoSection({ event }: { event: IntruderEvent }) {
   const { t } = useTranslation()
-  const { h24 } = useRootStore().appearance.appearanceSettings.value.clock
+  const { is24Hour } = useRootStore().localeStore
   const navigation = useStackNavigation()
   const styles = useStyles()
   const { height, isLandscape } = useContentSize()
@@ -81,7 +81,7 @@ export const PhotoSection = observer(function PhotoSection({ event }: { event: I
                 color="onFill"
                 maxFontSizeMultiplier={maxFontScales.small}
               >
-                {formatTimeWithSeconds(takenAt, h24)}
+                {formatTimeWithSeconds(takenAt, is24Hour)}
               </Text>
             </View>
           )}

@@ -20,12 +20,11 @@ type EventListProps = { onOpenEvent: (eventId: string) => void }
 /** Each row finds the day boundaries from its neighbors, so a long log needs no grouping pass. */
 export const EventList = observer(function EventList({ onOpenEvent }: EventListProps) {
   const { t } = useTranslation()
-  const { appearanceSettings } = useRootStore().appearance
+  const { is24Hour } = useRootStore().localeStore
   const { intruderLogStore } = useRootStore().intruder
   const styles = useStyles()
   const now = useCurrentTime("minute")
   const { events } = intruderLogStore
-  const { h24 } = appearanceSettings.value.clock
 
   function renderEvent({ item: event, index }: ListRenderItemInfo<IntruderEvent>): ReactElement {
     const isFirstOfDay = !isOnSameDay(event, events[index - 1])
@@ -39,7 +38,7 @@ export const EventList = observer(function EventList({ onOpenEvent }: EventListP
           {!isFirstOfDay && <Divider />}
           <EventRow
             event={event}
-            title={formatTime(event.occurredAt, h24)}
+            title={formatTime(event.occurredAt, is24Hour)}
             badge={<EmailStatusBadge alerts={event.alerts} isLabelled />}
             onPress={() => onOpenEvent(event.id)}
           />

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react"
 import { StatusBar, StyleSheet, View } from "react-native"
-import { format } from "date-fns/format"
 import { observer } from "mobx-react-lite"
+import { useTranslation } from "react-i18next"
 import { SafeAreaView, useSafeAreaFrame } from "react-native-safe-area-context"
 import { Gallery, type GalleryRefType } from "react-native-zoom-toolkit"
 
@@ -10,7 +10,7 @@ import { MissingRecord } from "@/components/intruder/MissingRecord"
 import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
 import { ColorsContext, darkColors, spacing } from "@/theme"
-import { formatTimeWithSeconds } from "@/utils/formatDate"
+import { formatDate, formatTimeWithSeconds } from "@/utils/formatDate"
 
 import { PhotoPager } from "./PhotoPager"
 import { ZoomablePhoto } from "./ZoomablePhoto"
@@ -23,7 +23,8 @@ export const IntruderPhotoScreen = observer(function IntruderPhotoScreen({
   navigation,
   route,
 }: ScreenProps<"IntruderPhoto">) {
-  const { appearance, intruder } = useRootStore()
+  const { t } = useTranslation()
+  const { intruder, localeStore } = useRootStore()
   const { eventId, initialIndex } = route.params
   const [index, setIndex] = useState(initialIndex)
   const [areBarsVisible, setAreBarsVisible] = useState(true)
@@ -34,8 +35,8 @@ export const IntruderPhotoScreen = observer(function IntruderPhotoScreen({
 
   const { photos } = event
   const { takenAt } = photos[index]
-  const date = format(takenAt ?? event.occurredAt, "d MMM yyyy")
-  const { h24 } = appearance.appearanceSettings.value.clock
+  const day = formatDate(takenAt ?? event.occurredAt, "shortWithYear")
+  const time = takenAt === null ? null : formatTimeWithSeconds(takenAt, localeStore.is24Hour)
 
   return (
     <ColorsContext value={darkColors}>
@@ -57,9 +58,7 @@ export const IntruderPhotoScreen = observer(function IntruderPhotoScreen({
         {areBarsVisible && (
           <>
             <SafeAreaView edges={["top", "left", "right"]} style={[styles.bar, styles.topBar]}>
-              <Header
-                title={takenAt === null ? date : `${date}, ${formatTimeWithSeconds(takenAt, h24)}`}
-              />
+              <Header title={time === null ? day : t("common.dayAndTime", { day, time })} />
             </SafeAreaView>
             <SafeAreaView
               edges={["bottom", "left", "right"]}

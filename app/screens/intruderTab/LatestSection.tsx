@@ -10,7 +10,7 @@ import { useCurrentTime } from "@/utils/useCurrentTime"
 
 export const LatestSection = observer(function LatestSection() {
   const { t } = useTranslation()
-  const { appearanceSettings } = useRootStore().appearance
+  const { is24Hour } = useRootStore().localeStore
   const { latestEvent, eventCount, isLoaded } = useRootStore().intruder.intruderLogStore
   const navigation = useStackNavigation()
   const now = useCurrentTime("minute")
@@ -20,7 +20,7 @@ export const LatestSection = observer(function LatestSection() {
       {latestEvent && (
         <EventRow
           event={latestEvent}
-          title={formatDayAndTime(latestEvent.occurredAt, now, appearanceSettings.value.clock.h24)}
+          title={formatDayAndTime(latestEvent.occurredAt, now, is24Hour)}
           onPress={() => navigation.navigate("IntruderEvent", { eventId: latestEvent.id })}
         />
       )}

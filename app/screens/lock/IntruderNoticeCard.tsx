@@ -21,7 +21,7 @@ export const IntruderNoticeCard = observer(function IntruderNoticeCard({
   notice: Notice
 }) {
   const { t } = useTranslation()
-  const { appearanceSettings } = useRootStore().appearance
+  const { is24Hour } = useRootStore().localeStore
   const { captureStore, intruderLogStore, noticeStore } = useRootStore().intruder
   const { unlockStore } = useRootStore().lock
   const styles = useStyles()
@@ -42,7 +42,7 @@ export const IntruderNoticeCard = observer(function IntruderNoticeCard({
   }
 
   function describeTime({ occurredAt }: IntruderEvent): string {
-    const time = formatDayAndTime(occurredAt, now, appearanceSettings.value.clock.h24)
+    const time = formatDayAndTime(occurredAt, now, is24Hour)
     const count = notice.eventCount
     return count > 1 ? t("intruder.noticeRecords", { count, time }) : time
   }

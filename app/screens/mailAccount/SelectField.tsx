@@ -4,6 +4,7 @@ import { View } from "react-native"
 import { Icon, Sheet, Text, Touchable } from "@/components/base"
 import { RadioRow } from "@/components/settings"
 import { createThemedStyles, radius, sizes, spacing } from "@/theme"
+import { formatList } from "@/utils/formatList"
 
 type SelectFieldProps<Value extends string> = {
   label: string
@@ -34,7 +35,7 @@ export function SelectField<Value extends string>({
         {label}
       </Text>
       <Touchable
-        aria-label={`${label}, ${valueLabel}`}
+        aria-label={valueLabel ? formatList([label, valueLabel]) : label}
         feedback="highlight"
         onPress={() => setIsOpen(true)}
         style={styles.box}

@@ -4,7 +4,7 @@ import { useCurrentTime } from "@/utils/useCurrentTime"
 
 /** Returns a function that formats epoch milliseconds in the owner's hour format. */
 export function useDayAndTimeFormatter(): (timeMs: number) => string {
-  const { h24 } = useRootStore().appearance.appearanceSettings.value.clock
+  const { is24Hour } = useRootStore().localeStore
   const now = useCurrentTime("minute")
-  return (timeMs) => formatDayAndTime(timeMs, now, h24)
+  return (timeMs) => formatDayAndTime(timeMs, now, is24Hour)
 }

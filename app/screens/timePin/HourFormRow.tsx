@@ -10,13 +10,13 @@ type HourFormRowProps = { icon?: IconName; value: boolean; onChange: (use24h: bo
 /** The PIN's 24-hour switch. It says when the lock screen's clock shows the other form. */
 export const HourFormRow = observer(function HourFormRow(props: HourFormRowProps) {
   const { t } = useTranslation()
-  const { h24 } = useRootStore().appearance.appearanceSettings.value.clock
-  const difference = t(h24 ? "timePin.clockIs24Hour" : "timePin.clockIs12Hour")
+  const { is24Hour } = useRootStore().localeStore
+  const difference = t(is24Hour ? "timePin.clockIs24Hour" : "timePin.clockIs12Hour")
   return (
     <SwitchRow
       {...props}
       label={t("timePin.use24h")}
-      description={props.value === h24 ? undefined : difference}
+      description={props.value === is24Hour ? undefined : difference}
     />
   )
 })

@@ -18,7 +18,7 @@ export const ConfigErrorBanner = observer(function ConfigErrorBanner({
   onChangeLength,
 }: ConfigErrorBannerProps) {
   const { t } = useTranslation()
-  const { clock } = useRootStore().appearance.appearanceSettings.value
+  const { is24Hour } = useRootStore().localeStore
   if (error.kind === "noTimePart")
     return <Banner tone="error" message={t("builder.error.noTimePart")} />
 
@@ -31,7 +31,7 @@ export const ConfigErrorBanner = observer(function ConfigErrorBanner({
     <Banner
       tone="error"
       message={t(`builder.error.${kind}`, {
-        time: formatTime(date, clock.h24),
+        time: formatTime(date, is24Hour),
         digitCount,
         length,
       })}

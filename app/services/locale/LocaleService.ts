@@ -5,4 +5,6 @@ export interface LocaleService {
   is24Hour(): boolean
   /** Calls `listener` when either value may have changed. Returns a function that removes it. */
   addChangeListener(listener: () => void): () => void
+  /** Sets the hour format of the native overlay's clock. With null, it follows the phone. */
+  setOverlayHourFormat(is24Hour: boolean | null): void
 }

@@ -13,4 +13,5 @@ export const deviceLocaleService: LocaleService = {
     NativeLocale.startObserving()
     return () => subscription.remove()
   },
+  setOverlayHourFormat: (is24Hour) => NativeLocale.setOverlayHourFormat(is24Hour),
 }

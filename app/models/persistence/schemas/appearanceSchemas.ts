@@ -36,7 +36,8 @@ export const APPEARANCE_SCHEMAS = {
     customTrailColor: HexColorSchema.nullable().default(null),
     trailWidth: z.int().min(MIN_TRAIL_WIDTH).max(MAX_TRAIL_WIDTH),
     clock: z.object({
-      h24: z.boolean(),
+      /** null until the owner chooses. LocaleStore has the format in effect. */
+      h24: z.boolean().nullable(),
       showSeconds: z.boolean(),
       dateStyle: z.enum(DATE_STYLES),
       position: z.enum(CLOCK_POSITIONS),

@@ -21,6 +21,8 @@ export const LOCK_SCHEMAS = {
     /** Quarantined keys that the owner has been told about. */
     acknowledgedKeys: z.array(z.string()),
     makerStepConfirmations: ConfirmationsSchema.default({}),
+    /** Applies until the owner chooses a format. Release 1.0.0 showed 12-hour time until then. */
+    usesPhoneHourFormat: z.boolean().default(false),
   }),
   timePin: z.object({ config: TimePinConfigSchema.nullable() }),
   attempts: AttemptCounterSchema,
