@@ -2,7 +2,7 @@ import type { Drawing, Stroke } from "@core/gesture/drawing"
 
 type Position = [x: number, y: number]
 
-const TOUCH_INTERVAL_MS = 16
+export const TOUCH_INTERVAL_MS = 16
 const POINTS_PER_EDGE = 12
 
 /** Each shape fits a 200 dp square. */

@@ -29,7 +29,6 @@ type LockOptions = { unlockMode: UnlockMode; message: string; position: "top" | 
 /** Locks a phone on which every widget has something to show. */
 async function openBusyLock(page: Page, options: LockOptions) {
   await openState(page, { name: "home", device: BUSY_DEVICE, expectedText: "Lock enabled" })
-  // A ticking clock would keep waitUntilStable waiting on a slow machine.
   await page.clock.setFixedTime(new Date("2027-01-08T22:48:08Z"))
   await page.evaluate(({ unlockMode, message, position }) => {
     const { appearance, lock, widgets } = preview.rootStore
@@ -85,22 +84,10 @@ async function checkViewports(page: Page, check: () => Promise<void>) {
   for (const viewport of VIEWPORTS) {
     await test.step(`${viewport.width}x${viewport.height}`, async () => {
       await page.setViewportSize(viewport)
-      await waitUntilStable(page)
+      await new Phone(page).waitUntilRendered()
       await check()
     })
   }
-}
-
-/** Resolves when the page has not changed for 15 frames. */
-function waitUntilStable(page: Page) {
-  return page.evaluate(async () => {
-    let stableFrameCount = 0
-    while (stableFrameCount < 15) {
-      const markup = document.body.innerHTML
-      await new Promise(requestAnimationFrame)
-      stableFrameCount = document.body.innerHTML === markup ? stableFrameCount + 1 : 0
-    }
-  })
 }
 
 for (const [messageName, message] of Object.entries(MESSAGES)) {

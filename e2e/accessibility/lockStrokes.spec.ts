@@ -75,33 +75,32 @@ test("a mouse stroke that starts on a button does not press it", async ({ page }
   await page.mouse.down()
   for (const { x, y } of positions) await page.mouse.move(x, y)
   await page.mouse.up()
+  await phone.finishDrawing()
 
   await expect(phone.getText("Not recognised. Try again.")).toBeVisible()
 })
 
 test("a finger that slips on a button presses it", async ({ page }) => {
   const phone = await openLockWithCards(page)
-  const { x, y } = await phone.findCenter("Pause")
 
-  await phone.drawStroke([0, 3, 6].map((offset) => ({ x: x + offset, y })))
+  await phone.tapWithSlip("Pause", 6)
 
   await expect(phone.getControl("Play")).toBeVisible()
 })
 
 test("a tap on a button starts no drawing", async ({ page }) => {
   const phone = await openLockWithCards(page)
-  // A dot would stay in the attempt until the stroke timeout, which now cannot elapse.
-  await page.clock.pauseAt(new Date("2027-01-08T21:45:00Z"))
 
   await phone.tapControl("Next track")
 
+  // A dot would stay in the attempt until the stroke timeout, which has not elapsed.
   expect(await page.evaluate(() => preview.rootStore.lock.unlockStore.hasAttempt)).toBe(false)
 })
 
 test("holding the torch button lights the torch", async ({ page }) => {
   const phone = await openLockWithCards(page)
 
-  await phone.drawStroke([await phone.findCenter("Torch", "switch")], { shouldEndTouch: false })
+  await phone.holdControl("Torch", "switch", 1_000)
 
   await expect(phone.getControl("Torch", "switch")).toBeChecked()
 })

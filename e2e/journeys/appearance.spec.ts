@@ -35,7 +35,7 @@ for (const orientation of ["portrait", "landscape"]) {
     const expectedCenterX = await measureCenterX(phone.getControl("Your photo", "img"))
     await phone.tapControl("Set wallpaper")
 
-    if (orientation === "landscape") await panel.clickButton("Rotate")
+    if (orientation === "landscape") await panel.rotatePhone()
     await panel.turnScreenOffAndOn()
 
     expect(expectedCenterX).toBeGreaterThan(0.55)

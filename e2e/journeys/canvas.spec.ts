@@ -1,7 +1,5 @@
 import { expect } from "@playwright/test"
 
-import { STROKE_TIMEOUT_MS } from "@core/gesture/gestureAttempt"
-
 import { test } from "../support/fixtures"
 
 test("a dot is added to the drawing", async ({ panel, phone }) => {
@@ -18,7 +16,6 @@ test("a dot is added to the drawing", async ({ panel, phone }) => {
 })
 
 test("a stroke that rotation cuts off is not a failure", async ({ page, panel, phone }) => {
-  await page.clock.install()
   await panel.loadSampleOwner()
   await phone.tapControl("Lock now")
   await phone.drawShape("O", { shouldEndTouch: false })
@@ -26,7 +23,6 @@ test("a stroke that rotation cuts off is not a failure", async ({ page, panel, p
   await page.getByRole("button", { name: "Rotate" }).dispatchEvent("click")
   await expect(phone.screen.getByTestId("trail").locator("path")).toHaveCount(0)
   await phone.endTouch()
-  await page.clock.runFor(STROKE_TIMEOUT_MS)
 
   await expect(phone.getText("Draw to unlock")).toBeVisible()
 })

@@ -26,7 +26,7 @@ test("failed attempts reach the notice, the log and the outbox", async ({ page, 
 test("a swipe on a record's photo selects the next one", async ({ panel, phone }) => {
   await panel.loadSampleOwner()
   await phone.openTab("Intruder", "All records")
-  await phone.getText("PIN · 6 attempts").tap()
+  await phone.tapText("PIN · 6 attempts")
   await expect(phone.getControl("Photo 1 of 2", "radio")).toBeChecked()
   const { x, y } = await phone.findCenter("Front-camera photo")
 

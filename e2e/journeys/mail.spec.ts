@@ -2,13 +2,9 @@ import { expect } from "@playwright/test"
 
 import { test } from "../support/fixtures"
 
-test("saving the account scrolls to an error that is off screen", async ({
-  page,
-  panel,
-  phone,
-}) => {
+test("saving the account scrolls to an error that is off screen", async ({ panel, phone }) => {
   await panel.loadSampleOwner()
-  await page.getByRole("button", { name: "Rotate" }).click()
+  await panel.rotatePhone()
   await phone.openTab("Intruder", "Sending account")
   await phone.fillField("Alerts are sent from", "anna@example.org")
   await phone.fillField("SMTP server", "smtp.example.org 587")

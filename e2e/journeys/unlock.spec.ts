@@ -23,7 +23,7 @@ test("a new owner sets Paraph up and unlocks by drawing", async ({ page, panel, 
 
 test("the time PIN unlocks in landscape", async ({ page, panel, phone }) => {
   await panel.loadSampleOwner()
-  await panel.clickButton("Rotate")
+  await panel.rotatePhone()
   await panel.turnScreenOffAndOn()
   await page.getByLabel("Clock").fill("21:35")
 
@@ -43,7 +43,7 @@ test("a key responds while another is still held down", async ({ panel, phone })
 
 test("a gesture unlocks after a reboot", async ({ panel, phone }) => {
   await panel.loadSampleOwner()
-  await panel.clickButton("Reboot")
+  await panel.rebootPhone()
 
   await phone.drawShape("Z")
 

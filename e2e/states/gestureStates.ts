@@ -2,6 +2,7 @@ import { STROKE_TIMEOUT_MS } from "@core/gesture/gestureAttempt"
 import type { ShapeName } from "@dev/samples/drawings"
 
 import type { Phone } from "../support/Phone"
+import { NEW_OWNER } from "./commonSteps"
 import type { ScreenState } from "./ScreenState"
 
 async function openRecorder(phone: Phone, ...shapes: ShapeName[]) {
@@ -55,8 +56,7 @@ export const gestureStates: ScreenState[] = [
   },
   {
     name: "gestures-empty",
-    isFirstRun: true,
-    prepare: () => preview.rootStore.lock.lockSettings.updateValue({ isOnboardingComplete: true }),
+    ...NEW_OWNER,
     navigate: (phone) => phone.tapControl("Gestures"),
     expectedText: "No gestures yet – draw your first one.",
   },
@@ -135,7 +135,7 @@ export const gestureStates: ScreenState[] = [
       await openRecorder(phone)
       await phone.tapControl("Several strokes", "radio")
       await phone.drawShape("O")
-      await phone.page.waitForTimeout(STROKE_TIMEOUT_MS)
+      await phone.advanceClock(STROKE_TIMEOUT_MS)
       await phone.drawShape("X")
     },
     expectedText: /waits only 0.8 seconds/,

@@ -1,23 +1,7 @@
 import { ALL_GRANTS } from "@dev/samples/sampleOwner"
 
-import type { Phone } from "../support/Phone"
+import { NEW_OWNER, openIntruderTab, openRecord } from "./commonSteps"
 import type { ScreenState } from "./ScreenState"
-
-function openIntruderTab(...buttonNames: string[]) {
-  return (phone: Phone) => phone.openTab("Intruder", ...buttonNames)
-}
-
-function openEvent(summary: string) {
-  return async (phone: Phone) => {
-    await phone.openTab("Intruder", "All records")
-    await phone.getText(summary).tap()
-  }
-}
-
-const NEW_OWNER = {
-  isFirstRun: true,
-  prepare: () => preview.rootStore.lock.lockSettings.updateValue({ isOnboardingComplete: true }),
-}
 
 export const intruderStates: ScreenState[] = [
   { name: "intruder", navigate: openIntruderTab(), expectedText: "New" },
@@ -59,12 +43,12 @@ export const intruderStates: ScreenState[] = [
   },
   {
     name: "event-queued",
-    navigate: openEvent("PIN · 6 attempts"),
+    navigate: openRecord("PIN · 6 attempts"),
     expectedText: "Fri, 8 Jan",
   },
   {
     name: "event-failed",
-    navigate: openEvent("Recovery PIN · 3 attempts"),
+    navigate: openRecord("Recovery PIN · 3 attempts"),
     expectedText: "Send now",
   },
   {
@@ -77,7 +61,11 @@ export const intruderStates: ScreenState[] = [
     navigate: openIntruderTab("Taking the photo…"),
     expectedText: "Taking the photo…",
   },
-  { name: "event-no-photo", navigate: openEvent("Gesture · 4 attempts"), expectedText: "No photo" },
+  {
+    name: "event-no-photo",
+    navigate: openRecord("Gesture · 4 attempts"),
+    expectedText: "No photo",
+  },
   {
     name: "event-delete",
     navigate: openIntruderTab("Front-camera photo", "Delete record"),

@@ -1,5 +1,6 @@
 import type { FingerprintResult } from "@core/unlock/lockOptions"
 
+import { lockPhone } from "./commonSteps"
 import type { ScreenState } from "./ScreenState"
 
 function enableOptions() {
@@ -15,7 +16,7 @@ function createFailureState(fingerprintResult: FingerprintResult, name: string):
     name,
     device: { fingerprintResult },
     prepare: enableOptions,
-    navigate: (phone) => phone.tapButtons("Lock now", "Unlock with fingerprint"),
+    navigate: lockPhone("Unlock with fingerprint"),
     expectedText: /^Fingerprint (is|cancelled)/,
   }
 }
@@ -55,7 +56,7 @@ export const lockOptionStates: ScreenState[] = [
   {
     name: "lock-fingerprint",
     prepare: enableOptions,
-    navigate: (phone) => phone.tapControl("Lock now"),
+    navigate: lockPhone(),
     expectedText: "Draw to unlock",
   },
   createFailureState("cancelled", "lock-fingerprint-cancelled"),

@@ -1,9 +1,6 @@
 import type { Phone } from "../support/Phone"
+import { NEW_OWNER, openIntruderTab, openRecord } from "./commonSteps"
 import type { ScreenState } from "./ScreenState"
-
-function openIntruderTab(...buttonNames: string[]) {
-  return (phone: Phone) => phone.openTab("Intruder", ...buttonNames)
-}
 
 function enterSender(address: string, ...buttonNames: string[]) {
   return async (phone: Phone) => {
@@ -19,11 +16,6 @@ function enterGmailAccount(...buttonNames: string[]) {
     await phone.fillField("16-letter app password", "abcd efgh ijkl mnop")
     await phone.tapButtons(...buttonNames)
   }
-}
-
-const NEW_OWNER = {
-  isFirstRun: true,
-  prepare: () => preview.rootStore.lock.lockSettings.updateValue({ isOnboardingComplete: true }),
 }
 
 const FAILED_SEND_ON_VPN = {
@@ -72,10 +64,7 @@ export const mailStates: ScreenState[] = [
   {
     name: "mail-vpn-record",
     ...FAILED_SEND_ON_VPN,
-    navigate: async (phone) => {
-      await phone.openTab("Intruder", "All records")
-      await phone.getText("PIN · 6 attempts").tap()
-    },
+    navigate: openRecord("PIN · 6 attempts"),
     expectedText: /Paraph will keep trying/,
   },
   {
@@ -192,7 +181,7 @@ export const mailStates: ScreenState[] = [
     name: "mail-account-zoho",
     navigate: async (phone) => {
       await phone.openTab("Intruder", "Sending account", "Provider")
-      await phone.getText("Zoho").tap()
+      await phone.tapText("Zoho")
     },
     expectedText: "Region and plan",
   },

@@ -1,15 +1,8 @@
 import { ALL_GRANTS, SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
 
 import type { Phone } from "../support/Phone"
+import { openRecord } from "./commonSteps"
 import type { ScreenState } from "./ScreenState"
-
-function openRecord(summary: string, ...buttonNames: string[]) {
-  return async (phone: Phone) => {
-    await phone.openTab("Intruder", "All records")
-    await phone.getText(summary).tap()
-    await phone.tapButtons(...buttonNames)
-  }
-}
 
 /** Enters three wrong recovery PINs, then the right one. */
 function failAndUnlock(...buttonNames: string[]) {
@@ -53,7 +46,7 @@ export const recordStates: ScreenState[] = [
     name: "record-replay",
     async navigate(phone) {
       await openRecord("Gesture · 3 attempts", "Replay drawing 3")(phone)
-      await phone.page.waitForTimeout(1_000)
+      await phone.advanceClock(1_000)
     },
     expectedText: "Drawing 3 of 3",
   },

@@ -4,6 +4,7 @@ import type { Phone } from "../support/Phone"
 import { BEACH_URI, stubGalleryPhoto } from "../support/pictures"
 import type { ScreenState } from "./ScreenState"
 
+const SCROLL_DURATION_MS = 200
 const OFFLINE_MESSAGE = "Offline – choose from gallery or gradients."
 
 function openSource(source: string, ...buttonNames: string[]) {
@@ -18,7 +19,7 @@ const searchTopic = openSource("Unsplash", "Mountains")
 
 async function selectFirstPhoto(phone: Phone) {
   await searchTopic(phone)
-  await phone.screen.getByRole("radio", { name: "Photo by" }).first().tap()
+  await phone.tapElement(phone.screen.getByRole("radio", { name: "Photo by" }).first())
 }
 
 async function pickBeachPhoto(phone: Phone) {
@@ -30,6 +31,7 @@ async function scrollUntilVisible(phone: Phone, text: string | RegExp) {
   await phone.screen.getByRole("radio", { name: "Photo by" }).first().hover()
   await expect(async () => {
     await phone.page.mouse.wheel(0, 10_000)
+    await phone.advanceClock(SCROLL_DURATION_MS)
     await expect(phone.getText(text)).toBeInViewport({ timeout: 500 })
   }).toPass()
 }

@@ -3,6 +3,7 @@ import { createNotification } from "@dev/samples/notifications"
 import { ALL_GRANTS } from "@dev/samples/sampleOwner"
 
 import type { Phone } from "../support/Phone"
+import { lockPhone } from "./commonSteps"
 import type { ScreenState } from "./ScreenState"
 
 const LAST_POST_TIME = Date.parse("2027-01-08T21:32:00Z")
@@ -21,10 +22,6 @@ export const BUSY_DEVICE: Partial<Device> = {
 }
 
 const NO_ACCESS: Partial<Device> = { grants: { ...ALL_GRANTS, notificationAccess: false } }
-
-function lockPhone(phone: Phone) {
-  return phone.tapControl("Lock now")
-}
 
 function openSettings(phone: Phone) {
   return phone.openTab("Appearance", "On the lock screen")
@@ -66,7 +63,7 @@ export const widgetStates: ScreenState[] = [
       lock.lockSettings.updateValue({ unlockMode: "gesture" })
       widgets.widgetSettings.updateValue({ isMusicEnabled: true, notificationMode: "icons" })
     },
-    navigate: lockPhone,
+    navigate: lockPhone(),
     expectedText: "Night Ferry",
   },
   {
@@ -80,7 +77,7 @@ export const widgetStates: ScreenState[] = [
       lock.lockSettings.updateValue({ unlockMode: "gesture" })
       widgets.widgetSettings.updateValue({ notificationMode: "text" })
     },
-    navigate: (phone) => phone.tapButtons("Lock now", "Messages, Maya"),
+    navigate: lockPhone("Messages, Maya"),
     expectedText: "Unlock to open it",
   },
   {
@@ -93,7 +90,7 @@ export const widgetStates: ScreenState[] = [
         message: "If found, please call Wilhelmina on 020 7946 0018. There is a reward. Thank you!",
       })
     },
-    navigate: lockPhone,
+    navigate: lockPhone(),
     expectedText: /^82%/,
   },
   {
@@ -104,7 +101,7 @@ export const widgetStates: ScreenState[] = [
       lock.lockSettings.updateValue({ unlockMode: "timePin" })
       widgets.widgetSettings.updateValue({ isMusicEnabled: true, notificationMode: "icons" })
     },
-    navigate: (phone) => phone.tapButtons("Lock now", "1"),
+    navigate: lockPhone("1"),
     expectedText: /^82%/,
   },
   {
@@ -115,7 +112,7 @@ export const widgetStates: ScreenState[] = [
       torch: { isPresent: true, isOn: true },
     },
     async navigate(phone) {
-      await lockPhone(phone)
+      await phone.tapControl("Lock now")
       await phone.tapControl("Torch", "switch")
     },
     expectedText: "Hold to turn it off",
