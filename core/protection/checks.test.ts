@@ -40,11 +40,20 @@ it.each<[CheckId, string, Partial<SystemStatus>]>([
   ["accessibility", "stopped", { isServiceBound: false }],
   ["lockTest", "notRun", { lockTest: null }],
   ["lockTest", "failed", { lockTest: { isPassed: false, finishedAtMs: 1_000 } }],
-  ["battery", "optimized", { battery: "optimized" }],
   ["battery", "restricted", { battery: "restricted" }],
   ["neverSleeping", "unknown", { manufacturer: "samsung" }],
 ])("reports %s as a problem when it is %s", (id, result, status) => {
   expect(findProblems(runLockChecks(createInput(status)))).toEqual([{ id, result }])
+})
+
+it("finds no problem with Android's default battery setting", () => {
+  expect(getProblemIds(createInput({ battery: "optimized" }))).toEqual([])
+})
+
+it("recommends changing Android's default battery setting", () => {
+  const checks = runRecommendedChecks(createInput({ battery: "optimized" }))
+
+  expect(findProblems(checks)).toEqual([{ id: "battery", result: "optimized" }])
 })
 
 it("reports a disabled service as off, not as stopped", () => {
@@ -60,7 +69,7 @@ it("finds no problem when the owner declines every recommendation", () => {
 })
 
 it("orders the lock test after the problems that can fail it", () => {
-  const input = createInput({ manufacturer: "Xiaomi", lockTest: null, battery: "optimized" })
+  const input = createInput({ manufacturer: "Xiaomi", lockTest: null, battery: "restricted" })
 
   expect(getProblemIds(input)).toEqual(["popupWindows", "autostart", "battery", "lockTest"])
 })

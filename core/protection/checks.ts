@@ -44,19 +44,22 @@ export type CheckInput = {
 export function runLockChecks(input: CheckInput): Check[] {
   const { status } = input
   const makerSteps = findMaker(status?.manufacturer ?? "")?.steps ?? []
+  const battery = checkBattery(input)
   return [
     { id: "overlay", result: checkPermission("overlay", input) },
     { id: "accessibility", result: checkService(input) },
     { id: "lockTest", result: checkLockTest(input) },
     ...makerSteps.map((step) => ({ id: step, result: checkMakerStep(step, input) })),
-    { id: "battery", result: status?.battery ?? "unknown" },
+    ...(battery.result === "restricted" ? [battery] : []),
   ]
 }
 
 /** Returns the checks that the lock works without, so that the owner may decline them. */
 export function runRecommendedChecks(input: CheckInput): Check[] {
+  const battery = checkBattery(input)
   return [
     { id: "screenLock", result: checkScreenLock(input) },
+    ...(battery.result === "restricted" ? [] : [battery]),
     { id: "notifications", result: checkPermission("notifications", input) },
     { id: "camera", result: checkPermission("camera", input) },
   ]
@@ -90,6 +93,11 @@ function checkLockTest({ status }: CheckInput): CheckResult {
   if (status === null) return "unknown"
   if (status.lockTest === null) return "notRun"
   return status.lockTest.isPassed ? "passed" : "failed"
+}
+
+/** "optimized" is Android's default for every app, so only "restricted" counts against the lock. */
+function checkBattery({ status }: CheckInput): Check {
+  return { id: "battery", result: status?.battery ?? "unknown" }
 }
 
 function checkScreenLock({ status }: CheckInput): CheckResult {

@@ -45,7 +45,7 @@ it.each<[string, string, Partial<SystemStatus>]>([
 
 it.each<[string, string, Partial<SystemStatus>]>([
   ["accessibility", "Restart accessibility", { isServiceBound: false }],
-  ["battery", "Remove battery limits", { battery: "optimized" }],
+  ["battery", "Remove battery limits", { battery: "restricted" }],
   ["xiaomiPermissions", "Allow pop-up windows", { manufacturer: "Xiaomi" }],
   ["samsungNeverSleeping", "Keep Paraph awake", { manufacturer: "samsung" }],
   ["security", "Android’s screen lock", { isDeviceSecure: false }],
@@ -71,7 +71,7 @@ it("opens the app info when the maker's page does not exist", async () => {
 })
 
 it("reports the fix when the owner returns from Settings", async () => {
-  const app = await openCheck({ battery: "optimized" })
+  const app = await openCheck({ battery: "restricted" })
   await pressButtons("Remove battery limits", "Open settings")
 
   await runAndSettle(() => updateSystemStatus(app.device, { battery: "unrestricted" }))
