@@ -2,12 +2,11 @@ import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { UNLOCK_MODES } from "@core/unlock/unlockMode"
+import { FingerprintRow } from "@/components/fingerprint/FingerprintRow"
 import { LinkRow, SegmentedSection } from "@/components/settings"
 import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 import { useUnlockModeSetup } from "@/navigators/useUnlockModeSetup"
-
-import { FingerprintRow } from "./FingerprintRow"
 
 export const UnlockMethodSection = observer(function UnlockMethodSection() {
   const { t } = useTranslation()

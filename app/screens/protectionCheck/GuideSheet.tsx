@@ -8,13 +8,11 @@ import { Banner, Button, ButtonRow, Sheet, Text } from "@/components/base"
 import { useOpenSettingsPage } from "@/components/permissions/useOpenSettingsPage"
 import { GUIDE_PAGES, type GuideId } from "@/components/protection/checkGuides"
 import { ConfirmationButton } from "@/components/protection/ConfirmationButton"
-import { NumberedSteps } from "@/components/settings/NumberedSteps"
+import { GuideSteps } from "@/components/protection/GuideSteps"
 import { useRootStore } from "@/models/useRootStore"
 import { useContentSize } from "@/utils/useContentSize"
 
 import { LockTestBanner } from "./LockTestBanner"
-
-const STEPS = ["step1", "step2", "step3"] as const
 
 type GuideSheetProps = { guideId: GuideId; onClose: () => void }
 
@@ -68,7 +66,7 @@ export const GuideSheet = observer(function GuideSheet({ guideId, onClose }: Gui
   return (
     <Sheet title={t(`protection.guides.${guideId}.name`)} onClose={onClose} footer={renderFooter()}>
       {!isLandscape && reason}
-      <NumberedSteps steps={STEPS.map((step) => t(`protection.guides.${guideId}.${step}`))} />
+      <GuideSteps guideId={guideId} />
       {isLandscape && reason}
       {isMakerStep(guideId) && (
         <Text variant="secondary" color="textSecondary">

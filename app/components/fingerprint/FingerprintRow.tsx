@@ -1,43 +1,45 @@
-import { useEffect, useState } from "react"
+import { useState } from "react"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { Row, SwitchRow } from "@/components/settings"
 import { useSaveLockOptions } from "@/components/storage/useSaveLockOptions"
 import { useRootStore } from "@/models/useRootStore"
-import { useServices } from "@/services/useServices"
 
 import { FingerprintSheet } from "./FingerprintSheet"
+import { useFingerprintAvailability } from "./useFingerprintAvailability"
 
-export const FingerprintRow = observer(function FingerprintRow() {
+type FingerprintRowProps = {
+  /** Shows the warning beside the switch, instead of in a sheet that asks for consent. */
+  isWarningInline?: boolean
+}
+
+export const FingerprintRow = observer(function FingerprintRow({
+  isWarningInline,
+}: FingerprintRowProps) {
   const { t } = useTranslation()
   const { lockOptionsStore } = useRootStore().lock
-  const { protection } = useServices()
+  const { availability, hasWorkingSensor } = useFingerprintAvailability()
   const [saveLockOptions] = useSaveLockOptions()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
-  const { fingerprintAvailability: availability, isFingerprintEnabled } = lockOptionsStore
-
-  // The owner adds and removes fingerprints in Android's Settings.
-  useEffect(() => {
-    void lockOptionsStore.refreshFingerprintAvailability()
-    return protection.addChangeListener(lockOptionsStore.refreshFingerprintAvailability)
-  }, [lockOptionsStore, protection])
+  const { isFingerprintEnabled } = lockOptionsStore
 
   function getDescription(): string | undefined {
     if (availability !== null && availability !== "available") {
       return t(`lockOptions.fingerprint.availability.${availability}`)
     }
+    if (isWarningInline) return t("lockOptions.fingerprint.warning")
     return isFingerprintEnabled ? t("lockOptions.fingerprint.enabledHint") : undefined
   }
 
   function handleChange(isEnabled: boolean): void {
-    if (isEnabled) setIsSheetOpen(true)
-    else void saveLockOptions({ isFingerprintEnabled: false })
+    const isWarningVisible = isWarningInline && availability === "available"
+    if (isEnabled && !isWarningVisible) setIsSheetOpen(true)
+    else void saveLockOptions({ isFingerprintEnabled: isEnabled })
   }
 
   const label = t("lockOptions.fingerprint.label")
-  const hasNoWorkingSensor = availability === "noSensor" || availability === "unavailable"
-  if (hasNoWorkingSensor && !isFingerprintEnabled) {
+  if (availability !== null && !hasWorkingSensor && !isFingerprintEnabled) {
     return (
       <Row icon="fingerprint" color="textSecondary" label={label} description={getDescription()} />
     )
