@@ -2,6 +2,7 @@ import { appearance, clock, color, sounds, unsplash, wallpaper } from "./appeara
 import { ads, common, storage } from "./common"
 import { datePattern } from "./datePattern"
 import { gestures, gestureTest, recorder } from "./gestures"
+import { help, licenses } from "./help"
 import { home } from "./home"
 import { intruder, intruderLog, intruderRecord } from "./intruder"
 import { keypad, lock, recoveryPin } from "./lock"
@@ -23,11 +24,13 @@ export const en = {
   datePattern,
   gestures,
   gestureTest,
+  help,
   home,
   intruder,
   intruderLog,
   intruderRecord,
   keypad,
+  licenses,
   lock,
   lockOptions,
   intruderStatus,
