@@ -8,6 +8,8 @@ import { ClockSettingsScreen } from "@/screens/clockSettings/ClockSettingsScreen
 import { GestureManagerScreen } from "@/screens/gestureManager/GestureManagerScreen"
 import { GestureRecorderScreen } from "@/screens/gestureRecorder/GestureRecorderScreen"
 import { GestureTestScreen } from "@/screens/gestureTest/GestureTestScreen"
+import { HelpScreen } from "@/screens/help/HelpScreen"
+import { HelpTopicScreen } from "@/screens/help/HelpTopicScreen"
 import { IntruderEventScreen } from "@/screens/intruderEvent/IntruderEventScreen"
 import { IntruderLogScreen } from "@/screens/intruderLog/IntruderLogScreen"
 import { IntruderPhotoScreen } from "@/screens/intruderPhoto/IntruderPhotoScreen"
@@ -77,6 +79,8 @@ export const AppNavigator = observer(function AppNavigator() {
             />
             <Stack.Screen name="ProtectionCheck" component={ProtectionCheckScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="Help" component={HelpScreen} />
+            <Stack.Screen name="HelpTopic" component={HelpTopicScreen} />
           </>
         ) : (
           <>

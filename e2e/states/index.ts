@@ -1,5 +1,6 @@
 import { appearanceStates } from "./appearanceStates"
 import { gestureStates } from "./gestureStates"
+import { helpStates } from "./helpStates"
 import { intruderStates } from "./intruderStates"
 import { lockOptionStates } from "./lockOptionStates"
 import { lockStates } from "./lockStates"
@@ -23,4 +24,5 @@ export const SCREEN_STATES = [
   ...wallpaperStates,
   ...lockStates,
   ...widgetStates,
+  ...helpStates,
 ]

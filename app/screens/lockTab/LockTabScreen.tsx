@@ -54,6 +54,11 @@ export const LockTabScreen = observer(function LockTabScreen() {
       <Section>
         <LinkRow icon="deviceMobile" label={t("home.lockNow")} onPress={handleLockNow} />
         <LinkRow
+          icon="question"
+          label={t("help.title")}
+          onPress={() => navigation.navigate("Help")}
+        />
+        <LinkRow
           icon="shieldCheck"
           label={t("privacy.title")}
           onPress={() => navigation.navigate("Privacy")}
