@@ -57,6 +57,11 @@ export const MailSection = observer(function MailSection() {
           isBusy={isSending}
           onPress={account ? sendTest : openAccount}
         />
+        <LinkRow
+          icon="question"
+          label={t("help.missingAlerts.link")}
+          onPress={() => navigation.navigate("HelpTopic", { topic: "missingAlerts" })}
+        />
       </Section>
       {isRecipientOpen && <RecipientSheet onClose={() => setIsRecipientOpen(false)} />}
     </>
