@@ -1,13 +1,17 @@
-/** The default trail is stored as `light`, and drawn as `dark` on a light wallpaper. */
+import { TEXT_COLORS, type TextShade } from "@core/wallpaper/legibility"
+
 export const DEFAULT_TRAIL_COLORS = { light: "#8CF5B0", dark: "#30366B" }
 
 export const TRAIL_COLORS = [
-  { name: "sky", color: "#7CC7FF" },
-  { name: "lilac", color: "#C9A7FF" },
-  { name: "pink", color: "#FF9EC7" },
-  { name: "gold", color: "#FFD479" },
-  { name: "white", color: "#FFFFFF" },
+  { name: "sky", light: "#7CC7FF", dark: "#0B4F9E" },
+  { name: "lilac", light: "#C9A7FF", dark: "#5B2BB5" },
+  { name: "pink", light: "#FF9EC7", dark: "#A3154F" },
+  { name: "gold", light: "#FFD479", dark: "#7A4300" },
+  { name: "neutral", ...TEXT_COLORS },
 ] as const
+
+/** A preset is stored as its `light` colour, and drawn as `dark` on a light wallpaper. */
+const PRESETS = [DEFAULT_TRAIL_COLORS, ...TRAIL_COLORS]
 
 /** The fill of the swatch that opens the colour picker. */
 export const CUSTOM_COLOR_GRADIENT = {
@@ -24,6 +28,10 @@ export const AUTO_COLOR_GRADIENT = {
 }
 
 export function isCustomTrailColor(trailColor: string | null): boolean {
-  const swatchColors = [null, DEFAULT_TRAIL_COLORS.light, ...TRAIL_COLORS.map(({ color }) => color)]
-  return !swatchColors.includes(trailColor)
+  return trailColor !== null && !PRESETS.some(({ light }) => light === trailColor)
+}
+
+/** Returns a preset in `shade`, and a custom colour unchanged. */
+export function applyTrailShade(trailColor: string, shade: TextShade): string {
+  return PRESETS.find(({ light }) => light === trailColor)?.[shade] ?? trailColor
 }

@@ -2,11 +2,14 @@ import { useState } from "react"
 import { StyleSheet, View } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
+import { useSafeAreaFrame } from "react-native-safe-area-context"
 
+import { rotateToPortrait } from "@core/wallpaper/geometry"
 import { Grid, Icon } from "@/components/base"
 import { ColorDot } from "@/components/color/ColorDot"
 import { ColorSheet } from "@/components/color/ColorSheet"
 import { Swatch } from "@/components/color/Swatch"
+import { computeScreenLegibility } from "@/components/wallpaper/computeScreenLegibility"
 import { useRootStore } from "@/models/useRootStore"
 import { useServices } from "@/services/useServices"
 import { spacing } from "@/theme"
@@ -20,8 +23,10 @@ import {
 
 export const TrailColorPicker = observer(function TrailColorPicker() {
   const { t } = useTranslation()
-  const { appearanceSettings } = useRootStore().appearance
+  const { appearanceSettings, wallpaperStore } = useRootStore().appearance
   const { LinearGradient } = useServices()
+  const frame = rotateToPortrait(useSafeAreaFrame())
+  const shade = computeScreenLegibility(wallpaperStore.source, [], frame).drawingArea.textShade
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const { trailColor } = appearanceSettings.value
   const isCustom = isCustomTrailColor(trailColor)
@@ -54,13 +59,13 @@ export const TrailColorPicker = observer(function TrailColorPicker() {
           >
             <LinearGradient {...AUTO_COLOR_GRADIENT} />
           </Swatch>
-          {TRAIL_COLORS.map(({ name, color }) => (
+          {TRAIL_COLORS.map((preset) => (
             <Swatch
-              key={name}
-              label={t(`appearance.trailSwatch.${name}`)}
-              color={color}
-              isSelected={color === trailColor}
-              onPress={() => selectColor(color)}
+              key={preset.name}
+              label={t(`appearance.trailSwatch.${shade}.${preset.name}`)}
+              color={preset[shade]}
+              isSelected={preset.light === trailColor}
+              onPress={() => selectColor(preset.light)}
             />
           ))}
           <Swatch

@@ -43,6 +43,17 @@ it.each([
   expect((await drawTrail(app)).stroke.payload).toBe(processColor(expectedColor))
 })
 
+it.each([
+  ["Gold", "forest", "#FFD479"],
+  ["Bronze", "peaks", "#7A4300"],
+])("draws the preset %s on %s in %s", async (swatchName, bundledWallpaper, expectedColor) => {
+  const app = await openTrailSettings({ bundledWallpaper })
+
+  await pressControl("radio", swatchName)
+
+  expect((await drawTrail(app)).stroke.payload).toBe(processColor(expectedColor))
+})
+
 it("draws the trail at the chosen width", async () => {
   const app = await openTrailSettings()
 

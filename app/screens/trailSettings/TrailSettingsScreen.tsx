@@ -10,7 +10,7 @@ import { LockBackdrop } from "@/components/wallpaper/LockBackdrop"
 import { WallpaperRegion } from "@/components/wallpaper/WallpaperRegion"
 import { MAX_TRAIL_WIDTH, MIN_TRAIL_WIDTH } from "@/config/appearance"
 import { useRootStore } from "@/models/useRootStore"
-import { DEFAULT_TRAIL_COLORS } from "@/theme/trailColors"
+import { DEFAULT_TRAIL_COLORS, isCustomTrailColor } from "@/theme/trailColors"
 import { useContentSize } from "@/utils/useContentSize"
 
 import { TrailColorPicker } from "./TrailColorPicker"
@@ -23,7 +23,8 @@ export const TrailSettingsScreen = observer(function TrailSettingsScreen() {
 
   function getNote(): string | undefined {
     if (trailColor === null) return t("appearance.invisibleNote")
-    return trailColor === DEFAULT_TRAIL_COLORS.light ? t("appearance.autoTrailNote") : undefined
+    if (trailColor === DEFAULT_TRAIL_COLORS.light) return t("appearance.autoTrailNote")
+    return isCustomTrailColor(trailColor) ? undefined : t("appearance.presetTrailNote")
   }
 
   const preview = (
