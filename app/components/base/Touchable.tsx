@@ -28,7 +28,8 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactNode {
   const styles = useStyles()
-  // A control whose label or checked state changes has become another control.
+  // A control whose aria-label or checked state changes has become another control. One whose
+  // visible text changes has to repeat it in aria-label.
   const controlId = `${useId()} ${pressableProps["aria-label"]} ${pressableProps["aria-checked"]}`
   const pressStartMs = useRef<number>(undefined)
 

@@ -23,6 +23,7 @@ export const MethodActions = observer(function MethodActions({
   // As high as the shortcuts on either side of it.
   const linkHeight = useContentSize().isTall ? sizes.row : sizes.touchTarget
   const linkedMethod = method === "recovery" ? activeMethods.at(0) : "recovery"
+  const linkLabel = t(method === "recovery" ? "common.back" : "lock.useRecoveryPin")
   if (!linkedMethod) return null
 
   function selectMethod(selectedMethod: LockScreenMethod): void {
@@ -46,6 +47,7 @@ export const MethodActions = observer(function MethodActions({
         />
       )}
       <Touchable
+        aria-label={linkLabel}
         onPress={() => selectMethod(linkedMethod)}
         style={[styles.link, { minHeight: linkHeight }]}
       >
@@ -55,7 +57,7 @@ export const MethodActions = observer(function MethodActions({
           isCentered
           maxFontSizeMultiplier={maxFontScales.medium}
         >
-          {t(method === "recovery" ? "common.back" : "lock.useRecoveryPin")}
+          {linkLabel}
         </Text>
       </Touchable>
     </WallpaperRegion>

@@ -1,8 +1,9 @@
 import { useLayoutEffect, useState } from "react"
-import { Pressable, StyleSheet } from "react-native"
+import { StyleSheet } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
+import { Touchable } from "@/components/base"
 import { CloseButton } from "@/components/lock/CloseButton"
 import { LockPreview } from "@/components/lock/LockPreview"
 import { UnlockTransition } from "@/components/lock/UnlockTransition"
@@ -35,7 +36,8 @@ export const LockPreviewScreen = observer(function LockPreviewScreen({
       onExited={navigation.goBack}
     >
       <LockPreview>
-        <Pressable
+        <Touchable
+          testID="preview-surface"
           aria-hidden
           tabIndex={-1}
           onPress={closePreview}
