@@ -2,142 +2,16 @@ import { Linking } from "react-native"
 import { screen } from "@testing-library/react-native"
 
 import { encodeValue } from "@core/storage/storedFormat"
-import { readAccount } from "@/services/mailer/storedAccount"
 import { SAMPLE_ACCOUNT } from "@dev/samples/sampleOwner"
+import { fillField, openTab, pressButtons, pressControl } from "@test/support/input"
 import {
-  changeDevice,
-  doubleTap,
-  fillField,
-  openTab,
-  pressButtons,
-  pressControl,
-} from "@test/support/input"
-import { captureLoggedErrors } from "@test/support/loggedErrors"
-import type { OwnerOptions } from "@test/support/ownerState"
+  ADDRESS_LABEL,
+  enterAddress,
+  enterGmailAccount,
+  GMAIL_PASSWORD_LABEL,
+  readSavedAccount,
+} from "@test/support/mailAccountForm"
 import { renderHome } from "@test/support/renderApp"
-import type { TestApp } from "@test/support/stores"
-
-const ADDRESS_LABEL = "Alerts are sent from"
-const GMAIL_PASSWORD_LABEL = "16-letter app password"
-
-async function enterAddress(address: string, options?: OwnerOptions) {
-  const app = await renderHome({ secrets: {}, ...options })
-  await openTab("Intruder", "Set up e-mail")
-  fillField(ADDRESS_LABEL, address)
-  return app
-}
-
-async function enterGmailAccount(options?: OwnerOptions) {
-  const app = await enterAddress(" Anna@GMAIL.com ", options)
-  fillField(GMAIL_PASSWORD_LABEL, "abcd efgh ijkl mnop\n")
-  return app
-}
-
-function readSavedAccount({ services }: TestApp) {
-  return readAccount(services.secretStore, services.clock)
-}
-
-describe("Save and send test", () => {
-  it("saves a Gmail account as people paste it", async () => {
-    const app = await enterGmailAccount()
-
-    await pressButtons("Save and send test")
-
-    expect(await readSavedAccount(app)).toMatchObject({
-      host: "smtp.gmail.com",
-      username: "Anna@gmail.com",
-      password: "abcdefghijklmnop",
-    })
-  })
-
-  it("sends one test to the typed address for a double tap", async () => {
-    const app = await enterGmailAccount()
-
-    await doubleTap("button", "Save and send test")
-
-    expect(app.device.outbox).toMatchObject([{ to: "Anna@gmail.com" }])
-  })
-
-  it("returns to a tab that shows e-mail as working", async () => {
-    await enterGmailAccount()
-
-    await pressButtons("Save and send test")
-
-    expect(screen.getByText("Working")).toBeOnTheScreen()
-  })
-
-  it("stays on the form with the reason when an ordinary password is refused", async () => {
-    await enterGmailAccount({
-      behaviors: { mailer: "fail" },
-      mailFailureKind: "appPasswordRequired",
-    })
-
-    await pressButtons("Save and send test")
-
-    expect(screen.getByText("Saved, but the test wasn’t sent")).toBeOnTheScreen()
-    expect(screen.getByText(/needs an app password. Gmail doesn’t accept/)).toBeOnTheScreen()
-  })
-
-  it("keeps an edit that was made during a passing test", async () => {
-    const app = await enterGmailAccount({ behaviors: { mailer: "hang" } })
-    await pressButtons("Save and send test")
-    fillField(ADDRESS_LABEL, "anna.smith@gmail.com")
-
-    await changeDevice(app, { behaviors: {} })
-
-    expect(screen.getByText(/^Test sent to Anna@gmail.com/)).toBeOnTheScreen()
-    expect(screen.getByLabelText(ADDRESS_LABEL)).toHaveDisplayValue("anna.smith@gmail.com")
-  })
-
-  it("refuses a Gmail password that is too short to be an app password", async () => {
-    const app = await enterGmailAccount()
-    fillField(GMAIL_PASSWORD_LABEL, "Hunter2!")
-
-    await pressButtons("Save and send test")
-
-    expect(screen.getByText(/^An app password has 16 letters/)).toBeOnTheScreen()
-    expect(await readSavedAccount(app)).toBeNull()
-  })
-
-  it("lets the owner leave during the test", async () => {
-    const app = await enterGmailAccount({ behaviors: { mailer: "hang" } })
-
-    await pressButtons("Save and send test", "Back")
-    await changeDevice(app, { behaviors: { mailer: "fail" } })
-
-    expect(screen.getByText("Not working")).toBeOnTheScreen()
-  })
-
-  it("allows no second test after the owner has left during the first", async () => {
-    const app = await enterGmailAccount({ behaviors: { mailer: "hang" } })
-
-    await pressButtons("Save and send test", "Back", "Test e-mail")
-    await changeDevice(app, { behaviors: {} })
-
-    expect(app.device.outbox).toHaveLength(1)
-  })
-
-  it("keeps the typed values when saving fails", async () => {
-    captureLoggedErrors()
-    const app = await enterGmailAccount()
-    await changeDevice(app, { behaviors: { storage: "fail" } })
-
-    await pressButtons("Save and send test")
-
-    expect(screen.getByText("The account couldn’t be saved. Try again.")).toBeOnTheScreen()
-    expect(screen.getByLabelText(GMAIL_PASSWORD_LABEL)).toHaveDisplayValue(/^abcd/)
-  })
-
-  it("refuses an address that was pasted with a name", async () => {
-    const app = await enterGmailAccount()
-    fillField(ADDRESS_LABEL, "Anna Smith anna@gmail.com")
-
-    await pressButtons("Save and send test")
-
-    expect(screen.getByText(/^An address can’t contain a space/)).toBeOnTheScreen()
-    expect(await readSavedAccount(app)).toBeNull()
-  })
-})
 
 it.each([
   ["anna@gmail.com", "myaccount.google.com"],
