@@ -1,57 +1,28 @@
 import { type ReactNode, useState } from "react"
-import { View } from "react-native"
 
-import { type IconName, Sheet } from "../base"
+import type { IconName } from "../base"
+import { type ChoiceProps, ChoiceSheet } from "./ChoiceSheet"
 import { LinkRow } from "./LinkRow"
-import { RadioRow } from "./RadioRow"
 
-type ChoiceRowProps<T extends string> = {
-  label: string
+type ChoiceRowProps<T> = ChoiceProps<T> & {
   icon?: IconName
-  options: readonly T[]
-  value: T
-  getOptionLabel: (option: T) => string
-  onSelect: (option: T) => void
+  /** While a choice is being saved, the sheet does not open. */
+  isBusy?: boolean
 }
 
 /** Shows the chosen option, and opens a sheet of all of them. */
-export function ChoiceRow<T extends string>({
-  label,
-  icon,
-  options,
-  value,
-  getOptionLabel,
-  onSelect,
-}: ChoiceRowProps<T>): ReactNode {
+export function ChoiceRow<T>({ icon, isBusy, ...choice }: ChoiceRowProps<T>): ReactNode {
   const [isOpen, setIsOpen] = useState(false)
-
-  function selectOption(option: T): void {
-    setIsOpen(false)
-    onSelect(option)
-  }
-
   return (
     <>
       <LinkRow
         icon={icon}
-        label={label}
-        value={getOptionLabel(value)}
-        onPress={() => setIsOpen(true)}
+        label={choice.label}
+        value={choice.getOptionLabel(choice.value)}
+        isBusy={isBusy}
+        onPress={() => setIsOpen(!isBusy)}
       />
-      {isOpen && (
-        <Sheet title={label} isPadded={false} onClose={() => setIsOpen(false)}>
-          <View role="radiogroup" aria-label={label}>
-            {options.map((option) => (
-              <RadioRow
-                key={option}
-                label={getOptionLabel(option)}
-                isSelected={option === value}
-                onPress={() => selectOption(option)}
-              />
-            ))}
-          </View>
-        </Sheet>
-      )}
+      {isOpen && <ChoiceSheet {...choice} onClose={() => setIsOpen(false)} />}
     </>
   )
 }

@@ -1,4 +1,5 @@
 export * from "./ChoiceRow"
+export * from "./ChoiceSheet"
 export * from "./LinkRow"
 export * from "./RadioRow"
 export * from "./Row"

@@ -39,25 +39,23 @@ export function AddressStep({ form, recipient }: AddressStepProps): ReactNode {
         <SelectField
           label={t("mailAccount.providerLabel")}
           value={values.provider}
-          options={listProviderOptions(values.address).map((provider) => ({
-            value: provider,
-            label: t(`mailAccount.provider.${provider}`),
-          }))}
+          options={listProviderOptions(values.address)}
+          getOptionLabel={(provider) => t(`mailAccount.provider.${provider}`)}
           onSelect={(provider) => updateValues((current) => changeProvider(current, provider))}
         />
       )}
       {guide === "zoho" && !isPresetDetected && (
         <SelectField
           label={t("mailAccount.zohoServerLabel")}
-          value={findZohoServer(getDomain(values.address), values.host).host}
-          options={ZOHO_SERVERS.map(({ host, region, isPaid }) => ({
-            value: host,
-            label: t(isPaid ? "mailAccount.zohoPaid" : "mailAccount.zohoFree", {
+          value={findZohoServer(getDomain(values.address), values.host)}
+          options={ZOHO_SERVERS}
+          getOptionLabel={({ region, isPaid }) =>
+            t(isPaid ? "mailAccount.zohoPaid" : "mailAccount.zohoFree", {
               region: t(`mailAccount.zohoRegion.${region}`),
-            }),
-            description: host,
-          }))}
-          onSelect={(host) => updateValues((current) => ({ ...current, host }))}
+            })
+          }
+          getOptionDescription={({ host }) => host}
+          onSelect={({ host }) => updateValues((current) => ({ ...current, host }))}
         />
       )}
     </SetupStep>

@@ -1,33 +1,17 @@
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 
-import { Icon, Sheet, Text, Touchable } from "@/components/base"
-import { RadioRow } from "@/components/settings"
+import { Icon, Text, Touchable } from "@/components/base"
+import { type ChoiceProps, ChoiceSheet } from "@/components/settings"
 import { createThemedStyles, radius, sizes, spacing } from "@/theme"
 import { formatList } from "@/utils/formatList"
 
-type SelectFieldProps<Value extends string> = {
-  label: string
-  value: Value
-  options: { value: Value; label: string; description?: string }[]
-  onSelect: (value: Value) => void
-}
-
 /** Looks like a TextField, and opens its options in a sheet. */
-export function SelectField<Value extends string>({
-  label,
-  value,
-  options,
-  onSelect,
-}: SelectFieldProps<Value>): ReactNode {
+export function SelectField<T>(choice: ChoiceProps<T>): ReactNode {
   const styles = useStyles()
   const [isOpen, setIsOpen] = useState(false)
-  const valueLabel = options.find((option) => option.value === value)?.label
-
-  function selectValue(selectedValue: Value): void {
-    setIsOpen(false)
-    onSelect(selectedValue)
-  }
+  const { label, value, getOptionLabel } = choice
+  const valueLabel = getOptionLabel(value)
 
   return (
     <View>
@@ -43,19 +27,7 @@ export function SelectField<Value extends string>({
         <Text style={styles.value}>{valueLabel}</Text>
         <Icon name="caretRight" size={18} color="textSecondary" />
       </Touchable>
-      {isOpen && (
-        <Sheet title={label} isPadded={false} onClose={() => setIsOpen(false)}>
-          {options.map((option) => (
-            <RadioRow
-              key={option.value}
-              label={option.label}
-              description={option.description}
-              isSelected={option.value === value}
-              onPress={() => selectValue(option.value)}
-            />
-          ))}
-        </Sheet>
-      )}
+      {isOpen && <ChoiceSheet {...choice} onClose={() => setIsOpen(false)} />}
     </View>
   )
 }
