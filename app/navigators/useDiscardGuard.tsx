@@ -11,8 +11,11 @@ type DiscardGuard = {
   allowExit: () => void
 }
 
-/** Asks before the header's Back or hardware Back leaves a screen that has unsaved changes. */
-export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
+/**
+ * Asks before the header's Back or hardware Back leaves a screen that has unsaved changes. A screen
+ * that has saved its other changes names the unsaved one in `message`.
+ */
+export function useDiscardGuard(hasChanges: boolean, message?: string): DiscardGuard {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null)
@@ -31,7 +34,7 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
   const discardSheet = blockedAction && (
     <ConfirmSheet
       title={t("common.discardTitle")}
-      message={t("common.discardMessage")}
+      message={message ?? t("common.discardMessage")}
       confirmLabel={t("common.discard")}
       onConfirm={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}

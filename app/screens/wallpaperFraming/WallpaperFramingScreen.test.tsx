@@ -66,6 +66,15 @@ it("keeps the wallpaper on Cancel", async () => {
   expect(app.wallpaperStore.source).toEqual({ kind: "bundled", name: "forest" })
 })
 
+it("asks before Cancel discards a changed framing", async () => {
+  await openFraming()
+  setDim(30)
+
+  await pressButtons("Cancel")
+
+  expect(screen.getByText("Discard changes?")).toBeOnTheScreen()
+})
+
 it("removes the new file on Cancel", async () => {
   const app = await openFraming()
 

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useMemo, useState } from "react"
 import { StyleSheet, View } from "react-native"
+import { compareStructural } from "mobx"
 import { useTranslation } from "react-i18next"
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context"
 
@@ -10,6 +11,7 @@ import { LockBackdrop } from "@/components/wallpaper/LockBackdrop"
 import { WallpaperRegion } from "@/components/wallpaper/WallpaperRegion"
 import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
+import { useDiscardGuard } from "@/navigators/useDiscardGuard"
 import { ColorsContext, maxFontScales, spacing, useColors } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 
@@ -29,6 +31,7 @@ export function WallpaperFramingScreen({
   const { isLandscape } = useContentSize()
   const { draft } = route.params
   const [framing, setFraming] = useState(draft.framing)
+  const { discardSheet, allowExit } = useDiscardGuard(!compareStructural(framing, draft.framing))
   const wallpaper = useMemo(
     () => ({ kind: "image", photo: { ...draft, framing } }) as const,
     [draft, framing]
@@ -40,7 +43,10 @@ export function WallpaperFramingScreen({
   const [savePhoto, isSaving] = useSaveAction({
     save: () => wallpaperStore.savePhoto(wallpaper.photo),
     successMessage: t("wallpaper.applied"),
-    onSaved: navigation.goBack,
+    onSaved() {
+      allowExit()
+      navigation.goBack()
+    },
   })
 
   return (
@@ -72,6 +78,7 @@ export function WallpaperFramingScreen({
             onDimChange={(dim) => setFraming({ ...framing, dim })}
             onSave={savePhoto}
           />
+          {discardSheet}
         </ColorsContext>
       </View>
     </LockBackdrop>

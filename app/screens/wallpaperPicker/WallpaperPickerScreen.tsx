@@ -28,7 +28,8 @@ export const WallpaperPickerScreen = observer(function WallpaperPickerScreen() {
   )
   const [gradient, setGradient] = useState(appearanceSettings.value.gradient)
   const { discardSheet } = useDiscardGuard(
-    !compareShallow(gradient, appearanceSettings.value.gradient)
+    !compareShallow(gradient, appearanceSettings.value.gradient),
+    t("wallpaper.discardGradientMessage")
   )
 
   // Otherwise a slow import would open the framing step over another screen.
