@@ -1,17 +1,10 @@
 import { useEffect } from "react"
-import { reaction } from "mobx"
 import { observer } from "mobx-react-lite"
 import { KeyboardProvider } from "react-native-keyboard-controller"
 
 import { type AppProps, AppProviders } from "./AppProviders"
-import {
-  ErrorBoundary,
-  hideToastWithCause,
-  showToast,
-  ThemedStatusBar,
-  ToastHost,
-} from "./components/base"
-import { i18n } from "./i18n"
+import { ErrorBoundary, ThemedStatusBar, ToastHost } from "./components/base"
+import { useWriteFailureToast } from "./components/storage/useWriteFailureToast"
 import { AppNavigator } from "./navigators/AppNavigator"
 import { ErrorScreen } from "./screens/error/ErrorScreen"
 
@@ -33,20 +26,7 @@ export const SettingsApp = observer(function SettingsApp({
     if (status !== "loading") onReady?.()
   }, [status, onReady])
 
-  useEffect(
-    () => reaction(() => storageStatusStore.writeFailureCount, reportWriteFailure),
-    [storageStatusStore]
-  )
-
-  // The error of a failed save stays: its rollback also leaves no unsaved changes.
-  useEffect(
-    () =>
-      reaction(
-        () => storageStatusStore.hasUnsavedChanges,
-        (hasUnsavedChanges) => hasUnsavedChanges || hideToastWithCause("unsavedChanges")
-      ),
-    [storageStatusStore]
-  )
+  useWriteFailureToast(storageStatusStore)
 
   return (
     <AppProviders rootStore={rootStore} services={services}>
@@ -64,7 +44,3 @@ export const SettingsApp = observer(function SettingsApp({
     </AppProviders>
   )
 })
-
-function reportWriteFailure(): void {
-  showToast("error", i18n.t("storage.writeFailedToast"), "unsavedChanges")
-}

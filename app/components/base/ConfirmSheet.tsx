@@ -10,17 +10,24 @@ type ConfirmSheetProps = {
   title: string
   message: string
   confirmLabel: string
+  cancelLabel?: string
+  confirmVariant?: "destructive" | "filled"
   onConfirm: () => void
   onClose: () => void
+  /** Follows `message`. */
+  children?: ReactNode
 }
 
-/** Asks before a destructive action. Confirming also closes the sheet. */
+/** Asks before an action. Confirming also closes the sheet. */
 export function ConfirmSheet({
   title,
   message,
   confirmLabel,
+  cancelLabel,
+  confirmVariant = "destructive",
   onConfirm,
   onClose,
+  children,
 }: ConfirmSheetProps): ReactNode {
   const { t } = useTranslation()
 
@@ -35,12 +42,13 @@ export function ConfirmSheet({
       onClose={onClose}
       footer={
         <ButtonRow>
-          <Button variant="outlined" label={t("common.cancel")} onPress={onClose} />
-          <Button variant="destructive" label={confirmLabel} onPress={handleConfirm} />
+          <Button variant="outlined" label={cancelLabel ?? t("common.cancel")} onPress={onClose} />
+          <Button variant={confirmVariant} label={confirmLabel} onPress={handleConfirm} />
         </ButtonRow>
       }
     >
       <Text color="textSecondary">{message}</Text>
+      {children}
     </Sheet>
   )
 }

@@ -1,12 +1,11 @@
 import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 
-import { logError } from "@/utils/logger"
 import { useAsyncAction } from "@/utils/useAsyncAction"
 
 import { ConfirmSheet } from "./ConfirmSheet"
 import { IconButton } from "./IconButton"
-import { showToast } from "./Toast"
+import { runWithErrorToast } from "./runWithErrorToast"
 
 type DeleteButtonProps = {
   label: string
@@ -28,12 +27,7 @@ export function DeleteButton({
   const { t } = useTranslation()
   const [isConfirming, setIsConfirming] = useState(false)
   const [runDelete, isDeleting] = useAsyncAction(async () => {
-    try {
-      await onDelete()
-    } catch (error) {
-      logError("Deleting", error)
-      showToast("error", failureMessage)
-    }
+    await runWithErrorToast("Deleting", failureMessage, onDelete)
   })
 
   return (

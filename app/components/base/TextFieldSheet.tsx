@@ -1,9 +1,7 @@
 import { type ReactNode, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 
-import { Button } from "./Button"
-import { ConfirmSheet } from "./ConfirmSheet"
-import { Sheet } from "./Sheet"
+import { FormSheet } from "./FormSheet"
 import { TextField, type TextFieldProps } from "./TextField"
 
 type TextFieldSheetProps = {
@@ -17,7 +15,6 @@ type TextFieldSheetProps = {
   onClose: () => void
 }
 
-/** Edits one text. Closing it with an unsaved change asks first. */
 export function TextFieldSheet({
   title,
   initialValue,
@@ -29,7 +26,6 @@ export function TextFieldSheet({
   const { t } = useTranslation()
   const [value, setValue] = useState(initialValue)
   const [hasSubmitted, setHasSubmitted] = useState(false)
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false)
   const hasSaved = useRef(false)
   const error = findError(value)
 
@@ -41,27 +37,14 @@ export function TextFieldSheet({
     onSave(value)
   }
 
-  function handleClose(): void {
-    if (value === initialValue) onClose()
-    else setIsConfirmingDiscard(true)
-  }
-
-  if (isConfirmingDiscard) {
-    return (
-      <ConfirmSheet
-        title={t("common.discardTitle")}
-        message={t("common.discardTextMessage")}
-        confirmLabel={t("common.discard")}
-        onConfirm={onClose}
-        onClose={() => setIsConfirmingDiscard(false)}
-      />
-    )
-  }
   return (
-    <Sheet
+    <FormSheet
       title={title}
-      onClose={handleClose}
-      footer={<Button label={t("common.save")} onPress={handleSubmit} />}
+      submitLabel={t("common.save")}
+      discardMessage={t("common.discardTextMessage")}
+      hasChanges={value !== initialValue}
+      onSubmit={handleSubmit}
+      onClose={onClose}
     >
       <TextField
         {...field}
@@ -72,6 +55,6 @@ export function TextFieldSheet({
         onChangeText={setValue}
         onSubmitEditing={handleSubmit}
       />
-    </Sheet>
+    </FormSheet>
   )
 }

@@ -35,3 +35,25 @@ it("hides a write's error when its retry succeeds", async () => {
 
   expect(screen.queryByText(/^That change couldn’t be saved/)).toBeNull()
 })
+
+it("hides the gesture limit's error when a gesture is deleted", async () => {
+  await renderHome({ shapes: Array(20).fill("Z") })
+  await pressButtons("Gestures", "Add gesture")
+  expect(screen.getByText(/^You can keep 20 gestures/)).toBeOnTheScreen()
+
+  await pressButtons("Options for Z", "Delete", "Delete")
+
+  expect(screen.queryByText(/^You can keep 20 gestures/)).toBeNull()
+})
+
+it("hides an action's error when the action is repeated with success", async () => {
+  captureLoggedErrors()
+  const app = await renderHome({ events: [{}] })
+  jest.spyOn(app.services.sharing, "shareContent").mockRejectedValueOnce(new Error("no Activity"))
+  await openTab("Intruder", /3 attempts/, "Share")
+  expect(screen.getByText(/^The record couldn’t be shared/)).toBeOnTheScreen()
+
+  await pressButtons("Share")
+
+  expect(screen.queryByText(/^The record couldn’t be shared/)).toBeNull()
+})

@@ -1,4 +1,5 @@
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from "react-native"
+import { reaction } from "mobx"
 import type { ReactNode } from "react"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import ToastMessage, { type ToastConfig } from "react-native-toast-message"
@@ -21,26 +22,25 @@ const TOAST_CONFIG: ToastConfig = {
   error: ({ text1, isVisible }) => isVisible && <Toast type="error" message={text1} />,
 }
 
-/** Lets hideToastWithCause tell one error from another with the same message. */
-type ErrorCause = "unsavedChanges"
+let latestToast: { type: ToastType; disposeReaction?: () => void } | null = null
 
-let latestToast: { type: ToastType; cause?: ErrorCause } | null = null
-
-export function showToast(type: ToastType, message: string, cause?: ErrorCause): void {
-  latestToast = { type, cause }
+/** `isResolved` reads observables, and hides the toast early when its result changes to true. */
+export function showToast(type: ToastType, message: string, isResolved?: () => boolean): void {
+  latestToast?.disposeReaction?.()
+  latestToast = { type, disposeReaction: isResolved && reaction(isResolved, hideIfResolved) }
   // The keyboard would cover the toast.
   Keyboard.dismiss()
   ToastMessage.show({ type, text1: message, visibilityTime: TOAST_STYLES[type].visibilityMs })
   AccessibilityInfo.announceForAccessibility(message)
 }
 
-/** Call it when the cause of an error has gone. A success message stays. */
-export function hideErrorToast(): void {
-  if (latestToast?.type === "error") ToastMessage.hide()
+function hideIfResolved(isResolved: boolean): void {
+  if (isResolved) ToastMessage.hide()
 }
 
-export function hideToastWithCause(cause: ErrorCause): void {
-  if (latestToast?.cause === cause) ToastMessage.hide()
+/** Call it when a failed action is repeated or its screen is left. A success message stays. */
+export function hideErrorToast(): void {
+  if (latestToast?.type === "error") ToastMessage.hide()
 }
 
 /** Shows the messages passed to showToast, above the tab bar. Touches pass through it. */

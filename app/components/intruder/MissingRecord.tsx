@@ -1,11 +1,10 @@
 import { type ReactNode } from "react"
-import { StyleSheet, View } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { useRootStore } from "@/models/useRootStore"
 
-import { Button, EmptyState, Header, Screen, Spinner } from "../base"
+import { Button, EmptyState, Header, LoadingState, Screen } from "../base"
 
 /** The screen of a record that is still loading, or that the log does not have. */
 export const MissingRecord = observer(function MissingRecord({
@@ -21,13 +20,7 @@ export const MissingRecord = observer(function MissingRecord({
 
   function renderContent(): ReactNode {
     if (isClosing) return null
-    if (!intruderLogStore.isLoaded) {
-      return (
-        <View style={styles.loading}>
-          <Spinner size="large" />
-        </View>
-      )
-    }
+    if (!intruderLogStore.isLoaded) return <LoadingState />
     return (
       <EmptyState
         illustration={{ icon: "tray" }}
@@ -41,8 +34,4 @@ export const MissingRecord = observer(function MissingRecord({
   }
 
   return <Screen header={<Header />}>{renderContent()}</Screen>
-})
-
-const styles = StyleSheet.create({
-  loading: { flexGrow: 1, justifyContent: "center" },
 })

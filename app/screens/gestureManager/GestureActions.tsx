@@ -3,13 +3,12 @@ import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { findConflict } from "@core/gesture/conflicts"
-import { ConfirmSheet, Sheet, showToast } from "@/components/base"
+import { ConfirmSheet, runWithErrorToast, Sheet } from "@/components/base"
 import { GestureNameSheet } from "@/components/gesture/GestureNameSheet"
 import { Row } from "@/components/settings"
 import type { Gesture } from "@/models/lock/GestureStore"
 import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
-import { logError, logRejection } from "@/utils/logger"
 
 type GestureActionsProps = { gesture: Gesture; onLockDisabled: () => void; onClose: () => void }
 
@@ -30,14 +29,19 @@ export const GestureActions = observer(function GestureActions({
     navigation.navigate("GestureRecorder", { gestureId: gesture.id })
   }
 
+  async function renameGesture(name: string): Promise<void> {
+    await runWithErrorToast("Renaming a gesture", t("storage.writeFailedToast"), () =>
+      gestureStore.updateGesture(gesture.id, { name })
+    )
+  }
+
   async function deleteGesture(): Promise<void> {
-    try {
-      await lockStore.deleteGesture(gesture.id)
-      if (deletionEffect === "disableLock") onLockDisabled()
-    } catch (error) {
-      logError("Deleting a gesture", error)
-      showToast("error", t("gestures.deleteFailed"))
-    }
+    const isDeleted = await runWithErrorToast(
+      "Deleting a gesture",
+      t("gestures.deleteFailed"),
+      () => lockStore.deleteGesture(gesture.id)
+    )
+    if (isDeleted && deletionEffect === "disableLock") onLockDisabled()
   }
 
   /** Release 1.0.0 allowed several gestures with one shape. */
@@ -72,9 +76,7 @@ export const GestureActions = observer(function GestureActions({
         <GestureNameSheet
           title={t("gestures.renameTitle")}
           initialValue={gesture.name}
-          onSave={(name) =>
-            logRejection("Renaming a gesture", gestureStore.updateGesture(gesture.id, { name }))
-          }
+          onSave={renameGesture}
           onClose={onClose}
         />
       )

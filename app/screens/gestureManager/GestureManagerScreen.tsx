@@ -20,7 +20,8 @@ export const GestureManagerScreen = observer(function GestureManagerScreen({
   navigation,
 }: ScreenProps<"GestureManager">) {
   const { t } = useTranslation()
-  const { gestures, isFull } = useRootStore().lock.gestureStore
+  const { gestureStore } = useRootStore().lock
+  const { gestures } = gestureStore
   const colors = useColors()
   const { isLandscape } = useContentSize()
   const portraitColumnCount = useIsTextLarge() ? 1 : 2
@@ -28,8 +29,9 @@ export const GestureManagerScreen = observer(function GestureManagerScreen({
   const [wasLockDisabled, setWasLockDisabled] = useState(false)
 
   function handleAdd(): void {
-    if (isFull) showToast("error", t("gestures.full", { max: MAX_GESTURE_COUNT }))
-    else navigation.navigate("GestureRecorder", {})
+    const canAddGesture = (): boolean => !gestureStore.isFull
+    if (canAddGesture()) navigation.navigate("GestureRecorder", {})
+    else showToast("error", t("gestures.full", { max: MAX_GESTURE_COUNT }), canAddGesture)
   }
 
   return (

@@ -1,9 +1,8 @@
 import { type ReactNode, useEffect } from "react"
-import { StyleSheet, View } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import { Button, DeleteButton, EmptyState, Header, Screen, Spinner } from "@/components/base"
+import { Button, DeleteButton, EmptyState, Header, LoadingState, Screen } from "@/components/base"
 import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
 
@@ -33,13 +32,7 @@ export const IntruderLogScreen = observer(function IntruderLogScreen({
         <EventList onOpenEvent={(eventId) => navigation.navigate("IntruderEvent", { eventId })} />
       )
     }
-    if (!isLoaded) {
-      return (
-        <View style={styles.loading}>
-          <Spinner size="large" />
-        </View>
-      )
-    }
+    if (!isLoaded) return <LoadingState />
     const { enabled, threshold } = intruderSettings.value
     return (
       <EmptyState
@@ -82,8 +75,4 @@ export const IntruderLogScreen = observer(function IntruderLogScreen({
       {renderContent()}
     </Screen>
   )
-})
-
-const styles = StyleSheet.create({
-  loading: { flexGrow: 1, justifyContent: "center" },
 })

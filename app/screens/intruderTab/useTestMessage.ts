@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next"
 
-import { showToast } from "@/components/base"
+import { hideErrorToast, showToast } from "@/components/base"
 import { useRootStore } from "@/models/useRootStore"
 
 type TestMessage = { sendTest: () => Promise<void>; isSending: boolean }
@@ -12,6 +12,7 @@ export function useTestMessage(): TestMessage {
 
   async function sendTest(): Promise<void> {
     if (mailAccountStore.pendingTestCount > 0) return
+    hideErrorToast()
     const address = mailAccountStore.recipient
     const problem = await mailAccountStore.sendTestMessage()
     if (problem) showToast("error", t(`mail.failure.${problem}`))

@@ -4,14 +4,21 @@ import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { changeProvider } from "@core/mail/accountForm"
-import { Banner, Button, DeleteButton, Header, Screen, showToast } from "@/components/base"
+import {
+  Banner,
+  Button,
+  DeleteButton,
+  Header,
+  runWithErrorToast,
+  Screen,
+  showToast,
+} from "@/components/base"
 import { Section } from "@/components/settings"
 import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
 import { useDiscardGuard } from "@/navigators/useDiscardGuard"
 import { spacing } from "@/theme"
 import { describeMailFailure } from "@/utils/describeMailFailure"
-import { logError } from "@/utils/logger"
 import { useAsyncAction } from "@/utils/useAsyncAction"
 
 import { AddressStep } from "./AddressStep"
@@ -44,15 +51,14 @@ export const MailAccountScreen = observer(function MailAccountScreen({
   async function saveAccount(): Promise<boolean> {
     const submittedAccount = form.submitForm()
     if (!submittedAccount) return false
-    try {
-      await mailAccountStore.saveAccount(submittedAccount)
-      form.markSaved()
-      return true
-    } catch (error) {
-      logError("Saving the sending account", error)
-      showToast("error", t("mailAccount.saveFailed"))
-      return false
-    }
+    return runWithErrorToast(
+      "Saving the sending account",
+      t("mailAccount.saveFailed"),
+      async () => {
+        await mailAccountStore.saveAccount(submittedAccount)
+        form.markSaved()
+      }
+    )
   }
 
   const [saveAndSendTest, isBusy] = useAsyncAction(async () => {

@@ -3,7 +3,7 @@ import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import type { Check } from "@core/protection/checks"
-import { Button, Header, Screen, Spinner } from "@/components/base"
+import { Button, Header, LoadingState, Screen } from "@/components/base"
 import { getFix, type GuideId } from "@/components/protection/checkGuides"
 import { Row, Section } from "@/components/settings"
 import { useRootStore } from "@/models/useRootStore"
@@ -46,7 +46,7 @@ export const ProtectionCheckScreen = observer(function ProtectionCheckScreen() {
   if (protectionStore.loadStatus === "loading") {
     return (
       <Screen header={header}>
-        <Spinner />
+        <LoadingState />
       </Screen>
     )
   }

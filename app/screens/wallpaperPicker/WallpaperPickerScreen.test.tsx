@@ -64,9 +64,34 @@ it.each(["Gradient", "Gallery", "Unsplash"])(
 
     await pressButtons("Back")
 
-    expect(screen.getByText("Discard changes?")).toBeOnTheScreen()
+    expect(screen.getByText("Your gradient hasn’t been set as the wallpaper.")).toBeOnTheScreen()
   }
 )
+
+describe("closing the sheet of a changed colour", () => {
+  async function closeChangedColor() {
+    await openSource("Gradient")
+    await pressButtons("To")
+    fillField("Hex code", "f80")
+    await pressButtons("Close")
+  }
+
+  it("returns to the typed code on Cancel", async () => {
+    await closeChangedColor()
+
+    await pressButtons("Cancel")
+
+    expect(screen.getByLabelText("Hex code")).toHaveDisplayValue("f80")
+  })
+
+  it("keeps the previous colour on Discard", async () => {
+    await closeChangedColor()
+
+    await pressButtons("Discard")
+
+    expect(screen.getByRole("button", { name: "To" })).not.toHaveTextContent(/#FF8800/)
+  })
+})
 
 it("offers the last photo after a bundled wallpaper is tried", async () => {
   const app = await openSource("Gallery")
