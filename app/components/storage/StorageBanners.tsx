@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 import { Banner } from "@/components/base"
 import { getKeyKind } from "@/models/persistence/storageKeys"
 import { useRootStore } from "@/models/useRootStore"
+import { formatList } from "@/utils/formatList"
 
 export const StorageBanners = observer(function StorageBanners() {
   const { t } = useTranslation()
@@ -14,7 +15,7 @@ export const StorageBanners = observer(function StorageBanners() {
 
   function formatKinds(keys: string[]): string {
     const kinds = keys.flatMap((key) => getKeyKind(key) ?? [])
-    return [...new Set(kinds.map((kind) => t(`storage.kind.${kind}`)))].join(", ")
+    return formatList([...new Set(kinds.map((kind) => t(`storage.kind.${kind}`)))])
   }
 
   return (

@@ -56,8 +56,10 @@ export const recorder = {
   restart: "Start again",
   problem: {
     multipleStrokes: "That’s more than one stroke. Switch to Several strokes?",
-    longPause:
-      "The lock waits only {{seconds, number}} seconds between strokes. Tap Clear and pause less.",
+    longPause_one:
+      "The lock waits only {{count, number}} second between strokes. Tap Clear and pause less.",
+    longPause_other:
+      "The lock waits only {{count, number}} seconds between strokes. Tap Clear and pause less.",
   },
   conflict: {
     title: "Too close to “{{name}}”",

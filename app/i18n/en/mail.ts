@@ -64,7 +64,8 @@ export const mail = {
     timeout: "The server didn’t answer in time.",
     unknown: "The message couldn’t be sent.",
   },
-  serverAdvice: "Check its name, port and security.",
+  failureWithAdvice: "{{reason}} {{advice}}",
+  serverAdvice: "Check the server’s name, port and security.",
   message: {
     testSubject: "Paraph test message",
     testBody:
@@ -89,7 +90,7 @@ export const intruderStatus = {
   latest: "Latest",
   allRecords: "All records",
   recordCount_zero: "None",
-  recordCount_one: "1",
+  recordCount_one: "{{count}}",
   recordCount_other: "{{count}}",
   camera: {
     label: "Camera",
@@ -112,7 +113,7 @@ export const intruderStatus = {
     accountUnreadable: "Your sending account couldn’t be read. Enter it again.",
     failing: "E-mail isn’t working",
     sendingAlert: "An alert is being sent.",
-    unsentCount_one: "1 alert is waiting.",
+    unsentCount_one: "{{count}} alert is waiting.",
     unsentCount_other: "{{count}} alerts are waiting.",
   },
 }

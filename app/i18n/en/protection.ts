@@ -6,7 +6,7 @@ export const protection = {
   lockTitle: "The lock",
   recommendedTitle: "Recommended",
   notesTitle: "Good to know",
-  problemCount_one: "One thing to fix",
+  problemCount_one: "{{count}} thing to fix",
   problemCount_other: "{{count}} things to fix",
   review: "Review",
   protectedTitle: "You’re protected",

@@ -11,6 +11,7 @@ import { createRequestTracker } from "@/utils/createRequestTracker"
 import { logError } from "@/utils/logger"
 
 import type { Environment } from "../environment"
+import { translateTopic } from "./translateTopic"
 
 /** Longer than the client's own 10 s timeout, so it ends only a call that never settles. */
 export const SEARCH_TIMEOUT_MS = 11_000
@@ -63,7 +64,7 @@ const WallpaperSearchModel = types
     async function requestPage(query: string, page: number): Promise<SearchResult> {
       if (!(await network.isOnline())) return { kind: "offline" }
       if (query === "") return { kind: "ok", photos: [], pageCount: 0 }
-      return wallpaperSearch.searchPhotos(query, page)
+      return wallpaperSearch.searchPhotos(translateTopic(query), page)
     }
 
     async function loadPage(): Promise<void> {

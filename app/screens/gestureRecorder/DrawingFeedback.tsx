@@ -17,8 +17,7 @@ export function DrawingFeedback({ state }: { state: RecorderState }): ReactNode 
   const { t } = useTranslation()
   const styles = useStyles()
   const problem = findDrawingProblem(state)
-  const message =
-    problem && t(`recorder.problem.${problem}`, { seconds: STROKE_TIMEOUT_MS / 1_000 })
+  const message = problem && t(`recorder.problem.${problem}`, { count: STROKE_TIMEOUT_MS / 1_000 })
   useAnnouncement(message)
 
   return (

@@ -193,13 +193,13 @@ describe("storage faults", () => {
   it("name the data that could not be read", async () => {
     await renderHome({ storage: { appearance: "{", "gesture/damaged": "[]" } })
 
-    expect(screen.getByText(/check your appearance settings, gestures\./)).toBeOnTheScreen()
+    expect(screen.getByText(/check: Appearance settings, Gestures$/)).toBeOnTheScreen()
   })
 
   it("are reported on the Welcome screen when the settings are lost", async () => {
     await renderHome({ storage: { settings: "{" } })
 
-    expect(screen.getByText(/check your lock settings/)).toBeOnTheScreen()
+    expect(screen.getByText(/check: Lock settings/)).toBeOnTheScreen()
   })
 
   it("can be dismissed", async () => {
