@@ -12,11 +12,10 @@
         android:contentDescription="@string/overlay_locked"
         android:src="@drawable/ic_overlay_lock" />
 
-    <TextClock
+    <TextView
+        android:id="@+id/overlay_date"
         style="@style/OverlayText"
-        android:layout_marginTop="12dp"
-        android:format12Hour="@string/overlay_date_format"
-        android:format24Hour="@string/overlay_date_format" />
+        android:layout_marginTop="12dp" />
 
     <TextClock
         android:id="@+id/overlay_clock_large"

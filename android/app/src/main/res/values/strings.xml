@@ -1,6 +1,8 @@
 <?xml version="1.0" encoding="utf-8"?>
 <resources>
-    <string name="app_name">Paraph</string>
+    <string name="app_name" translatable="false">Paraph</string>
+    <!-- The ISO 639-1 code of this file's language. -->
+    <string name="language_code">en</string>
 
     <string name="accessibility_summary">Keeps your lock screen in place</string>
     <string name="accessibility_description">Paraph uses this service to see which app is on screen, and which app is ringing with a call or an alarm. That lets it keep your lock screen in front, close the notification shade while the phone is locked, and step aside for calls and alarms.\n\nParaph does not read what is on your screen or what you type. Nothing from this service is saved or leaves your phone.</string>
@@ -13,9 +15,11 @@
     <string name="service_stopped_text">Android stopped Paraph’s accessibility service, so your lock screen is easier to get past. Tap to fix it.</string>
 
     <string name="fingerprint_title">Unlock your phone</string>
+    <string name="fingerprint_cancel">Cancel</string>
 
     <string name="overlay_locked">Locked by Paraph</string>
     <string name="overlay_date_format">EEEE, d MMMM</string>
+    <string name="overlay_date_format_month_first" translatable="false">EEEE, MMMM d</string>
     <string name="overlay_unlock">Unlock</string>
     <string name="overlay_retry">Reload</string>
     <string name="overlay_call">Emergency call</string>
