@@ -95,7 +95,7 @@ const IntruderLogModel = types
     async function removeFromStorage(event: IntruderEvent): Promise<boolean> {
       deletedIds.add(event.id)
       try {
-        await collection.deleteEntries([event])
+        await collection.deleteEntry(event)
         await Promise.all(event.photos.map(({ path }) => fileStore.removeFile(path)))
         return true
       } catch (error) {

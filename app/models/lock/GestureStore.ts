@@ -161,7 +161,7 @@ const GestureModel = types
         return runExclusively(async () => {
           const gesture = findStoredGesture(id)
           if (!gesture) return
-          await collection.deleteEntries([gesture])
+          await collection.deleteEntry(gesture)
           self.evictGesture(id)
           updateIndex()
         })

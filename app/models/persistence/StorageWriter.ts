@@ -11,11 +11,11 @@ import type { StorageReader } from "./StorageReader"
 export const WRITE_TIMEOUT_MS = 3_000
 
 /** An undefined value is an absent key. */
-export type Change = { key: string; value: unknown; previousValue: unknown }
+type Change = { key: string; value: unknown; previousValue: unknown }
 
 /**
- * Brings storage up to the latest value of each key. Keys are written independently, so that a
- * write that hangs delays no other. A failed write stays pending, and the next flush retries it.
+ * Writes the latest value of each key. Keys are written independently, so that a write that hangs
+ * delays no other. A failed write stays pending, and the next flush retries it.
  */
 export class StorageWriter {
   /** Keys whose latest write failed or timed out. */
@@ -46,16 +46,14 @@ export class StorageWriter {
   }
 
   /**
-   * Resolves once every change is stored. Otherwise it restores each previousValue and rejects.
-   * Commits of different values to one key must not overlap, because each repeats until it is last.
+   * Resolves once `value` is stored. Otherwise it restores `previousValue` and rejects. Commits of
+   * different values to one key must not overlap, because each repeats until it is the last write.
    */
-  async commitChanges(changes: Change[]): Promise<void> {
-    const results = await Promise.all(changes.map(({ key, value }) => this.commitValue(key, value)))
-    if (results.every(Boolean)) return
-    for (const { key, value, previousValue } of changes) {
-      if (this.latestValues.get(key) === value) this.enqueueWrite(key, previousValue)
-    }
-    throw new Error(`key "${changes[results.indexOf(false)].key}" was not written`)
+  async commitChange({ key, value, previousValue }: Change): Promise<void> {
+    if (await this.commitValue(key, value)) return
+
+    if (this.latestValues.get(key) === value) this.enqueueWrite(key, previousValue)
+    throw new Error(`key "${key}" was not written`)
   }
 
   /** Resolves with whether every pending value was written. It never rejects. */

@@ -35,18 +35,13 @@ export class StoredCollection<Entry extends { id: string }> {
   /** Resolves once `entry` is stored. Otherwise it rejects, and storage keeps `previousEntry`. */
   saveEntry(entry: Entry, previousEntry: Entry | undefined): Promise<void> {
     const key = this.getKey(entry.id)
-    return this.writer.commitChanges([{ key, value: entry, previousValue: previousEntry }])
+    return this.writer.commitChange({ key, value: entry, previousValue: previousEntry })
   }
 
-  /** Resolves once all `entries` are removed. Otherwise it rejects, and storage keeps them all. */
-  deleteEntries(entries: Entry[]): Promise<void> {
-    return this.writer.commitChanges(
-      entries.map((entry) => ({
-        key: this.getKey(entry.id),
-        value: undefined,
-        previousValue: entry,
-      }))
-    )
+  /** Resolves once `entry` is removed. Otherwise it rejects, and storage keeps it. */
+  deleteEntry(entry: Entry): Promise<void> {
+    const key = this.getKey(entry.id)
+    return this.writer.commitChange({ key, value: undefined, previousValue: entry })
   }
 
   private getKey(id: string): string {

@@ -27,6 +27,17 @@ it("stores both of two overlapping saves", async () => {
   expect(lockSettings.value).toMatchObject({ shuffleKeypad: true, orientationLock: true })
 })
 
+it("keeps an update of a field that an earlier save is still writing", async () => {
+  const app = await startWithSlowWrites()
+  void app.lockSettings.saveValue({ unlockMode: "timePin" })
+  await jest.advanceTimersByTimeAsync(1)
+
+  app.lockSettings.updateValue({ unlockMode: "gesture" })
+  await finishWrites()
+
+  expect((await restartStores(app)).lockSettings.value.unlockMode).toBe("gesture")
+})
+
 describe("an update that is made during a save", () => {
   async function updateDuringSave(app, shuffleKeypad: boolean) {
     const saving = Promise.allSettled([app.lockSettings.saveValue({ shuffleKeypad })])

@@ -11,6 +11,8 @@ export class StoredValue<T extends object> {
 
   private readonly status = observable({ isLoaded: false })
   private readonly runExclusively = pLimit(1)
+  /** The changes of each unfinished saveValue call. */
+  private readonly pendingSaves = new Set<Partial<T>>()
 
   constructor(
     private readonly key: string,
@@ -56,6 +58,9 @@ export class StoredValue<T extends object> {
       )
       return
     }
+    // An earlier save must not undo this update when its write finishes.
+    for (const pendingSave of this.pendingSaves) Object.assign(pendingSave, changes)
+
     const updatedValue = { ...this.value, ...changes }
     if (compareShallow(updatedValue, { ...this.value })) return
     runInAction(() => Object.assign(this.value, changes))
@@ -65,12 +70,19 @@ export class StoredValue<T extends object> {
   /** Applies `changes` once they are stored. Otherwise it rejects and changes nothing. */
   async saveValue(changes: Partial<T>): Promise<void> {
     if (!this.isLoaded) throw new Error(`key "${this.key}" has not been loaded`)
-    await this.runExclusively(() => this.commitChanges(changes))
+
+    const pendingSave = { ...changes }
+    this.pendingSaves.add(pendingSave)
+    try {
+      await this.runExclusively(() => this.commitChanges(pendingSave))
+    } finally {
+      this.pendingSaves.delete(pendingSave)
+    }
   }
 
-  /** Resolves with whether the current value is stored. */
+  /** Waits for the unfinished saves, and resolves with whether the current value is stored. */
   flushValue(): Promise<boolean> {
-    return this.writer.flushKey(this.key)
+    return this.runExclusively(() => this.writer.flushKey(this.key))
   }
 
   private async commitChanges(changes: Partial<T>): Promise<void> {
@@ -78,7 +90,7 @@ export class StoredValue<T extends object> {
     const value = { ...previousValue, ...changes }
     let storedValue = previousValue
     try {
-      await this.writer.commitChanges([{ key: this.key, value, previousValue }])
+      await this.writer.commitChange({ key: this.key, value, previousValue })
       storedValue = value
       runInAction(() => Object.assign(this.value, changes))
     } finally {
