@@ -4,8 +4,8 @@ import { BUNDLED_SOUNDS, type SoundEvent } from "@/config/sounds"
 import { createRequestTracker, type IsLatest } from "@/utils/createRequestTracker"
 import { logError, logRejection } from "@/utils/logger"
 
-import { removeUnusedFile } from "../persistence/fileCleanup"
 import type { AppearanceEnvironment, SoundFile } from "./appearanceSettings"
+import { removeUnreferencedFile } from "./fileCleanup"
 import type { SoundStore } from "./SoundStore"
 
 const MAX_SOUND_FILE_BYTES = 20_000_000
@@ -64,7 +64,7 @@ const SoundPickerModel = types
         soundFiles: { ...settings.soundFiles, [event]: file },
         sounds: { ...settings.sounds, [event]: source },
       })
-      if (previousFile) void removeUnusedFile(environment, previousFile.path)
+      if (previousFile) void removeUnreferencedFile(environment, previousFile.path)
     }
 
     /** The event returns to its default sound if the file was chosen. */

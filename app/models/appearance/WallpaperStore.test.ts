@@ -2,6 +2,7 @@ import formatV1 from "@dev/samples/formatV1.json"
 import { createFile } from "@dev/standIns/fileStore"
 import { createPhoto } from "@test/fakes/FakeWallpaperSearch"
 import { captureLoggedErrors } from "@test/support/loggedErrors"
+import { blockWrite } from "@test/support/storageFaults"
 import {
   createPendingPromise,
   createTestApp,
@@ -11,6 +12,8 @@ import {
   startStores,
 } from "@test/support/stores"
 import { importUnsplashPhoto, mockPictureLevel, setUnsplashPhoto } from "@test/support/wallpapers"
+
+import { WRITE_TIMEOUT_MS } from "../persistence/StorageWriter"
 
 async function startWithPhoto() {
   const app = await startStores()
@@ -85,6 +88,59 @@ it("keeps the previous wallpaper when the change cannot be written", async () =>
   await Promise.allSettled([setUnsplashPhoto(app, createPhoto("John Roe"))])
 
   expect(app.wallpaperStore.source).toEqual(expectedSource)
+})
+
+it("removes the file of a replaced photo while another key cannot be written", async () => {
+  captureLoggedErrors()
+  const app = await startWithPhoto()
+  const { setItem } = app.services.storage
+  app.services.storage.setItem = (key, json) =>
+    key === "widgets" ? Promise.reject(new Error("I/O error")) : setItem(key, json)
+  app.widgetSettings.updateValue({ isMusicEnabled: true })
+
+  await setUnsplashPhoto(app, createPhoto("John Roe"))
+
+  expect(Object.keys(app.device.files)).toEqual([app.wallpaperStore.lastPhoto.path])
+})
+
+describe("a photo whose write is slow", () => {
+  async function startSavingPhoto() {
+    const app = await startStores()
+    const draft = await importUnsplashPhoto(app)
+    const finishWrite = blockWrite(app, "setItem", "appearance")
+    void Promise.allSettled([app.wallpaperStore.savePhoto(draft)])
+    await flushPromises()
+    return { app, path: draft.path, finishWrite }
+  }
+
+  it("does not replace a later choice", async () => {
+    const { app, finishWrite } = await startSavingPhoto()
+
+    app.wallpaperStore.selectBundledWallpaper("dusk")
+    await finishWrite()
+
+    const { wallpaperStore } = await restartStores(app)
+    expect(wallpaperStore.source).toEqual({ kind: "bundled", name: "dusk" })
+  })
+
+  it("keeps its file when it is released before the write succeeds", async () => {
+    const { app, path, finishWrite } = await startSavingPhoto()
+
+    void app.wallpaperStore.releasePhoto(path)
+    await finishWrite()
+
+    expect(Object.keys(app.device.files)).toEqual([path])
+  })
+
+  it("loses its file when it is released before the write times out", async () => {
+    captureLoggedErrors()
+    const { app, path } = await startSavingPhoto()
+
+    void app.wallpaperStore.releasePhoto(path)
+    await jest.advanceTimersByTimeAsync(WRITE_TIMEOUT_MS)
+
+    expect(Object.keys(app.device.files)).toEqual([])
+  })
 })
 
 describe("a photo that format 1 stored", () => {

@@ -1,4 +1,3 @@
-import { compareShallow } from "mobx"
 import { getEnv, type Instance, types } from "mobx-state-tree"
 
 import type { Gradient } from "@core/wallpaper/gradient"
@@ -6,8 +5,8 @@ import type { Photo } from "@core/wallpaper/photo"
 import { computePhotoSize, isWithinPixelLimit } from "@core/wallpaper/photoSize"
 import type { BundledWallpaperName, WallpaperSource } from "@/config/appearance"
 
-import { removeUnusedFile } from "../persistence/fileCleanup"
 import type { Appearance, AppearanceEnvironment, PhotoDraft } from "./appearanceSettings"
+import { removeUnreferencedFile } from "./fileCleanup"
 import { measurePhoto } from "./measurePhoto"
 
 type Dependencies = AppearanceEnvironment & {
@@ -57,18 +56,10 @@ const WallpaperModel = types
       appearanceSettings.updateValue(changes)
     }
 
-    /**
-     * Resolves once the choice is stored. It applies at once, so that a later choice wins, and a
-     * failed write reverts it.
-     */
-    async function saveChoice(changes: Partial<Appearance>): Promise<void> {
-      if (!appearanceSettings.isLoaded) throw new Error("appearanceSettings has not been loaded")
-      const previousEntries = Object.entries(settings).filter(([field]) => field in changes)
-      applyChoice(changes)
-      if (await appearanceSettings.flushValue()) return
-      const isStillApplied = compareShallow({ ...settings }, { ...settings, ...changes })
-      if (isStillApplied) appearanceSettings.updateValue(Object.fromEntries(previousEntries))
-      throw new Error(`wallpaperType "${changes.wallpaperType}" was not written`)
+    /** Applies `changes` once they are stored. Otherwise it rejects and changes nothing. */
+    function saveChoice(changes: Partial<Appearance>): Promise<void> {
+      cancelImport()
+      return appearanceSettings.saveValue(changes)
     }
 
     async function savePhoto({ path, measurement, framing, credit }: PhotoDraft): Promise<void> {
@@ -84,8 +75,8 @@ const WallpaperModel = types
     }
 
     /** Removes the file at `path`, unless it is the last photo's. It never rejects. */
-    async function releasePhoto(path: string): Promise<void> {
-      if (path !== settings.wallpaperPath) await removeUnusedFile(environment, path)
+    function releasePhoto(path: string): Promise<void> {
+      return removeUnreferencedFile(environment, path)
     }
 
     /** Measures a photo that format 1 stored. Until that succeeds, it gets the darkest scrim. */

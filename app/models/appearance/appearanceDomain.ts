@@ -1,7 +1,7 @@
 import type { Environment } from "../environment"
-import { removeUnreferencedFiles } from "../persistence/fileCleanup"
 import type { StoredValue } from "../persistence/StoredValue"
 import { type Appearance, DEFAULT_APPEARANCE } from "./appearanceSettings"
+import { removeOrphanedFiles } from "./fileCleanup"
 import { createPhotoImportStore, type PhotoImportStore } from "./PhotoImportStore"
 import { createSoundPickerStore, type SoundPickerStore } from "./SoundPickerStore"
 import { createSoundStore, type SoundStore } from "./SoundStore"
@@ -28,11 +28,10 @@ export function createAppearanceDomain(environment: Environment): AppearanceDoma
   const wallpaperStore = createWallpaperStore({ ...dependencies, cancelImport })
 
   async function loadAppearance(): Promise<void> {
-    const paths = appearanceSettings.loadValue().then(() => listFilePaths(appearanceSettings.value))
     await Promise.all([
-      removeUnreferencedFiles(environment, "wallpapers", () => paths),
-      removeUnreferencedFiles(environment, "sounds", () => paths),
-      paths.then(wallpaperStore.migrateLastPhoto),
+      appearanceSettings.loadValue().then(wallpaperStore.migrateLastPhoto),
+      removeOrphanedFiles(dependencies, "wallpapers"),
+      removeOrphanedFiles(dependencies, "sounds"),
     ])
   }
 
@@ -45,9 +44,4 @@ export function createAppearanceDomain(environment: Environment): AppearanceDoma
     wallpaperSearchStore: createWallpaperSearchStore(environment),
     loadAppearance,
   }
-}
-
-function listFilePaths({ wallpaperPath, soundFiles }: Appearance): string[] {
-  const soundPaths = Object.values(soundFiles).map((file) => file?.path)
-  return [wallpaperPath, ...soundPaths].flatMap((path) => path ?? [])
 }
