@@ -1,4 +1,5 @@
 import { getEnv, type Instance, types } from "mobx-state-tree"
+import pLimit from "p-limit"
 
 import type { LockStatus } from "@core/unlock/lockStatus"
 import { getUnlockMethods, type UnlockMethod, type UnlockMode } from "@core/unlock/unlockMode"
@@ -82,6 +83,7 @@ const LockModel = types
   }))
   .actions((self) => {
     const { gestureStore, lockSettings, lock } = getEnv<Dependencies>(self)
+    const runExclusively = pLimit(1)
 
     /** A status event that arrives during the read is at least as recent, so it is kept. */
     async function loadStatus(): Promise<void> {
@@ -100,12 +102,16 @@ const LockModel = types
     }
 
     /** Rejects, and leaves the lock as it is, when the deletion cannot be stored. */
-    async function deleteGesture(id: string): Promise<void> {
-      if (!gestureStore.findGesture(id)) return
-      const effect = self.gestureDeletionEffect
-      await gestureStore.removeGesture(id)
-      if (effect === "switchToTimePin") lockSettings.updateValue({ unlockMode: "timePin" })
-      if (effect === "disableLock") await setEnabled(false)
+    function deleteGesture(id: string): Promise<void> {
+      // Of two overlapping deletions, neither would find that it deletes the last gesture.
+      return runExclusively(async () => {
+        if (!gestureStore.findGesture(id)) return
+
+        const effect = self.gestureDeletionEffect
+        await gestureStore.removeGesture(id)
+        if (effect === "switchToTimePin") lockSettings.updateValue({ unlockMode: "timePin" })
+        if (effect === "disableLock") await setEnabled(false)
+      })
     }
 
     function afterCreate(): void {

@@ -23,6 +23,20 @@ it("keeps a confirmation across a restart", async () => {
   expect(protectionStore.confirmedSteps).toEqual(["neverSleeping"])
 })
 
+it("keeps both of two overlapping confirmations", async () => {
+  const { protectionStore } = await startStores({
+    systemStatus: { ...systemStatus, manufacturer: "Xiaomi" },
+  })
+  await protectionStore.refreshStatus()
+
+  await Promise.all([
+    protectionStore.saveConfirmation("popupWindows", true),
+    protectionStore.saveConfirmation("autostart", true),
+  ])
+
+  expect(protectionStore.confirmedSteps).toEqual(["popupWindows", "autostart"])
+})
+
 it("reads nothing while the phone is locked", async () => {
   const app = await startStores({ systemStatus })
   const getSystemStatus = jest.spyOn(app.services.protection, "getSystemStatus")

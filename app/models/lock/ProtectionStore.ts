@@ -1,5 +1,6 @@
 import { reaction } from "mobx"
 import { getEnv, type Instance, types } from "mobx-state-tree"
+import pLimit from "p-limit"
 
 import {
   type Check,
@@ -90,6 +91,7 @@ const ProtectionModel = types
     const { clock, lockSettings, lockStore, permissionStore, protection } =
       getEnv<Dependencies>(self)
     const beginRead = createRequestTracker()
+    const runExclusively = pLimit(1)
 
     async function readStatus(): Promise<SystemStatus | null> {
       try {
@@ -127,8 +129,11 @@ const ProtectionModel = types
     function saveConfirmation(step: MakerStep, isConfirmed: boolean): Promise<void> {
       const lastSystemStopMs = self.status?.lastSystemStopMs ?? null
       const confirmation = isConfirmed ? { lastSystemStopMs } : null
-      const makerStepConfirmations = { ...self.confirmations, [step]: confirmation }
-      return lockSettings.saveValue({ makerStepConfirmations })
+      // All confirmations are one field, so overlapping saves would undo each other.
+      return runExclusively(() => {
+        const makerStepConfirmations = { ...self.confirmations, [step]: confirmation }
+        return lockSettings.saveValue({ makerStepConfirmations })
+      })
     }
 
     return { refreshStatus, watchStatus, saveConfirmation }
