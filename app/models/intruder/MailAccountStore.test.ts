@@ -1,8 +1,9 @@
 import { MailError } from "@core/mail/mailFailure"
 import { SAMPLE_ACCOUNT } from "@dev/samples/sampleOwner"
+import { captureLoggedErrors } from "@test/support/loggedErrors"
 import { captureWithEmail, createAlertEvents, FAILED_ALERT } from "@test/support/mail"
 import { EMAIL_SETTINGS } from "@test/support/ownerState"
-import { flushPromises, restartStores, startStores, type TestApp } from "@test/support/stores"
+import { createPendingPromise, flushPromises, restartStores, startStores, type TestApp } from "@test/support/stores"
 
 import { KEYCHAIN_TIMEOUT_MS } from "./MailAccountStore"
 
@@ -138,6 +139,18 @@ it("rejects a save when the keychain hangs", async () => {
   await jest.advanceTimersByTimeAsync(KEYCHAIN_TIMEOUT_MS)
 
   expect(await result).toMatchObject({ name: "TimeoutError" })
+})
+
+it("keeps a saved account usable when an earlier read times out", async () => {
+  captureLoggedErrors()
+  const app = await startStores()
+  jest.spyOn(app.services.secretStore, "getSecret").mockImplementationOnce(createPendingPromise)
+  void app.mailAccountStore.loadAccount()
+  await saveAccount(app)
+
+  await jest.advanceTimersByTimeAsync(KEYCHAIN_TIMEOUT_MS)
+
+  expect(app.mailAccountStore.accountStatus).toBe("loaded")
 })
 
 it("keeps the password out of key-value storage", async () => {

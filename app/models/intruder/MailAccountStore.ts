@@ -60,16 +60,16 @@ const MailAccountModel = types
     const { clock, phoneInfo, intruderSettings, network, secretStore, sendUnsentAlerts } =
       dependencies
 
+    /** Changes nothing if a save, or another read, has finished first. */
     async function loadAccount(): Promise<void> {
       try {
         const read = readAccount(secretStore, clock).then((account) => {
-          // A save, or another read, may have finished first.
           if (self.accountStatus !== "loaded") self.setAccount(account)
         })
         await applyTimeout(read, KEYCHAIN_TIMEOUT_MS, clock)
       } catch (error) {
         logError("Reading the sending account", error)
-        self.markUnreadable()
+        if (self.accountStatus !== "loaded") self.markUnreadable()
       }
     }
 
