@@ -1,3 +1,4 @@
+import { when } from "mobx"
 import { getEnv, type Instance, types } from "mobx-state-tree"
 
 import { logError, logRejection } from "@/utils/logger"
@@ -57,6 +58,10 @@ const StartupModel = types
         logRejection("Reading the permissions", lock.permissionStore.refreshGrants()),
       ]
       await loadLock()
+
+      const cleanup = when(() => !lock.lockStore.isLocked).then(intruder.cleanupStore.removeOrphans)
+      void logRejection("Removing orphaned photos and drawings", cleanup)
+
       // These list every key, which would compete with the lock's reads when the log is long.
       await Promise.all([
         ...earlyLoads,

@@ -10,6 +10,9 @@ import type { CaptureStore } from "./CaptureStore"
 import type { IntruderLogStore } from "./IntruderLogStore"
 import type { WrongDrawingStore } from "./WrongDrawingStore"
 
+/** Lets the lock screen close before the clean-up uses the thread. */
+export const CLEANUP_DELAY_MS = 2_000
+
 type Dependencies = Environment & {
   captureStore: CaptureStore
   intruderLogStore: IntruderLogStore
@@ -39,8 +42,14 @@ const CleanupModel = types.model("CleanupStore").actions((self) => {
     return filterInSlices(paths, (path) => !referencedPaths.has(path), clock)
   }
 
-  /** Keeps the photos that may belong to the events in `unreadIds`. */
-  async function removeUnreferencedPhotos(unreadIds: Set<string>): Promise<void> {
+  /** Keeps what may belong to the unread events that are stored under `unreadKeys`. */
+  async function removeOrphansExcept(unreadKeys: string[]): Promise<void> {
+    if (!isLogListed()) return
+
+    const unreadIds = getEventIds(unreadKeys)
+    await wrongDrawingStore.removeDrawingsExcept(
+      (eventId) => unreadIds.has(eventId) || intruderLogStore.findEvent(eventId) !== undefined
+    )
     for (const path of await listUnreferencedPhotos()) {
       const eventId = getPhotoEventId(path)
       const isKept = eventId === null ? unreadIds.size > 0 : unreadIds.has(eventId)
@@ -48,21 +57,17 @@ const CleanupModel = types.model("CleanupStore").actions((self) => {
     }
   }
 
+  /** Call it once the phone is unlocked: listing the photos of a long log blocks the thread. */
   async function removeOrphans(): Promise<void> {
-    await when(() => intruderLogStore.isLoaded)
-    if (!isLogListed()) return
-    const unreadIds = getEventIds([...protectedKeys.keys(), ...quarantinedKeys])
-    await wrongDrawingStore.removeDrawingsExcept(
-      (eventId) => unreadIds.has(eventId) || intruderLogStore.findEvent(eventId) !== undefined
-    )
-    await removeUnreferencedPhotos(unreadIds)
+    await Promise.all([when(() => intruderLogStore.isLoaded), clock.waitFor(CLEANUP_DELAY_MS)])
+    await removeOrphansExcept([...protectedKeys.keys(), ...quarantinedKeys])
   }
 
-  /** Also removes the photos of quarantined events, which the owner has no other way to delete. */
+  /** Includes the photos and drawings of quarantined events, which nothing else deletes. */
   async function deleteAllEvents(): Promise<void> {
     await when(() => intruderLogStore.isLoaded)
     await intruderLogStore.deleteEvents(intruderLogStore.events)
-    if (isLogListed()) await removeUnreferencedPhotos(getEventIds([...protectedKeys.keys()]))
+    await removeOrphansExcept([...protectedKeys.keys()])
   }
 
   return { deleteAllEvents, removeOrphans }

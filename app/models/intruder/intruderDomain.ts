@@ -84,9 +84,8 @@ export function createIntruderDomain(environment: Environment): IntruderDomain {
   }
 
   async function loadLog(): Promise<void> {
-    // Both wait for the log. Nothing waits for them, because they write.
+    // It waits for the log. Nothing waits for it, because it writes.
     void logRejection("Reconciling the notice", noticeStore.reconcileSummary())
-    void logRejection("Removing orphaned photos and drawings", cleanupStore.removeOrphans())
     network.addReconnectListener(mailQueueStore.processQueue)
     reaction(
       () => [intruderSettings.value.emailEnabled, intruderLogStore.isLoaded],
