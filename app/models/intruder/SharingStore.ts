@@ -1,6 +1,7 @@
 import { getEnv, type Instance, types } from "mobx-state-tree"
 
 import type { IntruderEvent } from "@core/intruder/intruderEvent"
+import { createRequestTracker } from "@/utils/createRequestTracker"
 import { logRejection } from "@/utils/logger"
 
 import type { Environment } from "../environment"
@@ -15,29 +16,31 @@ type Dependencies = Environment & { intruderLogStore: IntruderLogStore }
 /** Shares a record. The copies of its photos last an hour, or until a deletion or a restart. */
 const SharingModel = types.model("SharingStore").actions((self) => {
   const { clock, fileStore, intruderLogStore, sharing } = getEnv<Dependencies>(self)
-  let shareCount = 0
+  const beginShare = createRequestTracker()
+  let hasShared = false
 
   function removeCopies(): Promise<void> {
     return logRejection("Removing shared photos", sharing.removeSharedCopies())
   }
 
   async function removeCopiesLater(): Promise<void> {
-    const shareNumber = ++shareCount
+    const isLatest = beginShare()
     await clock.waitFor(SHARED_COPY_LIFETIME_MS)
-    if (shareNumber === shareCount) await removeCopies()
+    if (isLatest()) await removeCopies()
   }
 
   /** Leaves out the photos whose files are missing. */
   async function shareEvent(event: IntruderEvent): Promise<void> {
     const hasFiles = await Promise.all(event.photos.map(({ path }) => fileStore.hasFile(path)))
     const photos = event.photos.filter((_photo, index) => hasFiles[index])
+    hasShared = true
     void removeCopiesLater()
     await sharing.shareContent(composeSharedContent({ ...event, photos }))
   }
 
   function afterCreate(): void {
     intruderLogStore.addChangeListener((changes) => {
-      if (shareCount > 0 && changes.some(({ next }) => next === undefined)) void removeCopies()
+      if (hasShared && changes.some(({ next }) => next === undefined)) void removeCopies()
     })
   }
 
