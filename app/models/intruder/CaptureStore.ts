@@ -2,7 +2,6 @@ import { observable, when } from "mobx"
 import { getEnv, type Instance, types } from "mobx-state-tree"
 import { nanoid } from "nanoid"
 
-import { assignSortKey } from "@core/intruder/eventOrder"
 import { applyFailure, EMPTY_FAILURE_RUN, type FailureRun } from "@core/intruder/failureRun"
 import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import type { FailedAttempt } from "@core/unlock/attempt"
@@ -94,9 +93,8 @@ const CaptureModel = types
         findEvent: intruderLogStore.findEvent,
       })
       for (const { event, drawings } of updates) {
-        intruderLogStore.putEvent(
-          event.id === newEventId ? assignSortKey(event, intruderLogStore.latestEvent) : event
-        )
+        if (event.id === newEventId) intruderLogStore.addEvent(event)
+        else intruderLogStore.putEvent(event)
         wrongDrawingStore.setDrawings(event.id, drawings)
       }
       setRun(run)

@@ -13,7 +13,8 @@ export type UnsentStatus = (typeof UNSENT_STATUSES)[number]
 export class EventIndex {
   /** Newest first. */
   readonly sortedEvents = observable.box<IntruderEvent[]>([], { deep: false })
-  readonly newEventCount = observable.box(0)
+  /** The part of sortedEvents that has `isNew`. */
+  readonly newEvents = observable.box<IntruderEvent[]>([], { deep: false })
   readonly eventsById = observable.map<string, IntruderEvent>([], { deep: false })
   readonly eventsByAlertStatus = {
     queued: observable.map<string, IntruderEvent>([], { deep: false }),
@@ -23,6 +24,7 @@ export class EventIndex {
   applyChanges(changes: EventChange[]): void {
     runInAction(() => {
       this.sortedEvents.set(applyEventChanges(this.sortedEvents.get(), changes))
+      this.newEvents.set(applyEventChanges(this.newEvents.get(), selectNewEventChanges(changes)))
       for (const { previous, next } of changes) {
         if (previous) this.removeEvent(previous)
         if (next) this.addEvent(next)
@@ -32,7 +34,6 @@ export class EventIndex {
 
   private addEvent(event: IntruderEvent): void {
     this.eventsById.set(event.id, event)
-    if (event.isNew) this.newEventCount.set(this.newEventCount.get() + 1)
     for (const status of UNSENT_STATUSES) {
       const hasStatus = event.alerts.some((alert) => alert.status === status)
       if (hasStatus) this.eventsByAlertStatus[status].set(event.id, event)
@@ -41,7 +42,15 @@ export class EventIndex {
 
   private removeEvent(event: IntruderEvent): void {
     this.eventsById.delete(event.id)
-    if (event.isNew) this.newEventCount.set(this.newEventCount.get() - 1)
     for (const status of UNSENT_STATUSES) this.eventsByAlertStatus[status].delete(event.id)
   }
+}
+
+/** Returns the effect of `changes` on a list that holds only the events with `isNew`. */
+function selectNewEventChanges(changes: EventChange[]): EventChange[] {
+  return changes.flatMap((change): EventChange[] => {
+    const previous = change.previous?.isNew ? change.previous : undefined
+    if (change.next?.isNew) return [{ previous, next: change.next }]
+    return previous ? [{ previous }] : []
+  })
 }

@@ -2,10 +2,13 @@ import { createEvent } from "@core/intruder/intruderEvent"
 import { encodeValue } from "@core/storage/storedFormat"
 import { createDrawing } from "@dev/samples/drawings"
 import { captureLoggedErrors } from "@test/support/loggedErrors"
-import { EMAIL_SETTINGS } from "@test/support/ownerState"
+import { createOwnerState, EMAIL_SETTINGS, MINUTE_MS } from "@test/support/ownerState"
+import { blockReads } from "@test/support/storageFaults"
 import {
+  createTestApp,
   failAttempts,
   flushPromises,
+  lockPhone,
   restartStores,
   sendDrawing,
   startStores,
@@ -36,6 +39,36 @@ it("orders a log of several batches newest first", async () => {
   expect(app.intruderLogStore.events.map((event) => event.occurredAt)).toEqual(expectedTimes)
 })
 
+describe("two events that are created while the log loads, with the date set back", () => {
+  const EXPECTED_COUNTS = [{ gesture: 4 }, { gesture: 3 }, { timePin: 5 }]
+
+  async function createEventsDuringLoad() {
+    const app = createTestApp(createOwnerState({ events: [{ attemptCounts: { timePin: 5 } }] }))
+    const deliverLog = blockReads(app, "intruderEvent/")
+    void app.rootStore.startup.loadStores()
+    await flushPromises()
+    app.updateDevice({ clockOffsetMs: -24 * 60 * MINUTE_MS })
+    await failAttempts(app, 3)
+    await sendDrawing(app, createDrawing("Z"))
+    await lockPhone(app)
+    await failAttempts(app, 4)
+    await deliverLog()
+    return app
+  }
+
+  it("sort above the stored event", async () => {
+    const { intruderLogStore } = await createEventsDuringLoad()
+
+    expect(intruderLogStore.events.map((event) => event.attemptCounts)).toEqual(EXPECTED_COUNTS)
+  })
+
+  it("keep that order after a restart", async () => {
+    const { intruderLogStore } = await restartStores(await createEventsDuringLoad())
+
+    expect(intruderLogStore.events.map((event) => event.attemptCounts)).toEqual(EXPECTED_COUNTS)
+  })
+})
+
 describe("with 20,000 events", () => {
   /** Returns the ids of the events whose fields are read from then on. */
   function addObservedEvents({ intruderLogStore }) {
@@ -58,6 +91,7 @@ describe("with 20,000 events", () => {
     ["a capture with its alert", (app) => failAttempts(app, 3)],
     ["an unlock with its notice", (app) => sendDrawing(app, createDrawing("Z"))],
     ["reading an event", readNewEvent],
+    ["leaving the log", (app) => app.intruderLogStore.markAllOpened()],
   ])("visits fewer than 100 of them for %s", async (_name, runStep) => {
     const app = await startStores({ events: [{ isNew: true }], intruderSettings: EMAIL_SETTINGS })
     const visitedIds = addObservedEvents(app)
@@ -72,6 +106,7 @@ it("stores that every event has been opened", async () => {
   const app = await startStores({ events: MANY_EVENTS })
 
   await app.intruderLogStore.markAllOpened()
+  await flushPromises()
 
   expect((await restartStores(app)).intruderLogStore.newEventCount).toBe(0)
 })

@@ -1,6 +1,7 @@
+import { runInAction } from "mobx"
 import { getEnv, type Instance, types } from "mobx-state-tree"
 
-import type { EventChange } from "@core/intruder/eventOrder"
+import { assignSortKey, type EventChange } from "@core/intruder/eventOrder"
 import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import { logError } from "@/utils/logger"
 
@@ -10,7 +11,7 @@ import { EventIndex, type UnsentStatus } from "./EventIndex"
 /** The number of events that one task reads, rewrites or deletes. It has to fit in a frame. */
 const BATCH_SIZE = 25
 
-type EventUpdate = (
+export type EventUpdate = (
   event: IntruderEvent
 ) => Partial<Omit<IntruderEvent, "id" | "occurredAt" | "sortKey">>
 type ChangeListener = (changes: EventChange[]) => void
@@ -29,8 +30,12 @@ const IntruderLogModel = types
     get eventCount(): number {
       return index.eventsById.size
     },
+    /** The events that the owner has not opened, newest first. */
+    get newEvents(): IntruderEvent[] {
+      return index.newEvents.get()
+    },
     get newEventCount(): number {
-      return index.newEventCount.get()
+      return index.newEvents.get().length
     },
     findEvent(id: string): IntruderEvent | undefined {
       return index.eventsById.get(id)
@@ -50,11 +55,17 @@ const IntruderLogModel = types
     const listeners: ChangeListener[] = []
     /** Events that are being, or have been, deleted. A late read or write must not restore them. */
     const deletedIds = new Set<string>()
+    /** The events that were added before isLoaded, oldest first. */
+    const earlyEventIds: string[] = []
+
+    function writeEvent(event: IntruderEvent): void {
+      if (!deletedIds.has(event.id)) collection.writeEntry(event)
+    }
 
     function applyChanges(changes: EventChange[]): void {
       self.index.applyChanges(changes)
       for (const { next } of changes) {
-        if (next && !deletedIds.has(next.id)) collection.writeEntry(next)
+        if (next) writeEvent(next)
       }
       for (const listener of listeners) listener(changes)
     }
@@ -70,6 +81,17 @@ const IntruderLogModel = types
       return [...new Set(ids)].flatMap((id) => self.findEvent(id) ?? [])
     }
 
+    /** Moves the early events above the stored ones, which were unknown when they were added. */
+    function reorderEarlyEvents(): void {
+      const events = findEvents(earlyEventIds)
+      self.index.applyChanges(events.map((previous) => ({ previous })))
+      for (const event of events) {
+        const next = assignSortKey(event, self.latestEvent)
+        self.index.applyChanges([{ next }])
+        if (next !== event) writeEvent(next)
+      }
+    }
+
     /** Skips the events that have been deleted. */
     function updateEvents(ids: string[], getChanges: EventUpdate): void {
       applyChanges(
@@ -80,14 +102,11 @@ const IntruderLogModel = types
       )
     }
 
-    /** Stops at a batch that is not stored, because every later write would retry them all. */
-    async function updateInBatches(
-      events: IntruderEvent[],
-      getChanges: EventUpdate
-    ): Promise<void> {
-      for (const batch of splitIntoBatches(events)) {
-        updateEvents(getIds(batch), getChanges)
-        if (!(await persistence.writer.flushWrites())) return
+    /** Stops after a batch that is not stored, because every later write would retry them all. */
+    async function updateEventsInBatches(ids: string[], getChanges: EventUpdate): Promise<void> {
+      for (const [index, batch] of splitIntoBatches(ids).entries()) {
+        if (index > 0 && !(await persistence.writer.flushWrites())) return
+        updateEvents(batch, getChanges)
       }
     }
 
@@ -101,7 +120,7 @@ const IntruderLogModel = types
       } catch (error) {
         logError("Deleting an intruder event", error)
         deletedIds.delete(event.id)
-        findEvents([event.id]).forEach((currentEvent) => collection.writeEntry(currentEvent))
+        findEvents([event.id]).forEach(writeEvent)
         return false
       }
     }
@@ -121,7 +140,8 @@ const IntruderLogModel = types
 
     return {
       updateEvents,
-      updateInBatches,
+      updateEventsInBatches,
+
       /** `listener` receives every insertion, update and deletion, but not what is read. */
       addChangeListener(listener: ChangeListener): void {
         listeners.push(listener)
@@ -131,7 +151,14 @@ const IntruderLogModel = types
       },
       async loadEvents(): Promise<void> {
         for (const ids of splitIntoBatches(await collection.listIds())) await readEvents(ids)
+        runInAction(reorderEarlyEvents)
         self.completeLoading()
+      },
+
+      /** Adds `event` as the latest one, even if the date has been set back. */
+      addEvent(event: IntruderEvent): void {
+        if (!self.isLoaded) earlyEventIds.push(event.id)
+        applyChanges([{ next: assignSortKey(event, self.latestEvent) }])
       },
       /** Adds `event`, or replaces the one with its id. */
       putEvent(event: IntruderEvent): void {
@@ -144,8 +171,7 @@ const IntruderLogModel = types
         if (self.findEvent(id)?.isNew) updateEvents([id], () => ({ isNew: false }))
       },
       markAllOpened(): Promise<void> {
-        const newEvents = self.events.filter((event) => event.isNew)
-        return updateInBatches(newEvents, () => ({ isNew: false }))
+        return updateEventsInBatches(getIds(self.newEvents), () => ({ isNew: false }))
       },
       /** Resolves once the deletion is stored. Otherwise it rejects, and the remaining events stay. */
       async deleteEvents(events: IntruderEvent[]): Promise<void> {

@@ -3,7 +3,13 @@ import { SAMPLE_ACCOUNT } from "@dev/samples/sampleOwner"
 import { captureLoggedErrors } from "@test/support/loggedErrors"
 import { captureWithEmail, createAlertEvents, FAILED_ALERT } from "@test/support/mail"
 import { EMAIL_SETTINGS } from "@test/support/ownerState"
-import { createPendingPromise, flushPromises, restartStores, startStores, type TestApp } from "@test/support/stores"
+import {
+  createPendingPromise,
+  flushPromises,
+  restartStores,
+  startStores,
+  type TestApp,
+} from "@test/support/stores"
 
 import { KEYCHAIN_TIMEOUT_MS } from "./MailAccountStore"
 

@@ -6,7 +6,8 @@ import { listQueueItems, type QueueItem } from "@core/mail/mailQueue"
 
 import type { Environment } from "../environment"
 import type { StoredValue } from "../persistence/StoredValue"
-import type { IntruderLogStore } from "./IntruderLogStore"
+import type { UnsentStatus } from "./EventIndex"
+import type { EventUpdate, IntruderLogStore } from "./IntruderLogStore"
 import type { IntruderSettings } from "./intruderSettings"
 
 export type QueueStateDependencies = Environment & {
@@ -15,9 +16,6 @@ export type QueueStateDependencies = Environment & {
 }
 
 type AlertUpdate = (alert: MailAlert) => MailAlert
-
-/** The number of alerts that one task rewrites. It has to fit in a frame. */
-const BATCH_SIZE = 40
 
 /** The observable part of MailQueueStore. */
 export const MailQueueStateModel = types
@@ -30,7 +28,7 @@ export const MailQueueStateModel = types
   .views((self) => {
     const { intruderLogStore, intruderSettings } = getEnv<QueueStateDependencies>(self)
     return {
-      getItems(status: "queued" | "failed"): QueueItem[] {
+      getItems(status: UnsentStatus): QueueItem[] {
         return listQueueItems(intruderLogStore.getEventsWithAlerts(status), status)
       },
       get unsentItems(): QueueItem[] {
@@ -50,22 +48,33 @@ export const MailQueueStateModel = types
     setNetworkProblem(problem: NetworkProblem | null): void {
       self.networkProblem = problem
     },
-    updateAlerts(items: QueueItem[], update: AlertUpdate): void {
-      const eventIds = new Set(items.map(({ eventId }) => eventId))
-      const alertIds = new Set(items.map(({ alert }) => alert.id))
-      getEnv<QueueStateDependencies>(self).intruderLogStore.updateEvents(
-        [...eventIds],
-        ({ alerts }) => ({
-          alerts: alerts.map((alert) => (alertIds.has(alert.id) ? update(alert) : alert)),
-        })
-      )
-    },
   }))
-  .actions((self) => ({
-    async updateInBatches(items: QueueItem[], update: AlertUpdate): Promise<void> {
-      for (let index = 0; index < items.length; index += BATCH_SIZE) {
-        if (index > 0) await getEnv<QueueStateDependencies>(self).clock.waitFor(0)
-        self.updateAlerts(items.slice(index, index + BATCH_SIZE), update)
-      }
-    },
-  }))
+  .actions((self) => {
+    const { intruderLogStore } = getEnv<QueueStateDependencies>(self)
+
+    return {
+      updateAlerts(items: QueueItem[], update: AlertUpdate): void {
+        intruderLogStore.updateEvents(getEventIds(items), createEventUpdate(items, update))
+      },
+
+      /** The remaining alerts keep their state when a batch cannot be stored. */
+      updateAlertsInBatches(items: QueueItem[], update: AlertUpdate): Promise<void> {
+        return intruderLogStore.updateEventsInBatches(
+          getEventIds(items),
+          createEventUpdate(items, update)
+        )
+      },
+    }
+  })
+
+function getEventIds(items: QueueItem[]): string[] {
+  return [...new Set(items.map(({ eventId }) => eventId))]
+}
+
+/** Applies `update` to those alerts of an event that are among `items`. */
+function createEventUpdate(items: QueueItem[], update: AlertUpdate): EventUpdate {
+  const alertIds = new Set(items.map(({ alert }) => alert.id))
+  return ({ alerts }) => ({
+    alerts: alerts.map((alert) => (alertIds.has(alert.id) ? update(alert) : alert)),
+  })
+}

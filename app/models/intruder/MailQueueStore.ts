@@ -93,7 +93,7 @@ const MailQueueModel = MailQueueStateModel.actions((self) => {
     if (isCausedByNetwork(failure)) self.setNetworkProblem("noInternet")
     // The other due alerts would fail in the same way, so one attempt counts for all of them.
     const now = clock.getInstant()
-    await self.updateInBatches(dueItems, (alert) => recordSendFailure(alert, failure, now))
+    await self.updateAlertsInBatches(dueItems, (alert) => recordSendFailure(alert, failure, now))
     return false
   }
 
@@ -106,7 +106,7 @@ const MailQueueModel = MailQueueStateModel.actions((self) => {
   async function runQueue(): Promise<void> {
     if (isRequeueRequested) {
       isRequeueRequested = false
-      await self.updateInBatches(self.unsentItems, requeueAlert)
+      await self.updateAlertsInBatches(self.unsentItems, requeueAlert)
     }
     // This schedule applies if the process ends during the run.
     void logRejection("Scheduling the mail queue", scheduleNextRun())

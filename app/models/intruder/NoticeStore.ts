@@ -38,7 +38,7 @@ const NoticeModel = types
 
     function findLatestEventId(): string | null {
       const { noticeNumber, latestEventId } = summary.value
-      const event = intruderLogStore.events.find((event) => isEventUnseen(event, noticeNumber))
+      const event = intruderLogStore.newEvents.find((event) => isEventUnseen(event, noticeNumber))
       return event?.id ?? latestEventId
     }
 
@@ -59,16 +59,22 @@ const NoticeModel = types
         if (latestEventId) await intruderLogStore.loadEvent(latestEventId)
       },
 
-      /** Rebuilds the summary from the loaded log, which is the truth where they differ. */
+      /** Rebuilds the summary from the loaded log, which takes precedence where they differ. */
       async reconcileSummary(): Promise<void> {
         await when(() => summary.isLoaded && intruderLogStore.isLoaded)
-        // The totals visit every event, so they get a task of their own.
+        // The totals visit every new event, so they get a task of their own.
         await clock.waitFor(0)
-        const { events } = intruderLogStore
+        const { newEvents } = intruderLogStore
         const { noticeNumber } = summary.value
-        setTotals(computeUnseenTotals(events, noticeNumber))
-        await intruderLogStore.updateInBatches(
-          await filterInSlices(events, (event) => isEventUncounted(event, noticeNumber), clock),
+        setTotals(computeUnseenTotals(newEvents, noticeNumber))
+
+        const uncountedEvents = await filterInSlices(
+          newEvents,
+          (event) => isEventUncounted(event, noticeNumber),
+          clock
+        )
+        await intruderLogStore.updateEventsInBatches(
+          uncountedEvents.map(({ id }) => id),
           () => ({ noticeNumber: summary.value.noticeNumber })
         )
       },
