@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native"
 
 import { advanceTime, pressButtons, pressControl } from "@test/support/input"
+import { captureLoggedErrors } from "@test/support/loggedErrors"
 import { renderHome } from "@test/support/renderApp"
 
 async function openScreen() {
@@ -62,6 +63,17 @@ it.each([
   await pressButtons(...buttonNames)
 
   expect(app.lockSettings.value.shuffleKeypad).toBe(expectedValue)
+})
+
+it("leaves Shuffle keypad off when the pattern cannot be stored", async () => {
+  captureLoggedErrors()
+  const app = await openScreen()
+  jest.spyOn(app.timePinSettings, "saveValue").mockRejectedValue(new Error("disk full"))
+  await pressControl("switch", "Shuffle keypad")
+
+  await pressButtons("Save")
+
+  expect(app.lockSettings.value.shuffleKeypad).toBe(false)
 })
 
 it("turns the 24-hour switch on with the 24-hour preset", async () => {

@@ -1,14 +1,7 @@
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import {
-  applyHourForm,
-  applyPreset,
-  computeTimePin,
-  FIXED_PRESETS,
-  INITIAL_TIME_PIN_CONFIG,
-  is24Hour,
-} from "@core/timePin/timePin"
+import { applyHourForm, applyPreset, computeTimePin, FIXED_PRESETS } from "@core/timePin/timePin"
 import { Button, Header, Icon, Screen, Text } from "@/components/base"
 import { RadioRow, Section, SwitchRow } from "@/components/settings"
 import { TimePinPreview } from "@/components/timePin/TimePinPreview"
@@ -17,6 +10,7 @@ import type { ScreenProps } from "@/navigators/routes"
 import { useCurrentTime } from "@/utils/useCurrentTime"
 
 import { HourFormRow } from "./HourFormRow"
+import { useInitialTimePinConfig } from "./useInitialTimePinConfig"
 import { useTimePinDraft } from "./useTimePinDraft"
 
 export const TimePinScreen = observer(function TimePinScreen({
@@ -24,13 +18,13 @@ export const TimePinScreen = observer(function TimePinScreen({
   route,
 }: ScreenProps<"TimePin">) {
   const { t } = useTranslation()
-  const { lockSettings, timePinSettings } = useRootStore().lock
+  const { lockSettings } = useRootStore().lock
   const now = useCurrentTime("minute")
   const targetMode = route.params?.targetMode
-  const savedConfig = timePinSettings.value.config ?? INITIAL_TIME_PIN_CONFIG
+  const initialConfig = useInitialTimePinConfig()
   const { shuffleKeypad } = lockSettings.value
   const { draft, updateDraft, saveDraft, isSaving, discardSheet } = useTimePinDraft(
-    { ...applyHourForm(savedConfig, is24Hour(savedConfig)), shuffleKeypad },
+    { ...initialConfig, shuffleKeypad },
     targetMode
   )
 

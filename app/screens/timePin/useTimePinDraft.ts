@@ -46,8 +46,14 @@ export function useTimePinDraft(
   const [saveDraft, isSaving] = useSaveAction({
     async save() {
       const { shuffleKeypad, ...config } = draft
+      const previousShuffleKeypad = lockSettings.value.shuffleKeypad
       await lockSettings.saveValue({ shuffleKeypad })
-      await timePinSettings.saveValue({ config })
+      try {
+        await timePinSettings.saveValue({ config })
+      } catch (error) {
+        lockSettings.updateValue({ shuffleKeypad: previousShuffleKeypad })
+        throw error
+      }
     },
     successMessage: t(isUnused ? "timePin.savedUnused" : "timePin.saved"),
     onSaved: exitScreen,

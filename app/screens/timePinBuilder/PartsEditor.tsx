@@ -22,7 +22,8 @@ export function PartsEditor({ parts, onChange }: PartsEditorProps): ReactNode {
     const name = t(`builder.part.${part}`)
     const label = t("builder.partLabel", { name, number: index + 1 })
     return (
-      <Row key={index} label={name}>
+      // A removal remounts every row, so that a double tap cannot reach an equal neighbour.
+      <Row key={`${parts.length}-${index}`} label={name}>
         <View style={styles.partActions}>
           <IconButton
             icon="arrowUp"
