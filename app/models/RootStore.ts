@@ -5,6 +5,7 @@ import type { Environment } from "./environment"
 import { createIntruderDomain, type IntruderDomain } from "./intruder/intruderDomain"
 import { createLocaleStore, type LocaleStore } from "./LocaleStore"
 import { createLockDomain, type LockDomain } from "./lock/lockDomain"
+import { createOnboardingStore, type OnboardingStore } from "./OnboardingStore"
 import { Persistence } from "./persistence/Persistence"
 import { createStartup, type Startup } from "./startup"
 import { createStorageStatusStore, type StorageStatusStore } from "./StorageStatusStore"
@@ -16,6 +17,7 @@ export type RootStore = {
   appearance: AppearanceDomain
   widgets: WidgetsDomain
   localeStore: LocaleStore
+  onboardingStore: OnboardingStore
   storageStatusStore: StorageStatusStore
   startup: Startup
 }
@@ -28,12 +30,15 @@ export function createRootStore(services: Services): RootStore {
   const appearance = createAppearanceDomain(environment)
   const intruder = createIntruderDomain(environment)
   const lock = createLockDomain(environment, {
-    recordFailure: intruder.captureStore.recordFailure,
+    async recordFailure(attempt) {
+      if (!onboardingStore.isCaptureSuspended()) await intruder.captureStore.recordFailure(attempt)
+    },
     consumeNotice: intruder.consumeNotice,
     playSound: appearance.soundStore.playEventSound,
     playSuccessHaptic: () => widgets.playHaptic("success"),
     openSelectedNotification: () => widgets.notificationStore.openSelectedNotification(),
   })
+  const onboardingStore: OnboardingStore = createOnboardingStore({ ...environment, ...lock })
   const widgets: WidgetsDomain = createWidgetsDomain(environment, {
     getLockStatus: () => lock.lockStore.status,
     hasNotificationAccess: () => lock.permissionStore.isGranted("notificationAccess"),
@@ -51,6 +56,7 @@ export function createRootStore(services: Services): RootStore {
     appearance,
     widgets,
     localeStore,
+    onboardingStore,
     storageStatusStore: createStorageStatusStore({ ...environment, settings: lock.lockSettings }),
     startup: createStartup({ lock, intruder, appearance, widgets, localeStore }),
   }

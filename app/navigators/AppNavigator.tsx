@@ -16,8 +16,12 @@ import { IntruderPhotoScreen } from "@/screens/intruderPhoto/IntruderPhotoScreen
 import { LockPreviewScreen } from "@/screens/lockPreview/LockPreviewScreen"
 import { LockWidgetsScreen } from "@/screens/lockWidgets/LockWidgetsScreen"
 import { MailAccountScreen } from "@/screens/mailAccount/MailAccountScreen"
+import { OnboardingEnableLockScreen } from "@/screens/onboarding/OnboardingEnableLockScreen"
+import { OnboardingGestureScreen } from "@/screens/onboarding/OnboardingGestureScreen"
+import { OnboardingMakerScreen } from "@/screens/onboarding/OnboardingMakerScreen"
 import { OnboardingPermissionScreen } from "@/screens/onboarding/OnboardingPermissionScreen"
 import { OnboardingPinScreen } from "@/screens/onboarding/OnboardingPinScreen"
+import { OnboardingTrialScreen } from "@/screens/onboarding/OnboardingTrialScreen"
 import { WelcomeScreen } from "@/screens/onboarding/WelcomeScreen"
 import { PermissionScreen } from "@/screens/permission/PermissionScreen"
 import { PrivacyScreen } from "@/screens/privacy/PrivacyScreen"
@@ -37,17 +41,16 @@ import type { StackRoutes } from "./routes"
 const Stack = createNativeStackNavigator<StackRoutes>()
 
 export const AppNavigator = observer(function AppNavigator() {
-  const { lockSettings } = useRootStore().lock
+  const { onboardingStore } = useRootStore()
   const { background } = useColors()
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }
 
   return (
     <NavigationContainer theme={theme} onStateChange={hideErrorToast}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {lockSettings.value.isOnboardingComplete ? (
+        {onboardingStore.isComplete ? (
           <>
             <Stack.Screen name="Home" component={HomeTabs} />
-            <Stack.Screen name="Permission" component={PermissionScreen} />
             <Stack.Screen name="RecoveryPin" component={RecoveryPinScreen} />
             <Stack.Screen name="GestureManager" component={GestureManagerScreen} />
             <Stack.Screen name="GestureRecorder" component={GestureRecorderScreen} />
@@ -90,9 +93,14 @@ export const AppNavigator = observer(function AppNavigator() {
               component={OnboardingPermissionScreen}
               getId={({ params }) => params.permission}
             />
+            <Stack.Screen name="OnboardingMaker" component={OnboardingMakerScreen} />
             <Stack.Screen name="OnboardingPin" component={OnboardingPinScreen} />
+            <Stack.Screen name="OnboardingGesture" component={OnboardingGestureScreen} />
+            <Stack.Screen name="OnboardingEnableLock" component={OnboardingEnableLockScreen} />
+            <Stack.Screen name="OnboardingTrial" component={OnboardingTrialScreen} />
           </>
         )}
+        <Stack.Screen name="Permission" component={PermissionScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   )

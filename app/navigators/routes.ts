@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
 import type { GestureKind } from "@core/gesture/enrollment"
-import type { UnlockMode } from "@core/unlock/unlockMode"
+import type { UnlockMethod, UnlockMode } from "@core/unlock/unlockMode"
 import type { HelpTopic } from "@/config/helpTopics"
 import type { SoundEvent } from "@/config/sounds"
 import type { PhotoDraft } from "@/models/appearance/appearanceSettings"
@@ -20,7 +20,11 @@ export type TabRoutes = {
 export type StackRoutes = {
   Welcome: undefined
   OnboardingPermission: { permission: SetupPermission }
+  OnboardingMaker: undefined
   OnboardingPin: undefined
+  OnboardingGesture: undefined
+  OnboardingEnableLock: { method: UnlockMethod }
+  OnboardingTrial: undefined
   Home: NavigatorScreenParams<TabRoutes> | undefined
   Permission: { permission: Permission }
   RecoveryPin: undefined

@@ -127,7 +127,7 @@ export const gestureStates: ScreenState[] = [
       await openRecorder(phone)
       await phone.drawShape("X")
     },
-    expectedText: "Switch to Several strokes",
+    expectedText: /more than one stroke/,
   },
   {
     name: "recorder-long-pause",

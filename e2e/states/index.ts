@@ -5,6 +5,7 @@ import { intruderStates } from "./intruderStates"
 import { lockOptionStates } from "./lockOptionStates"
 import { lockStates } from "./lockStates"
 import { mailStates } from "./mailStates"
+import { onboardingStates } from "./onboardingStates"
 import { protectionStates } from "./protectionStates"
 import { recordStates } from "./recordStates"
 import { setupStates } from "./setupStates"
@@ -13,6 +14,7 @@ import { widgetStates } from "./widgetStates"
 
 /** Every screen in every state. The screenshots and the accessibility tests both walk this list. */
 export const SCREEN_STATES = [
+  ...onboardingStates,
   ...setupStates,
   ...protectionStates,
   ...lockOptionStates,

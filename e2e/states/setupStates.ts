@@ -1,11 +1,8 @@
 import { ALL_GRANTS } from "@dev/samples/sampleOwner"
 
 import type { Phone } from "../support/Phone"
+import { NEW_OWNER } from "./commonSteps"
 import type { ScreenState } from "./ScreenState"
-
-function skipSteps(phone: Phone, stepCount: number, ...buttonNames: string[]) {
-  return phone.tapButtons("Get started", ...Array(stepCount).fill("Not now"), ...buttonNames)
-}
 
 async function openBuilder(phone: Phone, ...buttonNames: string[]) {
   await phone.tapControl("Time PIN")
@@ -14,80 +11,16 @@ async function openBuilder(phone: Phone, ...buttonNames: string[]) {
 }
 
 export const setupStates: ScreenState[] = [
-  { name: "onboarding-welcome", isFirstRun: true, expectedText: "Get started" },
-  {
-    name: "onboarding-overlay",
-    isFirstRun: true,
-    navigate: (phone) => skipSteps(phone, 0),
-    expectedText: "1 of 5",
-  },
-  {
-    name: "onboarding-granted",
-    isFirstRun: true,
-    navigate: (phone) => skipSteps(phone, 0, "Allow display"),
-    expectedText: "Continue",
-  },
-  {
-    name: "onboarding-disclosure",
-    isFirstRun: true,
-    navigate: (phone) => skipSteps(phone, 1, "Turn on accessibility"),
-    expectedText: "Agree",
-  },
-  {
-    name: "onboarding-restricted-settings",
-    isFirstRun: true,
-    navigate: (phone) => skipSteps(phone, 1, "Is the setting"),
-    expectedText: "Open app info",
-  },
-  {
-    name: "onboarding-camera",
-    isFirstRun: true,
-    device: { grants: { ...ALL_GRANTS, camera: false, notifications: false } },
-    navigate: (phone) => skipSteps(phone, 0, "Continue", "Continue"),
-    expectedText: "Allow camera",
-  },
-  {
-    name: "onboarding-blocked",
-    isFirstRun: true,
-    device: { promptResult: "denied" },
-    async navigate(phone) {
-      await skipSteps(phone, 3, "Allow notifications")
-      await phone.page.evaluate(() => preview.updateDevice({ promptResult: "unanswered" }))
-      await phone.tapControl("Allow notifications")
-    },
-    expectedText: "Android won’t ask again",
-  },
-  {
-    name: "onboarding-unanswered",
-    isFirstRun: true,
-    device: { promptResult: "unanswered" },
-    navigate: (phone) => skipSteps(phone, 2, "Allow camera"),
-    expectedText: "Not allowed yet",
-  },
-  {
-    name: "onboarding-pin",
-    isFirstRun: true,
-    navigate: (phone) => skipSteps(phone, 4, ..."123"),
-    expectedText: "5 of 5",
-  },
-  {
-    name: "onboarding-pin-error",
-    isFirstRun: true,
-    navigate: (phone) => skipSteps(phone, 4, "1", "Submit"),
-    expectedText: "4–8 digits",
-  },
   { name: "home-enabled", expectedText: "Protected" },
   {
     name: "home-empty",
-    isFirstRun: true,
-    navigate: (phone) => skipSteps(phone, 5),
+    ...NEW_OWNER,
     expectedText: "Left to set up",
   },
   {
     name: "home-refusal",
-    isFirstRun: true,
+    ...NEW_OWNER,
     device: { grants: ALL_GRANTS },
-    prepare: () => preview.rootStore.lock.lockSettings.updateValue({ isOnboardingComplete: true }),
     navigate: (phone) => phone.tapControl("Lock enabled", "switch"),
     expectedText: "Set a recovery PIN first.",
   },
@@ -175,24 +108,6 @@ export const setupStates: ScreenState[] = [
     name: "time-builder-empty",
     navigate: (phone) => openBuilder(phone, "Remove", "Remove"),
     expectedText: "Add a part to begin.",
-  },
-  {
-    name: "onboarding-notifications",
-    isFirstRun: true,
-    navigate: (phone) => skipSteps(phone, 3),
-    expectedText: "Allow notifications",
-  },
-  {
-    name: "onboarding-pin-confirm",
-    isFirstRun: true,
-    navigate: (phone) => skipSteps(phone, 4, ..."1234", "Submit"),
-    expectedText: "Enter it again",
-  },
-  {
-    name: "onboarding-pin-mismatch",
-    isFirstRun: true,
-    navigate: (phone) => skipSteps(phone, 4, ..."1234", "Submit", "1", "Submit"),
-    expectedText: /didn’t match/,
   },
   {
     name: "recovery-pin-wrong",

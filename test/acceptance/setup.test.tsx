@@ -1,19 +1,11 @@
 import { screen } from "@testing-library/react-native"
 
-import { ALL_GRANTS } from "@dev/samples/sampleOwner"
-
 import { pressButtons, pressControl, submitPin } from "../support/input"
-import { renderFirstRun } from "../support/renderApp"
-
-async function openRecoveryPinSetup() {
-  const app = await renderFirstRun({ grants: ALL_GRANTS })
-  await pressButtons("Get started", "Continue", "Continue", "Continue", "Continue")
-  return app
-}
+import { openStepAfterPermissions } from "../support/onboarding"
 
 describe("acceptance check 1: empty start", () => {
   it("refuses to turn the lock on without a recovery PIN", async () => {
-    await openRecoveryPinSetup()
+    await openStepAfterPermissions()
     await pressButtons("Not now")
 
     await pressControl("switch", "Lock enabled")
@@ -25,7 +17,7 @@ describe("acceptance check 1: empty start", () => {
 
 describe("acceptance check 7: recovery PIN limits", () => {
   it.each(["123", "123456789"])("refuses %s", async (pin) => {
-    await openRecoveryPinSetup()
+    await openStepAfterPermissions()
 
     await submitPin(pin)
 
@@ -33,7 +25,7 @@ describe("acceptance check 7: recovery PIN limits", () => {
   })
 
   it("saves 1234 when it is entered twice", async () => {
-    const app = await openRecoveryPinSetup()
+    const app = await openStepAfterPermissions()
 
     await submitPin("1234")
     await submitPin("1234")

@@ -1,20 +1,21 @@
 import { type ReactNode, useState } from "react"
-import { StyleSheet, View } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { useRootStore } from "@/models/useRootStore"
 import { isSpecialPermission, type Permission } from "@/services/permissions/PermissionService"
-import { spacing } from "@/theme"
 import { logError } from "@/utils/logger"
 import { useAsyncAction } from "@/utils/useAsyncAction"
 import { useContentSize } from "@/utils/useContentSize"
 
-import { Banner, Button, Illustration, Screen, showToast, Text } from "../base"
+import { Banner, Button, Illustration, Screen, showToast, Text, useAnnouncement } from "../base"
+import { StepButtons } from "../steps/StepButtons"
+import { StepIntroduction } from "../steps/StepIntroduction"
 import { DisclosureSheet, hasDisclosure } from "./DisclosureSheet"
 import { PERMISSION_ICONS } from "./permissionIcons"
 import { PermissionList } from "./PermissionList"
 import { RestrictedSettingsHelp } from "./RestrictedSettingsHelp"
+import { SwitchIllustration } from "./SwitchIllustration"
 import { useOpenSettingsPage } from "./useOpenSettingsPage"
 
 type PermissionStepProps = {
@@ -22,6 +23,8 @@ type PermissionStepProps = {
   /** The permissions that the following steps ask for. */
   laterPermissions: Permission[]
   header: ReactNode
+  /** The next step is about to open by itself, so there is no Continue. */
+  isAdvancing?: boolean
   /** Called by both Continue and Not now. */
   onContinue: () => void
 }
@@ -30,6 +33,7 @@ export const PermissionStep = observer(function PermissionStep({
   permission,
   laterPermissions,
   header,
+  isAdvancing,
   onContinue,
 }: PermissionStepProps) {
   const { t } = useTranslation()
@@ -41,6 +45,7 @@ export const PermissionStep = observer(function PermissionStep({
   const promptStatus = permissionStore.promptStatuses[permission]
   const isBlocked = promptStatus === "blocked"
   const isUnanswered = promptStatus === "unanswered"
+  useAnnouncement(isAdvancing ? t("permissions.advancing") : null)
 
   // Android cancels a prompt that is requested while another is open.
   const [requestPermission] = useAsyncAction(async () => {
@@ -64,13 +69,16 @@ export const PermissionStep = observer(function PermissionStep({
   }
 
   function renderFooter(): ReactNode {
+    if (isAdvancing) {
+      return <Banner tone="primary" icon="checkCircle" message={t("permissions.advancing")} />
+    }
     if (isGranted) return <Button label={t("common.continue")} onPress={onContinue} />
     const allowLabel = t(isBlocked ? "permissions.openAppInfo" : `permissions.${permission}.action`)
     return (
-      <View>
+      <StepButtons>
         <Button label={allowLabel} onPress={handleAllow} />
         <Button variant="plain" label={t("common.notNow")} onPress={onContinue} />
-      </View>
+      </StepButtons>
     )
   }
 
@@ -83,16 +91,20 @@ export const PermissionStep = observer(function PermissionStep({
     </>
   )
 
+  const switchIllustration = (permission === "overlay" || permission === "accessibility") && (
+    <SwitchIllustration permission={permission} />
+  )
+  const iconIllustration = !isBlocked && !isUnanswered && (
+    <Illustration icon={PERMISSION_ICONS[permission]} size={isTall ? 144 : 96} />
+  )
+
   const introduction = (
-    <View style={styles.introduction}>
-      {!isLandscape && !isBlocked && !isUnanswered && (
-        <Illustration icon={PERMISSION_ICONS[permission]} size={isTall ? 144 : 96} />
-      )}
-      <Text role="heading" variant="headline" style={!isLandscape && styles.spacedHeadline}>
-        {t(`permissions.${permission}.headline`)}
-      </Text>
+    <StepIntroduction
+      illustration={switchIllustration || iconIllustration}
+      headline={t(`permissions.${permission}.headline`)}
+    >
       {!hasNarrowPanes && explanation}
-    </View>
+    </StepIntroduction>
   )
 
   return (
@@ -112,6 +124,7 @@ export const PermissionStep = observer(function PermissionStep({
           actions={[{ label: t("permissions.openAppInfo"), onPress: openAppInfo }]}
         />
       )}
+      {isLandscape && switchIllustration}
       {hasNarrowPanes && explanation}
       <PermissionList currentPermission={permission} laterPermissions={laterPermissions} />
 
@@ -124,9 +137,4 @@ export const PermissionStep = observer(function PermissionStep({
       )}
     </Screen>
   )
-})
-
-const styles = StyleSheet.create({
-  introduction: { gap: spacing.xs, paddingTop: spacing.xs },
-  spacedHeadline: { marginTop: spacing.sm },
 })

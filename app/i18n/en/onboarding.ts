@@ -2,11 +2,47 @@ export const onboarding = {
   tagline: "Draw to unlock. See who tried.\nNo account, no tracking.",
   start: "Get started",
   progress: "{{step}} of {{stepCount}}",
+  maker: { headline: "Keep the lock running on your {{maker}}" },
+  recoveryPin: {
+    savedTitle: "Your recovery PIN is set",
+    savedMessage: "It unlocks your phone when nothing else does.",
+    change: "Change PIN",
+  },
+  gesture: {
+    headline: "Choose your gesture",
+    useTimePin: "Use Time PIN",
+    savedTitle: "Your gesture is saved",
+    savedMessage: "You can add more later.",
+  },
+  enableLock: {
+    gesture: {
+      headline: "Ready to lock",
+      message: "Your phone will ask for your gesture whenever its screen turns on.",
+    },
+    timePin: {
+      headline: "The time is your PIN",
+      message: "A swapped or reversed pattern is harder to guess.",
+    },
+  },
+  trial: {
+    headline: "Now try it",
+    message: "The lock is on. Unlock once to finish.",
+    pressPower: "Turn the screen off with the power button, then on again.",
+    unlock: { gesture: "Draw your gesture.", timePin: "Type your time PIN." },
+    note: "Stuck? Your recovery PIN works too.",
+    skip: "Try it later",
+    failedTitle: "The lock screen didn’t appear",
+    failedMessage: "A setting on this phone may be hiding it. Try again, or see what to fix.",
+    review: "See what to fix",
+  },
+  completeMessage: "Your phone now locks whenever its screen turns off.",
 }
 
 export const permissions = {
   status: { allowed: "Allowed", notYet: "Not yet", later: "Later" },
   turnOn: "Turn on",
+  advancing: "Allowed. On to the next step.",
+  illustration: "Under “{{listName}}”, choose Paraph and switch on “{{switchName}}”.",
   openFailed: "Settings couldn’t be opened. Open it yourself and look for Paraph under Apps.",
   requestFailed: "Android couldn’t ask for this permission. Try again.",
   unansweredTitle: "Not allowed yet",
@@ -19,6 +55,8 @@ export const permissions = {
     headline: "Cover your screen",
     reason: "Paraph needs this to show the lock above every other app.",
     action: "Allow display over apps",
+    // Android's own wording.
+    settings: { list: "Display over other apps", switch: "Allow display over other apps" },
     missingTitle: "Display over apps is off",
     missingMessage: "The lock needs it.",
   },
@@ -27,6 +65,8 @@ export const permissions = {
     headline: "Keep the lock in place",
     reason: "Paraph stays on top after Home, Recents or a phone call.",
     action: "Turn on accessibility",
+    // Android's own wording.
+    settings: { list: "Downloaded apps", switch: "Use Paraph" },
     missingTitle: "Accessibility is off",
     missingMessage: "The lock needs it.",
     disclosure: {

@@ -9,6 +9,8 @@ import type { Verdict } from "@/models/lock/ProtectionStore"
 import { useRootStore } from "@/models/useRootStore"
 import { ColorsContext, maxFontScales, radius, spacing, wallpaperColors } from "@/theme"
 
+import { ProtectedHero } from "./ProtectedHero"
+
 const VERDICT_STYLES = {
   protected: { icon: "shieldCheck", wallpaper: "forest" },
   checking: { icon: "lockSimple", wallpaper: "forest" },
@@ -19,6 +21,7 @@ const VERDICT_STYLES = {
 /** The state of the lock, above its master switch. */
 export const StatusCard = observer(function StatusCard() {
   const { t } = useTranslation()
+  const { onboardingStore } = useRootStore()
   const { lockStore, protectionStore } = useRootStore().lock
   const toggleLock = useLockToggle()
   const { isEnabled } = lockStore
@@ -32,17 +35,21 @@ export const StatusCard = observer(function StatusCard() {
       <View style={styles.card}>
         <DimmedWallpaper name={wallpaper} />
         <View style={styles.outline} />
-        <View style={styles.row}>
-          <Icon name={icon} size={28} weight="fill" />
-          <Text
-            role="heading"
-            variant="headline"
-            maxFontSizeMultiplier={maxFontScales.medium}
-            style={styles.text}
-          >
-            {t(`home.verdict.${verdict}`)}
-          </Text>
-        </View>
+        {verdict === "protected" && onboardingStore.hasJustPassedTrial ? (
+          <ProtectedHero />
+        ) : (
+          <View style={styles.row}>
+            <Icon name={icon} size={28} weight="fill" />
+            <Text
+              role="heading"
+              variant="headline"
+              maxFontSizeMultiplier={maxFontScales.medium}
+              style={styles.text}
+            >
+              {t(`home.verdict.${verdict}`)}
+            </Text>
+          </View>
+        )}
         <Touchable
           role="switch"
           aria-checked={isEnabled}

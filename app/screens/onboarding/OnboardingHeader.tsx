@@ -1,25 +1,29 @@
 import { StyleSheet } from "react-native"
-import type { ReactNode } from "react"
+import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { Header, ProgressSteps, Text } from "@/components/base"
-import { SETUP_PERMISSIONS } from "@/services/permissions/PermissionService"
+import type { OnboardingStep } from "@/models/OnboardingStore"
+import { useRootStore } from "@/models/useRootStore"
 import { spacing } from "@/theme"
 
-/** One step for each permission, then the recovery PIN. */
-export const ONBOARDING_STEP_COUNT = SETUP_PERMISSIONS.length + 1
-
-export function OnboardingHeader({ stepNumber }: { stepNumber: number }): ReactNode {
+export const OnboardingHeader = observer(function OnboardingHeader({
+  step,
+}: {
+  step: OnboardingStep
+}) {
   const { t } = useTranslation()
+  const { steps } = useRootStore().onboardingStore
+  const stepNumber = steps.indexOf(step) + 1
   return (
     <Header>
-      <ProgressSteps stepCount={ONBOARDING_STEP_COUNT} filledCount={stepNumber} />
+      <ProgressSteps stepCount={steps.length} filledCount={stepNumber} />
       <Text variant="secondary" color="textSecondary" isTabular style={styles.progress}>
-        {t("onboarding.progress", { step: stepNumber, stepCount: ONBOARDING_STEP_COUNT })}
+        {t("onboarding.progress", { step: stepNumber, stepCount: steps.length })}
       </Text>
     </Header>
   )
-}
+})
 
 const styles = StyleSheet.create({
   progress: { marginHorizontal: spacing.sm },

@@ -1,9 +1,13 @@
 import { screen } from "@testing-library/react-native"
 
 import type { PromptResult } from "@core/protection/promptStatus"
-import { changeDevice, doubleTap, pressButtons } from "@test/support/input"
+import { ALL_GRANTS } from "@dev/samples/sampleOwner"
+import { advanceTime, changeDevice, doubleTap, pressButtons } from "@test/support/input"
 import { captureLoggedErrors } from "@test/support/loggedErrors"
+import { leaveWelcome } from "@test/support/onboarding"
 import { renderFirstRun } from "@test/support/renderApp"
+
+import { ADVANCE_DELAY_MS } from "./useAdvanceOnGrant"
 
 it("shows a grant when the owner returns from Settings", async () => {
   const app = await renderFirstRun()
@@ -12,6 +16,48 @@ it("shows a grant when the owner returns from Settings", async () => {
   await changeDevice(app, { grants: { ...app.device.grants, overlay: true } })
 
   expect(screen.getByText("Allowed")).toBeOnTheScreen()
+})
+
+it.each([
+  ["at the first visit", []],
+  ["after it was skipped", ["Not now", "Back"]],
+])("advances when the permission is granted %s", async (_name, buttonNames) => {
+  await renderFirstRun()
+  await pressButtons("Get started", ...buttonNames)
+
+  await pressButtons("Allow display over apps")
+  await advanceTime(ADVANCE_DELAY_MS)
+
+  expect(screen.getByText("2 of 8")).toBeOnTheScreen()
+})
+
+it("needs no tap for the permissions that are granted from the start", async () => {
+  await renderFirstRun({ grants: { ...ALL_GRANTS, notifications: false } })
+
+  await leaveWelcome()
+
+  expect(screen.getByRole("button", { name: "Allow notifications" })).toBeOnTheScreen()
+})
+
+it("waits for Continue after Back returns to a granted step", async () => {
+  await renderFirstRun({ grants: { ...ALL_GRANTS, accessibility: false } })
+  await leaveWelcome()
+
+  await pressButtons("Back")
+  await advanceTime(ADVANCE_DELAY_MS)
+
+  expect(screen.getByRole("button", { name: "Continue" })).toBeOnTheScreen()
+})
+
+it.each([
+  ["Allow display over other apps", []],
+  ["Use Paraph", ["Not now"]],
+])("illustrates the switch %j", async (switchName, buttonNames) => {
+  await renderFirstRun()
+
+  await pressButtons("Get started", ...buttonNames)
+
+  expect(screen.getByRole("img", { name: new RegExp(switchName) })).toBeOnTheScreen()
 })
 
 it.each([

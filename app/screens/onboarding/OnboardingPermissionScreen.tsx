@@ -1,30 +1,27 @@
-import type { ReactNode } from "react"
+import { observer } from "mobx-react-lite"
 
 import { PermissionStep } from "@/components/permissions/PermissionStep"
 import type { ScreenProps } from "@/navigators/routes"
 import { SETUP_PERMISSIONS } from "@/services/permissions/PermissionService"
 
 import { OnboardingHeader } from "./OnboardingHeader"
+import { useAdvanceOnGrant } from "./useAdvanceOnGrant"
+import { useNextStep } from "./useNextStep"
 
-export function OnboardingPermissionScreen({
-  navigation,
+export const OnboardingPermissionScreen = observer(function OnboardingPermissionScreen({
   route,
-}: ScreenProps<"OnboardingPermission">): ReactNode {
+}: ScreenProps<"OnboardingPermission">) {
   const { permission } = route.params
-  const stepNumber = SETUP_PERMISSIONS.indexOf(permission) + 1
-  const laterPermissions = SETUP_PERMISSIONS.slice(stepNumber)
-
-  function openNextStep(): void {
-    if (laterPermissions.length === 0) navigation.navigate("OnboardingPin")
-    else navigation.navigate("OnboardingPermission", { permission: laterPermissions[0] })
-  }
+  const openNextStep = useNextStep(permission)
+  const isAdvancing = useAdvanceOnGrant(permission, openNextStep)
 
   return (
     <PermissionStep
       permission={permission}
-      laterPermissions={laterPermissions}
-      header={<OnboardingHeader stepNumber={stepNumber} />}
+      laterPermissions={SETUP_PERMISSIONS.slice(SETUP_PERMISSIONS.indexOf(permission) + 1)}
+      header={<OnboardingHeader step={permission} />}
+      isAdvancing={isAdvancing}
       onContinue={openNextStep}
     />
   )
-}
+})

@@ -1,13 +1,14 @@
-import { ScrollView, StatusBar, StyleSheet, View } from "react-native"
+import { ScrollView, StyleSheet, View } from "react-native"
 import { useIsFocused } from "@react-navigation/native"
-import type { ReactNode } from "react"
+import { type ReactNode, useEffect } from "react"
 import { useTranslation } from "react-i18next"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { Button, Text } from "@/components/base"
+import { Button, Text, ThemedStatusBar } from "@/components/base"
 import { Flourish } from "@/components/gesture/Flourish"
 import { StorageBanners } from "@/components/storage/StorageBanners"
 import { BundledWallpaper } from "@/components/wallpaper/BundledWallpaper"
+import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
 import { SETUP_PERMISSIONS } from "@/services/permissions/PermissionService"
 import { ColorsContext, maxFontScales, spacing, wallpaperColors } from "@/theme"
@@ -18,10 +19,14 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode
   const { top, right, bottom, left } = useSafeAreaInsets()
   const { width, height, isLandscape } = useContentSize()
   const isFocused = useIsFocused()
+  const { protectionStore } = useRootStore().lock
+
+  // This screen stays mounted under every step, and they need the maker and the lock test.
+  useEffect(() => protectionStore.watchStatus(), [protectionStore])
 
   return (
     <ColorsContext value={wallpaperColors}>
-      {isFocused && <StatusBar barStyle="light-content" />}
+      {isFocused && <ThemedStatusBar />}
       <BundledWallpaper name="forest" />
       <ScrollView
         style={[styles.screen, { top, right, bottom, left }]}

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from "react-native"
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+
+import type { MakerStep } from "@core/protection/makers"
+import { GuideSteps } from "@/components/protection/GuideSteps"
+import { LinkRow, Section } from "@/components/settings"
+import { spacing } from "@/theme"
+
+type MakerGuideCardProps = { step: MakerStep; makerName: string | undefined; onOpen: () => void }
+
+export function MakerGuideCard({ step, makerName, onOpen }: MakerGuideCardProps): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <Section>
+      <LinkRow
+        label={t(`protection.guides.${step}.name`)}
+        description={t(`protection.guides.${step}.reason`, { maker: makerName })}
+        onPress={onOpen}
+      />
+      <View style={styles.steps}>
+        <GuideSteps guideId={step} />
+      </View>
+    </Section>
+  )
+}
+
+const styles = StyleSheet.create({
+  steps: { gap: spacing.xs, padding: spacing.md },
+})

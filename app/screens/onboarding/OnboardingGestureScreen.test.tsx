@@ -1,0 +1,25 @@
+import { screen } from "@testing-library/react-native"
+
+import { pressButtons, recordSamples } from "@test/support/input"
+import { openEnableLockStep, openGestureStep } from "@test/support/onboarding"
+
+it("leaves the gesture on Home's list when it is skipped half-way", async () => {
+  await openGestureStep()
+  await recordSamples("Z")
+
+  await pressButtons("Not now")
+
+  expect(screen.getByRole("button", { name: "Draw your first gesture" })).toBeOnTheScreen()
+})
+
+it("replaces the saved gesture when it is recorded again after Back", async () => {
+  const app = await openEnableLockStep()
+  const [{ id, samples }] = app.gestureStore.gestures
+  await pressButtons("Back", "Re-record")
+
+  await recordSamples("O", "O", "O")
+
+  expect(app.gestureStore.gestures).toMatchObject([
+    { id, samples: expect.not.arrayContaining(samples) },
+  ])
+})

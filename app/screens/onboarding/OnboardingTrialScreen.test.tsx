@@ -1,0 +1,99 @@
+import { screen } from "@testing-library/react-native"
+
+import { CAPTURE_SUSPENSION_MS } from "@/models/OnboardingStore"
+import { durationsMs } from "@/theme"
+import { FACTORY_SYSTEM_STATUS } from "@dev/samples/systemStatus"
+import { updateSystemStatus } from "@dev/standIns/protectionService"
+import {
+  advanceTime,
+  drawShape,
+  pressButtons,
+  runAndSettle,
+  turnScreenOffAndOn,
+} from "@test/support/input"
+import { openEnableLockStep } from "@test/support/onboarding"
+import { START_TIME } from "@test/support/ownerState"
+import { renderApp } from "@test/support/renderApp"
+import { restartStores, submitFallbackPin } from "@test/support/stores"
+
+async function openStep(state = {}) {
+  const app = await openEnableLockStep(state)
+  await pressButtons("Turn the lock on")
+  return app
+}
+
+async function unlockPhone() {
+  await drawShape("Z")
+  await advanceTime(durationsMs.unlock)
+}
+
+it("tells the owner that they are protected after the first unlock", async () => {
+  const app = await openStep()
+
+  await turnScreenOffAndOn(app)
+  await unlockPhone()
+
+  expect(screen.getByRole("heading", { name: "You’re protected" })).toBeOnTheScreen()
+})
+
+it("returns to the usual headline at the next unlock", async () => {
+  const app = await openStep()
+  await turnScreenOffAndOn(app)
+  await unlockPhone()
+
+  await turnScreenOffAndOn(app)
+  await unlockPhone()
+
+  expect(screen.getByRole("heading", { name: "Protected" })).toBeOnTheScreen()
+})
+
+it("does not claim protection while a check fails", async () => {
+  const app = await openStep({ systemStatus: { ...FACTORY_SYSTEM_STATUS, battery: "restricted" } })
+
+  await turnScreenOffAndOn(app)
+  await unlockPhone()
+
+  expect(screen.getByRole("heading", { name: "Needs attention" })).toBeOnTheScreen()
+})
+
+it("leaves the lock on when it is skipped", async () => {
+  await openStep()
+
+  await pressButtons("Try it later")
+
+  expect(screen.getByRole("switch", { name: "Lock enabled" })).toBeChecked()
+})
+
+it("says so when the lock screen did not appear", async () => {
+  const app = await openStep()
+  await turnScreenOffAndOn(app)
+  const lockTest = { isPassed: false, finishedAtMs: START_TIME }
+  await runAndSettle(() => updateSystemStatus(app.device, { lockTest }))
+
+  await runAndSettle(() => submitFallbackPin(app, { isAccepted: true }))
+
+  expect(screen.getByText("The lock screen didn’t appear")).toBeOnTheScreen()
+})
+
+it("opens Home with the gesture after a process restart", async () => {
+  const app = await openStep()
+  screen.unmount()
+  await renderApp(await restartStores(app))
+
+  await unlockPhone()
+
+  expect(screen.getByRole("switch", { name: "Lock enabled" })).toBeChecked()
+})
+
+it.each([
+  [0, 0],
+  [CAPTURE_SUSPENSION_MS, 1],
+])("for three failures after %d ms, records %d intruder events", async (delayMs, expectedCount) => {
+  const app = await openStep()
+  await turnScreenOffAndOn(app)
+  await advanceTime(delayMs)
+
+  for (const shape of ["O", "O", "O"] as const) await drawShape(shape)
+
+  expect(app.intruderLogStore.events).toHaveLength(expectedCount)
+})

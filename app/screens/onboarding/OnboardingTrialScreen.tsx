@@ -1,0 +1,74 @@
+import { StyleSheet, View } from "react-native"
+import { observer } from "mobx-react-lite"
+import { useTranslation } from "react-i18next"
+
+import { Banner, Button, Screen, Text } from "@/components/base"
+import { ProblemBanner } from "@/components/protection/ProblemBanner"
+import { Section } from "@/components/settings"
+import { NumberedSteps } from "@/components/settings/NumberedSteps"
+import { StepIntroduction } from "@/components/steps/StepIntroduction"
+import { TimePinPreview } from "@/components/timePin/TimePinPreview"
+import { useRootStore } from "@/models/useRootStore"
+import { spacing } from "@/theme"
+import { useContentSize } from "@/utils/useContentSize"
+
+import { OnboardingHeader } from "./OnboardingHeader"
+import { PowerKeyIllustration } from "./PowerKeyIllustration"
+
+/** Asks for the protection check's lock test. OnboardingStore opens Home once that has passed. */
+export const OnboardingTrialScreen = observer(function OnboardingTrialScreen() {
+  const { t } = useTranslation()
+  const { onboardingStore } = useRootStore()
+  const { lockStore, protectionStore, timePinSettings } = useRootStore().lock
+  const { isTall } = useContentSize()
+  const [method = "gesture"] = lockStore.activeMethods
+  const { config } = timePinSettings.value
+  const hasFailed = onboardingStore.trialResult === "failed"
+  const isCompact = method === "timePin" || hasFailed
+
+  const introduction = (
+    <StepIntroduction
+      illustration={
+        (isTall || !isCompact) && <PowerKeyIllustration height={isTall && !isCompact ? 280 : 120} />
+      }
+      headline={t("onboarding.trial.headline")}
+    >
+      <Text color="textSecondary">{t("onboarding.trial.message")}</Text>
+    </StepIntroduction>
+  )
+
+  return (
+    <Screen
+      header={<OnboardingHeader step="trial" />}
+      leading={introduction}
+      footer={
+        <Button
+          variant={hasFailed ? "filled" : "plain"}
+          label={t(hasFailed ? "onboarding.trial.review" : "onboarding.trial.skip")}
+          onPress={onboardingStore.completeOnboarding}
+        />
+      }
+    >
+      {protectionStore.loadStatus === "failed" && <ProblemBanner />}
+      {hasFailed && (
+        <Banner
+          tone="warning"
+          title={t("onboarding.trial.failedTitle")}
+          message={t("onboarding.trial.failedMessage")}
+        />
+      )}
+      <Section note={t("onboarding.trial.note")}>
+        <View style={styles.steps}>
+          <NumberedSteps
+            steps={[t("onboarding.trial.pressPower"), t(`onboarding.trial.unlock.${method}`)]}
+          />
+        </View>
+      </Section>
+      {method === "timePin" && config && <TimePinPreview config={config} />}
+    </Screen>
+  )
+})
+
+const styles = StyleSheet.create({
+  steps: { gap: spacing.sm, padding: spacing.md },
+})
