@@ -36,22 +36,22 @@ function restoreRenderingTimers() {
 }
 
 /**
- * Runs in the page, and resolves once `body` has not changed for two frames. react-native-web
+ * Runs in the page, and resolves once `root` has not changed for two frames. react-native-web
  * reports a layout a frame late, and each report can cause another render.
  */
-export async function waitUntilRendered(body: Element) {
+export async function waitUntilRendered(root: Element) {
   let stableFrameCount = 0
   while (stableFrameCount < 2) {
-    const markup = body.innerHTML
+    const markup = root.innerHTML
     // A ResizeObserver reports after this frame's layout, and so after the app's own observer.
     await new Promise((resolve) => {
       new ResizeObserver((_entries, observer) => {
         observer.disconnect()
         setTimeout(resolve)
-      }).observe(body)
+      }).observe(root)
     })
     // A background task runs only after the tasks in which React renders.
     await scheduler.postTask(() => undefined, { priority: "background" })
-    stableFrameCount = body.innerHTML === markup ? stableFrameCount + 1 : 0
+    stableFrameCount = root.innerHTML === markup ? stableFrameCount + 1 : 0
   }
 }

@@ -2,6 +2,8 @@ import type { Locator, Page } from "@playwright/test"
 
 import { computeLuminance, computeLuminanceRatio } from "@core/color/color"
 
+import { waitUntilRendered } from "./pageClock"
+
 const HIDDEN_TEXT_STYLE = "* { -webkit-text-fill-color: transparent !important }"
 
 /**
@@ -9,7 +11,8 @@ const HIDDEN_TEXT_STYLE = "* { -webkit-text-fill-color: transparent !important }
  * The pixels come from a screenshot without the glyphs.
  */
 export async function measureTextContrasts(page: Page, root: Locator) {
-  await root.evaluate(waitForPaint)
+  await root.evaluate(waitUntilRendered)
+  await root.evaluate(decodeImages)
   const lines = await root.evaluate(listTextLines)
   const screenshot = await page.screenshot({ style: HIDDEN_TEXT_STYLE, scale: "css" })
   const backgrounds = await page.evaluate(readPixels, {
@@ -30,9 +33,7 @@ export async function measureTextContrasts(page: Page, root: Locator) {
   })
 }
 
-async function waitForPaint(root: Element) {
-  // React renders in one frame, and react-native-web shows a new image in the next.
-  for (let frame = 0; frame < 2; frame++) await new Promise(requestAnimationFrame)
+async function decodeImages(root: Element) {
   await Promise.all(Array.from(root.querySelectorAll("img"), (image) => image.decode()))
 }
 
