@@ -4,6 +4,7 @@ import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
 import { changeProvider } from "@core/mail/accountForm"
+import type { MailProblem } from "@core/mail/mailFailure"
 import {
   Banner,
   Button,
@@ -36,7 +37,7 @@ export const MailAccountScreen = observer(function MailAccountScreen({
   const { scrollRef, contentRef, scrollToTop, revealInput } = useFormScroll()
   const form = useAccountForm(account, recipient, revealInput)
   const { discardSheet, allowExit } = useDiscardGuard(form.hasChanges)
-  const [testFailureMessage, setTestFailureMessage] = useState<string | null>(null)
+  const [testProblem, setTestProblem] = useState<MailProblem | null>(null)
   const { provider } = form.values
   // The form opens with another provider when the stored one cannot serve the address.
   const isSaved = account?.provider === provider && !form.hasChanges
@@ -65,10 +66,10 @@ export const MailAccountScreen = observer(function MailAccountScreen({
     const submittedEditCount = form.getEditCount()
     if (!isSaved && !(await saveAccount())) return
     Keyboard.dismiss()
-    setTestFailureMessage(null)
+    setTestProblem(null)
     const problem = await mailAccountStore.sendTestMessage()
     if (problem) {
-      setTestFailureMessage(describeMailFailure(problem, provider))
+      setTestProblem(problem)
       scrollToTop()
     } else {
       showToast("success", t("mail.testSent", { address: mailAccountStore.recipient }))
@@ -80,9 +81,11 @@ export const MailAccountScreen = observer(function MailAccountScreen({
   /** A failure concerns the stored account, so it is hidden once the form names another provider. */
   function renderFailure(): ReactNode {
     if (isBusy || account?.provider !== provider) return null
-    if (testFailureMessage !== null) {
+    if (testProblem !== null) {
       const title = t("mailAccount.savedWithoutTest")
-      return <Banner tone="error" title={title} message={testFailureMessage} />
+      return (
+        <Banner tone="error" title={title} message={describeMailFailure(testProblem, provider)} />
+      )
     }
     const { lastSendResult } = intruderSettings.value
     if (lastSendResult === null || lastSendResult === "sent") return null
