@@ -1,12 +1,22 @@
 import AxeBuilder from "@axe-core/playwright"
 import { expect, type Page, test } from "@playwright/test"
 
+import { LANGUAGE_LOADERS } from "@/i18n/languages"
+
 import { SCREEN_STATES } from "../states"
-import { openState, setTheme, THEMES } from "../states/ScreenState"
+import { openState, updateDevice } from "../states/ScreenState"
+import { findTextFaults } from "../support/textLayout"
 
 const CONTROL_SELECTOR = ["button", "link", "radio", "switch", "tab"]
   .map((role) => `[role=${role}]`)
   .join()
+
+/** The screens that leave the least space for text. */
+const SMALLEST_SCREENS = [
+  { width: 360, height: 780, fontScale: 2 },
+  { width: 320, height: 568, fontScale: 1 },
+  { width: 568, height: 320, fontScale: 1 },
+]
 
 test.use({ viewport: { width: 360, height: 780 }, contextOptions: { reducedMotion: "reduce" } })
 
@@ -34,21 +44,44 @@ function findSmallTargets(page: Page) {
 }
 
 for (const state of SCREEN_STATES) {
-  test(`${state.name} has touch targets of 48 dp`, async ({ page }) => {
-    await openState(page, state)
+  test.describe(state.name, () => {
+    // Opening a state takes longer than checking it, so its tests run in order on one page.
+    test.describe.configure({ mode: "default" })
+    let page: Page
 
-    expect(await findSmallTargets(page)).toEqual([])
-  })
+    test.beforeAll(async ({ browser }) => {
+      page = await browser.newPage()
+      await openState(page, state)
+    })
 
-  test(`${state.name} has no serious axe violation`, async ({ page }) => {
-    await openState(page, state)
+    test.afterAll(() => page.close())
 
-    const findings = []
-    for (const theme of THEMES) {
-      await setTheme(page, theme)
-      findings.push(...(await findSeriousViolations(page)))
-    }
+    test("has touch targets of 48 dp", async () => {
+      expect(await findSmallTargets(page)).toEqual([])
+    })
 
-    expect(findings).toEqual([])
+    test("has no serious axe violation in either theme", async () => {
+      const violations = []
+      for (const isDarkMode of [true, false]) {
+        await updateDevice(page, { isDarkMode })
+        violations.push(...(await findSeriousViolations(page)))
+      }
+
+      expect(violations).toEqual([])
+    })
+
+    test("shows its text in full in every language", async () => {
+      const faults = []
+      for (const { width, height, fontScale } of SMALLEST_SCREENS) {
+        await page.setViewportSize({ width, height })
+        for (const languageTag of Object.keys(LANGUAGE_LOADERS)) {
+          await updateDevice(page, { languageTag, fontScale })
+          const variant = `${width}x${height}, fontScale ${fontScale}, ${languageTag}`
+          faults.push(...(await findTextFaults(page)).map((fault) => `${variant}: ${fault}`))
+        }
+      }
+
+      expect(faults).toEqual([])
+    })
   })
 }

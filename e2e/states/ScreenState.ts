@@ -25,7 +25,7 @@ export async function openState(page: Page, state: ScreenState) {
   await pauseClock(page)
   await page.goto(state.isFirstRun ? "/phone.html?reset" : "/phone.html?reset&sampleOwner")
   await page.waitForFunction(() => "preview" in window)
-  await page.evaluate((changes) => preview.updateDevice(changes), state.device ?? {})
+  if (state.device) await updateDevice(page, state.device)
   if (state.failedCount) await page.evaluate(submitWrongFallbackPins, state.failedCount)
   if (state.prepare) await page.evaluate(state.prepare)
   await phone.advanceClock(durationsMs.flourish)
@@ -48,8 +48,7 @@ function submitWrongFallbackPins(attemptCount: number) {
   preview.updateDevice({ fallbackAttempts })
 }
 
-export const THEMES = ["light", "dark"] as const
-
-export function setTheme(page: Page, theme: (typeof THEMES)[number]) {
-  return page.evaluate((isDarkMode) => preview.updateDevice({ isDarkMode }), theme === "dark")
+export async function updateDevice(page: Page, changes: Partial<Device>) {
+  await page.evaluate((deviceChanges) => preview.updateDevice(deviceChanges), changes)
+  await new Phone(page).waitUntilRendered()
 }
