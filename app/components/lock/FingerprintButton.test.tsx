@@ -1,7 +1,14 @@
 import { screen } from "@testing-library/react-native"
 
 import { DEFAULT_LOCK_OPTIONS } from "@core/unlock/lockOptions"
-import { advanceTime, drawShape, pressButtons, pressKeys } from "@test/support/input"
+import {
+  advanceTime,
+  changeDevice,
+  drawShape,
+  pressButtons,
+  pressKeys,
+  turnScreenOffAndOn,
+} from "@test/support/input"
 import { captureLoggedErrors } from "@test/support/loggedErrors"
 import { createOwnerState } from "@test/support/ownerState"
 import { renderApp, renderLockScreen } from "@test/support/renderApp"
@@ -23,6 +30,25 @@ it("is absent during a lockout", async () => {
 
   expect(screen.queryByRole("button", { name: BUTTON_NAME })).toBeNull()
 })
+
+it.each([
+  ["available", "notEnrolled", false],
+  ["notEnrolled", "available", true],
+] as const)(
+  "is on the next lock after the availability changes from %s to %s: %s",
+  async (previousAvailability, fingerprintAvailability, isShown) => {
+    const app = await renderLockScreen({
+      lockOptions,
+      fingerprintAvailability: previousAvailability,
+    })
+    await drawShape("Z")
+    await changeDevice(app, { fingerprintAvailability })
+
+    await turnScreenOffAndOn(app)
+
+    expect(screen.queryByRole("button", { name: BUTTON_NAME }) !== null).toBe(isShown)
+  }
+)
 
 it("unlocks when Android accepts the fingerprint", async () => {
   const app = await renderLockScreen({ lockOptions })

@@ -12,6 +12,13 @@ export const FingerprintButton = observer(function FingerprintButton() {
   const { t } = useTranslation()
   const { lockOptionsStore, unlockStore } = useRootStore().lock
   const { setHintText } = useLockHint()
+  // "unavailable" can end at any moment, so it keeps the button.
+  const isEnrolled = lockOptionsStore.fingerprintAvailability !== "notEnrolled"
+  const { isFingerprintEnabled, refreshFingerprintAvailability } = lockOptionsStore
+
+  useEffect(() => {
+    if (isFingerprintEnabled) void refreshFingerprintAvailability()
+  }, [isFingerprintEnabled, refreshFingerprintAvailability])
 
   useEffect(
     () =>
@@ -22,7 +29,7 @@ export const FingerprintButton = observer(function FingerprintButton() {
     [setHintText, t, unlockStore]
   )
 
-  if (!lockOptionsStore.isFingerprintEnabled || unlockStore.lockout) return null
+  if (!isFingerprintEnabled || !isEnrolled || unlockStore.lockout) return null
   return (
     <ShortcutButton
       icon="fingerprint"
