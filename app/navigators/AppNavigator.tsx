@@ -53,7 +53,11 @@ export const AppNavigator = observer(function AppNavigator() {
             <Stack.Screen name="Home" component={HomeTabs} />
             <Stack.Screen name="RecoveryPin" component={RecoveryPinScreen} />
             <Stack.Screen name="GestureManager" component={GestureManagerScreen} />
-            <Stack.Screen name="GestureRecorder" component={GestureRecorderScreen} />
+            <Stack.Screen
+              name="GestureRecorder"
+              component={GestureRecorderScreen}
+              getId={({ params }) => params.gestureId}
+            />
             <Stack.Screen name="GestureTest" component={GestureTestScreen} />
             <Stack.Screen name="TimePin" component={TimePinScreen} />
             <Stack.Screen name="TimePinBuilder" component={TimePinBuilderScreen} />

@@ -1,5 +1,6 @@
 import { useEffect } from "react"
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
+import { CommonActions } from "@react-navigation/native"
 import { observer } from "mobx-react-lite"
 
 import { useRootStore } from "@/models/useRootStore"
@@ -14,10 +15,9 @@ const Tabs = createBottomTabNavigator<TabRoutes>()
 
 /** Also opens the screens requested from outside: by a notification, or by the lock's notice. */
 export const HomeTabs = observer(function HomeTabs({ navigation }: ScreenProps<"Home">) {
-  const { permissionStore, protectionStore } = useRootStore().lock
-  const { noticeStore } = useRootStore().intruder
+  const { permissionStore, protectionStore, unlockStore } = useRootStore().lock
   const { requestedPermission } = permissionStore
-  const { openedNotice } = noticeStore
+  const { requestedRoute } = unlockStore
 
   useEffect(() => protectionStore.watchStatus(), [protectionStore])
 
@@ -30,11 +30,10 @@ export const HomeTabs = observer(function HomeTabs({ navigation }: ScreenProps<"
   }, [navigation, permissionStore, requestedPermission])
 
   useEffect(() => {
-    if (openedNotice === null) return
-    noticeStore.setOpenedNotice(null)
-    if (openedNotice.eventCount > 1) navigation.navigate("IntruderLog")
-    else navigation.navigate("IntruderEvent", { eventId: openedNotice.latestEventId })
-  }, [navigation, noticeStore, openedNotice])
+    if (requestedRoute === null) return
+    unlockStore.setRequestedRoute(null)
+    navigation.dispatch(CommonActions.navigate(requestedRoute.name, requestedRoute.params))
+  }, [navigation, requestedRoute, unlockStore])
 
   return (
     <Tabs.Navigator

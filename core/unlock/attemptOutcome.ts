@@ -20,7 +20,7 @@ export function unlockPhone(state: UnlockState, gestureMatch: GestureMatch | nul
   const { lockId } = state
   if (lockId === null) throw new Error(`lockId must not be null in phase "${state.phase}"`)
   return createTransition(
-    { ...acceptAttempt(state), phase: "dismissing" },
+    { ...acceptAttempt(state), phase: "dismissing", noticeItems: [] },
     { type: "reportAuthentication", lockId, gestureMatch },
     { type: "playSound", sound: "unlock" }
   )
@@ -35,7 +35,9 @@ export function rejectAttempt(state: UnlockState, method: AttemptMethod, now: In
   if (state.phase === "input" && state.isScreenOn) {
     effects.push({ type: "playSound", sound: "error" })
   }
-  const rejected = { state: clearAttempt({ ...state, counter, rejection: { method } }), effects }
+  const hasGestureFailed = state.hasGestureFailed || method === "gesture"
+  const changes = { counter, hasGestureFailed, rejection: { method } }
+  const rejected = { state: clearAttempt({ ...state, ...changes }), effects }
   return joinTransitions(rejected, startLockoutTimer(rejected.state, now))
 }
 

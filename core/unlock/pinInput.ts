@@ -8,6 +8,7 @@ import {
   rejectAttempt,
   unlockPhone,
 } from "./attemptOutcome"
+import { addNoticeItem } from "./noticeItems"
 import { createTransition, joinTransitions, startTimer, type Transition } from "./transition"
 import {
   getCurrentMethod,
@@ -88,9 +89,16 @@ export function applyVerification(
     const authorizedState = { ...acceptAttempt(state), isPinChangeAuthorized: true }
     return startTimer(authorizedState, PIN_CHANGE_TIMEOUT_MS)
   }
-  if (isAccepted) return unlockPhone(state, null)
+  if (isAccepted) return unlockWithRecoveryPin(state)
   if (attempt.isSubmitted) return rejectAttempt(state, attempt.method, now)
   return createTransition({ ...state, attempt: { ...attempt, verificationId: null } })
+}
+
+/** After a failed gesture, the owner has probably forgotten it and is offered to record it again. */
+function unlockWithRecoveryPin(state: UnlockState): Transition {
+  const unlocked = unlockPhone(state, null)
+  if (!state.hasGestureFailed) return unlocked
+  return { ...unlocked, state: addNoticeItem(unlocked.state, "rerecordOffer") }
 }
 
 /** Compares the entry with each accepted PIN of its length, the recovery PIN included. */

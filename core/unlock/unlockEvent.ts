@@ -17,7 +17,7 @@ export type UnlockEvent =
   | { type: "timerElapsed"; timerId: number }
   | { type: "recoveryPinVerified"; verificationId: number; isAccepted: boolean }
   | { type: "fingerprintVerified"; verificationId: number; result: FingerprintResult }
-  | { type: "noticeShown" }
+  | { type: "intruderNoticeCreated" }
   // From the lock screen
   | { type: "methodSelected"; method: LockScreenMethod }
   | { type: "shortcutPressed"; shortcut: Shortcut }
@@ -30,6 +30,8 @@ export type UnlockEvent =
   | { type: "deletePressed" }
   | { type: "submitPressed" }
   | { type: "fingerprintPressed" }
+  /** "That was me" has deleted the event that the notice reports. */
+  | { type: "intruderEventDeleted" }
   | { type: "noticeDismissed" }
   | { type: "noticeOpened" }
   | { type: "unlockAnimationEnded" }

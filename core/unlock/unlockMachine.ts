@@ -13,6 +13,7 @@ import {
   startStroke,
 } from "./gestureInput"
 import type { LockStatus, Shortcut } from "./lockStatus"
+import { addNoticeItem, removeNoticeItem } from "./noticeItems"
 import {
   appendDigit,
   applyVerification,
@@ -77,10 +78,12 @@ function handleEvent(state: UnlockState, event: UnlockEvent, context: UnlockCont
       return requestFingerprint(state, context)
     case "fingerprintVerified":
       return applyFingerprintResult(state, event, context)
-    case "noticeShown":
-      return changePhase(state, { from: "dismissing", to: "notice" })
+    case "intruderNoticeCreated":
+      return createTransition(addNoticeItem(state, "intruder"))
+    case "intruderEventDeleted":
+      return createTransition(removeNoticeItem(state, "intruder"))
     case "noticeDismissed":
-      return changePhase(state, { from: "notice", to: "dismissing" })
+      return dismissNotice(state)
     case "noticeOpened":
       return requestDismiss(state, { shouldOpenSettings: true })
     case "unlockAnimationEnded":
@@ -108,6 +111,7 @@ function restoreState(
     lockId,
     isScreenOn,
     rejection: null,
+    hasGestureFailed: false,
   }
   return joinTransitions(aborted, replayed, startLockoutTimer(restoredState, now))
 }
@@ -126,6 +130,7 @@ function applyLockStatus(state: UnlockState, status: LockStatus, now: Instant): 
     phase,
     selectedMethod,
     rejection: null,
+    hasGestureFailed: false,
     surplusDigitDeadline: null,
     fingerprintVerificationId: null,
     isPinChangeAuthorized: false,
@@ -144,8 +149,10 @@ function applyLockStatus(state: UnlockState, status: LockStatus, now: Instant): 
   })
 }
 
-function computePhase({ phase }: UnlockState, { lockId }: LockStatus): UnlockPhase {
+function computePhase({ phase }: UnlockState, { lockId, isScreenOn }: LockStatus): UnlockPhase {
   if (lockId !== null) return "input"
+  // Someone else may turn the screen on again, and no lock has replaced the notice.
+  if (phase === "notice" && !isScreenOn) return "dismissing"
   // In phase "input" the lock was released by Kotlin, which also closes the lock screen.
   return phase === "input" ? "unlocked" : phase
 }
@@ -176,11 +183,8 @@ function endPinChange(state: UnlockState, now: Instant): Transition {
   return { ...aborted, state: { ...aborted.state, isPinChangeAuthorized: false, rejection: null } }
 }
 
-function changePhase(
-  state: UnlockState,
-  { from, to }: Record<"from" | "to", UnlockPhase>
-): Transition {
-  return createTransition(state.phase === from ? { ...state, phase: to } : state)
+function dismissNotice(state: UnlockState): Transition {
+  return createTransition(state.phase === "notice" ? { ...state, phase: "dismissing" } : state)
 }
 
 function requestDismiss(state: UnlockState, options: { shouldOpenSettings: boolean }): Transition {

@@ -10,6 +10,8 @@ import type { UnlockMethod } from "./unlockMode"
 /** Only "input" accepts attempts. An authentication leads to "notice" or "dismissing". */
 export type UnlockPhase = "unlocked" | "input" | "notice" | "dismissing"
 
+export type NoticeItem = "intruder" | "rerecordOffer"
+
 export type GestureAttempt = { method: "gesture"; strokes: Drawing }
 
 export type PinAttempt = {
@@ -31,6 +33,10 @@ export type UnlockState = {
   counter: AttemptCounter
   /** The latest failure, until the next input. Each failure creates a new object. */
   rejection: { method: AttemptMethod } | null
+  /** A gesture has failed since the latest change of the lock or the screen. */
+  hasGestureFailed: boolean
+  /** What phase "notice" shows. */
+  noticeItems: NoticeItem[]
   /** Until then, a digit is the remainder of an entry that the time keypad ended by itself. */
   surplusDigitDeadline: Deadline | null
   /** Identifies the open fingerprint prompt. Any change of the lock or the screen clears it. */
@@ -64,6 +70,8 @@ export const INITIAL_UNLOCK_STATE: UnlockState = {
   attempt: null,
   counter: INITIAL_ATTEMPT_COUNTER,
   rejection: null,
+  hasGestureFailed: false,
+  noticeItems: [],
   surplusDigitDeadline: null,
   fingerprintVerificationId: null,
   fingerprintFailure: null,

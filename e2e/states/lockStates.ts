@@ -1,5 +1,6 @@
 import type { ShapeName } from "@dev/samples/drawings"
 import { createLandscapeUri } from "@dev/samples/pictures"
+import { SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
 
 import type { Phone } from "../support/Phone"
 import { createPatternUri, setPhotoWallpaper } from "../support/pictures"
@@ -21,6 +22,23 @@ function lockWithWhitePhoto(...buttonNames: string[]) {
     await setPhotoWallpaper(phone.page, await createPatternUri(phone.page, "white"))
     await phone.tapButtons("Lock now", ...buttonNames)
   }
+}
+
+function failGesturesAndRecover(failureCount: number) {
+  return async (phone: Phone) => {
+    await phone.tapControl("Lock now")
+    for (let index = 0; index < failureCount; index++) {
+      await phone.drawShape("O")
+      // Another method ends the attempt, which would otherwise wait for a second stroke.
+      await phone.tapButtons("Use recovery PIN", "Back")
+    }
+    await phone.tapControl("Use recovery PIN")
+    await phone.submitPin(SAMPLE_RECOVERY_PIN)
+  }
+}
+
+function markEventsSeen() {
+  preview.rootStore.intruder.noticeStore.consumeNotice()
 }
 
 export const lockStates: ScreenState[] = [
@@ -108,5 +126,53 @@ export const lockStates: ScreenState[] = [
     device: { files: {} },
     navigate: drawOnLock("Z"),
     expectedText: "View",
+  },
+  {
+    name: "lock-warning",
+    failedCount: 7,
+    navigate: lockPhone(),
+    expectedText: "3 attempts left before a 30-second wait",
+  },
+  {
+    name: "lock-warning-keypad",
+    failedCount: 8,
+    navigate: lockPhone("Enter PIN", "1", "Submit"),
+    expectedText: "1 attempt left before a 30-second wait",
+  },
+  {
+    name: "lock-warning-after-lockout",
+    failedCount: 10,
+    async navigate(phone) {
+      await phone.page.clock.fastForward(31_000)
+      await phone.tapButtons("Lock now", "Use recovery PIN")
+    },
+    expectedText: "Another wrong attempt means a 1-minute wait",
+  },
+  {
+    name: "lock-rerecord-offer",
+    prepare: markEventsSeen,
+    navigate: failGesturesAndRecover(1),
+    expectedText: "Forgot your gesture?",
+  },
+  {
+    name: "lock-rerecord-offer-with-notice",
+    prepare: markEventsSeen,
+    navigate: failGesturesAndRecover(3),
+    expectedText: "Forgot your gesture?",
+  },
+  {
+    name: "recovery-pin-warning",
+    failedCount: 7,
+    navigate: (phone) => phone.tapButtons("Recovery PIN", "1", "Submit"),
+    expectedText: "2 attempts left before a 30-second wait",
+  },
+  {
+    name: "recovery-pin-weak",
+    async navigate(phone) {
+      await phone.tapControl("Recovery PIN")
+      await phone.submitPin(SAMPLE_RECOVERY_PIN)
+      await phone.submitPin("1234")
+    },
+    expectedText: "Digits in order are easy to guess",
   },
 ]

@@ -85,11 +85,9 @@ export const recordStates: ScreenState[] = [
   {
     name: "record-missing",
     prepare: () =>
-      preview.rootStore.intruder.noticeStore.setOpenedNotice({
-        eventCount: 1,
-        attemptCounts: {},
-        latestEventId: "absent",
-        ownerDeadline: null,
+      preview.rootStore.lock.unlockStore.setRequestedRoute({
+        name: "IntruderEvent",
+        params: { eventId: "absent" },
       }),
     expectedText: "This record isn’t available",
   },

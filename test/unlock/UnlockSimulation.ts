@@ -25,7 +25,7 @@ export type Step = {
   startMs: number
   endMs: number
   /** The input of the attempt that was in progress, if this action ended it. */
-  endedInput: { isCompared: boolean; isCorrect: boolean } | null
+  endedInput: ReturnType<typeof createEmptyInput> | null
   isAccepted: boolean
   /** Whether the action completed a secret that unlocks with no timeout and no verification. */
   isUnlockDue: boolean
@@ -36,7 +36,11 @@ export type Step = {
   previousFailedCount: number
   failedCount: number
   isLockedOut: boolean
+  /** The full duration of the running lockout. */
+  lockoutMs: number | undefined
+  isLocked: boolean
   isScreenOn: boolean
+  isRerecordOffered: boolean
 }
 
 /** Applies actions to the real stores of a phone with Z, X, the Normal time PIN and a recovery PIN. */
@@ -86,6 +90,7 @@ export class UnlockSimulation {
 
     const { isLocked, isScreenOn } = this.app.device
     const { failedCount, hasAttempt, isPinChangeAuthorized, lockout } = this.app.unlockStore
+    const { noticeItems, phase } = this.app.unlockStore
     const endedInput = hasAttempt ? null : this.input
     if (endedInput) this.input = createEmptyInput()
     if (!isLocked || !isScreenOn) this.isPromptCurrent = false
@@ -105,7 +110,10 @@ export class UnlockSimulation {
       previousFailedCount,
       failedCount,
       isLockedOut: lockout !== null,
+      lockoutMs: lockout?.durationMs,
+      isLocked,
       isScreenOn,
+      isRerecordOffered: phase === "notice" && noticeItems.includes("rerecordOffer"),
     }
   }
 

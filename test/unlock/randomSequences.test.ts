@@ -1,7 +1,9 @@
 import fc from "fast-check"
 
 import { sumAttempts } from "@core/intruder/attemptCounts"
+import { computeLockoutWarning } from "@core/unlock/lockout"
 import { DEFAULT_INTRUDER_SETTINGS } from "@/models/intruder/intruderSettings"
+import { SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
 
 import { actionSequences, lockOptionSets } from "./unlockActions"
 import { type Step, UnlockSimulation } from "./UnlockSimulation"
@@ -116,3 +118,38 @@ it("puts every failure of a run that reaches the threshold in one event", () =>
     const count = events.reduce((total, event) => total + sumAttempts(event.attemptCounts), 0)
     expect(count).toBe(expectedCount)
   }))
+
+it("starts no lockout without a warning of its duration", () =>
+  checkSequences(8, ({ steps }) => {
+    const unannouncedSteps = steps.filter(
+      (step) =>
+        getNewLockoutMs(step) > 0 &&
+        computeLockoutWarning(step.failedCount - 1)?.durationMs !== step.lockoutMs
+    )
+
+    expect(unannouncedSteps).toEqual([])
+  }))
+
+it("offers to record again exactly when the recovery PIN follows a failed gesture", async () => {
+  let offerCount = 0
+
+  await checkSequences(9, ({ steps }) => {
+    let hasGestureFailed = false
+    let isOfferExpected = false
+    const wrongSteps = steps.filter((step) => {
+      const { action, endedInput, isAccepted, isLocked, isScreenOn } = step
+      const isRecoveryPinAccepted = isAccepted && endedInput?.digits === SAMPLE_RECOVERY_PIN
+      const isInterrupted = !isScreenOn || ["restartProcess", "reboot"].includes(action.type)
+      isOfferExpected ||= hasGestureFailed && isRecoveryPinAccepted && !step.expectedRelease
+      hasGestureFailed ||= endedInput?.strokeNames.length > 0
+      if (isLocked || isInterrupted) isOfferExpected = false
+      if (!isLocked || isInterrupted) hasGestureFailed = false
+      return step.isRerecordOffered !== isOfferExpected
+    })
+    offerCount += Number(steps.some((step) => step.isRerecordOffered))
+
+    expect(wrongSteps).toEqual([])
+  })
+
+  expect(offerCount).toBeGreaterThan(0)
+})

@@ -43,6 +43,13 @@ function createMethodAction(method: string): Action {
 const TIME_PIN: Action[] = [0, 1, 2, 3].map((index) => ({ type: "pressTimeDigit", index }))
 const SUBMIT: Action = { type: "pressSubmit" }
 const FAILURE: Action[] = [createMethodAction("timePin"), ...createDigitActions("7"), SUBMIT]
+const GESTURE_FAILURE = [createMethodAction("gesture"), ...createStrokeActions("O")]
+const RECOVERY_UNLOCK: Action[] = [
+  createMethodAction("recovery"),
+  ...createDigitActions(SAMPLE_RECOVERY_PIN),
+  SUBMIT,
+  { type: "wait", durationMs: 100 },
+]
 
 const DRAWINGS = [["Z"], ["O"], ["tap"], ["firstOfX"], ["firstOfX", "secondOfX"], ["O", "O"]]
 const PINS = ["77", "7777", "77777", "777777", SAMPLE_RECOVERY_PIN]
@@ -76,6 +83,8 @@ const otherActions = fc.constantFrom<Action[]>(
   [{ type: "lockPhone" }],
   [{ type: "restartProcess" }],
   [{ type: "reboot" }],
+  GESTURE_FAILURE,
+  RECOVERY_UNLOCK,
   [{ type: "lockPhone" }, ...Array(5).fill(FAILURE).flat()],
   [{ type: "lockPhone" }, ...Array(9).fill(FAILURE).flat()],
   ...["7777", SAMPLE_RECOVERY_PIN].map((pin) => [{ type: "submitCurrentPin", pin }]),

@@ -21,7 +21,7 @@ export function useLockHint(): LockHint {
 export function LockHintProvider({ children }: { children: ReactNode }): ReactNode {
   const { lockStore, unlockStore } = useRootStore().lock
   const [hintText, setHintText] = useState<string | null>(null)
-  useAnnouncement(hintText ?? undefined)
+  useAnnouncement(hintText)
 
   useEffect(() => {
     const disposers = [

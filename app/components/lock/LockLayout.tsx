@@ -44,7 +44,9 @@ export function LockLayout({ content, prompt, warning, children }: LockLayoutPro
             <View style={styles.column}>{actions}</View>
           </View>
         </View>
-        <View style={[styles.column, styles.panelColumn]}>
+        <View
+          style={[styles.column, content === "notice" ? styles.noticeColumn : styles.panelColumn]}
+        >
           {panel}
           {prompt !== undefined && <View style={styles.landscapePrompt}>{prompt}</View>}
         </View>
@@ -76,6 +78,7 @@ const styles = StyleSheet.create({
   narrowGap: { gap: spacing.xxs },
   wideGap: { gap: spacing.sm },
   panelColumn: { minWidth: MIN_PANEL_SIZE },
+  noticeColumn: { minWidth: 340 },
   panel: { flex: 1, justifyContent: "center", paddingTop: spacing.xs, pointerEvents: "box-none" },
   landscapePrompt: { marginBottom: spacing.sm, pointerEvents: "none" },
   footer: { flexDirection: "row", alignItems: "flex-end", pointerEvents: "box-none" },

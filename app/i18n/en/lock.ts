@@ -12,6 +12,11 @@ export const lock = {
   nextLockoutWarning_other: "Another wrong attempt means a {{count}}-minute wait",
   lockoutTitle: "Too many attempts",
   lockoutMessage: "Calls and alarms still work.",
+  rerecord: {
+    title: "Forgot your gesture?",
+    message: "Record it again, or draw a new one.",
+    action: "Record again",
+  },
   shortcut: { call: "Call", alarm: "Alarm" },
 }
 

@@ -29,8 +29,6 @@ const NoticeModel = types
   .model("NoticeStore")
   .volatile(() => ({
     notice: null as Notice | null,
-    /** The notice whose events the settings should open, after View. */
-    openedNotice: null as Notice | null,
   }))
   .actions((self) => {
     const { clock, intruderLogStore, intruderSettings, persistence } = getEnv<Dependencies>(self)
@@ -93,10 +91,6 @@ const NoticeModel = types
         self.notice = isNoticeOn ? createNotice(summary.value, clock.getInstant()) : null
         if (self.notice) summary.updateValue(createEmptySummary(summary.value.noticeNumber + 1))
         return self.notice !== null
-      },
-
-      setOpenedNotice(notice: Notice | null): void {
-        self.openedNotice = notice
       },
     }
   })

@@ -14,6 +14,7 @@ import { computeTransition } from "@core/unlock/unlockMachine"
 import {
   getCurrentMethod,
   INITIAL_UNLOCK_STATE,
+  type NoticeItem,
   type UnlockPhase,
   type UnlockState,
 } from "@core/unlock/unlockState"
@@ -42,6 +43,12 @@ export type UnlockCallbacks = {
   openSelectedNotification(): Promise<void>
 }
 
+/** A settings screen that the notice can open. */
+export type NoticeRoute =
+  | { name: "IntruderLog" | "GestureManager"; params?: undefined }
+  | { name: "IntruderEvent"; params: { eventId: string } }
+  | { name: "GestureRecorder"; params: { gestureId: string } }
+
 type Dependencies = Environment & {
   callbacks: UnlockCallbacks
   gestureStore: GestureStore
@@ -54,11 +61,18 @@ type Dependencies = Environment & {
 /** Holds the state of the machine in core/unlock and runs its effects. It has no rules of its own. */
 const UnlockModel = types
   .model("UnlockStore")
-  .volatile(() => ({ state: INITIAL_UNLOCK_STATE }))
+  .volatile(() => ({
+    state: INITIAL_UNLOCK_STATE,
+    /** The screen that the notice has asked for, until the settings open it. */
+    requestedRoute: null as NoticeRoute | null,
+  }))
   // Screens read these views, so that a change re-renders only the components that it affects.
   .views((self) => ({
     get phase(): UnlockPhase {
       return self.state.phase
+    },
+    get noticeItems(): NoticeItem[] {
+      return self.state.noticeItems
     },
     get method(): LockScreenMethod {
       return getCurrentMethod(self.state, getEnv<Dependencies>(self).lockStore.activeMethods)
@@ -90,6 +104,9 @@ const UnlockModel = types
     setState(state: UnlockState): void {
       self.state = state
     },
+    setRequestedRoute(route: NoticeRoute | null): void {
+      self.requestedRoute = route
+    },
   }))
   .actions((self) => {
     const dependencies = getEnv<Dependencies>(self)
@@ -112,6 +129,11 @@ const UnlockModel = types
       self.setState(state)
       // Each effect starts synchronously, and one that fails does not prevent the next.
       for (const effect of effects) void logRejection(`Effect "${effect.type}"`, runEffect(effect))
+    }
+
+    function openNoticeRoute(route: NoticeRoute): void {
+      self.setRequestedRoute(route)
+      sendEvent({ type: "noticeOpened" })
     }
 
     async function runEffect(effect: UnlockEffect): Promise<void> {
@@ -139,7 +161,7 @@ const UnlockModel = types
         case "reportAuthentication":
           lock.reportAuthentication(effect.lockId)
           unlearnedMatch = effect.gestureMatch
-          if (callbacks.consumeNotice()) sendEvent({ type: "noticeShown" })
+          if (callbacks.consumeNotice()) sendEvent({ type: "intruderNoticeCreated" })
           callbacks.playSuccessHaptic()
           return
         case "requestDismiss":
@@ -219,7 +241,7 @@ const UnlockModel = types
       replayFallbackAttempts()
     }
 
-    return { sendEvent, startMachine }
+    return { openNoticeRoute, sendEvent, startMachine }
   })
 
 export type UnlockStore = Instance<typeof UnlockModel>

@@ -15,16 +15,15 @@ import { useServices } from "@/services/useServices"
 import { ColorsContext, useColors } from "@/theme"
 
 import { GestureEntry } from "./GestureEntry"
-import { IntruderNoticeCard } from "./IntruderNoticeCard"
 import { KeypadEntry } from "./KeypadEntry"
 import { LockoutWarningPill } from "./LockoutWarningPill"
+import { NoticeCard } from "./NoticeCard"
 import { useIsWindowOpaque } from "./useIsWindowOpaque"
 
 export const LockScreen = observer(function LockScreen({ lockId }: { lockId: number }) {
   const { t } = useTranslation()
   const { appearanceSettings } = useRootStore().appearance
   const { lockStore, unlockStore } = useRootStore().lock
-  const { noticeStore } = useRootStore().intruder
   const { lock } = useServices()
   const systemColors = useColors()
   const { lockout, method, phase, sendEvent } = unlockStore
@@ -36,10 +35,10 @@ export const LockScreen = observer(function LockScreen({ lockId }: { lockId: num
   }
 
   function renderContent(): ReactNode {
-    if (phase === "notice" && noticeStore.notice) {
+    if (phase === "notice") {
       const noticeCard = (
         <ColorsContext value={systemColors}>
-          <IntruderNoticeCard notice={noticeStore.notice} />
+          <NoticeCard />
         </ColorsContext>
       )
       return <LockLayout content="notice">{noticeCard}</LockLayout>
