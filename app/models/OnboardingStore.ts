@@ -3,6 +3,7 @@ import { getEnv, type Instance, types } from "mobx-state-tree"
 
 import { findMaker, type Maker } from "@core/protection/makers"
 import { computeRemainingMs, createDeadline, type Deadline } from "@core/time/deadline"
+import type { TimePinConfig } from "@core/timePin/timePin"
 import type { UnlockMethod } from "@core/unlock/unlockMode"
 import { SETUP_PERMISSIONS } from "@/services/permissions/PermissionService"
 
@@ -88,7 +89,7 @@ const OnboardingModel = types
     }
   })
   .actions((self) => {
-    const { clock, lockSettings, lockStore } = getEnv<Dependencies>(self)
+    const { clock, lockSettings, lockStore, timePinSettings } = getEnv<Dependencies>(self)
     return {
       setManufacturer(manufacturer: string | undefined): void {
         if (manufacturer !== undefined) self.maker = findMaker(manufacturer)
@@ -97,12 +98,13 @@ const OnboardingModel = types
        * Call it before enabling the lock. It stores onboarding as complete, so that `unlockMode`
        * also unlocks in the next process. It rejects when that cannot be stored.
        */
-      startTrial(unlockMode: UnlockMethod): Promise<void> {
+      async startTrial(unlockMode: UnlockMethod, timePinConfig: TimePinConfig): Promise<void> {
         self.trial = {
           previousLockId: lockStore.latestLockId,
           captureDeadline: createDeadline(clock.getInstant(), CAPTURE_SUSPENSION_MS),
         }
-        return lockSettings.saveValue({ unlockMode, isOnboardingComplete: true })
+        if (unlockMode === "timePin") await timePinSettings.saveValue({ config: timePinConfig })
+        await lockSettings.saveValue({ unlockMode, isOnboardingComplete: true })
       },
       completeOnboarding(): void {
         if (self.trialResult === "passed") self.passedLockId = lockStore.latestLockId ?? undefined

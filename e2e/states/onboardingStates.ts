@@ -152,6 +152,8 @@ export const onboardingStates: ScreenState[] = [
       await phone.submitPin("4829")
       await phone.submitPin("4829")
       await phone.tapControl("Back")
+      // The success toast expires.
+      await phone.advanceClock(3_000)
     },
     expectedText: "Your recovery PIN is set",
   },

@@ -10,12 +10,12 @@ import { FingerprintSheet } from "./FingerprintSheet"
 import { useFingerprintAvailability } from "./useFingerprintAvailability"
 
 type FingerprintRowProps = {
-  /** Shows the warning beside the switch, instead of in a sheet that asks for consent. */
-  isWarningInline?: boolean
+  /** The screen shows the warning with the row, so no sheet has to ask for consent. */
+  hasAdjacentWarning?: boolean
 }
 
 export const FingerprintRow = observer(function FingerprintRow({
-  isWarningInline,
+  hasAdjacentWarning,
 }: FingerprintRowProps) {
   const { t } = useTranslation()
   const { lockOptionsStore } = useRootStore().lock
@@ -28,13 +28,13 @@ export const FingerprintRow = observer(function FingerprintRow({
     if (availability !== null && availability !== "available") {
       return t(`lockOptions.fingerprint.availability.${availability}`)
     }
-    if (isWarningInline) return t("lockOptions.fingerprint.warning")
+    if (hasAdjacentWarning) return t("onboarding.enableLock.fingerprintHint")
     return isFingerprintEnabled ? t("lockOptions.fingerprint.enabledHint") : undefined
   }
 
   function handleChange(isEnabled: boolean): void {
-    const isWarningVisible = isWarningInline && availability === "available"
-    if (isEnabled && !isWarningVisible) setIsSheetOpen(true)
+    const isSheetNeeded = !hasAdjacentWarning || availability === "notEnrolled"
+    if (isEnabled && isSheetNeeded) setIsSheetOpen(true)
     else void saveLockOptions({ isFingerprintEnabled: isEnabled })
   }
 

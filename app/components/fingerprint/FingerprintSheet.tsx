@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import { Banner, Button, ButtonRow, Sheet, Text } from "@/components/base"
+import { Banner, Button, ConfirmSheet, Sheet, Text } from "@/components/base"
 import { useOpenSettingsPage } from "@/components/permissions/useOpenSettingsPage"
 
 type FingerprintSheetProps = { isEnrolled: boolean; onConfirm: () => void; onClose: () => void }
@@ -14,11 +14,6 @@ export function FingerprintSheet({
 }: FingerprintSheetProps): ReactNode {
   const { t } = useTranslation()
   const openSettingsPage = useOpenSettingsPage()
-
-  function handleConfirm(): void {
-    onClose()
-    onConfirm()
-  }
 
   if (!isEnrolled) {
     return (
@@ -37,18 +32,15 @@ export function FingerprintSheet({
     )
   }
   return (
-    <Sheet
+    <ConfirmSheet
       title={t("lockOptions.fingerprint.confirmTitle")}
+      message={t("lockOptions.fingerprint.benefit")}
+      confirmLabel={t("lockOptions.fingerprint.confirm")}
+      confirmVariant="filled"
+      onConfirm={onConfirm}
       onClose={onClose}
-      footer={
-        <ButtonRow>
-          <Button variant="outlined" label={t("common.cancel")} onPress={onClose} />
-          <Button label={t("lockOptions.fingerprint.confirm")} onPress={handleConfirm} />
-        </ButtonRow>
-      }
     >
-      <Text color="textSecondary">{t("lockOptions.fingerprint.benefit")}</Text>
       <Banner tone="warning" message={t("lockOptions.fingerprint.warning")} />
-    </Sheet>
+    </ConfirmSheet>
   )
 }

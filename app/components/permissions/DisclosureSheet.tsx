@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next"
 
 import type { Permission } from "@/services/permissions/PermissionService"
 
-import { Button, ButtonRow, Sheet, Text } from "../base"
+import { ConfirmSheet, Text } from "../base"
 
 type DisclosedPermission = "accessibility" | "notificationAccess"
 
@@ -20,30 +20,18 @@ type DisclosureSheetProps = {
 /** Google Play requires this disclosure, and consent, before the Settings page opens. */
 export function DisclosureSheet({ permission, onAgree, onClose }: DisclosureSheetProps): ReactNode {
   const { t } = useTranslation()
-
-  function handleAgree(): void {
-    onClose()
-    onAgree()
-  }
-
   return (
-    <Sheet
+    <ConfirmSheet
       title={t(`permissions.${permission}.disclosure.title`)}
+      message={t(`permissions.${permission}.disclosure.usage`)}
+      confirmLabel={t("permissions.disclosure.agree")}
+      cancelLabel={t("permissions.disclosure.decline")}
+      confirmVariant="filled"
+      onConfirm={onAgree}
       onClose={onClose}
-      footer={
-        <ButtonRow>
-          <Button
-            variant="outlined"
-            label={t("permissions.disclosure.decline")}
-            onPress={onClose}
-          />
-          <Button label={t("permissions.disclosure.agree")} onPress={handleAgree} />
-        </ButtonRow>
-      }
     >
-      <Text color="textSecondary">{t(`permissions.${permission}.disclosure.usage`)}</Text>
       <Text color="textSecondary">{t(`permissions.${permission}.disclosure.promise`)}</Text>
       <Text weight="medium">{t("permissions.disclosure.directions")}</Text>
-    </Sheet>
+    </ConfirmSheet>
   )
 }

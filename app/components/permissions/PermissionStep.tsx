@@ -4,11 +4,18 @@ import { useTranslation } from "react-i18next"
 
 import { useRootStore } from "@/models/useRootStore"
 import { isSpecialPermission, type Permission } from "@/services/permissions/PermissionService"
-import { logError } from "@/utils/logger"
 import { useAsyncAction } from "@/utils/useAsyncAction"
 import { useContentSize } from "@/utils/useContentSize"
 
-import { Banner, Button, Illustration, Screen, showToast, Text, useAnnouncement } from "../base"
+import {
+  Banner,
+  Button,
+  Illustration,
+  runWithErrorToast,
+  Screen,
+  Text,
+  useAnnouncement,
+} from "../base"
 import { StepButtons } from "../steps/StepButtons"
 import { StepIntroduction } from "../steps/StepIntroduction"
 import { DisclosureSheet, hasDisclosure } from "./DisclosureSheet"
@@ -50,13 +57,12 @@ export const PermissionStep = observer(function PermissionStep({
   // Android cancels a prompt that is requested while another is open.
   const [requestPermission] = useAsyncAction(async () => {
     if (isSpecialPermission(permission)) return openSettingsPage(permission)
-    return permissionStore.requestPermission(permission).catch(reportRequestFailure)
+    await runWithErrorToast(
+      `Requesting the permission ${permission}`,
+      t("permissions.requestFailed"),
+      () => permissionStore.requestPermission(permission)
+    )
   })
-
-  function reportRequestFailure(error: unknown): void {
-    logError(`Requesting the permission ${permission}`, error)
-    showToast("error", t("permissions.requestFailed"))
-  }
 
   function openAppInfo(): void {
     void openSettingsPage("appInfo")

@@ -15,6 +15,7 @@ export const onboarding = {
     savedMessage: "You can add more later.",
   },
   enableLock: {
+    fingerprintHint: "Opens Android’s lock too",
     gesture: {
       headline: "Ready to lock",
       message: "Your phone will ask for your gesture whenever its screen turns on.",

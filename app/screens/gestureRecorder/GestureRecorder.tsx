@@ -32,6 +32,7 @@ type GestureRecorderProps = {
   headline?: ReactNode
   /** When the pad needs the height, they replace Clear and Done until something is drawn. */
   skipButtons?: ReactNode
+  successMessage?: string
   onSaved: () => void
 }
 
@@ -42,6 +43,7 @@ export const GestureRecorder = observer(function GestureRecorder({
   initialKind = "single",
   headline,
   skipButtons,
+  successMessage,
   onSaved,
 }: GestureRecorderProps) {
   const { t } = useTranslation()
@@ -62,7 +64,7 @@ export const GestureRecorder = observer(function GestureRecorder({
       if (existingGesture) return gestureStore.updateGesture(existingGesture.id, recording)
       return gestureStore.addGesture(name, recording)
     },
-    successMessage: t("recorder.saved"),
+    successMessage,
     onSaved() {
       allowExit()
       onSaved()

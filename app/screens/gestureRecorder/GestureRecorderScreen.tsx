@@ -40,6 +40,7 @@ export const GestureRecorderScreen = observer(function GestureRecorderScreen({
       header={header}
       gestureId={gestureId}
       initialKind={kind}
+      successMessage={t("recorder.saved")}
       onSaved={exitRecorder}
     />
   )

@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import { Illustration, Text, useAnnouncement } from "@/components/base"
-import { maxFontScales, spacing } from "@/theme"
+import { Icon, Text, useAnnouncement } from "@/components/base"
+import { maxFontScales, radius, spacing, wallpaperColors } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 
 /** Ends onboarding, at the top of the status card. */
@@ -15,7 +15,11 @@ export function ProtectedHero(): ReactNode {
 
   return (
     <View style={[styles.hero, isLandscape && styles.landscapeHero]}>
-      <Illustration icon="shieldCheck" size={isTall ? 144 : 88} />
+      <View style={[styles.halo, isTall && styles.largeHalo]}>
+        <View style={styles.disc}>
+          <Icon name="shieldCheck" size={isTall ? 64 : 32} color="background" weight="fill" />
+        </View>
+      </View>
       <View style={styles.texts}>
         <Text
           role="heading"
@@ -39,5 +43,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   landscapeHero: { flexDirection: "row", paddingTop: spacing.md },
+  halo: {
+    padding: spacing.xs,
+    borderRadius: radius.round,
+    backgroundColor: wallpaperColors.controlBackground,
+  },
+  largeHalo: { marginTop: spacing.sm, padding: spacing.md },
+  disc: {
+    padding: spacing.md,
+    borderRadius: radius.round,
+    backgroundColor: wallpaperColors.primary,
+  },
   texts: { flexShrink: 1, gap: spacing.xxs },
 })

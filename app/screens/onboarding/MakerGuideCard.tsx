@@ -7,9 +7,19 @@ import { GuideSteps } from "@/components/protection/GuideSteps"
 import { LinkRow, Section } from "@/components/settings"
 import { spacing } from "@/theme"
 
-type MakerGuideCardProps = { step: MakerStep; makerName: string | undefined; onOpen: () => void }
+type MakerGuideCardProps = {
+  step: MakerStep
+  makerName: string | undefined
+  isExpanded: boolean
+  onOpen: () => void
+}
 
-export function MakerGuideCard({ step, makerName, onOpen }: MakerGuideCardProps): ReactNode {
+export function MakerGuideCard({
+  step,
+  makerName,
+  isExpanded,
+  onOpen,
+}: MakerGuideCardProps): ReactNode {
   const { t } = useTranslation()
   return (
     <Section>
@@ -18,9 +28,11 @@ export function MakerGuideCard({ step, makerName, onOpen }: MakerGuideCardProps)
         description={t(`protection.guides.${step}.reason`, { maker: makerName })}
         onPress={onOpen}
       />
-      <View style={styles.steps}>
-        <GuideSteps guideId={step} />
-      </View>
+      {isExpanded && (
+        <View style={styles.steps}>
+          <GuideSteps guideId={step} />
+        </View>
+      )}
     </Section>
   )
 }

@@ -25,7 +25,7 @@ export const OnboardingEnableLockScreen = observer(function OnboardingEnableLock
 }: ScreenProps<"OnboardingEnableLock">) {
   const { t } = useTranslation()
   const { onboardingStore } = useRootStore()
-  const { lockStore, permissionStore, timePinSettings } = useRootStore().lock
+  const { lockStore, permissionStore } = useRootStore().lock
   const openNextStep = useNextStep("enableLock")
   const toggleLock = useLockToggle()
   const { isTall } = useContentSize()
@@ -35,8 +35,7 @@ export const OnboardingEnableLockScreen = observer(function OnboardingEnableLock
 
   const [enableLock, isEnabling] = useSaveAction({
     async save() {
-      if (method === "timePin") await timePinSettings.saveValue({ config: timePinConfig })
-      await onboardingStore.startTrial(method)
+      await onboardingStore.startTrial(method, timePinConfig)
       if (!lockStore.isEnabled) await toggleLock()
     },
     onSaved() {

@@ -2,14 +2,14 @@ import { useState } from "react"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import { Button, ButtonRow, EmptyState, Screen, Text } from "@/components/base"
+import { Button, ButtonRow, Illustration, Text } from "@/components/base"
 import { GestureThumbnail } from "@/components/gesture/GestureThumbnail"
-import { StepButtons } from "@/components/steps/StepButtons"
 import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
 
 import { GestureRecorder } from "../gestureRecorder/GestureRecorder"
 import { OnboardingHeader } from "./OnboardingHeader"
+import { SavedStep } from "./SavedStep"
 import { useNextStep } from "./useNextStep"
 
 export const OnboardingGestureScreen = observer(function OnboardingGestureScreen({
@@ -21,7 +21,6 @@ export const OnboardingGestureScreen = observer(function OnboardingGestureScreen
   const openNextStep = useNextStep("gesture")
   const gesture = gestureStore.gestures.at(0)
   const [isRecording, setIsRecording] = useState(gesture === undefined)
-  const header = <OnboardingHeader step="gesture" />
 
   function finishStep(): void {
     setIsRecording(false)
@@ -39,28 +38,16 @@ export const OnboardingGestureScreen = observer(function OnboardingGestureScreen
   if (gesture && !isRecording) {
     const thumbnail = <GestureThumbnail drawing={gesture.samples[0]} size={56} lineWidth={4} />
     return (
-      <Screen
-        header={header}
-        footer={
-          <StepButtons>
-            <Button label={t("common.continue")} onPress={openNextStep} />
-            <ButtonRow>
-              {timePinButton}
-              <Button
-                variant="plain"
-                label={t("gestures.reRecord")}
-                onPress={() => setIsRecording(true)}
-              />
-            </ButtonRow>
-          </StepButtons>
-        }
-      >
-        <EmptyState
-          illustration={{ children: thumbnail }}
-          title={t("onboarding.gesture.savedTitle")}
-          message={t("onboarding.gesture.savedMessage")}
-        />
-      </Screen>
+      <SavedStep step="gesture" illustration={<Illustration size={144}>{thumbnail}</Illustration>}>
+        <ButtonRow>
+          {timePinButton}
+          <Button
+            variant="plain"
+            label={t("gestures.reRecord")}
+            onPress={() => setIsRecording(true)}
+          />
+        </ButtonRow>
+      </SavedStep>
     )
   }
 
@@ -68,7 +55,7 @@ export const OnboardingGestureScreen = observer(function OnboardingGestureScreen
   const skipStep = gesture ? finishStep : onboardingStore.completeOnboarding
   return (
     <GestureRecorder
-      header={header}
+      header={<OnboardingHeader step="gesture" />}
       gestureId={gesture?.id}
       headline={
         <Text role="heading" variant="headline">

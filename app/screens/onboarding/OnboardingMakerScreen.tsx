@@ -1,6 +1,5 @@
-import { useRef, useState } from "react"
+import { useState } from "react"
 import { observer } from "mobx-react-lite"
-import type { ScrollView } from "react-native"
 import { useTranslation } from "react-i18next"
 
 import type { MakerStep } from "@core/protection/makers"
@@ -25,10 +24,9 @@ export const OnboardingMakerScreen = observer(function OnboardingMakerScreen() {
   const openNextStep = useNextStep("maker")
   const openSettingsPage = useOpenSettingsPage()
   const { isTall } = useContentSize()
-  const scrollRef = useRef<ScrollView>(null)
   const [openedSteps, setOpenedSteps] = useState<MakerStep[]>([])
   const { name: makerName, steps = [] } = onboardingStore.maker ?? {}
-  const nextStep = steps.find((step) => !openedSteps.includes(step))
+  const unopenedStep = steps.find((step) => !openedSteps.includes(step))
 
   const [confirmSteps, isSaving] = useSaveAction({
     async save() {
@@ -40,8 +38,6 @@ export const OnboardingMakerScreen = observer(function OnboardingMakerScreen() {
   async function openStep(step: MakerStep): Promise<void> {
     await openSettingsPage(GUIDE_PAGES[step])
     setOpenedSteps([...openedSteps, step])
-    // The next guide is then in view when the owner returns.
-    if (step !== steps.at(-1)) scrollRef.current?.scrollToEnd({ animated: false })
   }
 
   const introduction = (
@@ -53,10 +49,10 @@ export const OnboardingMakerScreen = observer(function OnboardingMakerScreen() {
 
   const footer = (
     <StepButtons>
-      {nextStep ? (
+      {unopenedStep ? (
         <Button
-          label={t(`protection.guides.${nextStep}.action`)}
-          onPress={() => openStep(nextStep)}
+          label={t(`protection.guides.${unopenedStep}.action`)}
+          onPress={() => openStep(unopenedStep)}
         />
       ) : (
         <Button label={t("protection.confirm")} isBusy={isSaving} onPress={confirmSteps} />
@@ -66,17 +62,13 @@ export const OnboardingMakerScreen = observer(function OnboardingMakerScreen() {
   )
 
   return (
-    <Screen
-      header={<OnboardingHeader step="maker" />}
-      leading={introduction}
-      footer={footer}
-      scrollRef={scrollRef}
-    >
+    <Screen header={<OnboardingHeader step="maker" />} leading={introduction} footer={footer}>
       {steps.map((step) => (
         <MakerGuideCard
           key={step}
           step={step}
           makerName={makerName}
+          isExpanded={step === unopenedStep || unopenedStep === undefined}
           onOpen={() => openStep(step)}
         />
       ))}

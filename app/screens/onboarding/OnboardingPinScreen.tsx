@@ -2,12 +2,12 @@ import { useState } from "react"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
-import { Button, EmptyState, Screen } from "@/components/base"
+import { Button, Illustration, Screen } from "@/components/base"
 import { RecoveryPinForm } from "@/components/keypad/RecoveryPinForm"
-import { StepButtons } from "@/components/steps/StepButtons"
 import { useRootStore } from "@/models/useRootStore"
 
 import { OnboardingHeader } from "./OnboardingHeader"
+import { SavedStep } from "./SavedStep"
 import { useNextStep } from "./useNextStep"
 
 export const OnboardingPinScreen = observer(function OnboardingPinScreen() {
@@ -16,7 +16,6 @@ export const OnboardingPinScreen = observer(function OnboardingPinScreen() {
   const { recoveryPinStore } = useRootStore().lock
   const openNextStep = useNextStep("recoveryPin")
   const [isEditing, setIsEditing] = useState(!recoveryPinStore.isPinSet)
-  const header = <OnboardingHeader step="recoveryPin" />
 
   /** Unmounts the form, which would otherwise take a new PIN after Back without the current one. */
   function finishStep(): void {
@@ -26,32 +25,20 @@ export const OnboardingPinScreen = observer(function OnboardingPinScreen() {
 
   if (!isEditing) {
     return (
-      <Screen
-        header={header}
-        footer={
-          <StepButtons>
-            <Button label={t("common.continue")} onPress={openNextStep} />
-            <Button
-              variant="plain"
-              label={t("onboarding.recoveryPin.change")}
-              onPress={() => setIsEditing(true)}
-            />
-          </StepButtons>
-        }
-      >
-        <EmptyState
-          illustration={{ icon: "key" }}
-          title={t("onboarding.recoveryPin.savedTitle")}
-          message={t("onboarding.recoveryPin.savedMessage")}
+      <SavedStep step="recoveryPin" illustration={<Illustration icon="key" size={144} />}>
+        <Button
+          variant="plain"
+          label={t("onboarding.recoveryPin.change")}
+          onPress={() => setIsEditing(true)}
         />
-      </Screen>
+      </SavedStep>
     )
   }
 
   // The lock cannot be enabled without a recovery PIN, so skipping it skips the later steps too.
   const skipStep = recoveryPinStore.isPinSet ? finishStep : onboardingStore.completeOnboarding
   return (
-    <Screen header={header} isScrollable={false}>
+    <Screen header={<OnboardingHeader step="recoveryPin" />} isScrollable={false}>
       <RecoveryPinForm
         onSaved={finishStep}
         skipButton={<Button variant="plain" label={t("common.notNow")} onPress={skipStep} />}

@@ -6,6 +6,7 @@ import { FACTORY_SYSTEM_STATUS } from "@dev/samples/systemStatus"
 import { updateSystemStatus } from "@dev/standIns/protectionService"
 import {
   advanceTime,
+  changeDevice,
   drawShape,
   pressButtons,
   runAndSettle,
@@ -62,6 +63,14 @@ it("leaves the lock on when it is skipped", async () => {
   await pressButtons("Try it later")
 
   expect(screen.getByRole("switch", { name: "Lock enabled" })).toBeChecked()
+})
+
+it("asks for a permission that is revoked before the first unlock", async () => {
+  const app = await openStep()
+
+  await changeDevice(app, { grants: { ...app.device.grants, accessibility: false } })
+
+  expect(screen.getByRole("button", { name: "Turn on accessibility" })).toBeOnTheScreen()
 })
 
 it("says so when the lock screen did not appear", async () => {

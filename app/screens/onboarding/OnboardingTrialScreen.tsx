@@ -1,3 +1,4 @@
+import { useEffect } from "react"
 import { StyleSheet, View } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
@@ -9,6 +10,7 @@ import { NumberedSteps } from "@/components/settings/NumberedSteps"
 import { StepIntroduction } from "@/components/steps/StepIntroduction"
 import { TimePinPreview } from "@/components/timePin/TimePinPreview"
 import { useRootStore } from "@/models/useRootStore"
+import type { ScreenProps } from "@/navigators/routes"
 import { spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 
@@ -16,7 +18,9 @@ import { OnboardingHeader } from "./OnboardingHeader"
 import { PowerKeyIllustration } from "./PowerKeyIllustration"
 
 /** Asks for the protection check's lock test. OnboardingStore opens Home once that has passed. */
-export const OnboardingTrialScreen = observer(function OnboardingTrialScreen() {
+export const OnboardingTrialScreen = observer(function OnboardingTrialScreen({
+  navigation,
+}: ScreenProps<"OnboardingTrial">) {
   const { t } = useTranslation()
   const { onboardingStore } = useRootStore()
   const { lockStore, protectionStore, timePinSettings } = useRootStore().lock
@@ -25,6 +29,12 @@ export const OnboardingTrialScreen = observer(function OnboardingTrialScreen() {
   const { config } = timePinSettings.value
   const hasFailed = onboardingStore.trialResult === "failed"
   const isCompact = method === "timePin" || hasFailed
+  const { isEnabled } = lockStore
+
+  // A revoked permission disables the lock, and the previous step asks for it.
+  useEffect(() => {
+    if (!isEnabled) navigation.goBack()
+  }, [isEnabled, navigation])
 
   const introduction = (
     <StepIntroduction

@@ -5,7 +5,7 @@ import { useRootStore } from "@/models/useRootStore"
 import type { Permission } from "@/services/permissions/PermissionService"
 
 /** Long enough to read the grant status. */
-export const ADVANCE_DELAY_MS = 700
+export const ADVANCE_DELAY_MS = 900
 
 /**
  * Calls `onAdvance` shortly after `permission` is granted, and returns whether that call is due.
