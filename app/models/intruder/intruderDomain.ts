@@ -96,11 +96,10 @@ export function createIntruderDomain(environment: Environment): IntruderDomain {
 
   async function runMailTask(): Promise<void> {
     await when(() => intruderSettings.isLoaded)
-    // The first run sends the alerts that are in memory, in case the log is slow to load.
-    await Promise.all([
-      mailQueueStore.processQueue(),
-      logRejection("Loading the queued alerts", loadEventsOnce()).then(mailQueueStore.processQueue),
-    ])
+    // This run sends the alerts that are in memory, in case the log is slow to load.
+    if (!intruderLogStore.isLoaded) void mailQueueStore.processQueue()
+    await logRejection("Loading the queued alerts", loadEventsOnce())
+    await mailQueueStore.processQueue()
   }
 
   function consumeNotice(): boolean {

@@ -112,6 +112,15 @@ describe("on a VPN for which Android reports no internet access", () => {
     expect(getLatestAlert(app)).toMatchObject({ status: "queued", sendAttemptCount: 0 })
   })
 
+  it("attempts one send in each run of the mail task", async () => {
+    const app = await captureWithEmail(UNREACHABLE_SERVER)
+    app.send.mockClear()
+
+    await app.runMailTask()
+
+    expect(app.send).toHaveBeenCalledTimes(1)
+  })
+
   it("sends again as soon as internet access is reported", async () => {
     const app = await captureWithEmail(UNREACHABLE_SERVER)
 
