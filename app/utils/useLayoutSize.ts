@@ -1,7 +1,7 @@
 import { useState } from "react"
 import type { LayoutChangeEvent } from "react-native"
 
-type Size = { width: number; height: number }
+import type { Size } from "@core/wallpaper/geometry"
 
 /** Returns a view's size, which is null before its first layout, and its onLayout handler. */
 export function useLayoutSize(): [Size | null, (event: LayoutChangeEvent) => void] {

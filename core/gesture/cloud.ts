@@ -1,5 +1,5 @@
+import { computeSum } from "../math/math"
 import type { Drawing } from "./drawing"
-import { computeSum } from "./math"
 import { createPaths } from "./path"
 import { type CloudPoint, getEffectiveLength, resamplePaths } from "./resampling"
 

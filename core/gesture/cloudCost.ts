@@ -1,5 +1,5 @@
+import { computeSum } from "../math/math"
 import type { Cloud } from "./cloud"
-import { computeSum } from "./math"
 import { findNearestNeighbors, type Neighbors } from "./nearestNeighbors"
 
 /** A lower weight accepts more near shapes, and a higher one rejects long signatures. */

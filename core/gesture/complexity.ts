@@ -1,5 +1,5 @@
+import { computeSum } from "../math/math"
 import type { Drawing } from "./drawing"
-import { computeSum } from "./math"
 import { createPaths, type Path, samplePositions } from "./path"
 
 /** Turning is measured between chords of this length, which is long enough to ignore input noise. */

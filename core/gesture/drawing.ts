@@ -62,18 +62,3 @@ export function findExceededLimit(drawing: Drawing): DrawingLimit | null {
   if (countPoints(drawing) > MAX_POINT_COUNT) return "pointCount"
   return null
 }
-
-/** Checks a value from storage: at least one stroke, each with at least one finite point. */
-export function isDrawing(value: unknown): value is Drawing {
-  return Array.isArray(value) && value.length > 0 && value.every(isStroke)
-}
-
-function isStroke(value: unknown): boolean {
-  return (
-    Array.isArray(value) &&
-    value.length > 0 &&
-    value.every(
-      (point) => Number.isFinite(point?.x) && Number.isFinite(point.y) && Number.isFinite(point.t)
-    )
-  )
-}

@@ -1,5 +1,5 @@
+import { computeMean } from "../math/math"
 import type { Drawing, Point } from "./drawing"
-import { computeMean } from "./math"
 
 const MOTION_POINT_COUNT = 96
 

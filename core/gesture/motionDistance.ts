@@ -1,4 +1,4 @@
-import { clampValue } from "./math"
+import { clampValue } from "../math/math"
 import type { Motion, MotionPoint } from "./motion"
 
 /** Half the angle between the rotations that the shape search tries. */

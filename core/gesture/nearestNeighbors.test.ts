@@ -1,6 +1,6 @@
+import { computeSum } from "../math/math"
 import { createCloud } from "./cloud"
 import { COMMON_SHAPES } from "./commonShapes"
-import { computeSum } from "./math"
 import { findNearestNeighbors } from "./nearestNeighbors"
 
 function computeExhaustiveCost(sources, targets) {

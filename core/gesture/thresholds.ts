@@ -1,6 +1,6 @@
+import { clampValue, computeMean } from "../math/math"
 import { computeComplexity } from "./complexity"
 import type { Steps } from "./IncrementalValue"
-import { clampValue, computeMean } from "./math"
 import {
   type ComputeDistance,
   computePairDistances,

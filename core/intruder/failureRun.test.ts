@@ -16,8 +16,8 @@ function createSimulation(threshold = 3) {
     events: new Map(),
     drawings: new Map(),
     capturedEventIds: [],
-    fail(count, method = "gesture") {
-      for (let index = 0; index < count; index++) failOnce(method)
+    addFailures(count, method = "gesture") {
+      for (let index = 0; index < count; index++) addFailure(method)
     },
     advanceTime(durationMs) {
       const { epochMs, elapsedMs } = simulation.time
@@ -34,7 +34,7 @@ function createSimulation(threshold = 3) {
     simulation.time = { ...simulation.time, ...changes }
   }
 
-  function failOnce(method) {
+  function addFailure(method) {
     const failedCount = ++simulation.failedCount
     const drawing = method === "gesture" ? [[{ x: failedCount, y: 0, t: 0 }]] : null
     const attempt = { method, time: simulation.time, failedCount, isFromFallback: false, drawing }
@@ -57,7 +57,7 @@ function createSimulation(threshold = 3) {
 it("creates no event below the threshold", () => {
   const simulation = createSimulation()
 
-  simulation.fail(2)
+  simulation.addFailures(2)
 
   expect(simulation.listTotals()).toEqual([])
 })
@@ -65,9 +65,9 @@ it("creates no event below the threshold", () => {
 it("counts each failure under its own method", () => {
   const simulation = createSimulation()
 
-  simulation.fail(1, "timePin")
-  simulation.fail(4, "gesture")
-  simulation.fail(1, "recovery")
+  simulation.addFailures(1, "timePin")
+  simulation.addFailures(4, "gesture")
+  simulation.addFailures(1, "recovery")
 
   const { attemptCounts } = simulation.events.get("event-0")
   expect(attemptCounts).toEqual({ gesture: 4, timePin: 1, recovery: 1 })
@@ -75,40 +75,40 @@ it("counts each failure under its own method", () => {
 
 it("adds a capture to the event at a threshold multiple within 5 minutes", () => {
   const simulation = createSimulation()
-  simulation.fail(3)
+  simulation.addFailures(3)
 
   simulation.advanceTime(5 * MINUTE_MS)
-  simulation.fail(3)
+  simulation.addFailures(3)
 
   expect(simulation.capturedEventIds).toEqual(["event-0", "event-0"])
 })
 
 it("counts late failures in the open event until a capture is due", () => {
   const simulation = createSimulation()
-  simulation.fail(3)
+  simulation.addFailures(3)
 
   simulation.advanceTime(6 * MINUTE_MS)
-  simulation.fail(2)
+  simulation.addFailures(2)
 
   expect(simulation.listTotals()).toEqual([5])
 })
 
 it("moves late failures to the event that the next capture starts", () => {
   const simulation = createSimulation()
-  simulation.fail(4)
+  simulation.addFailures(4)
 
   simulation.advanceTime(6 * MINUTE_MS)
-  simulation.fail(2)
+  simulation.addFailures(2)
 
   expect(simulation.listTotals()).toEqual([4, 2])
 })
 
 it("moves the drawings of late failures with them", () => {
   const simulation = createSimulation()
-  simulation.fail(3)
+  simulation.addFailures(3)
 
   simulation.advanceTime(6 * MINUTE_MS)
-  simulation.fail(3)
+  simulation.addFailures(3)
 
   expect(simulation.listDrawingNumbers("event-0")).toEqual([1, 2, 3])
   expect(simulation.listDrawingNumbers("event-1")).toEqual([4, 5, 6])
@@ -117,77 +117,77 @@ it("moves the drawings of late failures with them", () => {
 it("keeps the last ten drawings of an event", () => {
   const simulation = createSimulation()
 
-  simulation.fail(12)
+  simulation.addFailures(12)
 
   expect(simulation.listDrawingNumbers("event-0")).toEqual([3, 4, 5, 6, 7, 8, 9, 10, 11, 12])
 })
 
 it("does not end an event when the date moves forward", () => {
   const simulation = createSimulation()
-  simulation.fail(3)
+  simulation.addFailures(3)
 
   simulation.setTime({ epochMs: 60 * MINUTE_MS })
-  simulation.fail(3)
+  simulation.addFailures(3)
 
   expect(simulation.listTotals()).toEqual([6])
 })
 
 it("does not extend an event when the date moves back", () => {
   const simulation = createSimulation()
-  simulation.fail(3)
+  simulation.addFailures(3)
 
   simulation.setTime({ elapsedMs: 6 * MINUTE_MS })
-  simulation.fail(3)
+  simulation.addFailures(3)
 
   expect(simulation.listTotals()).toEqual([3, 3])
 })
 
 it("starts a new event at the first capture after a reboot", () => {
   const simulation = createSimulation()
-  simulation.fail(3)
+  simulation.addFailures(3)
 
   simulation.setTime({ bootCount: 2, elapsedMs: 20_000 })
-  simulation.fail(3)
+  simulation.addFailures(3)
 
   expect(simulation.listTotals()).toEqual([3, 3])
 })
 
 it("starts a new run when the count restarts", () => {
   const simulation = createSimulation()
-  simulation.fail(3)
+  simulation.addFailures(3)
 
   simulation.failedCount = 0
-  simulation.fail(2)
+  simulation.addFailures(2)
 
   expect(simulation.listTotals()).toEqual([3])
 })
 
 it("captures the next failure when the threshold falls below the count", () => {
   const simulation = createSimulation(10)
-  simulation.fail(4)
+  simulation.addFailures(4)
 
   simulation.threshold = 3
-  simulation.fail(1)
+  simulation.addFailures(1)
 
   expect(simulation.listTotals()).toEqual([5])
 })
 
 it("keeps counting when the threshold rises above the count", () => {
   const simulation = createSimulation()
-  simulation.fail(3)
+  simulation.addFailures(3)
 
   simulation.threshold = 10
-  simulation.fail(1)
+  simulation.addFailures(1)
 
   expect(simulation.listTotals()).toEqual([4])
 })
 
 it("starts a new event at the next failure when the open event was deleted", () => {
   const simulation = createSimulation()
-  simulation.fail(3)
+  simulation.addFailures(3)
 
   simulation.events.clear()
-  simulation.fail(1)
+  simulation.addFailures(1)
 
   expect(simulation.listTotals()).toEqual([1])
 })
@@ -206,7 +206,7 @@ it("counts every failure of a run that reached the threshold in exactly one even
       for (const { method, threshold, delayMs } of steps) {
         simulation.threshold = threshold
         simulation.advanceTime(delayMs)
-        simulation.fail(1, method)
+        simulation.addFailures(1, method)
       }
 
       const eventCounts = [...simulation.events.values()].map((event) => event.attemptCounts)

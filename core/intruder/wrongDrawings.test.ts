@@ -18,7 +18,7 @@ it.each([
   expect(countPoints(compactDrawing(drawing))).toBeLessThanOrEqual(200)
 })
 
-it("keeps the end point of a subsampled stroke", () => {
+it("keeps the end point of a downsampled stroke", () => {
   const stroke = createStroke(1_000)
 
   expect(compactDrawing([stroke])[0].at(-1)).toEqual(stroke.at(-1))

@@ -1,6 +1,9 @@
 import { z } from "zod"
 
 import { countPoints, type Drawing, MAX_STROKE_COUNT } from "../gesture/drawing"
+import { DrawingSchema } from "../gesture/drawingSchema"
+import { downsampleDrawing } from "../gesture/transforms"
+import { clampValue } from "../math/math"
 
 export const MAX_WRONG_DRAWING_COUNT = 10
 /** Enough for a replay. Ten drawings of 4,000 points would exceed the 1 MB limit of a value. */
@@ -8,19 +11,14 @@ const TARGET_POINT_COUNT = 128
 const MIN_REPLAY_MS = 600
 const MAX_REPLAY_MS = 3_000
 
-const PointSchema = z.object({ x: z.number(), y: z.number(), t: z.number() })
-
 /** Oldest first. */
-export const WrongDrawingsSchema = z.array(z.array(z.array(PointSchema).min(1)).min(1))
+export const WrongDrawingsSchema = z.array(DrawingSchema)
 
-/** Subsamples and rounds `drawing` for storage. The first and last point of each stroke remain. */
+/** Downsamples and rounds `drawing` for storage. The first and last point of each stroke remain. */
 export function compactDrawing(drawing: Drawing): Drawing {
   const strokes = drawing.filter((stroke) => stroke.length > 0).slice(0, MAX_STROKE_COUNT)
-  const step = Math.ceil(countPoints(strokes) / TARGET_POINT_COUNT)
-  return strokes.map((stroke) =>
-    stroke
-      .filter((_point, index) => index % step === 0 || index === stroke.length - 1)
-      .map(({ x, y, t }) => ({ x: Math.round(x), y: Math.round(y), t: Math.round(t) }))
+  return downsampleDrawing(strokes, TARGET_POINT_COUNT).map((stroke) =>
+    stroke.map(({ x, y, t }) => ({ x: Math.round(x), y: Math.round(y), t: Math.round(t) }))
   )
 }
 
@@ -28,7 +26,7 @@ export function compactDrawing(drawing: Drawing): Drawing {
 export function computeReplayDurationMs(drawing: Drawing): number {
   const points = drawing.flat()
   const durationMs = points[points.length - 1].t - points[0].t
-  return Math.min(Math.max(durationMs, MIN_REPLAY_MS), MAX_REPLAY_MS)
+  return clampValue(durationMs, MIN_REPLAY_MS, MAX_REPLAY_MS)
 }
 
 /** Returns the part of `drawing` that a replay shows at `progress`, from 0 to 1. */

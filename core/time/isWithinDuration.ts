@@ -1,4 +1,4 @@
-import type { MonotonicTime } from "../time/deadline"
+import type { MonotonicTime } from "./deadline"
 
 /** False when the elapsed time is unknown: `start` is null, or a reboot came between. */
 export function isWithinDuration(

@@ -1,8 +1,9 @@
 import { z } from "zod"
 
 import { decodeGamma, encodeGamma, LUMINANCE_WEIGHTS } from "../color/color"
+import { clampValue } from "../math/math"
 import { type Brightness, mergeBrightness } from "./brightness"
-import { clamp, type Rect } from "./geometry"
+import { type Rect } from "./geometry"
 
 /** A picture is measured after it has been resized to a square with this many pixels a side. */
 export const SAMPLE_SIZE = 128
@@ -81,7 +82,11 @@ function measureCell(pixels: Uint8Array, column: number, row: number): Omit<Brig
 
 /** Returns at least one index, also for a span outside 0 to 1. */
 function listCellIndices(start: number, length: number, cellCount: number): number[] {
-  const firstIndex = clamp(Math.floor(start * cellCount), 0, cellCount - 1)
-  const lastIndex = clamp(Math.ceil((start + length) * cellCount) - 1, firstIndex, cellCount - 1)
+  const firstIndex = clampValue(Math.floor(start * cellCount), 0, cellCount - 1)
+  const lastIndex = clampValue(
+    Math.ceil((start + length) * cellCount) - 1,
+    firstIndex,
+    cellCount - 1
+  )
   return Array.from({ length: lastIndex - firstIndex + 1 }, (_, offset) => firstIndex + offset)
 }

@@ -1,6 +1,7 @@
 import { z } from "zod"
 
-import { clamp, type Rect, rotateToPortrait, type Size } from "./geometry"
+import { clampValue } from "../math/math"
+import { type Rect, rotateToPortrait, type Size } from "./geometry"
 
 export const MAX_DIM = 0.7
 
@@ -33,8 +34,8 @@ export function computePictureRect(picture: Size, framing: Framing, screen: Size
   const width = picture.width * scale
   const height = picture.height * scale
   return {
-    left: clamp(screen.width / 2 - framing.centerX * width, screen.width - width, 0),
-    top: clamp(screen.height / 2 - framing.centerY * height, screen.height - height, 0),
+    left: clampValue(screen.width / 2 - framing.centerX * width, screen.width - width, 0),
+    top: clampValue(screen.height / 2 - framing.centerY * height, screen.height - height, 0),
     width,
     height,
   }
@@ -62,8 +63,8 @@ export function applyTransform(
   const zoom = scale > 1 ? scale * minZoom : Math.min(framing.zoom, minZoom)
   return {
     ...framing,
-    centerX: clamp(0.5 - translateX / (picture.width * pictureScale), 0, 1),
-    centerY: clamp(0.5 - translateY / (picture.height * pictureScale), 0, 1),
+    centerX: clampValue(0.5 - translateX / (picture.width * pictureScale), 0, 1),
+    centerY: clampValue(0.5 - translateY / (picture.height * pictureScale), 0, 1),
     zoom: Math.max(zoom, 1),
   }
 }

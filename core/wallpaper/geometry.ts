@@ -3,10 +3,6 @@ export type Rect = Size & { left: number; top: number }
 
 export const UNIT_RECT: Rect = { left: 0, top: 0, width: 1, height: 1 }
 
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max)
-}
-
 /** Returns `rect` in fractions of `container`, so that `container` itself becomes UNIT_RECT. */
 export function normalizeRect(rect: Rect, container: Rect): Rect {
   return {

@@ -5,8 +5,9 @@ import {
   decodeGamma,
   encodeGamma,
 } from "../color/color"
+import { clampValue } from "../math/math"
 import { blendBrightness, type Brightness } from "./brightness"
-import { clamp, type Rect } from "./geometry"
+import { type Rect } from "./geometry"
 
 /** Light text takes a black scrim, and dark text a white one. */
 export type TextShade = "light" | "dark"
@@ -66,7 +67,7 @@ export function computeLegibility(regions: TextRegion[]): Legibility[] {
 /** Returns the lowest contrast ratio between `color` and any part of `background`. */
 export function computeMinContrast(color: string, background: Brightness): number {
   const luminance = computeLuminance(convertHexToRgb(color))
-  const nearestLuminance = clamp(
+  const nearestLuminance = clampValue(
     luminance,
     decodeGamma(background.min),
     decodeGamma(background.max)

@@ -1,4 +1,4 @@
-import { clamp } from "./geometry"
+import { clampValue } from "../math/math"
 import { type Legibility, SCRIM_FADE_LENGTH, type TextShade } from "./legibility"
 
 /** The stops of a gradient from the top of the screen (location 0) to its bottom (location 1). */
@@ -14,7 +14,9 @@ export function buildScrimGradient(
   const coveredRegions = regions.filter((region) => region.scrimOpacity > 0)
   if (coveredRegions.length === 0) return null
 
-  const positions = coveredRegions.flatMap(listStopPositions).map((y) => clamp(y, 0, screenHeight))
+  const positions = coveredRegions
+    .flatMap(listStopPositions)
+    .map((y) => clampValue(y, 0, screenHeight))
   const sortedPositions = [...new Set([0, ...positions, screenHeight])].sort(
     (first, second) => first - second
   )

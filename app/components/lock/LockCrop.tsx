@@ -3,7 +3,8 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { useSafeAreaFrame } from "react-native-safe-area-context"
 
-import { clamp, rotateToPortrait } from "@core/wallpaper/geometry"
+import { clampValue } from "@core/math/math"
+import { rotateToPortrait } from "@core/wallpaper/geometry"
 import { createThemedStyles, radius } from "@/theme"
 import { useLayoutSize } from "@/utils/useLayoutSize"
 
@@ -42,7 +43,7 @@ export function LockCrop({ height, centerY, minBandHeight, children }: LockCropP
         width={Math.ceil(width / scale)}
         height={screen.height}
         scale={scale}
-        offsetY={clamp(bandTop, 0, screen.height - bandHeight)}
+        offsetY={clampValue(bandTop, 0, screen.height - bandHeight)}
       >
         {children}
       </ScaledScreen>

@@ -2,7 +2,7 @@ import type { WidgetSource } from "../widgetSource/WidgetSource"
 
 export type TorchStatus = { isPresent: boolean; isOn: boolean }
 
-/** Quick Settings and a camera capture also switch the torch, which listeners hear of. */
+/** Listeners are also called when Quick Settings or a camera capture switches the torch. */
 export interface Torch extends WidgetSource {
   getStatus(): Promise<TorchStatus>
   /** Rejects while a camera is in use. */

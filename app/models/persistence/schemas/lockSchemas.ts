@@ -1,6 +1,7 @@
 import { z } from "zod"
 
-import { type Drawing, isDrawing, STROKE_MODES } from "@core/gesture/drawing"
+import { STROKE_MODES } from "@core/gesture/drawing"
+import { DrawingSchema } from "@core/gesture/drawingSchema"
 import { SAMPLE_COUNT, SIGNATURE_SAMPLE_COUNT } from "@core/gesture/enrollment"
 import { MAX_LEARNED_SAMPLE_COUNT } from "@core/gesture/profile"
 import { ConfirmationsSchema } from "@core/protection/checks"
@@ -8,9 +9,6 @@ import { TimestampSchema } from "@core/time/timestamp"
 import { TimePinConfigSchema } from "@core/timePin/timePin"
 import { AttemptCounterSchema } from "@core/unlock/attemptCounter"
 import { UNLOCK_MODES } from "@core/unlock/unlockMode"
-
-/** An object schema for each of thousands of points would delay the lock's start. */
-const DrawingSchema = z.custom<Drawing>(isDrawing)
 
 export const LOCK_SCHEMAS = {
   settings: z.object({
