@@ -6,17 +6,16 @@ import {
   createPendingPromise,
   createTestApp,
   failAttempts,
-  flushPromises,
   lockPhone,
   sendDrawing,
+  startLoading,
 } from "@test/support/stores"
 
 /** Starts the stores. Reads of the keys with `keyPrefix` complete only at `finishReading`. */
 async function startWithPendingRead(keyPrefix: string, options?: OwnerOptions) {
   const app = createTestApp(createOwnerState(options))
   const finishReading = blockReads(app, keyPrefix)
-  void app.rootStore.startup.loadStores()
-  await flushPromises()
+  await startLoading(app)
   return { ...app, finishReading }
 }
 
@@ -46,8 +45,7 @@ describe.each([
     captureLoggedErrors()
     const app = createTestApp(createOwnerState())
     jest.spyOn(app.services[serviceName], methodName).mockImplementation(simulateCall)
-    void app.rootStore.startup.loadStores()
-    await flushPromises()
+    await startLoading(app)
 
     await sendDrawing(app, createDrawing("Z"))
 

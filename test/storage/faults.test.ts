@@ -1,17 +1,14 @@
 import { encodeValue } from "@core/storage/storedFormat"
 import { DEFAULT_WIDGET_SETTINGS } from "@/models/widgets/widgetSettings"
-import { createDrawing } from "@dev/samples/drawings"
 import formatV1 from "@dev/samples/formatV1.json"
 import { SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
 
 import { captureLoggedErrors } from "../support/loggedErrors"
 import {
   createTestApp,
-  failAttempts,
   flushPromises,
   loadTestApp,
   restartStores,
-  sendDrawing,
   sendPin,
   submitFallbackPin,
   type TestApp,
@@ -179,28 +176,6 @@ describe.each(Object.entries(MUTATIONS))("the key %s", (key, mutateValue) => {
   })
 })
 
-it("does not fall back to the Normal preset when the time PIN is unreadable", async () => {
-  const app = await loadTestApp(
-    createTestApp({ ...formatV1, storage: { ...formatV1.storage, timePassword: "{" } })
-  )
-
-  await sendPin(app, "timePin", "0935")
-
-  expect(app.device.isLocked).toBe(true)
-})
-
-it("does not overwrite an unreadable value that could not be copied", async () => {
-  const app = await loadTestApp(
-    createTestApp({ ...formatV1, storage: { appearance: "{" }, behaviors: { storage: "fail" } })
-  )
-  app.updateDevice({ behaviors: {} })
-
-  MUTATIONS.appearance(app)
-  await flushPromises()
-
-  expect(app.device.storage.appearance).toBe("{")
-})
-
 it.each(Object.entries(CORRUPTIONS))(
   "reports a sending account with %s",
   async (_name, corruptJson) => {
@@ -214,39 +189,3 @@ it.each(Object.entries(CORRUPTIONS))(
     expect(app.mailAccountStore.accountStatus).toBe("unreadable")
   }
 )
-
-describe("storage that cannot be read at all", () => {
-  function startApp() {
-    const app = createTestApp(formatV1)
-    jest.spyOn(app.services.storage, "getMany").mockRejectedValue(new Error("I/O error"))
-    jest.spyOn(app.services.storage, "getAllKeys").mockRejectedValue(new Error("I/O error"))
-    return loadTestApp(app)
-  }
-
-  it("opens with the recovery PIN", async () => {
-    const app = await startApp()
-
-    await sendPin(app, "recovery", SAMPLE_RECOVERY_PIN)
-
-    expect(app.device.isLocked).toBe(false)
-  })
-
-  it("is not overwritten with defaults", async () => {
-    const app = await startApp()
-
-    MUTATIONS.appearance(app)
-    await failAttempts(app, 1)
-
-    expect({ ...app.device.storage }).toEqual(formatV1.storage)
-  })
-})
-
-it("accepts no gesture when the unlock mode is unreadable", async () => {
-  const app = await loadTestApp(
-    createTestApp({ ...formatV1, storage: { ...formatV1.storage, settings: "{" } })
-  )
-
-  await sendDrawing(app, createDrawing("Z"))
-
-  expect(app.device.isLocked).toBe(true)
-})

@@ -1,4 +1,4 @@
-import type { IntruderEvent } from "@core/intruder/intruderEvent"
+import { createEvent, type IntruderEvent } from "@core/intruder/intruderEvent"
 import { encodeValue } from "@core/storage/storedFormat"
 import { INITIAL_TIME_PIN_CONFIG, type TimePinConfig } from "@core/timePin/timePin"
 import { type AttemptCounter, INITIAL_ATTEMPT_COUNTER } from "@core/unlock/attemptCounter"
@@ -56,7 +56,7 @@ export function createOwnerState({
     ["widgets", { ...DEFAULT_WIDGET_SETTINGS, ...widgets }],
     ["gestureIndex", { ids: gestures.map((gesture) => gesture.id) }],
     ...gestures.map((gesture) => [`gesture/${gesture.id}`, gesture]),
-    ...events.map(createEvent).map((event) => [`intruderEvent/${event.id}`, event]),
+    ...events.map(createStoredEvent).map((event) => [`intruderEvent/${event.id}`, event]),
   ]
   return {
     storage: {
@@ -85,18 +85,11 @@ function createGesture(shape: ShapeName, index: number, isMotionChecked: boolean
   }
 }
 
-function createEvent(overrides: Partial<IntruderEvent>, index: number): IntruderEvent {
+function createStoredEvent(overrides: Partial<IntruderEvent>, index: number): IntruderEvent {
+  const occurredAt = START_TIME - (index + 1) * 60 * MINUTE_MS
   return {
-    id: `event-${index}`,
-    occurredAt: START_TIME - (index + 1) * 60 * MINUTE_MS,
-    sortKey: null,
-    attemptCounts: { gesture: 3 },
-    photos: [],
-    photoFailure: null,
-    location: null,
-    alerts: [],
+    ...createEvent(`event-${index}`, occurredAt, { gesture: 3 }),
     isNew: false,
-    noticeNumber: null,
     ...overrides,
   }
 }

@@ -19,7 +19,7 @@ afterEach(() => jest.clearAllTimers())
 export function createTestApp(state: Partial<PersistentState>) {
   const device = bootDevice(state)
   const services = {
-    ...createStandIns(device, () => rootStore.intruder.mailQueueStore.processQueue()),
+    ...createStandIns(device, () => rootStore.intruder.runMailTask()),
     wallpaperSearch: new FakeWallpaperSearch(),
     AdBanner: EmptyAdBanner,
   }
@@ -41,6 +41,12 @@ export async function loadTestApp(app: TestApp) {
   await app.rootStore.startup.loadStores()
   await flushPromises()
   return app
+}
+
+/** Like loadTestApp, but it does not wait for a read that the test has blocked. */
+export async function startLoading(app: TestApp) {
+  void app.rootStore.startup.loadStores()
+  await flushPromises()
 }
 
 /** Starts the stores of a configured phone. It is locked, as it is after any boot. */

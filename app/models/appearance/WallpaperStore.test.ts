@@ -9,6 +9,7 @@ import {
   flushPromises,
   loadTestApp,
   restartStores,
+  startLoading,
   startStores,
 } from "@test/support/stores"
 import { importUnsplashPhoto, mockPictureLevel, setUnsplashPhoto } from "@test/support/wallpapers"
@@ -132,7 +133,7 @@ describe("a photo whose write is slow", () => {
     expect(Object.keys(app.device.files)).toEqual([path])
   })
 
-  it("loses its file when it is released before the write times out", async () => {
+  it("has its file removed when it is released before the write times out", async () => {
     captureLoggedErrors()
     const { app, path } = await startSavingPhoto()
 
@@ -171,8 +172,7 @@ describe("a photo that format 1 stored", () => {
     const app = createUpgradedApp()
     jest.spyOn(app.services.imageReader, "sampleImage").mockImplementation(createPendingPromise)
 
-    void app.rootStore.startup.loadStores()
-    await flushPromises()
+    await startLoading(app)
 
     expect(app.rootStore.startup.status).toBe("ready")
   })

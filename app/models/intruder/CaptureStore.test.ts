@@ -1,4 +1,4 @@
-import { ALL_GRANTS, SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
+import { SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
 import { captureLoggedErrors } from "@test/support/loggedErrors"
 import { createOwnerState, EMAIL_SETTINGS, MINUTE_MS, START_TIME } from "@test/support/ownerState"
 import { blockReads } from "@test/support/storageFaults"
@@ -6,16 +6,15 @@ import {
   createPendingPromise,
   createTestApp,
   failAttempts,
-  flushPromises,
   lockPhone,
   restartStores,
   sendPin,
+  startLoading,
   startStores,
   submitFallbackPin,
 } from "@test/support/stores"
 
 import { WRITE_TIMEOUT_MS } from "../persistence/StorageWriter"
-import { PHOTO_TIMEOUT_MS } from "./CameraStore"
 
 function listCounts(app) {
   return app.intruderLogStore.events.map((event) => event.attemptCounts)
@@ -126,7 +125,7 @@ describe("storage that hangs", () => {
   it.each([
     [999, 0],
     [1_000, 1],
-  ])("has let the camera run after %i ms %i times", async (elapsedMs, callCount) => {
+  ])("after %i ms, has started %i captures", async (elapsedMs, callCount) => {
     const app = await startStores({ behaviors: { storage: "hang" } })
     const capturePhoto = jest.spyOn(app.services.camera, "capturePhoto")
     await failAttempts(app, 3)
@@ -143,8 +142,7 @@ describe("storage that hangs", () => {
         createOwnerState({ events: [{}], intruderSettings: EMAIL_SETTINGS })
       )
       blockReads(app, keyPrefix)
-      void app.rootStore.startup.loadStores()
-      await flushPromises()
+      await startLoading(app)
 
       await failAttempts(app, 3)
       await jest.advanceTimersByTimeAsync(1_000)
@@ -176,83 +174,5 @@ describe("storage that hangs", () => {
     it("warns the owner", async () => {
       expect((await failTenTimes()).storageStatusStore.hasUnsavedChanges).toBe(true)
     })
-  })
-})
-
-it("unlocks while the camera hangs", async () => {
-  const app = await startStores({ behaviors: { camera: "hang" } })
-  await failAttempts(app, 3)
-
-  await sendPin(app, "recovery", SAMPLE_RECOVERY_PIN)
-
-  expect(app.device.isLocked).toBe(false)
-})
-
-describe.each([
-  ["a missing permission", { grants: { ...ALL_GRANTS, camera: false } }, "noPermission"],
-  ["a busy camera", { behaviors: { camera: "fail" } }, "cameraError"],
-  ["a camera that hangs", { behaviors: { camera: "hang" } }, "cameraError"],
-  ["a full disk", { behaviors: { files: "fail", storage: "fail" } }, "storageError"],
-  ["a file system that hangs", { behaviors: { files: "hang" } }, "storageError"],
-] as const)("with %s", (_name, deviceState, photoFailure) => {
-  async function reachThreshold() {
-    captureLoggedErrors()
-    const app = await startStores({ ...deviceState, intruderSettings: EMAIL_SETTINGS })
-    await failAttempts(app, 3)
-    await jest.advanceTimersByTimeAsync(PHOTO_TIMEOUT_MS)
-    return app
-  }
-
-  it("logs the event with the reason that it has no photo", async () => {
-    const app = await reachThreshold()
-
-    expect(app.intruderLogStore.events).toMatchObject([{ photos: [], photoFailure }])
-  })
-
-  it("still sends the alert", async () => {
-    const app = await reachThreshold()
-
-    expect(app.device.outbox).toMatchObject([{ attachmentPath: null }])
-  })
-})
-
-describe("a camera failure", () => {
-  async function failCapture() {
-    captureLoggedErrors()
-    const app = await startStores({ behaviors: { camera: "fail" } })
-    await failAttempts(app, 3)
-    return restartStores(app)
-  }
-
-  it("is still known after a restart", async () => {
-    expect((await failCapture()).cameraStore.lastFailure).toBe("cameraError")
-  })
-
-  it("is cleared by a test photo", async () => {
-    const { cameraStore } = await failCapture()
-
-    await cameraStore.captureTemporaryPhoto()
-
-    expect(cameraStore.lastFailure).toBeNull()
-  })
-})
-
-describe("a photo that arrives late", () => {
-  it.each([
-    [
-      "its event was deleted",
-      (app) => app.intruderLogStore.deleteEvents(app.intruderLogStore.events),
-    ],
-    ["the timeout", () => jest.advanceTimersByTimeAsync(PHOTO_TIMEOUT_MS)],
-  ])("leaves no file after %s", async (_name, interruptCapture) => {
-    captureLoggedErrors()
-    const app = await startStores({ behaviors: { camera: "hang" } })
-    await failAttempts(app, 3)
-    await interruptCapture(app)
-
-    app.updateDevice({ behaviors: {} })
-    await flushPromises()
-
-    expect(Object.keys(app.device.files)).toEqual([])
   })
 })

@@ -11,6 +11,7 @@ import {
   lockPhone,
   restartStores,
   sendDrawing,
+  startLoading,
   startStores,
 } from "@test/support/stores"
 
@@ -45,8 +46,7 @@ describe("two events that are created while the log loads, with the date set bac
   async function createEventsDuringLoad() {
     const app = createTestApp(createOwnerState({ events: [{ attemptCounts: { timePin: 5 } }] }))
     const deliverLog = blockReads(app, "intruderEvent/")
-    void app.rootStore.startup.loadStores()
-    await flushPromises()
+    await startLoading(app)
     app.updateDevice({ clockOffsetMs: -24 * 60 * MINUTE_MS })
     await failAttempts(app, 3)
     await sendDrawing(app, createDrawing("Z"))

@@ -10,7 +10,7 @@ function startWithLocation(deviceState = {}) {
 }
 
 /** The coarse fix arrives at once, and the fine one after 20 s. */
-async function startWithSlowSatellites() {
+async function startWithSlowFineLocation() {
   const app = await startWithLocation()
   jest.spyOn(app.services.location, "requestLocation").mockImplementation(async (accuracy) => {
     if (accuracy === "fine") await app.services.clock.waitFor(20_000)
@@ -62,7 +62,7 @@ describe("while the location hangs", () => {
   it.each([
     [9_999, 0],
     [10_000, 1],
-  ])("has sent after %i ms %i alerts", async (elapsedMs, alertCount) => {
+  ])("after %i ms, has sent %i alerts", async (elapsedMs, alertCount) => {
     const app = await reachThreshold()
 
     await jest.advanceTimersByTimeAsync(elapsedMs)
@@ -86,8 +86,8 @@ describe("while the location hangs", () => {
 it.each([
   [10_000, 900],
   [20_000, 5],
-])("has, after %i ms, the best fix so far, within %i m", async (elapsedMs, accuracyM) => {
-  const app = await startWithSlowSatellites()
+])("after %i ms, has stored a fix that is accurate to %i m", async (elapsedMs, accuracyM) => {
+  const app = await startWithSlowFineLocation()
 
   await failAttempts(app, 3)
   await jest.advanceTimersByTimeAsync(elapsedMs)
@@ -96,7 +96,7 @@ it.each([
 })
 
 it("does not interrupt a pending request at the next capture", async () => {
-  const app = await startWithSlowSatellites()
+  const app = await startWithSlowFineLocation()
 
   await failAttempts(app, 6)
 

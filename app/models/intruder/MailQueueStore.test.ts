@@ -7,6 +7,7 @@ import {
   failAttempts,
   flushPromises,
   restartStores,
+  startLoading,
 } from "@test/support/stores"
 
 import { MAX_STORAGE_WAIT_MS } from "../persistence/Persistence"
@@ -102,8 +103,7 @@ describe("while reading the log hangs", () => {
       createOwnerState({ intruderSettings: EMAIL_SETTINGS, isAirplaneMode })
     )
     app.services.storage.getAllKeys = createPendingPromise
-    void app.rootStore.startup.loadStores()
-    await flushPromises()
+    await startLoading(app)
     await failAttempts(app, 3)
     return app
   }

@@ -6,11 +6,11 @@ import { blockReads } from "@test/support/storageFaults"
 import {
   createTestApp,
   failAttempts,
-  flushPromises,
   lockPhone,
   rebootDevice,
   restartStores,
   sendDrawing,
+  startLoading,
   startStores,
 } from "@test/support/stores"
 
@@ -30,8 +30,7 @@ async function recordEvent(options) {
 async function restartWithPendingLog({ device }) {
   const app = createTestApp(toJS(device))
   const deliverLog = blockReads(app, "intruderEvent/")
-  void app.rootStore.startup.loadStores()
-  await flushPromises()
+  await startLoading(app)
   return { app, deliverLog }
 }
 

@@ -6,16 +6,15 @@ import { blockReads } from "@test/support/storageFaults"
 import {
   createTestApp,
   failAttempts,
-  flushPromises,
   sendPin,
+  startLoading,
   startStores,
 } from "@test/support/stores"
 
 async function startWithPendingSettings(state) {
   const app = createTestApp(state)
   const deliverSettings = blockReads(app, "intruderSettings")
-  void app.rootStore.startup.loadStores()
-  await flushPromises()
+  await startLoading(app)
   return { ...app, deliverSettings }
 }
 

@@ -110,7 +110,7 @@ it("captures with no flash or shutter sound", async () => {
 it.each([
   [799, 0],
   [800, 1],
-])("has, %d ms after the camera opens, captured %d photos", async (elapsedMs, expectedCount) => {
+])("%d ms after the camera opens, has captured %d photos", async (elapsedMs, expectedCount) => {
   session.start.mockResolvedValue()
   startCapture()
   await jest.advanceTimersByTimeAsync(2_000)

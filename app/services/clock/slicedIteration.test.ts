@@ -14,7 +14,7 @@ it("gives the result of Array's filter", async () => {
 it.each([
   [100, 0],
   [10_001, 3],
-])("yields the thread, for %i items, %i times", async (itemCount, yieldCount) => {
+])("for %i items, yields the thread %i times", async (itemCount, yieldCount) => {
   await filterInSlices(NUMBERS.slice(0, itemCount), isEven, clock)
 
   expect(clock.waitFor).toHaveBeenCalledTimes(yieldCount)

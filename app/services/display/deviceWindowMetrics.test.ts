@@ -14,6 +14,6 @@ it.each(["cutoutLeft", "cutoutRight"])("applies %s to both sides", (side) => {
   expect(readInsets({ [side]: 32 })).toMatchObject({ left: 32, right: 32 })
 })
 
-it("keeps clear of the system's gesture areas with no cut-out", () => {
+it("applies the minimum insets when there is no cut-out", () => {
   expect(readInsets({})).toEqual({ top: 24, right: 0, bottom: 16, left: 0 })
 })

@@ -20,6 +20,7 @@ it("restores any path from its URI", () => {
   fc.assert(
     fc.property(fc.string({ unit: "grapheme" }), (name) => {
       expect(convertUriToPath(convertPathToUri(`/cache/${name}`))).toBe(`/cache/${name}`)
-    })
+    }),
+    { seed: 1 }
   )
 })

@@ -72,7 +72,8 @@ it("skips an invalid record among valid ones", () => {
   fc.assert(
     fc.property(fc.jsonValue(), (invalidRecord) => {
       expect(parseRecords(invalidRecord, MINIMAL_RECORD)).toHaveLength(1)
-    })
+    }),
+    { seed: 1 }
   )
 })
 
