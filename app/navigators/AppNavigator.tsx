@@ -13,6 +13,8 @@ import { HelpTopicScreen } from "@/screens/help/HelpTopicScreen"
 import { IntruderEventScreen } from "@/screens/intruderEvent/IntruderEventScreen"
 import { IntruderLogScreen } from "@/screens/intruderLog/IntruderLogScreen"
 import { IntruderPhotoScreen } from "@/screens/intruderPhoto/IntruderPhotoScreen"
+import { LicensesScreen } from "@/screens/licenses/LicensesScreen"
+import { LicenseTextScreen } from "@/screens/licenses/LicenseTextScreen"
 import { LockPreviewScreen } from "@/screens/lockPreview/LockPreviewScreen"
 import { LockWidgetsScreen } from "@/screens/lockWidgets/LockWidgetsScreen"
 import { MailAccountScreen } from "@/screens/mailAccount/MailAccountScreen"
@@ -88,6 +90,8 @@ export const AppNavigator = observer(function AppNavigator() {
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen name="Help" component={HelpScreen} />
             <Stack.Screen name="HelpTopic" component={HelpTopicScreen} />
+            <Stack.Screen name="Licenses" component={LicensesScreen} />
+            <Stack.Screen name="LicenseText" component={LicenseTextScreen} />
           </>
         ) : (
           <>

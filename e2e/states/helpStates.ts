@@ -18,4 +18,6 @@ export const helpStates: ScreenState[] = [
   createHelpState("help-missing-alerts", ["Alerts don’t arrive"], /^The top of the Intruder tab/),
   createHelpState("help-travel", ["Travelling with a time PIN"], /^Your PIN follows/),
   createHelpState("help-uninstall", ["Removing Paraph"], /^Paraph uninstalls/),
+  createHelpState("licenses", ["Licences"], "Fonts and icons"),
+  createHelpState("license-text", ["Licences", "Fraunces"], /^Copyright 2018/),
 ]

@@ -27,6 +27,11 @@ export function HelpScreen({ navigation }: ScreenProps<"Help">): ReactNode {
       </Section>
       <Section title={t("help.aboutTitle")}>
         <Row icon="info" label={t("help.version")} value={appVersion} />
+        <LinkRow
+          icon="fileText"
+          label={t("licenses.title")}
+          onPress={() => navigation.navigate("Licenses")}
+        />
       </Section>
     </Screen>
   )
