@@ -31,6 +31,14 @@ export type NativeFallbackAttempt = {
   elapsedMs: number
 }
 
+export type NativeAttemptLog = {
+  /** The count and the lockout that were last reported, continued by `fallbackAttempts`. */
+  failedCount: number
+  lockoutRemainingMs: number
+  /** The attempts on the overlay's keypad that have not been removed, oldest first. */
+  fallbackAttempts: NativeFallbackAttempt[]
+}
+
 export interface Spec extends TurboModule {
   getLockStatus(): Promise<NativeLockStatus>
   /** Resolves with the resulting status, which is unchanged when the state machine refuses. */
@@ -66,8 +74,7 @@ export interface Spec extends TurboModule {
   verifyRecoveryPin(pin: string): Promise<boolean>
   /** The overlay's keypad continues from this count, and refuses input during this lockout. */
   reportFailedCount(failedCount: number, lockoutRemainingMs: number): void
-  /** The attempts on the overlay's keypad that have not been removed, oldest first. */
-  getFallbackAttempts(): Promise<NativeFallbackAttempt[]>
+  getAttemptLog(): Promise<NativeAttemptLog>
   /** Removes the attempt with `lastId` and every earlier one. An unknown id removes none. */
   removeFallbackAttempts(lastId: string): Promise<void>
   readonly onLockStatusChanged: CodegenTypes.EventEmitter<NativeLockStatus>

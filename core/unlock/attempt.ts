@@ -19,3 +19,10 @@ export type FailedAttempt = {
 
 /** A recovery PIN that was submitted on the fallback keypad. */
 export type FallbackAttempt = Instant & { id: string; isAccepted: boolean }
+
+/** Kotlin's copy of the count and the lockout, which include `fallbackAttempts`. */
+export type AttemptLog = {
+  failedCount: number
+  lockoutRemainingMs: number
+  fallbackAttempts: FallbackAttempt[]
+}

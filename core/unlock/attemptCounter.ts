@@ -3,12 +3,13 @@ import { z } from "zod"
 import {
   computeRemainingMs,
   createDeadline,
+  type Deadline,
   DeadlineSchema,
   type Instant,
   type MonotonicTime,
 } from "../time/deadline"
 import { TimestampSchema } from "../time/timestamp"
-import { ATTEMPT_METHODS } from "./attempt"
+import { ATTEMPT_METHODS, type AttemptLog } from "./attempt"
 import { computeLockoutDurationMs } from "./lockout"
 
 /** The part of the unlock state that survives a restart. */
@@ -43,11 +44,30 @@ export function incrementFailedCount(
 ): AttemptCounter {
   const failedCount = counter.failedCount + 1
   const newLockout = createDeadline(failureTime, computeLockoutDurationMs(failedCount))
-  const endsLater = computeRemainingMs(newLockout, now) > computeLockoutRemainingMs(counter, now)
-  const lockout = endsLater ? newLockout : counter.lockout
+  const lockout = selectLaterLockout(counter, newLockout, now)
   return { ...counter, failedCount, lastFailAt: failureTime.epochMs, lockout }
 }
 
 export function resetFailedCount(counter: AttemptCounter): AttemptCounter {
   return { ...counter, failedCount: 0, lockout: null }
+}
+
+/** Either copy can have missed a write, so the higher count and the later lockout apply. */
+export function mergeAttemptLog(
+  counter: AttemptCounter,
+  log: AttemptLog,
+  now: Instant
+): AttemptCounter {
+  const failedCount = Math.max(counter.failedCount, log.failedCount)
+  const lockout = selectLaterLockout(counter, createDeadline(now, log.lockoutRemainingMs), now)
+  return { ...counter, failedCount, lockout }
+}
+
+function selectLaterLockout(
+  counter: AttemptCounter,
+  otherLockout: Deadline,
+  now: Instant
+): Deadline | null {
+  const endsLater = computeRemainingMs(otherLockout, now) > computeLockoutRemainingMs(counter, now)
+  return endsLater ? otherLockout : counter.lockout
 }

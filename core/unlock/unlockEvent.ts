@@ -1,5 +1,5 @@
 import type { Stroke } from "../gesture/drawing"
-import type { FallbackAttempt, LockScreenMethod } from "./attempt"
+import type { AttemptLog, FallbackAttempt, LockScreenMethod } from "./attempt"
 import type { AttemptCounter } from "./attemptCounter"
 import type { FingerprintResult } from "./lockOptions"
 import type { LockStatus, Shortcut } from "./lockStatus"
@@ -10,7 +10,7 @@ export type UnlockEvent =
       type: "processStarted"
       counter: AttemptCounter
       status: LockStatus
-      fallbackAttempts: FallbackAttempt[]
+      attemptLog: AttemptLog
     }
   | { type: "lockStatusChanged"; status: LockStatus }
   | { type: "fallbackAttemptsRead"; fallbackAttempts: FallbackAttempt[] }

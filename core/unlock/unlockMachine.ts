@@ -1,7 +1,7 @@
 import { evaluateTimeout } from "../gesture/gestureAttempt"
 import type { Instant } from "../time/deadline"
 import type { LockScreenMethod } from "./attempt"
-import { type AttemptCounter, computeLockoutRemainingMs } from "./attemptCounter"
+import { type AttemptCounter, computeLockoutRemainingMs, mergeAttemptLog } from "./attemptCounter"
 import { abortAttempt, startLockoutTimer } from "./attemptOutcome"
 import { replayFallbackAttempts } from "./fallbackReplay"
 import { applyFingerprintResult, requestFingerprint } from "./fingerprintInput"
@@ -98,15 +98,16 @@ function handleEvent(state: UnlockState, event: UnlockEvent, context: UnlockCont
 /** An attempt that the previous process compared, but did not finish, counts as a failure. */
 function restoreState(
   state: UnlockState,
-  { counter, status, fallbackAttempts }: Extract<UnlockEvent, { type: "processStarted" }>,
+  { counter, status, attemptLog }: Extract<UnlockEvent, { type: "processStarted" }>,
   now: Instant
 ): Transition {
   const aborted = abortAttempt(clearExpiredLockout({ ...state, counter }, now), now)
-  const replayed = replayFallbackAttempts(aborted.state, fallbackAttempts, now)
+  const replayed = replayFallbackAttempts(aborted.state, attemptLog.fallbackAttempts, now)
   const { lockId, isScreenOn } = status
   const phase = lockId === null ? "unlocked" : "input"
   const restoredState: UnlockState = {
     ...replayed.state,
+    counter: mergeAttemptLog(replayed.state.counter, attemptLog, now),
     phase,
     lockId,
     isScreenOn,

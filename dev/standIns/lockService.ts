@@ -2,6 +2,7 @@ import { autorun, compareShallow, reaction, toJS, when } from "mobx"
 
 import { computePinHash } from "@core/recoveryPin/recoveryPin"
 import { computeRemainingMs, createDeadline } from "@core/time/deadline"
+import type { AttemptLog } from "@core/unlock/attempt"
 import type { FingerprintResult } from "@core/unlock/lockOptions"
 import type { LockStatus } from "@core/unlock/lockStatus"
 import type { LockService } from "@/services/lock/LockService"
@@ -25,9 +26,17 @@ export function createLockService(device: Device): LockService {
     return LOCK_PERMISSIONS.every((permission) => device.grants[permission])
   }
 
+  function readAttemptLog(): AttemptLog {
+    const { fallbackAttempts, reportedFailedCount, reportedLockout: lockout } = device
+    return {
+      failedCount: fallbackAttempts.some(({ isAccepted }) => isAccepted) ? 0 : reportedFailedCount,
+      lockoutRemainingMs: lockout ? computeRemainingMs(lockout, getDeviceInstant(device)) : 0,
+      fallbackAttempts: toJS(fallbackAttempts),
+    }
+  }
+
   function isLockedOut(): boolean {
-    const lockout = device.reportedLockout
-    return lockout !== null && computeRemainingMs(lockout, getDeviceInstant(device)) > 0
+    return readAttemptLog().lockoutRemainingMs > 0
   }
 
   async function requestFingerprint(lockId: number): Promise<FingerprintResult> {
@@ -98,7 +107,7 @@ export function createLockService(device: Device): LockService {
         const reportedLockout = createDeadline(getDeviceInstant(device), lockoutRemainingMs)
         updateDevice(device, { reportedFailedCount, reportedLockout })
       }),
-    getFallbackAttempts: async () => toJS(device.fallbackAttempts),
+    getAttemptLog: async () => readAttemptLog(),
     async removeFallbackAttempts(lastId) {
       const lastIndex = device.fallbackAttempts.findIndex(({ id }) => id === lastId)
       updateDevice(device, { fallbackAttempts: device.fallbackAttempts.slice(lastIndex + 1) })

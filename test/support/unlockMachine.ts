@@ -98,7 +98,8 @@ export class TestMachine {
     this.timers = []
     this.verifications = []
     const { storedCounter: counter, status } = this
-    this.sendEvent({ type: "processStarted", counter, status, fallbackAttempts: [] })
+    const attemptLog = { failedCount: 0, lockoutRemainingMs: 0, fallbackAttempts: [] }
+    this.sendEvent({ type: "processStarted", counter, status, attemptLog })
   }
 
   changeStatus(changes: Partial<LockStatus>) {

@@ -202,7 +202,7 @@ const UnlockModel = types
 
     function replayFallbackAttempts(): void {
       const replay = runExclusively(async () => {
-        const fallbackAttempts = await lock.getFallbackAttempts()
+        const { fallbackAttempts } = await lock.getAttemptLog()
         sendEvent({ type: "fallbackAttemptsRead", fallbackAttempts })
         removeFallbackAttempts(fallbackAttempts)
       })
@@ -222,12 +222,12 @@ const UnlockModel = types
     /** Requires lockStore's status. It does nothing once it has succeeded. */
     async function startMachine(): Promise<void> {
       await storedCounter.loadValue()
-      const fallbackAttempts = await lock.getFallbackAttempts()
+      const attemptLog = await lock.getAttemptLog()
       if (isStarted) return
       isStarted = true
       const counter = { ...storedCounter.value }
-      sendEvent({ type: "processStarted", counter, status: lockStore.status, fallbackAttempts })
-      removeFallbackAttempts(fallbackAttempts)
+      sendEvent({ type: "processStarted", counter, status: lockStore.status, attemptLog })
+      removeFallbackAttempts(attemptLog.fallbackAttempts)
 
       reaction(() => lockStore.status, handleStatusChange)
       lock.addFallbackAttemptListener(replayFallbackAttempts)

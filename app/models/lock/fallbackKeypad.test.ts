@@ -81,9 +81,9 @@ it("counts an attempt once when its count could not be stored", async () => {
 
 it("replays an attempt that is added during the first read", async () => {
   const app = createTestApp(createOwnerState({ attempts: { failedCount: 9 } }))
-  jest.spyOn(app.services.lock, "getFallbackAttempts").mockImplementationOnce(async () => {
+  jest.spyOn(app.services.lock, "getAttemptLog").mockImplementationOnce(async () => {
     app.updateDevice({ fallbackAttempts: createAttempts("rejected") })
-    return []
+    return { failedCount: 9, lockoutRemainingMs: 0, fallbackAttempts: [] }
   })
 
   await loadTestApp(app)
@@ -94,7 +94,7 @@ it("replays an attempt that is added during the first read", async () => {
 it("keeps the failures that follow a success whose first replay failed", async () => {
   captureLoggedErrors()
   const app = await startStores()
-  const readSpy = jest.spyOn(app.services.lock, "getFallbackAttempts")
+  const readSpy = jest.spyOn(app.services.lock, "getAttemptLog")
   readSpy.mockRejectedValue(new Error("simulated failure"))
   await submitFallbackPin(app, { isAccepted: true })
   readSpy.mockRestore()
@@ -113,4 +113,38 @@ it("reports a new lockout to the fallback keypad", async () => {
   await failAttempts(app, 1)
 
   expect(reportFailedCount).toHaveBeenLastCalledWith(10, 30_000)
+})
+
+it("counts an attempt once when Kotlin's count includes it", async () => {
+  const fallbackAttempts = createAttempts("rejected")
+
+  const app = await startStores({
+    attempts: { failedCount: 4 },
+    reportedFailedCount: 5,
+    fallbackAttempts,
+  })
+
+  expect(app.unlockStore.failedCount).toBe(5)
+})
+
+describe("a restart after failures that could not be stored", () => {
+  async function failAndRestart() {
+    captureLoggedErrors()
+    const app = await startStores({ behaviors: { storage: "fail" } })
+    await failAttempts(app, 10)
+    await jest.advanceTimersByTimeAsync(10_000)
+    return restartStores(app)
+  }
+
+  it("takes the count from Kotlin", async () => {
+    const { unlockStore } = await failAndRestart()
+
+    expect(unlockStore.failedCount).toBe(10)
+  })
+
+  it("takes the rest of the lockout from Kotlin", async () => {
+    const { unlockStore } = await failAndRestart()
+
+    expect(unlockStore.lockout).toMatchObject({ durationMs: 20_000 })
+  })
 })

@@ -1,5 +1,5 @@
 import type { RecoveryPinRecord } from "@core/recoveryPin/recoveryPin"
-import type { FallbackAttempt } from "@core/unlock/attempt"
+import type { AttemptLog } from "@core/unlock/attempt"
 import type {
   FingerprintAvailability,
   FingerprintResult,
@@ -29,7 +29,7 @@ export interface LockService {
   setRecoveryPin(record: RecoveryPinRecord): Promise<void>
   verifyRecoveryPin(pin: string): Promise<boolean>
   reportFailedCount(failedCount: number, lockoutRemainingMs: number): void
-  getFallbackAttempts(): Promise<FallbackAttempt[]>
+  getAttemptLog(): Promise<AttemptLog>
   removeFallbackAttempts(lastId: string): Promise<void>
   /** Returns a function that removes `listener`. */
   addFallbackAttemptListener(listener: () => void): () => void

@@ -34,7 +34,7 @@ export const deviceLockService: LockService = {
   verifyRecoveryPin: (pin) => NativeLock.verifyRecoveryPin(pin),
   reportFailedCount: (failedCount, lockoutRemainingMs) =>
     NativeLock.reportFailedCount(failedCount, lockoutRemainingMs),
-  getFallbackAttempts: () => NativeLock.getFallbackAttempts(),
+  getAttemptLog: () => NativeLock.getAttemptLog(),
   removeFallbackAttempts: (lastId) => NativeLock.removeFallbackAttempts(lastId),
   addFallbackAttemptListener(listener) {
     const subscription = NativeLock.onFallbackAttemptAdded(listener)
