@@ -105,6 +105,7 @@ export const intruderStatus = {
   email: {
     label: "E-mail",
     working: "Working",
+    waiting: "Waiting",
     notTested: "Not tested",
     notTestedMessage: "Send a test to be sure that alerts arrive.",
     test: "Test e-mail",

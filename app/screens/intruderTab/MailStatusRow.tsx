@@ -38,6 +38,17 @@ export const MailStatusRow = observer(function MailStatusRow() {
     return <Button label={label} isBusy={isBusy} onPress={fixHandlers[fix]} />
   }
 
+  function renderSendButton(): ReactNode {
+    return (
+      <Button
+        variant="outlined"
+        label={t(isSendingAlerts ? "mail.status.sending" : "mail.sendNow")}
+        isBusy={isSendingAlerts}
+        onPress={mailQueueStore.sendUnsentAlerts}
+      />
+    )
+  }
+
   function appendUnsentCount(sentence: string): string {
     if (unsentCount === 0) return sentence
     return `${sentence}\n${unsentMessage}`
@@ -69,19 +80,11 @@ export const MailStatusRow = observer(function MailStatusRow() {
       label: t("intruderStatus.email.working"),
     } as const
     if (unsentCount === 0) return { badge }
+    if (!networkProblem) return { badge, message: unsentMessage, action: renderSendButton() }
     return {
-      badge,
-      message: networkProblem
-        ? appendUnsentCount(t(`mail.failure.${networkProblem}`))
-        : unsentMessage,
-      action: networkProblem !== "offline" && (
-        <Button
-          variant="outlined"
-          label={t(isSendingAlerts ? "mail.status.sending" : "mail.sendNow")}
-          isBusy={isSendingAlerts}
-          onPress={mailQueueStore.sendUnsentAlerts}
-        />
-      ),
+      badge: { tone: "warning", label: t("intruderStatus.email.waiting") },
+      message: appendUnsentCount(t(`mail.failure.${networkProblem}`)),
+      action: networkProblem !== "offline" && renderSendButton(),
     }
   }
 

@@ -66,17 +66,28 @@ describe("e-mail", () => {
     expect(screen.getByText(/An alert is being sent/)).toBeOnTheScreen()
   })
 
-  it("offers Send now on a network without reported internet access", async () => {
-    await openIntruderTab({
-      intruderSettings: { lastSendResult: "sent" },
-      behaviors: { mailer: "fail" },
-      mailFailureKind: "connectionFailed",
-      isInternetUnverified: true,
-      events: createAlertEvents(1),
+  describe("with an alert that a network without internet access has blocked", () => {
+    beforeEach(async () => {
+      await openIntruderTab({
+        intruderSettings: { lastSendResult: "sent" },
+        behaviors: { mailer: "fail" },
+        mailFailureKind: "connectionFailed",
+        isInternetUnverified: true,
+        events: createAlertEvents(1),
+      })
     })
 
-    expect(screen.getByText(/This network may have no internet access/)).toBeOnTheScreen()
-    expect(screen.getByRole("button", { name: "Send now" })).toBeOnTheScreen()
+    it("is waiting", () => {
+      expect(screen.getByText("Waiting")).toBeOnTheScreen()
+    })
+
+    it("names the network as the cause", () => {
+      expect(screen.getByText(/This network may have no internet access/)).toBeOnTheScreen()
+    })
+
+    it("offers Send now", () => {
+      expect(screen.getByRole("button", { name: "Send now" })).toBeOnTheScreen()
+    })
   })
 
   it("is not working when the account is unreadable", async () => {
