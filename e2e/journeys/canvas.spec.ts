@@ -23,6 +23,7 @@ test("a stroke that rotation cuts off is not a failure", async ({ page, panel, p
   await page.getByRole("button", { name: "Rotate" }).dispatchEvent("click")
   await expect(phone.screen.getByTestId("trail").locator("path")).toHaveCount(0)
   await phone.endTouch()
+  await phone.finishDrawing()
 
   await expect(phone.getText("Draw to unlock")).toBeVisible()
 })

@@ -12,7 +12,9 @@ async function openRecorder(phone: Phone, ...shapes: ShapeName[]) {
 
 async function testShape(phone: Phone, shape: ShapeName) {
   await phone.tapButtons("Gestures", "Test a gesture")
-  await phone.drawShape(shape)
+  // A matching drawing is cleared before the stroke timeout would elapse.
+  await phone.drawShape(shape, { shouldEndTouch: false })
+  await phone.endTouch()
 }
 
 async function openSignatureRecorder(phone: Phone, ...shapes: ShapeName[]) {

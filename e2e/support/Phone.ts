@@ -111,7 +111,7 @@ export class Phone {
     await Promise.all([
       this.dispatchTouch("touchStart", [{ x, y }]),
       this.dispatchTouch("touchMove", [{ x: x + distance, y }]),
-      this.dispatchTouch("touchEnd", []),
+      this.endTouch(),
     ])
   }
 
@@ -155,7 +155,7 @@ export class Phone {
       }))
       await this.moveFinger(positions, restingPoints)
       if (!shouldEndTouch) return
-      await this.dispatchTouch("touchEnd", [])
+      await this.endTouch()
     }
     await this.finishDrawing()
   }
@@ -168,11 +168,11 @@ export class Phone {
   async drawStroke(positions: TouchPoint[]) {
     await this.moveFinger(positions)
     await this.endTouch()
+    await this.finishDrawing()
   }
 
-  async endTouch() {
-    await this.dispatchTouch("touchEnd", [])
-    await this.finishDrawing()
+  endTouch() {
+    return this.dispatchTouch("touchEnd", [])
   }
 
   /** Lets the stroke timeout elapse, and then the unlock animation that may follow it. */
