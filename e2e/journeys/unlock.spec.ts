@@ -6,9 +6,9 @@ test("the time PIN unlocks in landscape", async ({ page, panel, phone }) => {
   await panel.loadSampleOwner()
   await panel.rotatePhone()
   await panel.turnScreenOffAndOn()
-  await page.getByLabel("Clock").fill("21:35")
+  await page.getByLabel("Clock").fill("10:47")
 
-  await phone.tapButtons("Enter PIN", ..."5390")
+  await phone.tapButtons("Enter PIN", ..."7401")
 
   await expect(phone.getControl("Dismiss")).toBeVisible()
 })

@@ -4,11 +4,8 @@ import { SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
 
 import type { Phone } from "../support/Phone"
 import { createPatternUri, setPhotoWallpaper } from "../support/pictures"
+import { lockPhone } from "./commonSteps"
 import type { ScreenState } from "./ScreenState"
-
-function lockPhone(...buttonNames: string[]) {
-  return (phone: Phone) => phone.tapButtons("Lock now", ...buttonNames)
-}
 
 function drawOnLock(shape: ShapeName, shouldEndTouch = true) {
   return async (phone: Phone) => {
@@ -143,7 +140,7 @@ export const lockStates: ScreenState[] = [
     name: "lock-warning-after-lockout",
     failedCount: 10,
     async navigate(phone) {
-      await phone.page.clock.fastForward(31_000)
+      await phone.advanceClock(31_000)
       await phone.tapButtons("Lock now", "Use recovery PIN")
     },
     expectedText: "Another wrong attempt means a 1-minute wait",
