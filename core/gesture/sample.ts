@@ -16,8 +16,19 @@ export function createSample(drawing: Drawing): Sample {
   return attachMotion(createShape(drawing))
 }
 
+/** The motion is computed on first use, because only a signature needs it. */
 export function attachMotion({ drawing, cloud, histogram, thickness }: Shape): Sample {
-  return { drawing, cloud, histogram, thickness, motion: createMotion(drawing) }
+  let motion: Motion | undefined
+  return {
+    drawing,
+    cloud,
+    histogram,
+    thickness,
+    get motion(): Motion {
+      motion ??= createMotion(drawing)
+      return motion
+    },
+  }
 }
 
 export const computeShapeDistance: ComputeDistance = (attempt, sample, maxDistance) =>
