@@ -4,16 +4,15 @@ import { observer } from "mobx-react-lite"
 import { useSafeAreaFrame } from "react-native-safe-area-context"
 
 import type { Legibility } from "@core/wallpaper/legibility"
-import { buildScrimGradient } from "@core/wallpaper/scrim"
 import type { WallpaperSource } from "@/config/appearance"
 import { useRootStore } from "@/models/useRootStore"
-import { useServices } from "@/services/useServices"
 import { ColorsContext } from "@/theme"
 import { AUTO_CLOCK_COLORS } from "@/theme/clockColors"
 import { REGION_COLORS } from "@/theme/regionColors"
 
 import { computeScreenLegibility } from "./computeScreenLegibility"
 import { LegibilityContext, type LegibilityState } from "./LegibilityContext"
+import { Scrim } from "./Scrim"
 import { useRegionAreas } from "./useRegionAreas"
 import { Wallpaper } from "./Wallpaper"
 import { CLOCK_REGION } from "./WallpaperRegion"
@@ -35,7 +34,6 @@ export const LockBackdrop = observer(function LockBackdrop({
   children,
 }: LockBackdropProps) {
   const { wallpaperStore } = useRootStore().appearance
-  const { LinearGradient } = useServices()
   const frame = useSafeAreaFrame()
   const { rootRef, regions, addRegion, measureRegions } = useRegionAreas()
   const source = wallpaper ?? wallpaperStore.source
@@ -57,7 +55,6 @@ export const LockBackdrop = observer(function LockBackdrop({
   const clockRegion = getLegibility(CLOCK_REGION)
   useEffect(() => onClockRegionChange?.(clockRegion), [clockRegion, onClockRegionChange])
 
-  const scrim = buildScrimGradient(measuredRegions, frame.height)
   const colors = REGION_COLORS[drawingArea.textShade]
 
   return (
@@ -67,18 +64,10 @@ export const LockBackdrop = observer(function LockBackdrop({
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}
     >
       {picture ?? <Wallpaper source={source} size={frame} />}
-      {scrim && (
-        <View testID="scrim" style={styles.scrim}>
-          <LinearGradient {...scrim} angle={180} />
-        </View>
-      )}
+      <Scrim regions={measuredRegions} screen={frame} />
       <LegibilityContext value={state}>
         <ColorsContext value={colors}>{children}</ColorsContext>
       </LegibilityContext>
     </View>
   )
-})
-
-const styles = StyleSheet.create({
-  scrim: { position: "absolute", inset: 0, pointerEvents: "none" },
 })
