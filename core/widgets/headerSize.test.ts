@@ -1,6 +1,6 @@
 import { selectHeaderSize } from "./headerSize"
 
-const HEIGHTS = { large: 190, medium: 120, small: 100, compact: 60 }
+const HEIGHTS = { large: 190, medium: 120, small: 100, compact: 60, timeOnly: 40 }
 
 function createSpace(availableHeight: number, changes = {}) {
   return { maxSize: "large", availableHeight, minCardsHeight: 0, ...changes }
@@ -11,7 +11,8 @@ it.each([
   ["medium", 189],
   ["small", 100],
   ["compact", 99],
-  ["minimal", 59],
+  ["timeOnly", 59],
+  ["minimal", 39],
 ])("selects %s in a height of %d", (expectedSize, availableHeight) => {
   expect(selectHeaderSize(createSpace(availableHeight), HEIGHTS)).toBe(expectedSize)
 })
@@ -30,4 +31,13 @@ it("shrinks to leave room for the cards", () => {
 
 it("does not shrink for cards that fit beside no size", () => {
   expect(selectHeaderSize(createSpace(130, { minCardsHeight: 56 }), HEIGHTS)).toBe("medium")
+})
+
+it.each([
+  ["compact", 116],
+  ["timeOnly", 115],
+])("shrinks to %s to leave room for music in a height of %d", (expectedSize, availableHeight) => {
+  const space = createSpace(availableHeight, { minCardsHeight: 56, hasMusic: true })
+
+  expect(selectHeaderSize(space, HEIGHTS)).toBe(expectedSize)
 })

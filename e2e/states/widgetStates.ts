@@ -91,7 +91,7 @@ export const widgetStates: ScreenState[] = [
       })
     },
     navigate: lockPhone(),
-    expectedText: /^82%/,
+    expectedText: /^If found/,
   },
   {
     name: "lock-widgets-keypad",

@@ -24,8 +24,10 @@ const SCALE_WITH_SECONDS = 0.86
 
 export type ClockSize = keyof typeof FONT_SIZES
 
+type LockClockProps = { size: ClockSize; hasDate: boolean }
+
 /** The date and the time. It belongs in the WallpaperRegion named CLOCK_REGION. */
-export const LockClock = observer(function LockClock({ size }: { size: ClockSize }) {
+export const LockClock = observer(function LockClock({ size, hasDate }: LockClockProps) {
   const { clock, clockColor, clockStyle } = useRootStore().appearance.appearanceSettings.value
   const { is24Hour } = useRootStore().localeStore
   const { autoClockColor, getLegibility } = use(LegibilityContext)
@@ -37,9 +39,11 @@ export const LockClock = observer(function LockClock({ size }: { size: ClockSize
 
   return (
     <View accessible style={[styles.clock, isStacked && styles.stackedClock]}>
-      <Text weight="medium" isCentered maxFontSizeMultiplier={maxFontScales.small}>
-        {formatDate(now, DATE_PATTERN_NAMES[clock.dateStyle])}
-      </Text>
+      {hasDate && (
+        <Text weight="medium" isCentered maxFontSizeMultiplier={maxFontScales.small}>
+          {formatDate(now, DATE_PATTERN_NAMES[clock.dateStyle])}
+        </Text>
+      )}
       <ClockFace
         time={now}
         clockStyle={clockStyle}

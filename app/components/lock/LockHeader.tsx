@@ -28,7 +28,8 @@ export function LockHeader({
   onLayout,
 }: LockHeaderProps): ReactNode {
   const { isTall } = useContentSize()
-  const hasStatusLine = size !== "compact" && size !== "minimal"
+  const hasDate = size !== "timeOnly" && size !== "minimal"
+  const hasStatusLine = hasDate && size !== "compact"
   return (
     <WallpaperRegion
       name={CLOCK_REGION}
@@ -42,7 +43,7 @@ export function LockHeader({
           <Padlock isOpen={isUnlocked} />
         </View>
       )}
-      <LockClock size={hasStatusLine ? size : "small"} />
+      <LockClock size={hasStatusLine ? size : "small"} hasDate={hasDate} />
       {hasStatusLine && (
         <ErrorBoundary fallback={null}>
           <StatusLine hasNotificationCount={hasNotificationCount} />

@@ -1,7 +1,9 @@
-import { type ReactNode, useState } from "react"
+import { useState } from "react"
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native"
+import { observer } from "mobx-react-lite"
 
 import { type HeaderHeights, type HeaderSize, selectHeaderSize } from "@core/widgets/headerSize"
+import { useRootStore } from "@/models/useRootStore"
 
 import { ErrorBoundary } from "../base"
 import { MIN_CARD_ROW_HEIGHT, WidgetCards } from "../widgets/WidgetCards"
@@ -18,16 +20,22 @@ type LockSummaryProps = {
 }
 
 /** The header and the cards. To fit, the cards collapse first, and then the clock shrinks. */
-export function LockSummary({
+export const LockSummary = observer(function LockSummary({
   availableWidth,
   availableHeight,
   maxHeaderSize,
   hasCards,
   ...headerProps
-}: LockSummaryProps): ReactNode {
+}: LockSummaryProps) {
+  const { musicStore } = useRootStore().widgets
   const [headerHeights, setHeaderHeights] = useState<HeaderHeights>({})
   const size = selectHeaderSize(
-    { maxSize: maxHeaderSize, availableHeight, minCardsHeight: hasCards ? MIN_CARD_ROW_HEIGHT : 0 },
+    {
+      maxSize: maxHeaderSize,
+      availableHeight,
+      minCardsHeight: hasCards ? MIN_CARD_ROW_HEIGHT : 0,
+      hasMusic: hasCards && musicStore.session !== null,
+    },
     headerHeights
   )
   const headerHeight = headerHeights[size]
@@ -58,7 +66,7 @@ export function LockSummary({
       )}
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   summary: { alignItems: "center", pointerEvents: "box-none" },
