@@ -14,6 +14,7 @@ import { SenderIcon } from "./SenderIcon"
 
 type NotificationButtonProps = {
   notification: LockNotification
+  accessibilityHint?: string
   style: StyleProp<ViewStyle>
   /** Follows the app's icon. */
   children?: ReactNode
@@ -22,6 +23,7 @@ type NotificationButtonProps = {
 /** A tap or a double tap selects the notification to open after the unlock. A later tap undoes it. */
 export const NotificationButton = observer(function NotificationButton({
   notification: { key, sender, title, text },
+  accessibilityHint,
   style,
   children,
 }: NotificationButtonProps) {
@@ -43,6 +45,7 @@ export const NotificationButton = observer(function NotificationButton({
   return (
     <Touchable
       aria-label={formatList([appName, title, text].filter(Boolean))}
+      accessibilityHint={accessibilityHint}
       onPress={toggleSelection}
       style={style}
     >

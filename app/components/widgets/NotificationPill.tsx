@@ -10,37 +10,49 @@ import { NotificationButton } from "./NotificationButton"
 
 type NotificationPillProps = { notifications: LockNotification[]; countText: string }
 
-/** The icon of each of `notifications`, and a count. */
+/** The icon of each of `notifications`. The count is part of the last one's button. */
 export function NotificationPill({ notifications, countText }: NotificationPillProps): ReactNode {
   const cardStyles = useCardStyles()
+  const lastNotification = notifications.at(-1)
   return (
     <View style={cardStyles.pill}>
-      {notifications.map((notification) => (
+      {notifications.slice(0, -1).map((notification) => (
         <NotificationButton
           key={notification.key}
           notification={notification}
           style={styles.button}
         />
       ))}
-      <Text
-        variant="secondary"
-        weight="semiBold"
-        numberOfLines={1}
-        maxFontSizeMultiplier={maxFontScales.small}
-        style={styles.count}
-      >
-        {countText}
-      </Text>
+      {lastNotification && (
+        <NotificationButton
+          key={lastNotification.key}
+          notification={lastNotification}
+          accessibilityHint={countText}
+          style={[styles.button, styles.countButton]}
+        >
+          <Text
+            variant="secondary"
+            weight="semiBold"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.small}
+            style={styles.count}
+          >
+            {countText}
+          </Text>
+        </NotificationButton>
+      )}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   button: {
+    flexDirection: "row",
     alignItems: "center",
-    justifyContent: "center",
-    width: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
     height: sizes.touchTarget,
+    paddingHorizontal: 2,
   },
+  countButton: { flexShrink: 1 },
   count: { flexShrink: 1, marginLeft: spacing.xxs, marginRight: spacing.sm },
 })

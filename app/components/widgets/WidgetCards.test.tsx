@@ -159,6 +159,18 @@ describe.each(["icons", "text"])("privacy in the mode %s", (mode) => {
   })
 })
 
+it.each([
+  ["2 more", 700],
+  ["+4", 500],
+])("selects a notification when the count %s is tapped", async (countText, bodyHeight) => {
+  const options = { notifications: createNotifications(5), widgets: { notificationMode: "text" } }
+  await renderMeasuredLockScreen(options, bodyHeight)
+
+  await pressButtons(countText)
+
+  expect(screen.getByText("Unlock to open it")).toBeOnTheScreen()
+})
+
 describe("a tapped notification", () => {
   async function tapNotification(options = {}) {
     const app = await renderNotifications("text", options)
