@@ -87,6 +87,15 @@ describe("Send now", () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen()
   })
 
+  it("hides its error when the alert is sent automatically", async () => {
+    const app = await openNewRecord({ isAirplaneMode: true })
+    await pressButtons("Send now")
+
+    await changeDevice(app, { isAirplaneMode: false })
+
+    expect(screen.queryByText("Your phone is offline.")).toBeNull()
+  })
+
   it("says when the phone is offline", async () => {
     await openNewRecord({ isAirplaneMode: true })
 

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next"
 import type { IntruderEvent } from "@core/intruder/intruderEvent"
 import { computeSendDelayMs, findWorstAlert, type MailAlert } from "@core/mail/mailAlert"
 import { getMailFix } from "@core/mail/mailFailure"
-import { Banner, showToast } from "@/components/base"
+import { Banner, hideErrorToast, showToast } from "@/components/base"
 import { RecipientSheet } from "@/components/intruder/RecipientSheet"
 import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
@@ -31,10 +31,15 @@ export const AlertStatusBanner = observer(function AlertStatusBanner({
   const alert = findWorstAlert(event.alerts)
 
   const [sendNow] = useAsyncAction(async () => {
+    hideErrorToast()
     intruderSettings.updateValue({ emailEnabled: true })
     const problem = await mailQueueStore.sendEventAlerts(event.id)
-    if (problem) showToast("error", t(`mail.failure.${problem}`))
+    if (problem) showToast("error", t(`mail.failure.${problem}`), areAlertsSent)
   })
+
+  function areAlertsSent(): boolean {
+    return !mailQueueStore.unsentItems.some(({ eventId }) => eventId === event.id)
+  }
 
   function describeWait(queuedAlert: MailAlert): string {
     if (!emailEnabled) return t("mail.waitingForSwitch")
