@@ -30,6 +30,16 @@ export const protectionStates: ScreenState[] = [
   },
   { name: "protection-passed", navigate: openCheck(), expectedText: "You’re protected" },
   {
+    name: "protection-mail-failing",
+    prepare: () =>
+      preview.rootStore.intruder.intruderSettings.updateValue({
+        emailEnabled: true,
+        lastSendResult: "wrongCredentials",
+      }),
+    navigate: openCheck(),
+    expectedText: "Not working",
+  },
+  {
     name: "protection-maker",
     device: createDevice({ manufacturer: "Xiaomi" }),
     prepare: () => preview.rootStore.lock.protectionStore.saveConfirmation("popupWindows", true),

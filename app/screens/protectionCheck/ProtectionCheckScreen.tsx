@@ -11,6 +11,7 @@ import { useStackNavigation } from "@/navigators/useStackNavigation"
 
 import { CheckRow } from "./CheckRow"
 import { GuideSheet } from "./GuideSheet"
+import { IntruderFailureSection } from "./IntruderFailureSection"
 import { SummaryBanner } from "./SummaryBanner"
 import { useDayAndTimeFormatter } from "./useDayAndTimeFormatter"
 
@@ -66,6 +67,7 @@ export const ProtectionCheckScreen = observer(function ProtectionCheckScreen() {
 
   return (
     <Screen header={header} leading={<SummaryBanner />} footer={footer}>
+      <IntruderFailureSection />
       <Section title={t("protection.lockTitle")}>
         {protectionStore.lockChecks.map(renderCheck)}
       </Section>
