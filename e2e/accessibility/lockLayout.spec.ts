@@ -27,8 +27,13 @@ const BLOCK_SELECTOR =
 type LockOptions = { unlockMode: UnlockMode; message: string; position: "top" | "center" }
 
 /** Locks a phone on which every widget has something to show. */
-async function openBusyLock(page: Page, options: LockOptions) {
-  await openState(page, { name: "home", device: BUSY_DEVICE, expectedText: "Lock enabled" })
+async function openBusyLock(page: Page, options: LockOptions, failedCount = 0) {
+  await openState(page, {
+    name: "home",
+    device: BUSY_DEVICE,
+    failedCount,
+    expectedText: "Lock enabled",
+  })
   await page.clock.setFixedTime(new Date("2027-01-08T22:48:08Z"))
   await page.evaluate(({ unlockMode, message, position }) => {
     const { appearance, lock, widgets } = preview.rootStore
@@ -106,6 +111,15 @@ for (const [messageName, message] of Object.entries(MESSAGES)) {
 
   test(`nothing overlaps the keypad with ${messageName}`, async ({ page }) => {
     await openBusyLock(page, { unlockMode: "timePin", message, position: "top" })
+
+    await checkViewports(page, async () => expect(await findLayoutFaults(page)).toEqual([]))
+  })
+}
+
+for (const unlockMode of ["both", "timePin"] as const) {
+  test(`nothing overlaps the lockout warning in mode ${unlockMode}`, async ({ page }) => {
+    const message = MESSAGES["an 80-character sentence"]
+    await openBusyLock(page, { unlockMode, message, position: "top" }, 7)
 
     await checkViewports(page, async () => expect(await findLayoutFaults(page)).toEqual([]))
   })

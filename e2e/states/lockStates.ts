@@ -26,8 +26,7 @@ function failGesturesAndRecover(failureCount: number) {
     await phone.tapControl("Lock now")
     for (let index = 0; index < failureCount; index++) {
       await phone.drawShape("O")
-      // Another method ends the attempt, which would otherwise wait for a second stroke.
-      await phone.tapButtons("Use recovery PIN", "Back")
+      await phone.finishDrawing()
     }
     await phone.tapControl("Use recovery PIN")
     await phone.submitPin(SAMPLE_RECOVERY_PIN)
@@ -143,7 +142,7 @@ export const lockStates: ScreenState[] = [
       await phone.advanceClock(31_000)
       await phone.tapButtons("Lock now", "Use recovery PIN")
     },
-    expectedText: "Another wrong attempt means a 1-minute wait",
+    expectedText: "Another mistake means a 1-minute wait",
   },
   {
     name: "lock-rerecord-offer",

@@ -20,6 +20,7 @@ export type LockContent = LockScreenMethod | "lockout" | "notice"
 
 type LockBodyProps = {
   content: LockContent
+  /** Takes its height from the cards and the clock first, and then from `panel`. */
   warning?: ReactNode
   /** Goes under the clock and the cards. Landscape has it beside them instead. */
   panel?: ReactNode
@@ -40,7 +41,7 @@ export const LockBody = observer(function LockBody({ content, warning, panel }: 
   const hasDetails = !hasKeypad || !lockStore.activeMethods.includes("gesture")
   const hasCards = hasDetails && content !== "notice" && areCardsEnabled(widgetSettings)
   const minPanelHeight = getMinPanelHeight()
-  const reservedHeight = minPanelHeight + (warningSize?.height ?? 0)
+  const warningHeight = warningSize?.height ?? 0
 
   function getMinPanelHeight(): number {
     if (isLandscape) return 0
@@ -65,7 +66,7 @@ export const LockBody = observer(function LockBody({ content, warning, panel }: 
           widgetSettings.isStatusLineEnabled,
         ])}
         availableWidth={size?.width ?? 0}
-        availableHeight={size ? size.height - reservedHeight : Infinity}
+        availableHeight={size ? size.height - minPanelHeight - warningHeight : Infinity}
         maxHeaderSize={getMaxHeaderSize()}
         message={hasDetails ? message : ""}
         hasCards={hasCards}
@@ -79,7 +80,7 @@ export const LockBody = observer(function LockBody({ content, warning, panel }: 
           // A card that arrives must not move the keys under a finger.
           isAboveKeypad && hasCards
             ? [styles.fixedSpace, { height: minPanelHeight }]
-            : [styles.flexibleSpace, { minHeight: minPanelHeight }]
+            : [styles.flexibleSpace, { minHeight: Math.max(minPanelHeight - warningHeight, 0) }]
         }
       >
         {panel}
@@ -92,5 +93,5 @@ const styles = StyleSheet.create({
   body: { flex: 1, pointerEvents: "box-none" },
   warning: { pointerEvents: "none" },
   flexibleSpace: { flex: 1, pointerEvents: "box-none" },
-  fixedSpace: { marginTop: "auto" },
+  fixedSpace: { flexShrink: 1, marginTop: "auto" },
 })

@@ -9,6 +9,8 @@ import { LockBody, type LockContent, MIN_PANEL_SIZE } from "./LockBody"
 import { LeftShortcuts, RightShortcuts } from "./LockShortcuts"
 import { MethodActions } from "./MethodActions"
 
+const MIN_NOTICE_WIDTH = 340
+
 type LockLayoutProps = {
   content: LockContent
   /** A LockPrompt, which goes under the panel. */
@@ -78,7 +80,7 @@ const styles = StyleSheet.create({
   narrowGap: { gap: spacing.xxs },
   wideGap: { gap: spacing.sm },
   panelColumn: { minWidth: MIN_PANEL_SIZE },
-  noticeColumn: { minWidth: 340 },
+  noticeColumn: { minWidth: MIN_NOTICE_WIDTH },
   panel: { flex: 1, justifyContent: "center", paddingTop: spacing.xs, pointerEvents: "box-none" },
   landscapePrompt: { marginBottom: spacing.sm, pointerEvents: "none" },
   footer: { flexDirection: "row", alignItems: "flex-end", pointerEvents: "box-none" },

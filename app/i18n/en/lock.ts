@@ -8,14 +8,14 @@ export const lock = {
   drawInstead: "Draw instead",
   firstLockoutWarning_one: "{{count}} attempt left before a {{seconds}}-second wait",
   firstLockoutWarning_other: "{{count}} attempts left before a {{seconds}}-second wait",
-  nextLockoutWarning_one: "Another wrong attempt means a {{count}}-minute wait",
-  nextLockoutWarning_other: "Another wrong attempt means a {{count}}-minute wait",
+  nextLockoutWarning_one: "Another mistake means a {{count}}-minute wait",
+  nextLockoutWarning_other: "Another mistake means a {{count}}-minute wait",
   lockoutTitle: "Too many attempts",
   lockoutMessage: "Calls and alarms still work.",
   rerecord: {
     title: "Forgot your gesture?",
-    message: "Record it again, or draw a new one.",
-    action: "Record again",
+    message: "You can draw a new one now.",
+    action: "Re-record",
   },
   shortcut: { call: "Call", alarm: "Alarm" },
 }

@@ -61,9 +61,9 @@ it("is absent during a lockout", async () => {
 })
 
 it.each([
-  [9, 30_000, "Another wrong attempt means a 1-minute wait"],
-  [10, 60_000, "Another wrong attempt means a 2-minute wait"],
-  [13, 300_000, "Another wrong attempt means a 5-minute wait"],
+  [9, 30_000, "Another mistake means a 1-minute wait"],
+  [10, 60_000, "Another mistake means a 2-minute wait"],
+  [13, 300_000, "Another mistake means a 5-minute wait"],
 ])(
   "follows %i failures, one more and %i ms with: %s",
   async (failedCount, lockoutMs, expectedText) => {

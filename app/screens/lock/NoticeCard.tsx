@@ -63,7 +63,7 @@ function Card({ buttons, children }: { buttons: ReactNode; children: ReactNode }
   const styles = useStyles()
   const { isLandscape } = useContentSize()
   return (
-    <View style={[styles.card, !isLandscape && styles.portraitCard]}>
+    <View style={[styles.card, isLandscape ? styles.landscapeCard : styles.portraitCard]}>
       <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
@@ -85,12 +85,11 @@ function getRerecordRoute(gestures: { id: string }[]): NoticeRoute {
 const useStyles = createThemedStyles((colors) => ({
   card: {
     flexShrink: 1,
-    gap: spacing.sm,
-    marginVertical: spacing.xs,
     padding: spacing.md,
     borderRadius: radius.sheet,
     backgroundColor: colors.card,
   },
-  portraitCard: { marginTop: "auto" },
+  portraitCard: { gap: spacing.sm, marginTop: "auto", marginBottom: spacing.xs },
+  landscapeCard: { gap: spacing.xs, paddingVertical: spacing.sm },
   content: { gap: spacing.xs },
 }))

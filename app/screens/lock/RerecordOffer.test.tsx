@@ -10,6 +10,7 @@ import {
   submitPin,
   turnScreenOffAndOn,
 } from "@test/support/input"
+import { openEnableLockStep } from "@test/support/onboarding"
 import type { OwnerOptions } from "@test/support/ownerState"
 import { renderHome, renderLockScreen } from "@test/support/renderApp"
 
@@ -43,7 +44,7 @@ describe.each([
   it("opens the recorder for the only gesture", async () => {
     await renderOffer(failureCount)
 
-    await pressButtons(/Record again/)
+    await pressButtons(/Re-record/)
 
     expect(screen.getByRole("heading", { name: "Re-record" })).toBeOnTheScreen()
   })
@@ -53,14 +54,14 @@ it("passes the settings gate", async () => {
   const app = await renderOffer(1)
   const requestDismiss = jest.spyOn(app.services.lock, "requestDismiss")
 
-  await pressButtons("Record again")
+  await pressButtons("Re-record")
 
   expect(requestDismiss).toHaveBeenCalledWith({ shouldOpenSettings: true })
 })
 
 it("leads to a new gesture that unlocks", async () => {
   const app = await renderOffer(1)
-  await pressButtons("Record again")
+  await pressButtons("Re-record")
   await recordSamples("loops", "loops", "loops")
   await turnScreenOffAndOn(app)
 
@@ -72,7 +73,7 @@ it("leads to a new gesture that unlocks", async () => {
 it("opens the manager when there are several gestures", async () => {
   await renderOffer(1, { shapes: ["Z", "loops"] })
 
-  await pressButtons("Record again")
+  await pressButtons("Re-record")
 
   expect(screen.getByRole("heading", { name: "Gestures" })).toBeOnTheScreen()
 })
@@ -85,10 +86,21 @@ it("does not reuse the samples of a new gesture that was being recorded", async 
   await failGesturesAndRecover(1)
   const { samples } = app.gestureStore.gestures[0]
 
-  await pressButtons("Record again")
+  await pressButtons("Re-record")
   await recordSamples("loops")
 
   expect(app.gestureStore.gestures[0].samples).toBe(samples)
+})
+
+it("opens the recorder after the trial unlock of the first run", async () => {
+  const app = await openEnableLockStep()
+  await pressButtons("Turn the lock on")
+  await turnScreenOffAndOn(app)
+  await failGesturesAndRecover(1)
+
+  await pressButtons("Re-record")
+
+  expect(screen.getByRole("heading", { name: "Re-record" })).toBeOnTheScreen()
 })
 
 it("ends when the screen turns off", async () => {
@@ -102,7 +114,7 @@ it("ends when the screen turns off", async () => {
 it("keeps the intruder event when it is accepted", async () => {
   const app = await renderOffer(3)
 
-  await pressButtons(/Record again/)
+  await pressButtons(/Re-record/)
 
   expect(app.intruderLogStore.events).toHaveLength(1)
 })

@@ -43,8 +43,8 @@
         <item quantity="other">%d attempts left before all unlocking is paused</item>
     </plurals>
     <plurals name="keypad_next_lockout">
-        <item quantity="one">Another wrong attempt means a %d-minute wait</item>
-        <item quantity="other">Another wrong attempt means a %d-minute wait</item>
+        <item quantity="one">Another mistake means a %d-minute wait</item>
+        <item quantity="other">Another mistake means a %d-minute wait</item>
     </plurals>
     <plurals name="keypad_digit_count">
         <item quantity="one">%d digit entered</item>
