@@ -36,8 +36,8 @@ function readPackageLicense({ directory, firstSource }) {
   if (fileTexts.length > 0) return { name, license, text: fileTexts.join("\n\n") }
 
   // A package from a monorepo often ships no license file.
-  const notice =
-    firstSource.match(/Copyright \(c\) .+/)?.[0] ?? `Copyright (c) the authors of ${name}`
+  const author = manifest.author?.name ?? manifest.author ?? `the authors of ${name}`
+  const notice = firstSource.match(/Copyright \(c\) .+/)?.[0] ?? `Copyright (c) ${author}`
   return { name, license, text: createStandardText({ license, notice }) }
 }
 

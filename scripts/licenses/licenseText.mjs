@@ -20,8 +20,8 @@ export function createStandardText({ license, notice = "" }) {
 /** Removes the hard line wraps of `text`, which is wider than a phone. */
 export function splitParagraphs(text) {
   return text
-    .replace(HORIZONTAL_RULE, "\n")
     .replace(LINE_IN_ASTERISK_BOX, "$1")
+    .replace(HORIZONTAL_RULE, "\n")
     .split(PARAGRAPH_BREAK)
     .map((paragraph) => paragraph.replace(/\s+/g, " ").trim())
     .filter((paragraph) => paragraph !== "")
