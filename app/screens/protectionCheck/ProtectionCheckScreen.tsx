@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next"
 import type { Check } from "@core/protection/checks"
 import { Button, Header, LoadingState, Screen } from "@/components/base"
 import { getFix, type GuideId } from "@/components/protection/checkGuides"
-import { Row, Section } from "@/components/settings"
+import { LinkRow, Row, Section } from "@/components/settings"
 import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 
@@ -88,6 +88,11 @@ export const ProtectionCheckScreen = observer(function ProtectionCheckScreen() {
           icon="bank"
           label={t("protection.banking.label")}
           description={t("protection.banking.description")}
+        />
+        <LinkRow
+          icon="question"
+          label={t("help.missingLock.link")}
+          onPress={() => navigation.navigate("HelpTopic", { topic: "missingLock" }, { pop: true })}
         />
       </Section>
 
