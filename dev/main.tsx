@@ -29,7 +29,7 @@ history.replaceState(null, "", location.pathname)
 
 const device = await bootStoredDevice({ isReset: options.has("reset") })
 const services: Services = {
-  ...createStandIns(device, () => rootStore.intruder.mailQueueStore.processQueue()),
+  ...createStandIns(device, () => rootStore.intruder.runMailTask()),
   imageReader: createBrowserImageReader(device),
   pickers: createBrowserPickers(device),
   soundPlayer: createBrowserSoundPlayer(device),
