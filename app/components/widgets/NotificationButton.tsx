@@ -1,5 +1,5 @@
-import { type ReactNode, useRef } from "react"
 import { observer } from "mobx-react-lite"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import type { StyleProp, ViewStyle } from "react-native"
 
@@ -8,7 +8,6 @@ import type { LockNotification } from "@/models/widgets/NotificationStore"
 import { formatList } from "@/utils/formatList"
 
 import { Touchable } from "../base"
-import { DOUBLE_TAP_TIMEOUT_MS } from "../base/doubleTap"
 import { useLockHint } from "../lock/LockHint"
 import { SenderIcon } from "./SenderIcon"
 
@@ -20,7 +19,7 @@ type NotificationButtonProps = {
   children?: ReactNode
 }
 
-/** A tap or a double tap selects the notification to open after the unlock. A later tap undoes it. */
+/** A tap selects the notification to open after the unlock. A later tap undoes it. */
 export const NotificationButton = observer(function NotificationButton({
   notification: { key, sender, title, text },
   accessibilityHint,
@@ -30,21 +29,20 @@ export const NotificationButton = observer(function NotificationButton({
   const { t } = useTranslation()
   const { notificationStore } = useRootStore().widgets
   const { setHintText } = useLockHint()
-  const lastPressTimeMs = useRef(-Infinity)
   const isSelected = notificationStore.selectedKey === key
   const appName = sender?.appName || t("widgets.notifications.unknownApp")
+  const selectedHint = t("widgets.notifications.unlockToOpen")
 
   function toggleSelection(): void {
-    const isDoubleTap = performance.now() - lastPressTimeMs.current < DOUBLE_TAP_TIMEOUT_MS
-    lastPressTimeMs.current = performance.now()
-    const shouldSelect = !isSelected || isDoubleTap
-    notificationStore.selectNotification(shouldSelect ? key : null)
-    setHintText(shouldSelect ? t("widgets.notifications.unlockToOpen") : null)
+    notificationStore.selectNotification(isSelected ? null : key)
+    setHintText(isSelected ? null : selectedHint)
   }
 
   return (
     <Touchable
-      aria-label={formatList([appName, title, text].filter(Boolean))}
+      aria-label={formatList(
+        [appName, title, text, isSelected ? selectedHint : ""].filter(Boolean)
+      )}
       accessibilityHint={accessibilityHint}
       onPress={toggleSelection}
       style={style}

@@ -6,6 +6,7 @@ import { ALL_GRANTS, SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
 import {
   advanceTime,
   changeDevice,
+  doubleTapButtons,
   drawShape,
   pressButtons,
   runAndSettle,
@@ -15,8 +16,6 @@ import {
 import { renderMeasuredLockScreen } from "@test/support/lockLayout"
 import { captureLoggedErrors } from "@test/support/loggedErrors"
 import { EMAIL_SETTINGS } from "@test/support/ownerState"
-
-import { DOUBLE_TAP_TIMEOUT_MS } from "../base/doubleTap"
 
 function renderNotifications(notificationMode: string, options = {}) {
   const notifications = createNotifications(5)
@@ -215,7 +214,6 @@ describe("a tapped notification", () => {
 
   it("does not open after a later tap on it", async () => {
     const app = await tapNotification()
-    await advanceTime(DOUBLE_TAP_TIMEOUT_MS)
 
     await pressButtons(/^Mail/)
     await unlockByDrawing()
@@ -226,7 +224,7 @@ describe("a tapped notification", () => {
   it("opens after a double tap", async () => {
     const app = await renderNotifications("icons")
 
-    await pressButtons("Mail", "Mail")
+    await doubleTapButtons("Mail", /^Mail/)
     await unlockByDrawing()
 
     expect(app.device.openedNotification.title).toBe("City Library")

@@ -1,11 +1,11 @@
 import { useRef, useState } from "react"
-import { StatusBar, StyleSheet, View } from "react-native"
+import { StyleSheet, View } from "react-native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 import { SafeAreaView, useSafeAreaFrame } from "react-native-safe-area-context"
 import { Gallery, type GalleryRefType } from "react-native-zoom-toolkit"
 
-import { Header } from "@/components/base"
+import { Header, ThemedStatusBar } from "@/components/base"
 import { MissingRecord } from "@/components/intruder/MissingRecord"
 import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
@@ -41,7 +41,7 @@ export const IntruderPhotoScreen = observer(function IntruderPhotoScreen({
   return (
     <ColorsContext value={darkColors}>
       <View style={styles.screen}>
-        <StatusBar barStyle="light-content" />
+        <ThemedStatusBar />
         <Gallery
           // The gallery keeps its old scroll offset when its width changes.
           key={width}

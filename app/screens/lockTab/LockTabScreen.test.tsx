@@ -104,7 +104,7 @@ describe("the master switch", () => {
       { grants: { ...ALL_GRANTS, accessibility: false } },
       "Turn on accessibility for Paraph first.",
     ],
-  ])("names the first missing requirement, case %#", async (options, expectedMessage) => {
+  ])("names the first missing requirement of %j", async (options, expectedMessage) => {
     await renderHome({ ...options, isLockEnabled: false })
 
     await pressControl("switch", "Lock enabled")

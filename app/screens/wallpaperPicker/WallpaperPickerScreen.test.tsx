@@ -12,6 +12,7 @@ import {
 import { captureLoggedErrors } from "@test/support/loggedErrors"
 import type { OwnerOptions } from "@test/support/ownerState"
 import { renderHome } from "@test/support/renderApp"
+import { createPendingPromise } from "@test/support/stores"
 import { mockGalleryPhoto } from "@test/support/wallpapers"
 
 async function openSource(name: string, options?: OwnerOptions) {
@@ -37,6 +38,19 @@ it("reports a gallery photo that cannot be read", async () => {
   await pressButtons("Your photos")
 
   expect(screen.getByText(/^That photo couldn’t be used/)).toBeOnTheScreen()
+})
+
+it("hides an import's error while another photo is imported", async () => {
+  captureLoggedErrors()
+  const app = await openSource("Gallery")
+  jest
+    .spyOn(app.services.pickers, "pickImage")
+    .mockRejectedValueOnce(new Error("decoding failed"))
+    .mockReturnValueOnce(createPendingPromise())
+
+  await pressButtons("Your photos", "Your photos")
+
+  expect(screen.queryByText(/^That photo couldn’t be used/)).toBeNull()
 })
 
 it("sets an edited gradient", async () => {

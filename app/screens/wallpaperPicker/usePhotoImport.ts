@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next"
 
-import { showToast } from "@/components/base"
+import { hideErrorToast, showToast } from "@/components/base"
 import type { PhotoImportResult } from "@/models/appearance/PhotoImportStore"
 import { useRootStore } from "@/models/useRootStore"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
@@ -25,9 +25,11 @@ export function usePhotoImport(): PhotoImport {
 
   return {
     async chooseGalleryPhoto() {
+      hideErrorToast()
       handleResult(await photoImportStore.importGalleryPhoto(), t("wallpaper.importFailed"))
     },
     async chooseUnsplashPhoto(photo) {
+      hideErrorToast()
       const result = await photoImportStore.importUnsplashPhoto(photo, getScreenPixelSize())
       handleResult(result, t("unsplash.downloadFailed"))
     },
