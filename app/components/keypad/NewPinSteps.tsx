@@ -54,10 +54,8 @@ export function NewPinSteps({ onSaved, skipButton }: NewPinStepsProps): ReactNod
     entry.clearPin()
   }
 
-  // The key makes it a different control from skipButton, which a double tap must not reach.
   const chooseAnotherButton = (
     <Button
-      key="chooseAnother"
       variant="plain"
       label={t("recoveryPin.chooseAnother")}
       isDisabled={isSaving}
