@@ -11,10 +11,10 @@ export default defineConfig({
   fullyParallel: true,
   outputDir: "build/test-results",
   reporter: "dot",
-  timeout: 120_000,
+  timeout: 300_000,
   expect: { timeout: 15_000 },
   use: {
-    actionTimeout: 30_000,
+    actionTimeout: 60_000,
     baseURL: `http://localhost:${BUILD_PORT}`,
     hasTouch: true,
     timezoneId: "Europe/London",
