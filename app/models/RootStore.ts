@@ -33,7 +33,8 @@ export function createRootStore(services: Services): RootStore {
     async recordFailure(attempt) {
       if (!onboardingStore.isCaptureSuspended()) await intruder.captureStore.recordFailure(attempt)
     },
-    consumeNotice: intruder.consumeNotice,
+    endFailureRun: intruder.captureStore.endFailureRun,
+    consumeNotice: intruder.noticeStore.consumeNotice,
     playSound: appearance.soundStore.playEventSound,
     playSuccessHaptic: () => widgets.playHaptic("success"),
     openSelectedNotification: () => widgets.notificationStore.openSelectedNotification(),

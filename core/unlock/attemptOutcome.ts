@@ -22,6 +22,7 @@ export function unlockPhone(state: UnlockState, gestureMatch: GestureMatch | nul
   return createTransition(
     { ...acceptAttempt(state), phase: "dismissing", noticeItems: [] },
     { type: "reportAuthentication", lockId, gestureMatch },
+    { type: "endFailureRun" },
     { type: "playSound", sound: "unlock" }
   )
 }

@@ -26,7 +26,8 @@ export function replayFallbackAttempts(
   for (const { id, isAccepted, ...time } of newAttempts) {
     counter = isAccepted ? resetFailedCount(counter) : incrementFailedCount(counter, time, now)
     counter = { ...counter, lastFallbackAttemptId: id }
-    if (!isAccepted) effects.push(createFailureEffect(time, counter.failedCount))
+    if (isAccepted) effects.push({ type: "endFailureRun" })
+    else effects.push(createFailureEffect(time, counter.failedCount))
   }
   const replayed = { state: { ...aborted.state, counter }, effects }
   return joinTransitions(aborted, replayed, startLockoutTimer(replayed.state, now))

@@ -15,6 +15,7 @@ export type UnlockEffect =
   /** Answered with "fingerprintVerified". */
   | { type: "verifyFingerprint"; verificationId: number; lockId: number }
   | { type: "recordFailure"; attempt: FailedAttempt }
+  | { type: "endFailureRun" }
   /** Answered with "intruderNoticeCreated" if there are unseen intruder events. */
   | { type: "reportAuthentication"; lockId: number; gestureMatch: GestureMatch | null }
   | { type: "requestDismiss"; shouldOpenSettings: boolean }

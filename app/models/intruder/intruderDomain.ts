@@ -37,8 +37,6 @@ export type IntruderDomain = {
   loadLog(): Promise<void>
   /** The headless task. It waits only for the settings and the log, and never rejects. */
   runMailTask(): Promise<void>
-  /** Call it at each authentication. Returns whether there is a notice to show. */
-  consumeNotice(): boolean
 }
 
 export function createIntruderDomain(environment: Environment): IntruderDomain {
@@ -102,11 +100,6 @@ export function createIntruderDomain(environment: Environment): IntruderDomain {
     await mailQueueStore.processQueue()
   }
 
-  function consumeNotice(): boolean {
-    void logRejection("Ending the run of failures", captureStore.endFailureRun())
-    return noticeStore.consumeNotice()
-  }
-
   return {
     intruderSettings,
     intruderLogStore,
@@ -121,6 +114,5 @@ export function createIntruderDomain(environment: Environment): IntruderDomain {
     loadCaptureData,
     loadLog,
     runMailTask,
-    consumeNotice,
   }
 }

@@ -35,6 +35,7 @@ export const VERIFICATION_TIMEOUT_MS = 5_000
 /** What an unlock needs from the other domains. */
 export type UnlockCallbacks = {
   recordFailure(attempt: FailedAttempt): void | Promise<void>
+  endFailureRun(): Promise<void>
   /** Called once at each authentication. Returns whether there is an intruder notice to show. */
   consumeNotice(): boolean
   playSound(sound: UnlockSound): Promise<void>
@@ -158,6 +159,8 @@ const UnlockModel = types
           })
         case "recordFailure":
           return callbacks.recordFailure(effect.attempt)
+        case "endFailureRun":
+          return callbacks.endFailureRun()
         case "reportAuthentication":
           lock.reportAuthentication(effect.lockId)
           unlearnedMatch = effect.gestureMatch
@@ -200,7 +203,7 @@ const UnlockModel = types
       }
     }
 
-    function replayFallbackAttempts(): void {
+    function readFallbackAttempts(): void {
       const replay = runExclusively(async () => {
         const { fallbackAttempts } = await lock.getAttemptLog()
         sendEvent({ type: "fallbackAttemptsRead", fallbackAttempts })
@@ -230,15 +233,15 @@ const UnlockModel = types
       removeFallbackAttempts(attemptLog.fallbackAttempts)
 
       reaction(() => lockStore.status, handleStatusChange)
-      lock.addFallbackAttemptListener(replayFallbackAttempts)
+      lock.addFallbackAttemptListener(readFallbackAttempts)
       // An attempt that was added since the read above had no listener.
-      replayFallbackAttempts()
+      readFallbackAttempts()
     }
 
     function handleStatusChange(status: LockStatus): void {
       sendEvent({ type: "lockStatusChanged", status })
       // Retries a failed replay. Left until the next start, a success would reset later failures.
-      replayFallbackAttempts()
+      readFallbackAttempts()
     }
 
     return { openNoticeRoute, sendEvent, startMachine }

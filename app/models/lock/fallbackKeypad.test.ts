@@ -45,6 +45,15 @@ it("logs one event for failures on both keypads that end in a fallback unlock", 
   expect(app.intruderLogStore.events).toHaveLength(1)
 })
 
+it("discards the owner's wrong drawings at a fallback unlock", async () => {
+  const app = await startStores()
+  await failAttempts(app, 2)
+
+  await submitFallbackPin(app, { isAccepted: true })
+
+  expect(app.device.storage.capture).not.toContain('"x"')
+})
+
 it("takes no photo of whoever holds the phone at the replay", async () => {
   const fallbackAttempts = createAttempts("rejected", "rejected", "rejected")
 
