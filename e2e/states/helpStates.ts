@@ -16,6 +16,7 @@ export const helpStates: ScreenState[] = [
   createHelpState("help-missing-phone-end", ["My phone is missing"], /stop further alerts/),
   createHelpState("help-missing-lock", ["The lock didn’t appear"], /^Usually Android/),
   createHelpState("help-missing-alerts", ["Alerts don’t arrive"], /^The top of the Intruder tab/),
+  createHelpState("help-missing-alerts-notes", ["Alerts don’t arrive"], /delay its alerts/),
   createHelpState("help-travel", ["Travelling with a time PIN"], /^Your PIN follows/),
   createHelpState("help-uninstall", ["Removing Paraph"], /^Paraph uninstalls/),
   createHelpState("licenses", ["Licences"], "Fonts and icons"),

@@ -18,10 +18,11 @@ export const help = {
       title: "If you forgot the PIN too",
       step1: "Try your time PIN or fingerprint, if you use one. If it works, go to step 3.",
       step2:
-        "Start the phone in safe mode, where Paraph doesn’t run. On most phones, restart and hold Volume down once the logo appears. Android’s own lock still applies.",
-      step3: "In Android’s settings, open Apps and uninstall Paraph.",
+        "Start the phone in safe mode, where Paraph doesn’t run. On most phones, restart and hold Volume down once the logo appears.",
+      step3:
+        "In Android’s settings, open Apps and uninstall Paraph. This deletes its gestures, settings and intruder records.",
       step4: "Restart the phone, install Paraph again and choose a new PIN.",
-      note: "Nobody can reset a recovery PIN. Uninstalling deletes Paraph’s gestures, settings and intruder records, and nothing else on the phone.",
+      note: "Nobody can reset a recovery PIN. Android’s own lock still applies in safe mode, and your other apps keep their data.",
     },
   },
   missingPhone: {
@@ -44,7 +45,7 @@ export const help = {
         "Check your inbox. An alert comes only if someone makes wrong attempts and the phone is online.",
       step3: "If it was stolen, give the alerts to the police. Don’t go after it yourself.",
       step4:
-        "Erase it in Find Hub, have its SIM blocked and change your e-mail password. Each of these can stop further alerts.",
+        "If you can’t get it back, erase it, have its SIM blocked and change your e-mail password. Each can stop further alerts.",
     },
   },
   missingLock: {
@@ -98,7 +99,7 @@ export const help = {
       "Read the time on the lock screen, not on your watch. The phone can change zone as soon as it finds a network.",
     step2: "Use your usual pattern on that time. $t(timePin.note)",
     step3: "If it is refused, tap “$t(lock.useRecoveryPin)”. That PIN is the same everywhere.",
-    action: "Show my time PIN",
+    action: "Open Time PIN",
     hourFormat: {
       title: "12 or 24 hours",
       text: "Your PIN keeps the form that you saved, whatever the phone’s language or clock format.",
@@ -112,7 +113,7 @@ export const help = {
     title: "Removing Paraph",
     summary: "Paraph uninstalls like any other app. There is no account to close.",
     step1:
-      "Share any intruder records that you want to keep. Uninstalling deletes them with your gestures and settings, and there is no backup.",
+      "Share any intruder records that you want to keep. Uninstalling deletes all of Paraph’s data for good.",
     step2: "Set Android’s own screen lock, so that the phone stays protected.",
     step3: "Open Paraph’s app info and tap “Uninstall”.",
     step4: "If you made an app password for alerts, delete it in your e-mail account.",

@@ -27,7 +27,7 @@ it.each([
   ["My phone is missing", "Open the Intruder tab", "Intruder"],
   ["The lock didn’t appear", "Open Protection check", "Protection check"],
   ["Alerts don’t arrive", "Open the Intruder tab", "Intruder"],
-  ["Travelling with a time PIN", "Show my time PIN", "Time PIN"],
+  ["Travelling with a time PIN", "Open Time PIN", "Time PIN"],
 ])("leads from %j through %j to the %s screen", async (title, action, expectedHeading) => {
   await openTopic(title)
 
@@ -36,13 +36,17 @@ it.each([
   expect(screen.getByRole("heading", { name: expectedHeading })).toBeOnTheScreen()
 })
 
-it("opens App info from the uninstall topic", async () => {
-  const { services } = await openTopic("Removing Paraph")
+it.each([
+  ["Removing Paraph", "Open app info", "appInfo"],
+  ["Removing Paraph", "Android’s screen lock", "security"],
+  ["My phone is missing", "Android’s screen lock", "security"],
+])("leads from %j through %j to Android's %s page", async (title, action, expectedPage) => {
+  const { services } = await openTopic(title)
   const openSettingsPage = jest.spyOn(services.permissions, "openSettingsPage")
 
-  await pressButtons("Open app info")
+  await pressButtons(action)
 
-  expect(openSettingsPage.mock.calls).toEqual([["appInfo"]])
+  expect(openSettingsPage.mock.calls).toEqual([[expectedPage]])
 })
 
 it("opens Find Hub from the missing phone topic", async () => {

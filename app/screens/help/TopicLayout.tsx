@@ -6,6 +6,7 @@ import { Button, Header, Illustration, Screen, Text } from "@/components/base"
 import type { HelpTopic } from "@/config/helpTopics"
 import { maxFontScales, spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
+import { useIsTextLarge } from "@/utils/useIsTextLarge"
 
 import { TOPIC_ICONS } from "./topicIcons"
 
@@ -27,10 +28,13 @@ export function TopicLayout({
 }: TopicLayoutProps): ReactNode {
   const { t } = useTranslation()
   const { isTall } = useContentSize()
+  const isTextLarge = useIsTextLarge()
 
   const introduction = (
     <View style={styles.introduction}>
-      {isTall && <Illustration icon={TOPIC_ICONS[topic]} size={ILLUSTRATION_SIZE} />}
+      {isTall && !isTextLarge && (
+        <Illustration icon={TOPIC_ICONS[topic]} size={ILLUSTRATION_SIZE} />
+      )}
       <Text
         role="heading"
         variant="headline"

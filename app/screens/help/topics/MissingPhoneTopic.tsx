@@ -6,6 +6,7 @@ import { LinkRow } from "@/components/settings"
 import { FIND_PHONE_ADDRESS, FIND_PHONE_URL } from "@/config/findPhone"
 import { useStackNavigation } from "@/navigators/useStackNavigation"
 
+import { ScreenLockRow } from "../ScreenLockRow"
 import { StepsSection } from "../StepsSection"
 import { TopicLayout } from "../TopicLayout"
 
@@ -28,6 +29,7 @@ export function MissingPhoneTopic(): ReactNode {
           t("help.missingPhone.before.step4"),
         ]}
       >
+        <ScreenLockRow />
         <LinkRow
           icon="mapPin"
           label={t("help.missingPhone.before.link")}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 import { useOpenSettingsPage } from "@/components/permissions/useOpenSettingsPage"
 import { Row, Section } from "@/components/settings"
 
+import { ScreenLockRow } from "../ScreenLockRow"
 import { StepsSection } from "../StepsSection"
 import { TopicLayout } from "../TopicLayout"
 
@@ -24,7 +25,9 @@ export function UninstallTopic(): ReactNode {
           t("help.uninstall.step3"),
           t("help.uninstall.step4"),
         ]}
-      />
+      >
+        <ScreenLockRow />
+      </StepsSection>
       <Section title={t("protection.notesTitle")}>
         <Row
           icon="pause"
