@@ -1,0 +1,50 @@
+import type { Catalog } from "../Catalog"
+
+export const home: Catalog["home"] = {
+  tabs: { LockTab: "Sperre", IntruderTab: "Wächter", AppearanceTab: "Design" },
+  tabWithBadge_one: "{{label}}, {{count}} neu",
+  tabWithBadge_other: "{{label}}, {{count}} neu",
+  lockEnabled: "Sperre aktiv",
+  verdict: {
+    protected: "Geschützt",
+    needsAttention: "Bitte prüfen",
+    off: "Aus",
+    checking: "Wird geprüft…",
+  },
+  missingPermissionsTitle_one: "{{count}} Berechtigung fehlt",
+  missingPermissionsTitle_other: "{{count}} Berechtigungen fehlen",
+  missingPermissionsMessage: "Wähle eine aus, um sie zu erteilen.",
+  check: {
+    passed: "Alles gut",
+    off: "Sperre aus",
+    problemCount_one: "{{count}} Problem",
+    problemCount_other: "{{count}} Probleme",
+    tipCount_one: "{{count}} Tipp",
+    tipCount_other: "{{count}} Tipps",
+  },
+  switchFailed:
+    "Die Sperre ließ sich nicht umschalten. Prüfe die Berechtigungen und versuch es erneut.",
+  refusal: {
+    recoveryPin: "Lege zuerst eine Ersatz-PIN fest.",
+    unlockMethod: "Füge zuerst eine Geste hinzu oder wähle die Zeit-PIN.",
+    overlay: "Erlaube Paraph zuerst das Einblenden über Apps.",
+    accessibility: "Schalte zuerst die Bedienungshilfe von Paraph ein.",
+  },
+  setupTitle: "Noch einzurichten",
+  setup: {
+    recoveryPin: "Ersatz-PIN festlegen",
+    gesture: "Erste Geste zeichnen",
+    timePin: "Zeit-PIN wählen",
+    overlay: "Einblenden über Apps erlauben",
+    accessibility: "Bedienungshilfe einschalten",
+    enable: "Sperre einschalten",
+  },
+  unlockMethod: "Entsperrmethode",
+  mode: { gesture: "Geste", timePin: "Zeit-PIN", both: "Beides" },
+  gestureCount_zero: "Keine",
+  gestureCount_one: "{{count}} gespeichert",
+  gestureCount_other: "{{count}} gespeichert",
+  pinSet: "Gesetzt",
+  lockNow: "Jetzt sperren",
+  enableFirst: "Schalte zuerst die Sperre ein.",
+}
