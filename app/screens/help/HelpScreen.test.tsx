@@ -61,7 +61,7 @@ it("opens Find Hub from the missing phone topic", async () => {
 it("shows Find Hub's address for use on another device", async () => {
   await openTopic("My phone is missing")
 
-  expect(screen.getByText(/go to google\.com\/android\/find /)).toBeOnTheScreen()
+  expect(screen.getByText(/go to google\.com\/\u200Bandroid\/\u200Bfind /)).toBeOnTheScreen()
 })
 
 it.each([

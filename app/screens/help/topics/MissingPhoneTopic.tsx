@@ -10,6 +10,9 @@ import { ScreenLockRow } from "../ScreenLockRow"
 import { StepsSection } from "../StepsSection"
 import { TopicLayout } from "../TopicLayout"
 
+/** Zero-width spaces let large text wrap after a slash instead of inside a word. */
+const WRAPPABLE_ADDRESS = FIND_PHONE_ADDRESS.replaceAll("/", "/\u200B")
+
 export function MissingPhoneTopic(): ReactNode {
   const { t } = useTranslation()
   const navigation = useStackNavigation()
@@ -39,7 +42,7 @@ export function MissingPhoneTopic(): ReactNode {
       <StepsSection
         title={t("help.missingPhone.after.title")}
         steps={[
-          t("help.missingPhone.after.step1", { address: FIND_PHONE_ADDRESS }),
+          t("help.missingPhone.after.step1", { address: WRAPPABLE_ADDRESS }),
           t("help.missingPhone.after.step2"),
           t("help.missingPhone.after.step3"),
           t("help.missingPhone.after.step4"),
