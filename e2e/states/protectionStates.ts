@@ -53,6 +53,12 @@ export const protectionStates: ScreenState[] = [
     expectedText: "I’ve done this",
   },
   {
+    name: "protection-maker-not-saved",
+    device: { ...createDevice({ manufacturer: "Xiaomi" }), behaviors: { storage: "fail" } },
+    navigate: openCheck("Allow pop-up windows", "I’ve done this"),
+    expectedText: "Not saved. Try again.",
+  },
+  {
     name: "protection-problems",
     device: createDevice({
       isServiceBound: false,

@@ -40,6 +40,15 @@ export const wallpaperStates: ScreenState[] = [
   { name: "wallpaper-gallery", navigate: openSource("Gallery"), expectedText: "Aurora" },
   { name: "wallpaper-framing", navigate: pickBeachPhoto, expectedText: "Drag and pinch to frame" },
   {
+    name: "wallpaper-framing-discard",
+    async navigate(phone) {
+      await pickBeachPhoto(phone)
+      await phone.tapElement(phone.screen.getByRole("slider"))
+      await phone.tapButtons("Cancel")
+    },
+    expectedText: "Discard changes?",
+  },
+  {
     name: "wallpaper-last-photo",
     async navigate(phone) {
       await pickBeachPhoto(phone)
