@@ -11,6 +11,7 @@ export type RowLabelProps = {
   label: string
   description?: string
   descriptionLineCount?: number
+  /** Omitted when the text is large, so that a long word still fits on a line. */
   icon?: IconName
 }
 
@@ -42,7 +43,7 @@ export function Row({
   const content = (
     <>
       {leading}
-      {icon && <Icon name={icon} color={color} />}
+      {icon && !isTextLarge && <Icon name={icon} color={color} />}
       <View style={styles.texts}>
         <Text color={color}>{label}</Text>
         {subtitle !== undefined && (
