@@ -125,6 +125,10 @@ describe.each(LANGUAGE_CODES)("language %s", (languageCode) => {
   })
 })
 
+it("registers every language that has a catalog", () => {
+  expect(Object.keys(LANGUAGE_LOADERS).sort()).toEqual(LANGUAGE_CODES)
+})
+
 it.each([
   ["src/main/res/xml/locale_config.xml", /(?<=<locale android:name=")[\w-]+/g],
   ["build.gradle", /(?<=localeFilters.*")[\w-]+/g],

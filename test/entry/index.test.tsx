@@ -1,9 +1,10 @@
 import { AppRegistry } from "react-native"
 import { fireEvent, render, screen } from "@testing-library/react-native"
 
+import { fr } from "@/i18n/fr"
 import { bootDevice, engageLock, pressPowerButton, updateDevice } from "@dev/device"
 
-import { advanceTime, drawShape, runAndSettle } from "../support/input"
+import { advanceTime, drawShape, pressButtons, runAndSettle } from "../support/input"
 import { captureLoggedErrors } from "../support/loggedErrors"
 import { createOwnerState, EMAIL_SETTINGS, MINUTE_MS, START_TIME } from "../support/ownerState"
 import { installNativeModules } from "./nativeModules"
@@ -103,6 +104,20 @@ it("sends an alert that was queued offline when the mail task runs", async () =>
     expect.objectContaining({ host: "smtp.gmail.com" }),
     expect.objectContaining({ subject: "Someone tried to unlock your phone (3 attempts)" })
   )
+})
+
+describe("after a change to French", () => {
+  beforeEach(() => updateDevice(device, { languageTag: "fr-FR" }))
+  afterEach(() => runAndSettle(() => updateDevice(device, { languageTag: "en-GB" })))
+
+  it("uses the singular for a count of 0", async () => {
+    await renderLockRoot()
+
+    await pressButtons(fr.lock.useRecoveryPin)
+
+    const expectedLabel = fr.keypad.digitCount_one.replace("{{count}}", "0")
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen()
+  })
 })
 
 it("logs a rejection that nothing handles", () => {
