@@ -11,7 +11,7 @@ export type RowLabelProps = {
   label: string
   description?: string
   descriptionLineCount?: number
-  /** Omitted when the text is large, so that a long word still fits on a line. */
+  /** Omitted when the text is large, to leave the width to the label. */
   icon?: IconName
 }
 
@@ -19,6 +19,8 @@ type RowProps = RowLabelProps &
   Pick<TouchableProps, "role" | "aria-checked" | "aria-busy"> & {
     /** Follows the label, or moves under it when the text is large. */
     value?: string
+    /** Is placed like `value`. */
+    badge?: ReactNode
     color?: ColorName
     leading?: ReactNode
     /** Follows the label. */
@@ -32,6 +34,7 @@ export function Row({
   descriptionLineCount,
   icon,
   value,
+  badge,
   color,
   leading,
   children,
@@ -51,12 +54,14 @@ export function Row({
             {subtitle}
           </Text>
         )}
+        {badge !== undefined && isTextLarge && <View style={styles.badge}>{badge}</View>}
       </View>
       {value !== undefined && !isTextLarge && (
         <Text variant="secondary" color="textSecondary" numberOfLines={1} style={styles.value}>
           {value}
         </Text>
       )}
+      {!isTextLarge && badge}
       {children}
     </>
   )
@@ -76,5 +81,6 @@ export function Row({
 
 const styles = StyleSheet.create({
   value: { maxWidth: "38%", marginLeft: -spacing.xs },
+  badge: { alignSelf: "flex-start", marginTop: spacing.xxs },
   texts: { flex: 1, paddingVertical: spacing.sm },
 })

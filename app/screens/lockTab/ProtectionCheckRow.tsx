@@ -30,8 +30,7 @@ export const ProtectionCheckRow = observer(function ProtectionCheckRow() {
       icon="heartbeat"
       label={t("protection.title")}
       onPress={() => navigation.navigate("ProtectionCheck")}
-    >
-      {verdict === "checking" ? <Spinner /> : <Badge {...getBadge()} />}
-    </Row>
+      badge={verdict === "checking" ? <Spinner /> : <Badge {...getBadge()} />}
+    />
   )
 })

@@ -50,9 +50,8 @@ export const CheckRow = observer(function CheckRow({ check, onPress }: CheckRowP
       )}
       description={getDescription()}
       onPress={onPress}
-    >
-      <Badge label={t(`protection.result.${result}`)} {...getBadgeStyle(result)} />
-    </Row>
+      badge={<Badge label={t(`protection.result.${result}`)} {...getBadgeStyle(result)} />}
+    />
   )
 })
 

@@ -25,9 +25,8 @@ export const IntruderFailureSection = observer(function IntruderFailureSection()
           icon={hasNarrowPanes ? undefined : FEATURE_ICONS[feature]}
           label={t(`intruderStatus.${feature}.label`)}
           onPress={() => navigation.popTo("Home", { screen: "IntruderTab" })}
-        >
-          <Badge tone="error" label={t("intruderStatus.notWorking")} />
-        </Row>
+          badge={<Badge tone="error" label={t("intruderStatus.notWorking")} />}
+        />
       ))}
     </Section>
   )
