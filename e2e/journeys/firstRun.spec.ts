@@ -4,25 +4,22 @@ import { test } from "../support/fixtures"
 import type { Phone } from "../support/Phone"
 
 /** Runs in the page. A finger that moves no more than 10 dp is a tap, and otherwise a stroke. */
-function installTapCounter() {
-  let firstTouch: Touch
-  let hasMoved = false
-  window.tapCount = 0
-  const listeners = {
-    touchstart({ changedTouches: [touch] }) {
-      firstTouch = touch
-      hasMoved = false
-    },
-    touchmove({ changedTouches: [{ clientX, clientY }] }) {
-      hasMoved ||= Math.hypot(clientX - firstTouch.clientX, clientY - firstTouch.clientY) > 10
-    },
-    touchend() {
-      if (!hasMoved) window.tapCount += 1
-    },
+function installTouchLog() {
+  window.touchLog = []
+
+  function recordTouch({ pointerType, x, y }: PointerEvent) {
+    if (pointerType === "touch") window.touchLog.push({ x, y, isStroke: false })
   }
-  for (const [type, listener] of Object.entries(listeners)) {
-    window.addEventListener(type, listener, { capture: true })
+
+  function markStroke({ pointerType, x, y }: PointerEvent) {
+    if (pointerType !== "touch") return
+    const touch = window.touchLog.at(-1)
+    touch.isStroke ||= Math.hypot(x - touch.x, y - touch.y) > 10
   }
+
+  // A key acts at pointerdown, and can be unmounted before its touchstart reaches the window.
+  window.addEventListener("pointerdown", recordTouch, { capture: true })
+  window.addEventListener("pointermove", markStroke, { capture: true })
 }
 
 async function allowPermissions(phone: Phone) {
@@ -40,12 +37,13 @@ async function countTapsUntilProtected(phone: Phone) {
   await phone.finishDrawing()
   await expect(phone.getControl("Call")).toBeHidden()
   await expect(phone.getText("You’re protected")).toBeVisible()
-  return phone.screen.locator("body").evaluate(() => window.tapCount)
+  const touches = await phone.screen.locator("body").evaluate(() => window.touchLog)
+  return touches.filter(({ isStroke }) => !isStroke).length
 }
 
-test.beforeEach(async ({ page }) => {
-  await page.addInitScript(installTapCounter)
-  await page.goto("/")
+test.beforeEach(async ({ panel }) => {
+  await panel.page.addInitScript(installTouchLog)
+  await panel.page.goto("/")
 })
 
 test("a gesture protects the phone after 20 taps", async ({ panel, phone }) => {

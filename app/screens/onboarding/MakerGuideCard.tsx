@@ -21,11 +21,12 @@ export function MakerGuideCard({
   onOpen,
 }: MakerGuideCardProps): ReactNode {
   const { t } = useTranslation()
+  const reason = t(`protection.guides.${step}.reason`, { maker: makerName })
   return (
     <Section>
       <LinkRow
         label={t(`protection.guides.${step}.name`)}
-        description={t(`protection.guides.${step}.reason`, { maker: makerName })}
+        description={isExpanded ? reason : undefined}
         onPress={onOpen}
       />
       {isExpanded && (

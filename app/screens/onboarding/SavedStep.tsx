@@ -21,12 +21,17 @@ export function SavedStep({ step, illustration, children }: SavedStepProps): Rea
   const { t } = useTranslation()
   const { isLandscape } = useContentSize()
   const openNextStep = useNextStep(step)
+  const message = (
+    <Text color="textSecondary" isCentered={isLandscape}>
+      {t(`onboarding.${step}.savedMessage`)}
+    </Text>
+  )
   return (
     <Screen
       header={<OnboardingHeader step={step} />}
       leading={
         <StepIntroduction illustration={illustration} headline={t(`onboarding.${step}.savedTitle`)}>
-          <Text color="textSecondary">{t(`onboarding.${step}.savedMessage`)}</Text>
+          {!isLandscape && message}
         </StepIntroduction>
       }
       footer={
@@ -37,6 +42,7 @@ export function SavedStep({ step, illustration, children }: SavedStepProps): Rea
       }
     >
       {isLandscape && illustration}
+      {isLandscape && message}
     </Screen>
   )
 }

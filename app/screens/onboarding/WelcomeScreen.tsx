@@ -1,6 +1,6 @@
+import { type ReactNode, useEffect } from "react"
 import { ScrollView, StyleSheet, View } from "react-native"
 import { useIsFocused } from "@react-navigation/native"
-import { type ReactNode, useEffect } from "react"
 import { useTranslation } from "react-i18next"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native"
 
-import { pressButtons, pressControl } from "@test/support/input"
+import { doubleTapButtons, pressButtons, pressControl } from "@test/support/input"
 import { renderHome } from "@test/support/renderApp"
 
 async function editPattern(...buttonNames: string[]) {
@@ -31,6 +31,14 @@ it.each([
   await editPattern(...buttonNames, "Save")
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen()
+})
+
+it("removes one of two equal parts for a double tap", async () => {
+  await editPattern("Add Filler", "Add Filler")
+
+  await doubleTapButtons("Remove Filler, part 3", "Remove Filler, part 3")
+
+  expect(screen.getByRole("img", { name: "PIN 093500" })).toBeOnTheScreen()
 })
 
 it("offers the length that makes the pattern valid", async () => {
