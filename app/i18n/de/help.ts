@@ -18,9 +18,9 @@ export const help: Catalog["help"] = {
     noPin: {
       title: "Auch die PIN vergessen?",
       step1:
-        "Versuch es mit Zeit-PIN oder Fingerabdruck, falls eingerichtet. Klappt das, mach mit Schritt 3 weiter.",
+        "Versuch es mit Zeit-PIN oder Fingerabdruck, falls eingerichtet. Klappt das, teile die Vorfälle, die du behalten willst.",
       step2:
-        "Starte das Handy im abgesicherten Modus, in dem Paraph nicht läuft. Meist geht das so: neu starten und die Leiser-Taste halten, sobald das Logo erscheint.",
+        "Kannst du nicht entsperren, starte das Handy im abgesicherten Modus, in dem Paraph nicht läuft. Meist geht das so: neu starten und die Leiser-Taste halten, sobald das Logo erscheint.",
       step3:
         "Öffne „Apps“ in den Android-Einstellungen und deinstalliere Paraph. Das löscht alle Gesten, Einstellungen und Vorfälle der App.",
       step4: "Starte das Handy neu, installiere Paraph wieder und wähle eine neue PIN.",

@@ -16,9 +16,10 @@ export const help = {
     action: "Show my gestures",
     noPin: {
       title: "If you forgot the PIN too",
-      step1: "Try your time PIN or fingerprint, if you use one. If it works, go to step 3.",
+      step1:
+        "Try your time PIN or fingerprint, if you use one. If it works, share any intruder records that you want to keep.",
       step2:
-        "Start the phone in safe mode, where Paraph doesn’t run. On most phones, restart and hold Volume down once the logo appears.",
+        "If you can’t unlock, start the phone in safe mode, where Paraph doesn’t run. On most phones, restart and hold Volume down once the logo appears.",
       step3:
         "In Android’s settings, open Apps and uninstall Paraph. This deletes its gestures, settings and intruder records.",
       step4: "Restart the phone, install Paraph again and choose a new PIN.",

@@ -17,9 +17,10 @@ export const help: Catalog["help"] = {
     action: "Ver mis gestos",
     noPin: {
       title: "Si también olvidaste el PIN",
-      step1: "Prueba con el PIN horario o la huella, si los usas. Si funciona, ve al paso 3.",
+      step1:
+        "Prueba con el PIN horario o la huella, si los usas. Si funciona, comparte los registros de intrusos que quieras conservar.",
       step2:
-        "Inicia el teléfono en modo seguro, donde Paraph no se ejecuta. En casi todos los modelos, reinicia y mantén presionado el botón de bajar el volumen cuando aparezca el logo.",
+        "Si no puedes desbloquear, inicia el teléfono en modo seguro, donde Paraph no se ejecuta. En casi todos los modelos, reinicia y mantén presionado el botón de bajar el volumen cuando aparezca el logo.",
       step3:
         "En los ajustes de Android, abre Aplicaciones y desinstala Paraph. Se eliminarán sus gestos, ajustes y registros de intrusos.",
       step4: "Reinicia el teléfono, vuelve a instalar Paraph y elige un PIN nuevo.",

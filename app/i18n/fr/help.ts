@@ -20,9 +20,9 @@ export const help: Catalog["help"] = {
     noPin: {
       title: "Si vous avez aussi oublié le PIN",
       step1:
-        "Essayez votre PIN horaire ou votre empreinte, si vous les utilisez. Si cela fonctionne, passez à l’étape\u00A03.",
+        "Essayez votre PIN horaire ou votre empreinte, si vous les utilisez. Si cela fonctionne, partagez les rapports d’intrusion que vous voulez garder.",
       step2:
-        "Démarrez le téléphone en mode sans échec, où Paraph ne s’exécute pas. Sur la plupart des modèles, redémarrez et maintenez le bouton Volume bas dès que le logo apparaît.",
+        "Si vous ne pouvez pas déverrouiller, démarrez le téléphone en mode sans échec, où Paraph ne s’exécute pas. Sur la plupart des modèles, redémarrez et maintenez le bouton Volume bas dès que le logo apparaît.",
       step3:
         "Dans les paramètres d’Android, ouvrez Applications et désinstallez Paraph. Cela supprime ses gestes, ses paramètres et ses rapports d’intrusion.",
       step4: "Redémarrez le téléphone, réinstallez Paraph et choisissez un nouveau PIN.",

@@ -18,9 +18,9 @@ export const help: Catalog["help"] = {
     noPin: {
       title: "Se você também esqueceu o PIN",
       step1:
-        "Tente o PIN horário ou a impressão digital, se você usa um deles. Se der certo, vá para a etapa 3.",
+        "Tente o PIN horário ou a impressão digital, se você usa um deles. Se der certo, compartilhe os registros de intrusos que quiser guardar.",
       step2:
-        "Inicie o celular no modo de segurança, em que o Paraph não é executado. Na maioria dos modelos, reinicie e segure o botão de diminuir o volume quando o logotipo aparecer.",
+        "Se não conseguir desbloquear, inicie o celular no modo de segurança, em que o Paraph não é executado. Na maioria dos modelos, reinicie e segure o botão de diminuir o volume quando o logotipo aparecer.",
       step3:
         "Nas configurações do Android, abra Apps e desinstale o Paraph. Isso exclui os gestos, as configurações e os registros de intrusos dele.",
       step4: "Reinicie o celular, instale o Paraph de novo e escolha outro PIN.",
