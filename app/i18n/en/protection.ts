@@ -77,7 +77,8 @@ export const protection = {
       problem: "Test the lock to be sure that it appears on this phone.",
       reason: "Some phones hide a lock screen without saying so. This shows that yours doesn’t.",
       step1: "Go to your home screen.",
-      step2: "Turn the screen off, then on. If you chose a Lock after time, wait that long.",
+      step2:
+        "Turn the screen off, then on. If you chose a “Lock after” time, wait that long in between.",
       step3: "Unlock, then come back here for the result.",
     },
     battery: {

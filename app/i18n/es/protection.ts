@@ -44,7 +44,7 @@ export const protection: Catalog["protection"] = {
     passed: "Superada",
     unrestricted: "Sin límites",
     set: "Definido",
-    off: "Desactivado",
+    off: "Sin permiso",
     stopped: "Detenida",
     failed: "Fallida",
     notRun: "Pendiente",

@@ -46,7 +46,7 @@ export const protection: Catalog["protection"] = {
     passed: "Réussi",
     unrestricted: "Non restreinte",
     set: "Défini",
-    off: "Désactivé",
+    off: "Sans accès",
     stopped: "À l’arrêt",
     failed: "Échec",
     notRun: "À faire",
@@ -84,7 +84,7 @@ export const protection: Catalog["protection"] = {
         "Certains téléphones masquent un écran de verrouillage sans le dire. Ce test vérifie que le vôtre l’affiche.",
       step1: "Allez à l’écran d’accueil.",
       step2:
-        "Éteignez l’écran, puis rallumez-le. Si vous avez choisi un délai sous «\u00A0Verrouiller après\u00A0», laissez-le d’abord s’écouler.",
+        "Éteignez l’écran, puis rallumez-le. Si vous avez choisi un délai sous «\u00A0Verrouiller après\u00A0», laissez-le s’écouler avant de rallumer.",
       step3: "Déverrouillez, puis revenez ici voir le résultat.",
     },
     battery: {

@@ -46,7 +46,7 @@ export const protection: Catalog["protection"] = {
     passed: "Passou",
     unrestricted: "Sem limites",
     set: "Definido",
-    off: "Desativado",
+    off: "Sem acesso",
     stopped: "Parou",
     failed: "Falhou",
     notRun: "Pendente",
