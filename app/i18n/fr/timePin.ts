@@ -44,7 +44,7 @@ export const builder: Catalog["builder"] = {
   length: "Longueur",
   lengthRange:
     "S’il n’est pas complété, ce PIN a de {{min}} à {{max}}\u00A0chiffres selon l’heure.",
-  lengthHint: "Les éléments font {{digitCount}}\u00A0chiffres",
+  lengthHint: "Longueur obtenue\u00A0: {{digitCount}}",
   error: {
     noTimePart: "Ce PIN ne changerait jamais. Ajoutez l’heure ou la minute.",
     tooShort:
