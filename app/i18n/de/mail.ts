@@ -94,7 +94,6 @@ export const mail: Catalog["mail"] = {
 }
 
 export const intruderStatus: Catalog["intruderStatus"] = {
-  off: "Aus",
   notWorking: "Gestört",
   latest: "Zuletzt",
   allRecords: "Alle Vorfälle",
@@ -104,6 +103,7 @@ export const intruderStatus: Catalog["intruderStatus"] = {
   camera: {
     label: "Kamera",
     ready: "Bereit",
+    off: "Aus",
     offMessage: "Es gibt keine Fotos und keine Warn-Mails.",
     notAllowed: "Nicht erlaubt",
     notAllowedMessage: "Fehlversuche werden ohne Foto erfasst.",
@@ -113,6 +113,7 @@ export const intruderStatus: Catalog["intruderStatus"] = {
   },
   email: {
     label: "E-Mail",
+    off: "Aus",
     working: "Funktioniert",
     waiting: "Wartet",
     notTested: "Nicht getestet",

@@ -85,7 +85,6 @@ export const mail = {
 }
 
 export const intruderStatus = {
-  off: "Off",
   notWorking: "Not working",
   latest: "Latest",
   allRecords: "All records",
@@ -95,6 +94,7 @@ export const intruderStatus = {
   camera: {
     label: "Camera",
     ready: "Ready",
+    off: "Off",
     offMessage: "No photos are taken, and no alerts are sent.",
     notAllowed: "Not allowed",
     notAllowedMessage: "Wrong attempts are recorded without a photo.",
@@ -104,6 +104,7 @@ export const intruderStatus = {
   },
   email: {
     label: "E-mail",
+    off: "Off",
     working: "Working",
     waiting: "Waiting",
     notTested: "Not tested",

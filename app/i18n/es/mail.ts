@@ -94,7 +94,6 @@ export const mail: Catalog["mail"] = {
 }
 
 export const intruderStatus: Catalog["intruderStatus"] = {
-  off: "Desactivado",
   notWorking: "No funciona",
   latest: "Lo más reciente",
   allRecords: "Todos los registros",
@@ -105,6 +104,7 @@ export const intruderStatus: Catalog["intruderStatus"] = {
   camera: {
     label: "Cámara",
     ready: "Lista",
+    off: "Desactivada",
     offMessage: "No se toman fotos ni se envían alertas.",
     notAllowed: "Sin permiso",
     notAllowedMessage: "Los intentos fallidos se registran sin foto.",
@@ -114,6 +114,7 @@ export const intruderStatus: Catalog["intruderStatus"] = {
   },
   email: {
     label: "Correo",
+    off: "Desactivado",
     working: "Funciona",
     waiting: "En espera",
     notTested: "Sin probar",

@@ -93,7 +93,6 @@ export const mail: Catalog["mail"] = {
 }
 
 export const intruderStatus: Catalog["intruderStatus"] = {
-  off: "Désactivé",
   notWorking: "En panne",
   latest: "Dernier rapport",
   allRecords: "Tous les rapports",
@@ -104,6 +103,7 @@ export const intruderStatus: Catalog["intruderStatus"] = {
   camera: {
     label: "Appareil photo",
     ready: "Prêt",
+    off: "Désactivé",
     offMessage: "Aucune photo n’est prise et aucune alerte n’est envoyée.",
     notAllowed: "Non autorisé",
     notAllowedMessage: "Les tentatives échouées sont enregistrées sans photo.",
@@ -113,6 +113,7 @@ export const intruderStatus: Catalog["intruderStatus"] = {
   },
   email: {
     label: "E-mail",
+    off: "Désactivé",
     working: "Opérationnel",
     waiting: "En attente",
     notTested: "Non testé",

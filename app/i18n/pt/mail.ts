@@ -92,7 +92,6 @@ export const mail: Catalog["mail"] = {
 }
 
 export const intruderStatus: Catalog["intruderStatus"] = {
-  off: "Desativado",
   notWorking: "Com falha",
   latest: "Mais recente",
   allRecords: "Todos os registros",
@@ -103,6 +102,7 @@ export const intruderStatus: Catalog["intruderStatus"] = {
   camera: {
     label: "Câmera",
     ready: "Pronta",
+    off: "Desativada",
     offMessage: "Nenhuma foto é tirada e nenhum alerta é enviado.",
     notAllowed: "Sem permissão",
     notAllowedMessage: "As tentativas erradas são registradas sem foto.",
@@ -112,6 +112,7 @@ export const intruderStatus: Catalog["intruderStatus"] = {
   },
   email: {
     label: "E-mail",
+    off: "Desativado",
     working: "Funcionando",
     waiting: "Aguardando",
     notTested: "Não testado",

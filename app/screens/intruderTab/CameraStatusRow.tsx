@@ -19,7 +19,7 @@ export const CameraStatusRow = observer(function CameraStatusRow() {
   function getStatus(): Status {
     if (!intruderSettings.value.enabled) {
       return {
-        badge: { label: t("intruderStatus.off") },
+        badge: { label: t("intruderStatus.camera.off") },
         message: t("intruderStatus.camera.offMessage"),
       }
     }

@@ -55,7 +55,7 @@ export const MailStatusRow = observer(function MailStatusRow() {
   }
 
   function getOffStatus(): Status {
-    const badge = { label: t("intruderStatus.off") }
+    const badge = { label: t("intruderStatus.email.off") }
     if (account) return { badge }
     const label = t("intruderStatus.email.setUp")
     return {
