@@ -35,7 +35,7 @@ export const MethodActions = observer(function MethodActions({
       {method === "gesture" && activeMethods.includes("timePin") && (
         <MethodButton
           icon="dotsNine"
-          label={t("lock.enterPin")}
+          label={t("lock.usePin")}
           onPress={() => selectMethod("timePin")}
         />
       )}

@@ -6,6 +6,7 @@ export const lock: Catalog["lock"] = {
   enterPin: "PIN eingeben",
   enterRecoveryPin: "Ersatz-PIN eingeben",
   wrongPin: "Falsche PIN. Noch einmal.",
+  usePin: "PIN nutzen",
   useRecoveryPin: "Ersatz-PIN nutzen",
   drawInstead: "Geste nutzen",
   firstLockoutWarning_one: "Noch {{count}} Versuch, dann {{seconds}} Sekunden Wartezeit",

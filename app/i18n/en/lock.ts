@@ -4,6 +4,8 @@ export const lock = {
   enterPin: "Enter PIN",
   enterRecoveryPin: "Enter recovery PIN",
   wrongPin: "Wrong PIN. Try again.",
+  /** A button, which other languages word differently from the prompt. */
+  usePin: "Enter PIN",
   useRecoveryPin: "Use recovery PIN",
   drawInstead: "Draw instead",
   firstLockoutWarning_one: "{{count}} attempt left before a {{seconds}}-second wait",

@@ -6,6 +6,7 @@ export const lock: Catalog["lock"] = {
   enterPin: "Escribe el PIN",
   enterRecoveryPin: "Escribe el PIN de respaldo",
   wrongPin: "PIN incorrecto. Reinténtalo.",
+  usePin: "Usar PIN",
   useRecoveryPin: "Usar PIN de respaldo",
   drawInstead: "Usar gesto",
   firstLockoutWarning_one: "{{count}} fallo más y tendrás que esperar {{seconds}} segundos",

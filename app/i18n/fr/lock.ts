@@ -6,6 +6,7 @@ export const lock: Catalog["lock"] = {
   enterPin: "Entrez le PIN",
   enterRecoveryPin: "Entrez le PIN de secours",
   wrongPin: "PIN incorrect. Réessayez.",
+  usePin: "Entrer le PIN",
   useRecoveryPin: "PIN de secours",
   drawInstead: "Tracer le geste",
   firstLockoutWarning_one: "Encore {{count}} tentative avant {{seconds}}\u00A0s d’attente",

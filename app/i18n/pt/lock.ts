@@ -6,6 +6,7 @@ export const lock: Catalog["lock"] = {
   enterPin: "Digite o PIN",
   enterRecoveryPin: "Digite o PIN reserva",
   wrongPin: "PIN errado. Tente de novo.",
+  usePin: "Usar PIN",
   useRecoveryPin: "Usar PIN reserva",
   drawInstead: "Usar gesto",
   firstLockoutWarning_one: "Mais {{count}} erro e você terá que esperar {{seconds}} segundos",
