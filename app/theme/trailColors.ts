@@ -27,11 +27,13 @@ export const AUTO_COLOR_GRADIENT = {
   angle: 135,
 }
 
-export function isCustomTrailColor(trailColor: string | null): boolean {
-  return trailColor !== null && !PRESETS.some(({ light }) => light === trailColor)
-}
+type TrailColorSettings = { trailColor: string | null; customTrailColor: string | null }
 
-/** Returns a preset in `shade`, and a custom colour unchanged. */
-export function applyTrailShade(trailColor: string, shade: TextShade): string {
-  return PRESETS.find(({ light }) => light === trailColor)?.[shade] ?? trailColor
+/** Returns undefined for the invisible trail, and for a custom colour even if it equals a preset. */
+export function findTrailPreset({
+  trailColor,
+  customTrailColor,
+}: TrailColorSettings): Record<TextShade, string> | undefined {
+  if (trailColor === customTrailColor) return undefined
+  return PRESETS.find(({ light }) => light === trailColor)
 }

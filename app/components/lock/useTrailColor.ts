@@ -2,7 +2,7 @@ import { use } from "react"
 
 import { useRootStore } from "@/models/useRootStore"
 import { REGION_COLORS } from "@/theme/regionColors"
-import { applyTrailShade } from "@/theme/trailColors"
+import { findTrailPreset } from "@/theme/trailColors"
 
 import { LegibilityContext } from "../wallpaper/LegibilityContext"
 
@@ -14,5 +14,5 @@ export function useTrailColor(isRejected = false): string | null {
   // The stored trail may be invisible, so the default one is not shown before it has loaded.
   if (!appearanceSettings.isLoaded || trailColor === null) return null
   if (isRejected) return REGION_COLORS[shade].error
-  return applyTrailShade(trailColor, shade)
+  return findTrailPreset(appearanceSettings.value)?.[shade] ?? trailColor
 }

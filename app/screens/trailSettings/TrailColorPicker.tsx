@@ -17,7 +17,7 @@ import {
   AUTO_COLOR_GRADIENT,
   CUSTOM_COLOR_GRADIENT,
   DEFAULT_TRAIL_COLORS,
-  isCustomTrailColor,
+  findTrailPreset,
   TRAIL_COLORS,
 } from "@/theme/trailColors"
 
@@ -29,15 +29,24 @@ export const TrailColorPicker = observer(function TrailColorPicker() {
   const shade = computeScreenLegibility(wallpaperStore.source, [], frame).drawingArea.textShade
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const { trailColor } = appearanceSettings.value
-  const isCustom = isCustomTrailColor(trailColor)
+  const selectedPreset = findTrailPreset(appearanceSettings.value)
+  const isCustom = trailColor !== null && selectedPreset === undefined
   const customTrailColor = isCustom ? trailColor : appearanceSettings.value.customTrailColor
 
   function selectColor(color: string | null): void {
-    appearanceSettings.updateValue({ trailColor: color, customTrailColor })
+    appearanceSettings.updateValue({
+      trailColor: color,
+      // An equal custom colour would stay selected.
+      customTrailColor: color === customTrailColor ? null : customTrailColor,
+    })
+  }
+
+  function selectCustomColor(color: string): void {
+    appearanceSettings.updateValue({ trailColor: color, customTrailColor: color })
   }
 
   function editCustomColor(): void {
-    if (customTrailColor !== null) selectColor(customTrailColor)
+    if (customTrailColor !== null) selectCustomColor(customTrailColor)
     setIsSheetOpen(true)
   }
 
@@ -54,7 +63,7 @@ export const TrailColorPicker = observer(function TrailColorPicker() {
           </Swatch>
           <Swatch
             label={t("color.auto")}
-            isSelected={trailColor === DEFAULT_TRAIL_COLORS.light}
+            isSelected={selectedPreset === DEFAULT_TRAIL_COLORS}
             onPress={() => selectColor(DEFAULT_TRAIL_COLORS.light)}
           >
             <LinearGradient {...AUTO_COLOR_GRADIENT} />
@@ -64,7 +73,7 @@ export const TrailColorPicker = observer(function TrailColorPicker() {
               key={preset.name}
               label={t(`appearance.trailSwatch.${shade}.${preset.name}`)}
               color={preset[shade]}
-              isSelected={preset.light === trailColor}
+              isSelected={selectedPreset === preset}
               onPress={() => selectColor(preset.light)}
             />
           ))}
@@ -82,7 +91,7 @@ export const TrailColorPicker = observer(function TrailColorPicker() {
         <ColorSheet
           title={t("appearance.trailColor")}
           initialColor={customTrailColor ?? trailColor ?? DEFAULT_TRAIL_COLORS.light}
-          onSave={selectColor}
+          onSave={selectCustomColor}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -54,6 +54,24 @@ it.each([
   expect((await drawTrail(app)).stroke.payload).toBe(processColor(expectedColor))
 })
 
+it("draws a typed colour unchanged when it equals a preset", async () => {
+  const app = await openTrailSettings({ bundledWallpaper: "peaks" })
+  await pressControl("radio", "Custom colour")
+
+  fillField("Hex code", "fff")
+  await pressButtons("Use colour")
+
+  expect((await drawTrail(app)).stroke.payload).toBe(processColor("#FFFFFF"))
+})
+
+it("selects a preset that equals the custom colour", async () => {
+  await openTrailSettings({ trailColor: "#FFD479", customTrailColor: "#FFD479" })
+
+  await pressControl("radio", "Gold")
+
+  expect(screen.getByRole("radio", { checked: true })).toHaveAccessibleName("Gold")
+})
+
 it("draws the trail at the chosen width", async () => {
   const app = await openTrailSettings()
 

@@ -10,7 +10,7 @@ import { LockBackdrop } from "@/components/wallpaper/LockBackdrop"
 import { WallpaperRegion } from "@/components/wallpaper/WallpaperRegion"
 import { MAX_TRAIL_WIDTH, MIN_TRAIL_WIDTH } from "@/config/appearance"
 import { useRootStore } from "@/models/useRootStore"
-import { DEFAULT_TRAIL_COLORS, isCustomTrailColor } from "@/theme/trailColors"
+import { DEFAULT_TRAIL_COLORS, findTrailPreset } from "@/theme/trailColors"
 import { useContentSize } from "@/utils/useContentSize"
 
 import { TrailColorPicker } from "./TrailColorPicker"
@@ -23,8 +23,9 @@ export const TrailSettingsScreen = observer(function TrailSettingsScreen() {
 
   function getNote(): string | undefined {
     if (trailColor === null) return t("appearance.invisibleNote")
-    if (trailColor === DEFAULT_TRAIL_COLORS.light) return t("appearance.autoTrailNote")
-    return isCustomTrailColor(trailColor) ? undefined : t("appearance.presetTrailNote")
+    const preset = findTrailPreset(appearanceSettings.value)
+    if (preset === DEFAULT_TRAIL_COLORS) return t("appearance.autoTrailNote")
+    return preset && t("appearance.presetTrailNote")
   }
 
   const preview = (
