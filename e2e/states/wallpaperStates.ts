@@ -66,6 +66,15 @@ export const wallpaperStates: ScreenState[] = [
     },
     expectedText: /^Use 3 or 6/,
   },
+  {
+    name: "wallpaper-color-discard",
+    async navigate(phone) {
+      await openSource("Gradient", "From")(phone)
+      await phone.fillField("Hex code", "f80")
+      await phone.tapControl("Close")
+    },
+    expectedText: "This colour hasn’t been applied.",
+  },
   { name: "unsplash-topics", navigate: openSource("Unsplash"), expectedText: "Try a topic" },
   {
     name: "unsplash-loading",
