@@ -59,6 +59,15 @@ export const protectionStates: ScreenState[] = [
     expectedText: "Not saved. Try again.",
   },
   {
+    name: "protection-settings-unavailable",
+    device: createDevice({ manufacturer: "Xiaomi" }),
+    prepare() {
+      preview.services.permissions.openSettingsPage = () => Promise.reject(new Error("no Activity"))
+    },
+    navigate: openCheck("Allow pop-up windows", "Open settings"),
+    expectedText: /^Settings couldn’t be opened/,
+  },
+  {
     name: "protection-problems",
     device: createDevice({
       isServiceBound: false,

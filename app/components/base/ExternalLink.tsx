@@ -6,10 +6,11 @@ import { sizes } from "@/theme"
 import { logError } from "@/utils/logger"
 
 import { Text } from "./Text"
-import { showToast } from "./Toast"
+import { hideErrorToast, showToast } from "./Toast"
 import { Touchable } from "./Touchable"
 
 export function openExternalUrl(url: string): void {
+  hideErrorToast()
   Linking.openURL(url).catch(() => {
     // The native error quotes `url`, which can hold the phone's coordinates.
     logError("Opening a link", new Error("Linking.openURL rejected"))

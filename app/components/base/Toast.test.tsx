@@ -1,3 +1,4 @@
+import { Linking } from "react-native"
 import { screen } from "@testing-library/react-native"
 
 import { ALL_GRANTS } from "@dev/samples/sampleOwner"
@@ -9,7 +10,7 @@ import {
   runAndSettle,
 } from "@test/support/input"
 import { captureLoggedErrors } from "@test/support/loggedErrors"
-import { renderHome } from "@test/support/renderApp"
+import { renderFirstRun, renderHome } from "@test/support/renderApp"
 
 it.each([
   ["its cause is fixed", (app) => changeDevice(app, { grants: ALL_GRANTS })],
@@ -56,4 +57,32 @@ it("hides an action's error when the action is repeated with success", async () 
   await pressButtons("Share")
 
   expect(screen.queryByText(/^The record couldn’t be shared/)).toBeNull()
+})
+
+it("hides the error of a Settings page when a retry opens it", async () => {
+  captureLoggedErrors()
+  const app = await renderFirstRun({ promptResult: "denied" })
+  const openSettingsPage = jest.spyOn(app.services.permissions, "openSettingsPage")
+  openSettingsPage.mockRejectedValue(new Error("no Activity"))
+  await pressButtons("Get started", "Allow display over apps")
+  expect(screen.getByText(/^Settings couldn’t be opened/)).toBeOnTheScreen()
+  openSettingsPage.mockRestore()
+
+  await pressButtons("Allow display over apps")
+
+  expect(screen.queryByText(/^Settings couldn’t be opened/)).toBeNull()
+})
+
+it("hides a link's error when a retry opens it", async () => {
+  captureLoggedErrors()
+  jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error("no Activity")).mockResolvedValue()
+  const location = { kind: "found", latitude: 51.5, longitude: -0.1, accuracyM: 20, locatedAt: 0 }
+  await renderHome({ events: [{ location }] })
+  await openTab("Intruder", /3 attempts/)
+  await pressControl("link", "Open map")
+  expect(screen.getByText(/^No app on this phone/)).toBeOnTheScreen()
+
+  await pressControl("link", "Open map")
+
+  expect(screen.queryByText(/^No app on this phone/)).toBeNull()
 })

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import { Banner, Button, ConfirmSheet, Sheet, Text } from "@/components/base"
-import { useOpenSettingsPage } from "@/components/permissions/useOpenSettingsPage"
+import { Banner, ConfirmSheet, Sheet, Text } from "@/components/base"
+import { SettingsPageButton } from "@/components/permissions/SettingsPageButton"
 
 type FingerprintSheetProps = { isEnrolled: boolean; onConfirm: () => void; onClose: () => void }
 
@@ -13,19 +13,13 @@ export function FingerprintSheet({
   onClose,
 }: FingerprintSheetProps): ReactNode {
   const { t } = useTranslation()
-  const openSettingsPage = useOpenSettingsPage()
 
   if (!isEnrolled) {
     return (
       <Sheet
         title={t("lockOptions.fingerprint.enrollTitle")}
         onClose={onClose}
-        footer={
-          <Button
-            label={t("protection.openSettings")}
-            onPress={() => openSettingsPage("security")}
-          />
-        }
+        footer={<SettingsPageButton label={t("protection.openSettings")} page="security" />}
       >
         <Text color="textSecondary">{t("lockOptions.fingerprint.enrollMessage")}</Text>
       </Sheet>

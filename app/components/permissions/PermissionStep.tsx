@@ -91,9 +91,7 @@ export const PermissionStep = observer(function PermissionStep({
   const explanation = (
     <>
       <Text color="textSecondary">{t(`permissions.${permission}.reason`)}</Text>
-      {isSpecialPermission(permission) && !isGranted && (
-        <RestrictedSettingsHelp onOpenAppInfo={openAppInfo} />
-      )}
+      {isSpecialPermission(permission) && !isGranted && <RestrictedSettingsHelp />}
     </>
   )
 

@@ -4,16 +4,13 @@ import { useTranslation } from "react-i18next"
 
 import { sizes, spacing } from "@/theme"
 
-import { Button, Icon, Sheet, Text, Touchable } from "../base"
+import { Icon, Sheet, Text, Touchable } from "../base"
 import { NumberedSteps } from "../settings/NumberedSteps"
+import { SettingsPageButton } from "./SettingsPageButton"
 
 const STEPS = ["attempt", "open", "allow"] as const
 
-export function RestrictedSettingsHelp({
-  onOpenAppInfo,
-}: {
-  onOpenAppInfo: () => void
-}): ReactNode {
+export function RestrictedSettingsHelp(): ReactNode {
   const { t } = useTranslation()
   const [isOpen, setIsOpen] = useState(false)
   return (
@@ -28,7 +25,7 @@ export function RestrictedSettingsHelp({
         <Sheet
           title={t("permissions.restricted.title")}
           onClose={() => setIsOpen(false)}
-          footer={<Button label={t("permissions.openAppInfo")} onPress={onOpenAppInfo} />}
+          footer={<SettingsPageButton label={t("permissions.openAppInfo")} page="appInfo" />}
         >
           <Text color="textSecondary">{t("permissions.restricted.reason")}</Text>
           <NumberedSteps steps={STEPS.map((step) => t(`permissions.restricted.steps.${step}`))} />

@@ -2,22 +2,18 @@ import { useTranslation } from "react-i18next"
 
 import type { SettingsPage } from "@/services/permissions/PermissionService"
 import { useServices } from "@/services/useServices"
-import { logError } from "@/utils/logger"
 
-import { showToast } from "../base"
+import { runWithErrorToast } from "../base"
+import { openPageOrAppInfo } from "./openPageOrAppInfo"
 
-/** Returns a function that opens a page of Android's Settings, or App info if the phone lacks it. */
+/** Returns a function that opens a page of Android's Settings. A sheet uses SettingsPageButton. */
 export function useOpenSettingsPage(): (page: SettingsPage) => Promise<void> {
   const { t } = useTranslation()
   const { permissions } = useServices()
 
   return async function openSettingsPage(page) {
-    try {
-      await permissions.openSettingsPage(page)
-    } catch (error) {
-      logError(`Opening the Settings page ${page}`, error)
-      if (page === "appInfo") showToast("error", t("permissions.openFailed"))
-      else await openSettingsPage("appInfo")
-    }
+    await runWithErrorToast("Opening Settings", t("permissions.openFailed"), () =>
+      openPageOrAppInfo(permissions, page)
+    )
   }
 }

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next"
 
 import { isPassing } from "@core/protection/checks"
 import { isMakerStep } from "@core/protection/makers"
-import { Banner, Button, ButtonRow, Sheet, Text } from "@/components/base"
-import { useOpenSettingsPage } from "@/components/permissions/useOpenSettingsPage"
+import { Banner, ButtonRow, Sheet, Text } from "@/components/base"
+import { SettingsPageButton } from "@/components/permissions/SettingsPageButton"
 import { GUIDE_PAGES, type GuideId } from "@/components/protection/checkGuides"
 import { ConfirmationButton } from "@/components/protection/ConfirmationButton"
 import { GuideSteps } from "@/components/protection/GuideSteps"
@@ -19,7 +19,6 @@ type GuideSheetProps = { guideId: GuideId; onClose: () => void }
 export const GuideSheet = observer(function GuideSheet({ guideId, onClose }: GuideSheetProps) {
   const { t } = useTranslation()
   const { makerName, lockChecks, recommendedChecks } = useRootStore().lock.protectionStore
-  const openSettingsPage = useOpenSettingsPage()
   const { isLandscape } = useContentSize()
   const page = GUIDE_PAGES[guideId]
   const isFixed = [...lockChecks, ...recommendedChecks].some(
@@ -28,9 +27,7 @@ export const GuideSheet = observer(function GuideSheet({ guideId, onClose }: Gui
 
   function renderFooter(): ReactNode {
     if (page === null) return <LockTestBanner />
-    const settingsButton = (
-      <Button label={t("protection.openSettings")} onPress={() => openSettingsPage(page)} />
-    )
+    const settingsButton = <SettingsPageButton label={t("protection.openSettings")} page={page} />
     if (!isMakerStep(guideId)) {
       return (
         <>
