@@ -83,6 +83,7 @@ it.each([
 it.each([
   ["anna@gmail.com", "https://myaccount.google.com/apppasswords"],
   ["anna@zohomail.eu", "https://accounts.zoho.eu/home#security/app_password"],
+  ["anna@gmx.de", "https://hilfe.gmx.net/pop-imap/einschalten.html"],
   ["anna@example.com", null],
 ])("finds the set-up page of %s", (address, expectedUrl) => {
   expect(findSetupPageUrl(createEmptyForm(address))).toBe(expectedUrl)

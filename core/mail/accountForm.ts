@@ -3,6 +3,8 @@ import { normalizeInput } from "./inputText"
 import {
   DEFAULT_PORTS,
   detectProvider,
+  GMX_NET,
+  isGmxNetAddress,
   MAIL_PROVIDERS,
   type MailProvider,
   SETUP_PAGE_URLS,
@@ -74,5 +76,6 @@ export function changePort(form: SmtpAccountForm, port: string): SmtpAccountForm
 export function findSetupPageUrl({ provider, address, host }: SmtpAccountForm): string | null {
   if (provider === "other") return null
   if (provider === "zoho") return findZohoServer(getDomain(address), host).appPasswordUrl
+  if (provider === "gmx" && isGmxNetAddress(address)) return GMX_NET.setupPageUrl
   return SETUP_PAGE_URLS[provider]
 }

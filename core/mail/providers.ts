@@ -30,6 +30,13 @@ export const SETUP_PAGE_URLS: Record<Exclude<PresetProvider, "zoho">, string> = 
   gmx: "https://support.gmx.com/pop-imap/toggle.html",
 }
 
+/** GMX's German, Austrian and Swiss domains are a separate service from gmx.com. */
+export const GMX_NET = {
+  host: "mail.gmx.net",
+  setupPageUrl: "https://hilfe.gmx.net/pop-imap/einschalten.html",
+}
+const GMX_NET_DOMAIN_PATTERN = /^gmx\.(net|de|at|ch)$/
+
 const DOMAIN_PATTERNS: Record<PresetProvider, RegExp> = {
   gmail: /^(gmail|googlemail)\.com$/,
   yahoo:
@@ -45,6 +52,10 @@ const MICROSOFT_DOMAIN_PATTERN = /^(outlook|hotmail|live|msn)\.(com|(com?\.)?[a-
 export function detectProvider(address: string): MailProvider {
   const domain = getDomain(address)
   return PRESET_PROVIDERS.find((provider) => DOMAIN_PATTERNS[provider].test(domain)) ?? "other"
+}
+
+export function isGmxNetAddress(address: string): boolean {
+  return GMX_NET_DOMAIN_PATTERN.test(getDomain(address))
 }
 
 /** True for an address such as "anna@gmail.co", which is valid but probably still being typed. */

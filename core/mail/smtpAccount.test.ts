@@ -58,6 +58,16 @@ it.each([
 })
 
 it.each([
+  ["anna@gmx.net", "mail.gmx.net"],
+  [" Anna@GMX.de ", "mail.gmx.net"],
+  ["anna@gmx.at", "mail.gmx.net"],
+  ["anna@gmx.ch", "mail.gmx.net"],
+  ["anna@gmx.fr", "mail.gmx.com"],
+])("sends the GMX address %j through %s", (address, expectedHost) => {
+  expect(createAccount({ provider: "gmx", address }).host).toBe(expectedHost)
+})
+
+it.each([
   [" SMTP.Example.com\n", " 587 "],
   ["ｓｍｔｐ．example.com", "５８７"],
 ])("normalises host %j with port %j", (host, port) => {

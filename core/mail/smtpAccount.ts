@@ -4,6 +4,8 @@ import { type AddressError, findAddressError, getDomain, normalizeAddress } from
 import { findHostError, type HostError, normalizeHost } from "./host"
 import { normalizeInput, removeInvisibleCharacters } from "./inputText"
 import {
+  GMX_NET,
+  isGmxNetAddress,
   isOAuthOnlyAddress,
   MAIL_PROVIDERS,
   PRESET_SERVERS,
@@ -71,8 +73,10 @@ export function findAccountErrors(account: SmtpAccount): SmtpAccountErrors {
 
 function resolveServer({ provider, address, host, port, security }: SmtpAccountForm): SmtpServer {
   if (provider === "other") return { host: normalizeHost(host), port: parsePort(port), security }
-  if (provider !== "zoho") return PRESET_SERVERS[provider]
-  return { ...PRESET_SERVERS.zoho, host: findZohoServer(getDomain(address), host).host }
+  const preset = PRESET_SERVERS[provider]
+  if (provider === "zoho") return { ...preset, host: findZohoServer(getDomain(address), host).host }
+  if (provider === "gmx" && isGmxNetAddress(address)) return { ...preset, host: GMX_NET.host }
+  return preset
 }
 
 /** Returns NaN unless `input` is decimal digits. Number() also accepts "1e3" and "0x1D1". */
