@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from "node:fs"
 import { join } from "node:path"
+import { format } from "date-fns/format"
 
 import { getLanguageCode } from "@core/locale/languageTag"
 import { LANGUAGE_LOADERS } from "@/i18n/languages"
@@ -19,6 +20,37 @@ const PLURAL_SUFFIX = /_(one|two|few|many|other)$/
 /** i18next's values and nested keys, and Android's format specifiers. */
 const PLACEHOLDER = /\{\{.*?\}\}|\$t\(.*?\)|%(\d\$)?[ds]/g
 const COUNT_PLACEHOLDER = /\{\{count\b|%(\d\$)?d/
+
+/** The texts that spell out a control's label instead of nesting it with `$t`. */
+const NAMED_CONTROLS = [
+  ["help.openIntruderTab", "home.tabs.IntruderTab"],
+  ["help.forgottenGesture.step3", "home.tabs.LockTab"],
+  ["help.missingAlerts.summary", "home.tabs.IntruderTab"],
+  ["help.missingAlerts.step1", "home.tabs.IntruderTab"],
+  ["help.missingLock.step1", "home.tabs.LockTab"],
+  ["help.missingPhone.before.step1", "home.tabs.IntruderTab"],
+  ["help.uninstall.pause.text", "home.tabs.LockTab"],
+  ["intruderLog.emptyMessageOff", "intruder.takePhoto"],
+  ["lockOptions.delay.note", "home.lockNow"],
+  ["lockOptions.loadFailed", "lockOptions.delay.label"],
+  ["lockOptions.loadFailed", "lockOptions.fingerprint.label"],
+  ["privacy.limits.encryption.text", "lockOptions.fingerprint.label"],
+  ["privacy.transfers.sharing.text", "intruderRecord.openMap"],
+  ["privacy.transfers.sharing.text", "intruderRecord.share"],
+  ["protection.guides.lockTest.step2", "lockOptions.delay.label"],
+  ["protection.guides.screenLock.step3", "home.tabs.LockTab"],
+  ["protection.guides.screenLock.step3", "lockOptions.fingerprint.label"],
+  ["recorder.placeholder.complete", "common.save"],
+  ["recorder.placeholder.multi", "recorder.done"],
+  ["recorder.placeholder.repeatedSignature", "recorder.done"],
+  ["recorder.placeholder.signature", "recorder.done"],
+  ["recorder.placeholder.single", "recorder.done"],
+  ["recorder.problem.longPause_other", "common.clear"],
+  ["recorder.problem.multipleStrokes", "gestures.kind.multi"],
+  ["recorder.strength.trail", "home.tabs.AppearanceTab"],
+  ["timePin.savedUnused", "home.mode.both"],
+  ["timePin.savedUnused", "home.mode.timePin"],
+]
 
 function filterKeys(texts: Texts, predicate: (text: string, key: string) => boolean) {
   return Object.keys(texts).filter((key) => predicate(texts[key], key))
@@ -116,6 +148,23 @@ describe.each(LANGUAGE_CODES)("language %s", (languageCode) => {
     )
 
     expect(invalidKeys).toEqual([])
+  })
+
+  it("has no full stop after a time that can end in one", () => {
+    const { catalog, dateLocale } = LANGUAGE_LOADERS[languageCode]()
+    const time = format(0, catalog.datePattern.time12, { locale: dateLocale })
+
+    const invalidKeys = filterKeys(readCatalogTexts(languageCode), (text) =>
+      text.replaceAll("{{time}}", time).includes("..")
+    )
+
+    expect(invalidKeys).toEqual([])
+  })
+
+  it.each(NAMED_CONTROLS)("in %s, contains the label %s", (key, labelKey) => {
+    const texts = readCatalogTexts(languageCode)
+
+    expect(texts[key]).toContain(texts[labelKey])
   })
 
   it("has the lock screen's date pattern on the overlay", () => {

@@ -116,6 +116,30 @@ it.each([
   expect(text).toBe(keypad.digitCount_many.replace("{{count}}", "1000000"))
 })
 
+it("uses the French singular for 0 in an engine that lacks Intl.PluralRules, as Hermes does", () => {
+  const { PluralRules } = Intl
+  Object.assign(Intl, { PluralRules: undefined })
+  let text
+
+  jest.isolateModules(() => {
+    const isolated = jest.requireActual("@/i18n")
+    isolated.applyLanguage(["fr-FR"])
+    text = isolated.i18n.t("keypad.digitCount", { count: 0 })
+  })
+  Object.assign(Intl, { PluralRules })
+
+  expect(text).toBe(fr.keypad.digitCount_one.replace("{{count}}", "0"))
+})
+
+it.each(["$t(common.save)", "{{name}}", "$& <b>"])(
+  "inserts the gesture name %j as typed",
+  (name) => {
+    applyLanguage(["en-GB"])
+
+    expect(i18n.t("gestures.deleteTitle", { name })).toBe(`Delete “${name}”?`)
+  }
+)
+
 it("searches Unsplash for the English name of a translated topic", async () => {
   const app = await startStores({ languageTag: "de-DE" })
   const searchPhotos = jest.spyOn(app.services.wallpaperSearch, "searchPhotos")
