@@ -21,6 +21,8 @@ export const AttemptCounterSchema = z.object({
   comparedMethod: z.enum(ATTEMPT_METHODS).nullable().default(null),
   /** The latest attempt on the fallback keypad that failedCount includes. */
   lastFallbackAttemptId: z.string().nullable().default(null),
+  /** Whether failedCount includes a gesture. */
+  hasGestureFailed: z.boolean().default(false),
 })
 export type AttemptCounter = z.infer<typeof AttemptCounterSchema>
 
@@ -30,6 +32,7 @@ export const INITIAL_ATTEMPT_COUNTER: AttemptCounter = {
   lockout: null,
   comparedMethod: null,
   lastFallbackAttemptId: null,
+  hasGestureFailed: false,
 }
 
 export function computeLockoutRemainingMs({ lockout }: AttemptCounter, now: MonotonicTime): number {
@@ -49,7 +52,7 @@ export function incrementFailedCount(
 }
 
 export function resetFailedCount(counter: AttemptCounter): AttemptCounter {
-  return { ...counter, failedCount: 0, lockout: null }
+  return { ...counter, failedCount: 0, lockout: null, hasGestureFailed: false }
 }
 
 /** Either copy can have missed a write, so the higher count and the later lockout apply. */

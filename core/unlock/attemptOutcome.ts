@@ -28,7 +28,8 @@ export function unlockPhone(state: UnlockState, gestureMatch: GestureMatch | nul
 }
 
 export function rejectAttempt(state: UnlockState, method: AttemptMethod, now: Instant): Transition {
-  const counter = incrementFailedCount(state.counter, now, now)
+  const hasGestureFailed = state.counter.hasGestureFailed || method === "gesture"
+  const counter = { ...incrementFailedCount(state.counter, now, now), hasGestureFailed }
   const { failedCount } = counter
   const drawing = state.attempt?.method === "gesture" ? state.attempt.strokes : null
   const attempt = { method, time: now, failedCount, isFromFallback: false, drawing }
@@ -36,9 +37,7 @@ export function rejectAttempt(state: UnlockState, method: AttemptMethod, now: In
   if (state.phase === "input" && state.isScreenOn) {
     effects.push({ type: "playSound", sound: "error" })
   }
-  const hasGestureFailed = state.hasGestureFailed || method === "gesture"
-  const changes = { counter, hasGestureFailed, rejection: { method } }
-  const rejected = { state: clearAttempt({ ...state, ...changes }), effects }
+  const rejected = { state: clearAttempt({ ...state, counter, rejection: { method } }), effects }
   return joinTransitions(rejected, startLockoutTimer(rejected.state, now))
 }
 

@@ -54,10 +54,29 @@ describe("the offer to record the gesture again", () => {
     expect(machine.state.phase).toBe("dismissing")
   })
 
-  it("ignores a gesture that failed before the screen turned off", () => {
+  it("follows a gesture that failed before the screen turned off", () => {
     const machine = failGesture()
     machine.changeStatus({ isScreenOn: false })
     machine.changeStatus({ isScreenOn: true })
+
+    unlockWithRecoveryPin(machine)
+
+    expect(machine.state.noticeItems).toEqual(["rerecordOffer"])
+  })
+
+  it("follows a gesture that failed before a process restart", () => {
+    const machine = failGesture()
+    machine.restartProcess()
+
+    unlockWithRecoveryPin(machine)
+
+    expect(machine.state.noticeItems).toEqual(["rerecordOffer"])
+  })
+
+  it("ignores a gesture that failed before the previous unlock", () => {
+    const machine = failGesture()
+    machine.drawShape("Z")
+    machine.changeStatus({ lockId: 2 })
 
     unlockWithRecoveryPin(machine)
 

@@ -97,7 +97,7 @@ export function applyVerification(
 /** After a failed gesture, the owner has probably forgotten it and is offered to record it again. */
 function unlockWithRecoveryPin(state: UnlockState): Transition {
   const unlocked = unlockPhone(state, null)
-  if (!state.hasGestureFailed) return unlocked
+  if (!state.counter.hasGestureFailed) return unlocked
   return { ...unlocked, state: addNoticeItem(unlocked.state, "rerecordOffer") }
 }
 

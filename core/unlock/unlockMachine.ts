@@ -112,7 +112,6 @@ function restoreState(
     lockId,
     isScreenOn,
     rejection: null,
-    hasGestureFailed: false,
   }
   return joinTransitions(aborted, replayed, startLockoutTimer(restoredState, now))
 }
@@ -131,7 +130,6 @@ function applyLockStatus(state: UnlockState, status: LockStatus, now: Instant): 
     phase,
     selectedMethod,
     rejection: null,
-    hasGestureFailed: false,
     surplusDigitDeadline: null,
     fingerprintVerificationId: null,
     isPinChangeAuthorized: false,

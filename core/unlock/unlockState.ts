@@ -33,8 +33,6 @@ export type UnlockState = {
   counter: AttemptCounter
   /** The latest failure, until the next input. Each failure creates a new object. */
   rejection: { method: AttemptMethod } | null
-  /** A gesture has failed since the latest change of the lock or the screen. */
-  hasGestureFailed: boolean
   /** What phase "notice" shows. */
   noticeItems: NoticeItem[]
   /** Until then, a digit is the remainder of an entry that the time keypad ended by itself. */
@@ -70,7 +68,6 @@ export const INITIAL_UNLOCK_STATE: UnlockState = {
   attempt: null,
   counter: INITIAL_ATTEMPT_COUNTER,
   rejection: null,
-  hasGestureFailed: false,
   noticeItems: [],
   surplusDigitDeadline: null,
   fingerprintVerificationId: null,

@@ -143,7 +143,7 @@ it("offers to record again exactly when the recovery PIN follows a failed gestur
       isOfferExpected ||= hasGestureFailed && isRecoveryPinAccepted && !step.expectedRelease
       hasGestureFailed ||= endedInput?.strokeNames.length > 0
       if (isLocked || isInterrupted) isOfferExpected = false
-      if (!isLocked || isInterrupted) hasGestureFailed = false
+      if (isCountReset(step)) hasGestureFailed = false
       return step.isRerecordOffered !== isOfferExpected
     })
     offerCount += Number(steps.some((step) => step.isRerecordOffered))
