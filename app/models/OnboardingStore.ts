@@ -2,7 +2,6 @@ import { reaction } from "mobx"
 import { getEnv, type Instance, types } from "mobx-state-tree"
 
 import { findMaker, type Maker } from "@core/protection/makers"
-import { computeRemainingMs, createDeadline, type Deadline } from "@core/time/deadline"
 import type { TimePinConfig } from "@core/timePin/timePin"
 import type { UnlockMethod } from "@core/unlock/unlockMode"
 import { SETUP_PERMISSIONS } from "@/services/permissions/PermissionService"
@@ -20,11 +19,8 @@ const ONBOARDING_STEPS = [
 ] as const
 export type OnboardingStep = (typeof ONBOARDING_STEPS)[number]
 
-/** For this long after the lock is enabled, the failures of the trial are the owner's own. */
-export const CAPTURE_SUSPENSION_MS = 180_000
-
 /** The period from enabling the lock until its first unlock. It ends with the process. */
-type Trial = { previousLockId: number | null; captureDeadline: Deadline }
+type Trial = { previousLockId: number | null }
 
 type Dependencies = Environment & LockDomain
 
@@ -39,7 +35,7 @@ const OnboardingModel = types
     passedLockId: undefined as number | undefined,
   }))
   .views((self) => {
-    const { clock, lockSettings, lockStore, permissionStore, protectionStore, recoveryPinStore } =
+    const { lockSettings, lockStore, permissionStore, protectionStore, recoveryPinStore } =
       getEnv<Dependencies>(self)
 
     function isStepPending(step: OnboardingStep): boolean {
@@ -82,14 +78,10 @@ const OnboardingModel = types
         const laterSteps = ONBOARDING_STEPS.slice(ONBOARDING_STEPS.indexOf(step) + 1)
         return laterSteps.find(isStepPending) ?? step
       },
-      isCaptureSuspended(): boolean {
-        if (self.trial === null) return false
-        return computeRemainingMs(self.trial.captureDeadline, clock.getInstant()) > 0
-      },
     }
   })
   .actions((self) => {
-    const { clock, lockSettings, lockStore, timePinSettings } = getEnv<Dependencies>(self)
+    const { lockSettings, lockStore, timePinSettings } = getEnv<Dependencies>(self)
     return {
       setManufacturer(manufacturer: string | undefined): void {
         if (manufacturer !== undefined) self.maker = findMaker(manufacturer)
@@ -99,10 +91,7 @@ const OnboardingModel = types
        * also unlocks in the next process. It rejects when that cannot be stored.
        */
       async startTrial(unlockMode: UnlockMethod, timePinConfig: TimePinConfig): Promise<void> {
-        self.trial = {
-          previousLockId: lockStore.latestLockId,
-          captureDeadline: createDeadline(clock.getInstant(), CAPTURE_SUSPENSION_MS),
-        }
+        self.trial = { previousLockId: lockStore.latestLockId }
         if (unlockMode === "timePin") await timePinSettings.saveValue({ config: timePinConfig })
         await lockSettings.saveValue({ unlockMode, isOnboardingComplete: true })
       },
@@ -115,11 +104,16 @@ const OnboardingModel = types
   })
   .actions((self) => ({
     afterCreate(): void {
-      const { protectionStore } = getEnv<Dependencies>(self)
+      const { protectionStore, unlockStore } = getEnv<Dependencies>(self)
       reaction(() => protectionStore.status?.manufacturer, self.setManufacturer)
       reaction(
         () => self.trialResult,
         (result) => result === "passed" && self.completeOnboarding()
+      )
+      // The screens that the lock's notice opens exist only after onboarding.
+      reaction(
+        () => self.trial !== null && unlockStore.requestedRoute !== null,
+        (isRouteRequested) => isRouteRequested && self.completeOnboarding()
       )
     },
   }))

@@ -30,16 +30,13 @@ export function createRootStore(services: Services): RootStore {
   const appearance = createAppearanceDomain(environment)
   const intruder = createIntruderDomain(environment)
   const lock = createLockDomain(environment, {
-    async recordFailure(attempt) {
-      if (!onboardingStore.isCaptureSuspended()) await intruder.captureStore.recordFailure(attempt)
-    },
+    recordFailure: intruder.captureStore.recordFailure,
     endFailureRun: intruder.captureStore.endFailureRun,
     consumeNotice: intruder.noticeStore.consumeNotice,
     playSound: appearance.soundStore.playEventSound,
     playSuccessHaptic: () => widgets.playHaptic("success"),
     openSelectedNotification: () => widgets.notificationStore.openSelectedNotification(),
   })
-  const onboardingStore: OnboardingStore = createOnboardingStore({ ...environment, ...lock })
   const widgets: WidgetsDomain = createWidgetsDomain(environment, {
     getLockStatus: () => lock.lockStore.status,
     hasNotificationAccess: () => lock.permissionStore.isGranted("notificationAccess"),
@@ -57,7 +54,7 @@ export function createRootStore(services: Services): RootStore {
     appearance,
     widgets,
     localeStore,
-    onboardingStore,
+    onboardingStore: createOnboardingStore({ ...environment, ...lock }),
     storageStatusStore: createStorageStatusStore({ ...environment, settings: lock.lockSettings }),
     startup: createStartup({ lock, intruder, appearance, widgets, localeStore }),
   }
