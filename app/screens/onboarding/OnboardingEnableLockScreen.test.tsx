@@ -66,6 +66,16 @@ it("stays on Home when a slow save finishes after Not now", async () => {
   expect(screen.getByRole("switch", { name: "Lock enabled" })).toBeOnTheScreen()
 })
 
+it.each(["Not now", "Back"])("leaves the lock off when %j interrupts a slow save", async (name) => {
+  const app = await chooseTimePin()
+  const finishWrite = blockWrite(app, "setItem", "timePin")
+  await pressButtons("Turn the lock on", name)
+
+  await runAndSettle(finishWrite)
+
+  expect(app.device.isLockEnabled).toBe(false)
+})
+
 it("can be tried again after the lock service has failed", async () => {
   captureLoggedErrors()
   const app = await chooseTimePin()

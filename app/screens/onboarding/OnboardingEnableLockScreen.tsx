@@ -36,7 +36,8 @@ export const OnboardingEnableLockScreen = observer(function OnboardingEnableLock
   const [enableLock, isEnabling] = useSaveAction({
     async save() {
       await onboardingStore.startTrial(method, timePinConfig)
-      if (!lockStore.isEnabled) await toggleLock()
+      // The owner can leave this step during a slow save.
+      if (navigation.isFocused() && !lockStore.isEnabled) await toggleLock()
     },
     onSaved() {
       if (lockStore.isEnabled) openNextStep()
