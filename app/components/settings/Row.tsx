@@ -42,16 +42,20 @@ export function Row({
   ...accessibilityProps
 }: RowProps): ReactNode {
   const isTextLarge = useIsTextLarge()
-  const subtitle = description ?? (isTextLarge ? value : undefined)
   const content = (
     <>
       {leading}
       {icon && !isTextLarge && <Icon name={icon} color={color} />}
       <View style={styles.texts}>
         <Text color={color}>{label}</Text>
-        {subtitle !== undefined && (
+        {description !== undefined && (
           <Text variant="secondary" color="textSecondary" numberOfLines={descriptionLineCount}>
-            {subtitle}
+            {description}
+          </Text>
+        )}
+        {value !== undefined && isTextLarge && (
+          <Text variant="secondary" color="textSecondary">
+            {value}
           </Text>
         )}
         {badge !== undefined && isTextLarge && <View style={styles.badge}>{badge}</View>}
