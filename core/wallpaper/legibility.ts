@@ -123,7 +123,7 @@ function computeRequiredOpacity(region: TextRegion, textShade: TextShade): numbe
   return 1 - maxLevel / Math.max(max, 1)
 }
 
-/** A scrim spans the screen's width, which is too much to cover for a button in a corner. */
+/** A scrim would cover too much of the wallpaper for a button in a corner. */
 function chooseButtonFill({ area, brightness }: TextRegion, textShade: TextShade): Legibility {
   const isFillRequired =
     textShade === "light" && brightness.max > removeControlFill(MAX_LEVEL_UNDER_LIGHT_ICON)

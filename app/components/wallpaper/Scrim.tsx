@@ -8,6 +8,12 @@ import { buildScrimGradient, type ScrimStop } from "@core/wallpaper/scrim"
 import { buildSideScrims, type SideScrim } from "@core/wallpaper/sideScrims"
 import { useServices } from "@/services/useServices"
 
+/**
+ * Android draws an Svg on the UI thread without the GPU, and a Mask adds four layers of that size.
+ * A scrim has no detail, so it is drawn at this size and stretched by a transform.
+ */
+const SVG_SIZE = { width: 64, height: 64 }
+
 type ScrimProps = { regions: Legibility[]; screen: Size }
 
 /** Spans the width in portrait. In landscape that would cover most of the wallpaper. */
@@ -32,12 +38,11 @@ export function Scrim({ regions, screen }: ScrimProps): ReactNode {
 function MaskedScrim({ scrim, height }: { scrim: SideScrim; height: number }): ReactNode {
   const id = useId()
   const { side, width, verticalStops, maskStops } = scrim
-  // Svg truncates its size, which would leave a gap at the edge of the screen.
-  const size = { width: Math.ceil(width), height: Math.ceil(height) }
+  const transform = [{ scaleX: width / SVG_SIZE.width }, { scaleY: height / SVG_SIZE.height }]
   const maskDirection = side === "left" ? { x1: 0, x2: 1 } : { x1: 1, x2: 0 }
   return (
-    <View style={styles[side]}>
-      <Svg {...size}>
+    <View style={[styles[side], { transform }]}>
+      <Svg {...SVG_SIZE}>
         <Defs>
           <SvgGradient id={`${id}-vertical`} x1={0} y1={0} x2={0} y2={1}>
             {verticalStops.map(renderStop)}
@@ -46,10 +51,10 @@ function MaskedScrim({ scrim, height }: { scrim: SideScrim; height: number }): R
             {maskStops.map(renderStop)}
           </SvgGradient>
           <Mask id={`${id}-mask`} maskUnits="userSpaceOnUse">
-            <Rect {...size} fill={`url(#${id}-horizontal)`} />
+            <Rect {...SVG_SIZE} fill={`url(#${id}-horizontal)`} />
           </Mask>
         </Defs>
-        <Rect {...size} fill={`url(#${id}-vertical)`} mask={`url(#${id}-mask)`} />
+        <Rect {...SVG_SIZE} fill={`url(#${id}-vertical)`} mask={`url(#${id}-mask)`} />
       </Svg>
     </View>
   )
@@ -69,6 +74,6 @@ function renderStop({ location, isWhite, opacity }: ScrimStop, index: number): R
 
 const styles = StyleSheet.create({
   scrim: { position: "absolute", inset: 0, overflow: "hidden", pointerEvents: "none" },
-  left: { position: "absolute", left: 0 },
-  right: { position: "absolute", right: 0 },
+  left: { position: "absolute", left: 0, transformOrigin: "left top" },
+  right: { position: "absolute", right: 0, transformOrigin: "right top" },
 })
