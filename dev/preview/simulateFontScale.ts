@@ -1,5 +1,5 @@
 import { StyleSheet, type TextProps } from "react-native"
-import { autorun } from "mobx"
+import { reaction, when } from "mobx"
 
 import type { Device } from "../device"
 
@@ -10,19 +10,24 @@ type Fiber = { return: Fiber; memoizedProps: TextProps }
 
 /** Scales text as Android does with its font size setting, which react-native-web lacks. */
 export function simulateFontScale(device: Device): void {
+  const observer = new MutationObserver(scaleTexts)
+
   function scaleTexts(): void {
-    const { fontScale } = device
     for (const element of document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)) {
-      scaleText(element, fontScale)
+      scaleText(element, device.fontScale)
     }
+    // The changes above would otherwise call this function again.
+    observer.takeRecords()
   }
 
-  const observer = new MutationObserver(scaleTexts)
-  autorun(() => {
-    scaleTexts()
-    if (device.fontScale === 1) observer.disconnect()
-    else observer.observe(document.body, { subtree: true, childList: true })
-  })
+  // A scaled size is inline. It has to follow the text's own style from then on, at scale 1 too.
+  function startScaling(): void {
+    const attributeFilter = ["class", "style"]
+    observer.observe(document.body, { subtree: true, childList: true, attributeFilter })
+    reaction(() => device.fontScale, scaleTexts, { fireImmediately: true })
+  }
+
+  when(() => device.fontScale !== 1, startScaling)
 }
 
 function scaleText(element: HTMLElement, fontScale: number): void {
