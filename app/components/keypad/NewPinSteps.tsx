@@ -1,15 +1,18 @@
-import { type ReactNode, useState } from "react"
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { isPinValid } from "@core/pin/pin"
 import { findPinWeakness } from "@core/pin/pinWeakness"
 import { useRootStore } from "@/models/useRootStore"
 
-import { Button } from "../base"
+import { Button, useAnnouncement } from "../base"
 import { useFailureFeedback } from "../lock/useFailureFeedback"
 import { useSaveAction } from "../storage/useSaveAction"
 import { PinPrompt } from "./PinPrompt"
 import { usePinEntry } from "./usePinEntry"
+
+/** A matching entry waits for a further digit, which the first entry would then have missed. */
+export const MATCH_SUBMIT_DELAY_MS = 1_000
 
 type NewPinError = "invalidLength" | "mismatch" | "saveFailed"
 type NewPinStepsProps = { onSaved: () => void; skipButton?: ReactNode }
@@ -30,6 +33,20 @@ export function NewPinSteps({ onSaved, skipButton }: NewPinStepsProps): ReactNod
     onSaved,
     onFailed: () => restartWithError("saveFailed"),
   })
+  const isMatching = entry.pin === firstPin
+  const handleTimeout = useEffectEvent(entry.submitPin)
+  useAnnouncement(isMatching ? t("recoveryPin.match") : null)
+
+  useEffect(() => {
+    if (!isMatching) return
+    const timer = setTimeout(() => handleTimeout(), MATCH_SUBMIT_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [isMatching])
+
+  function getHint(): string {
+    if (isSaving) return t("recoveryPin.saving")
+    return t(isMatching ? "recoveryPin.match" : `recoveryPin.${step}.hint`)
+  }
 
   function restartWithError(newError: NewPinError): void {
     setFirstPin(null)
@@ -66,7 +83,7 @@ export function NewPinSteps({ onSaved, skipButton }: NewPinStepsProps): ReactNod
   return (
     <PinPrompt
       headline={t(`recoveryPin.${step}.headline`)}
-      hint={t(isSaving ? "recoveryPin.saving" : `recoveryPin.${step}.hint`)}
+      hint={getHint()}
       error={error && t(`recoveryPin.${error}`)}
       warning={weakness && t(`recoveryPin.weakness.${weakness}`)}
       entry={entry}

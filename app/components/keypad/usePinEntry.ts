@@ -4,15 +4,17 @@ import { appendPinDigit } from "@core/pin/pin"
 
 import type { PinEntry } from "./Keypad"
 
+type FormPinEntry = PinEntry & { pin: string; clearPin: () => void }
+
 /** Collects the digits of a settings form for `onSubmit`. */
-export function usePinEntry(onSubmit: (pin: string) => void): PinEntry & { clearPin: () => void } {
-  // Several keys can be pressed between two renders, so the digits are not state.
+export function usePinEntry(onSubmit: (pin: string) => void): FormPinEntry {
+  // Several keys can be pressed between two renders, so they read the digits from a ref.
   const typedPin = useRef("")
-  const [digitCount, setDigitCount] = useState(0)
+  const [renderedPin, setRenderedPin] = useState("")
 
   function setPin(pin: string): void {
     typedPin.current = pin
-    setDigitCount(pin.length)
+    setRenderedPin(pin)
   }
 
   function submitPin(): void {
@@ -23,7 +25,8 @@ export function usePinEntry(onSubmit: (pin: string) => void): PinEntry & { clear
   }
 
   return {
-    digitCount,
+    pin: renderedPin,
+    digitCount: renderedPin.length,
     appendDigit: (digit) => setPin(appendPinDigit(typedPin.current, digit)),
     deleteDigit: () => setPin(typedPin.current.slice(0, -1)),
     submitPin,

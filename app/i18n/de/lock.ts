@@ -46,6 +46,7 @@ export const recoveryPin: Catalog["recoveryPin"] = {
   },
   chooseAnother: "Andere PIN wählen",
   invalidLength: "4–8 Ziffern",
+  match: "Die PINs stimmen überein.",
   mismatch: "Die PINs sind verschieden. Beginne von vorn.",
   saving: "Wird gespeichert…",
   saveFailed: "PIN nicht gespeichert. Versuch es erneut.",

@@ -42,6 +42,7 @@ export const recoveryPin = {
   },
   chooseAnother: "Choose another PIN",
   invalidLength: "4–8 digits",
+  match: "The PINs match.",
   mismatch: "The PINs didn’t match. Start again.",
   saving: "Saving…",
   saveFailed: "The PIN couldn’t be saved. Try again.",

@@ -46,6 +46,7 @@ export const recoveryPin: Catalog["recoveryPin"] = {
   },
   chooseAnother: "Elegir otro PIN",
   invalidLength: "De 4 a 8 dígitos",
+  match: "Los PIN coinciden.",
   mismatch: "Los PIN no coinciden. Empieza de nuevo.",
   saving: "Guardando…",
   saveFailed: "No se pudo guardar el PIN. Reinténtalo.",

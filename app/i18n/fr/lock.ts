@@ -49,6 +49,7 @@ export const recoveryPin: Catalog["recoveryPin"] = {
   },
   chooseAnother: "Choisir un autre PIN",
   invalidLength: "4 à 8\u00A0chiffres",
+  match: "Les deux PIN sont identiques.",
   mismatch: "Les deux PIN diffèrent. Recommencez.",
   saving: "Enregistrement…",
   saveFailed: "Impossible d’enregistrer le PIN. Réessayez.",

@@ -46,6 +46,7 @@ export const recoveryPin: Catalog["recoveryPin"] = {
   },
   chooseAnother: "Escolher outro PIN",
   invalidLength: "De 4 a 8 dígitos",
+  match: "Os PINs são iguais.",
   mismatch: "Os PINs são diferentes. Comece de novo.",
   saving: "Salvando…",
   saveFailed: "Não foi possível salvar o PIN. Tente de novo.",

@@ -1,6 +1,7 @@
 import { AccessibilityInfo, AppState } from "react-native"
 import { screen } from "@testing-library/react-native"
 
+import { MATCH_SUBMIT_DELAY_MS } from "@/components/keypad/NewPinSteps"
 import { SAMPLE_RECOVERY_PIN } from "@dev/samples/sampleOwner"
 import {
   advanceTime,
@@ -70,6 +71,26 @@ it("starts again when the two entries differ", async () => {
   await submitPins(SAMPLE_RECOVERY_PIN, "2580", "2581")
 
   expect(screen.getByText("The PINs didn’t match. Start again.")).toBeOnTheScreen()
+})
+
+it("saves a matching second entry without the arrow key", async () => {
+  const { services } = await submitPins(SAMPLE_RECOVERY_PIN, "8362")
+
+  await pressKeys(..."8362")
+  await advanceTime(MATCH_SUBMIT_DELAY_MS + 100)
+
+  expect(await services.lock.verifyRecoveryPin("8362")).toBe(true)
+})
+
+it("does not save a first entry that missed its last digit", async () => {
+  const { services } = await submitPins(SAMPLE_RECOVERY_PIN, "8362")
+  await pressKeys(..."8362")
+  await advanceTime(MATCH_SUBMIT_DELAY_MS - 100)
+
+  await pressKeys("7")
+  await advanceTime(2 * MATCH_SUBMIT_DELAY_MS)
+
+  expect(await services.lock.verifyRecoveryPin("8362")).toBe(false)
 })
 
 it("reports a PIN that cannot be saved", async () => {
