@@ -32,6 +32,8 @@ type GestureRecorderProps = {
   headline?: ReactNode
   /** When the pad needs the height, they replace Clear and Done until something is drawn. */
   skipButtons?: ReactNode
+  /** Replaces `header` while `skipButtons` are hidden. */
+  headerWithSkip?: ReactNode
   successMessage?: string
   onSaved: () => void
 }
@@ -43,6 +45,7 @@ export const GestureRecorder = observer(function GestureRecorder({
   initialKind = "single",
   headline,
   skipButtons,
+  headerWithSkip = header,
   successMessage,
   onSaved,
 }: GestureRecorderProps) {
@@ -111,7 +114,7 @@ export const GestureRecorder = observer(function GestureRecorder({
   }
 
   return (
-    <Screen header={header} isScrollable={false}>
+    <Screen header={isEmpty || hasSpareHeight ? header : headerWithSkip} isScrollable={false}>
       <DrawingLayout
         top={
           <>

@@ -53,6 +53,7 @@ export const OnboardingGestureScreen = observer(function OnboardingGestureScreen
 
   // The lock cannot be enabled without a method, so skipping it skips the later steps too.
   const skipStep = gesture ? finishStep : onboardingStore.completeOnboarding
+  const skipButton = <Button variant="plain" label={t("common.notNow")} onPress={skipStep} />
   return (
     <GestureRecorder
       header={<OnboardingHeader step="gesture" />}
@@ -65,9 +66,10 @@ export const OnboardingGestureScreen = observer(function OnboardingGestureScreen
       skipButtons={
         <ButtonRow>
           {timePinButton}
-          <Button variant="plain" label={t("common.notNow")} onPress={skipStep} />
+          {skipButton}
         </ButtonRow>
       }
+      headerWithSkip={<OnboardingHeader step="gesture" skipButton={skipButton} />}
       onSaved={finishStep}
     />
   )
