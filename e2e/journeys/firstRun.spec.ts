@@ -23,13 +23,13 @@ function installTouchLog() {
 }
 
 async function allowPermissions(phone: Phone) {
-  await phone.tapButtons("Get started", "Allow display over apps", "Turn on accessibility", "Agree")
+  await phone.tapButtons("Get started", "Allow display over apps", "Agree and continue")
   await phone.tapButtons("Allow camera", "Allow notifications")
 }
 
 async function chooseRecoveryPin(phone: Phone) {
   await phone.submitPin("1234")
-  await phone.submitPin("1234")
+  await phone.tapButtons(..."1234")
 }
 
 /** Waits for the end of the first run, unlocked and on Home, and returns the taps that it took. */
@@ -46,7 +46,7 @@ test.beforeEach(async ({ panel }) => {
   await panel.page.goto("/")
 })
 
-test("a gesture protects the phone after 20 taps", async ({ panel, phone }) => {
+test("a gesture protects the phone after 18 taps", async ({ panel, phone }) => {
   await allowPermissions(phone)
   await chooseRecoveryPin(phone)
   await phone.recordSamples("Z", "Z", "Z")
@@ -54,17 +54,17 @@ test("a gesture protects the phone after 20 taps", async ({ panel, phone }) => {
   await panel.turnScreenOffAndOn()
   await phone.drawShape("Z")
 
-  expect(await countTapsUntilProtected(phone)).toBe(20)
+  expect(await countTapsUntilProtected(phone)).toBe(18)
 })
 
-test("a time PIN protects the phone after 22 taps", async ({ panel, phone }) => {
+test("a time PIN protects the phone after 20 taps", async ({ panel, phone }) => {
   await allowPermissions(phone)
   await chooseRecoveryPin(phone)
   await phone.tapButtons("Use Time PIN", "Turn the lock on")
   await panel.turnScreenOffAndOn()
   await phone.tapButtons(..."0935")
 
-  expect(await countTapsUntilProtected(phone)).toBe(22)
+  expect(await countTapsUntilProtected(phone)).toBe(20)
 })
 
 test("Xiaomi's two settings and the fingerprint add 4 taps", async ({ page, panel, phone }) => {
@@ -79,5 +79,5 @@ test("Xiaomi's two settings and the fingerprint add 4 taps", async ({ page, pane
   await panel.turnScreenOffAndOn()
   await phone.drawShape("Z")
 
-  expect(await countTapsUntilProtected(phone)).toBe(24)
+  expect(await countTapsUntilProtected(phone)).toBe(22)
 })

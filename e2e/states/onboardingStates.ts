@@ -55,12 +55,6 @@ export const onboardingStates: ScreenState[] = [
     expectedText: "Allowed. On to the next step.",
   },
   {
-    name: "onboarding-disclosure",
-    isFirstRun: true,
-    navigate: (phone) => skipSteps(phone, 1, "Turn on accessibility"),
-    expectedText: "Agree",
-  },
-  {
     name: "onboarding-restricted-settings",
     isFirstRun: true,
     navigate: (phone) => skipSteps(phone, 1, "Is the setting"),
@@ -116,6 +110,12 @@ export const onboardingStates: ScreenState[] = [
     expectedText: "Enter it again",
   },
   {
+    name: "onboarding-pin-match",
+    isFirstRun: true,
+    navigate: (phone) => skipSteps(phone, 4, ..."4829", "Submit", ..."4829"),
+    expectedText: "The PINs match.",
+  },
+  {
     name: "onboarding-pin-mismatch",
     isFirstRun: true,
     navigate: (phone) => skipSteps(phone, 4, ..."1234", "Submit", "1", "Submit"),
@@ -162,6 +162,15 @@ export const onboardingStates: ScreenState[] = [
     ...BEFORE_GESTURE,
     navigate: (phone) => phone.tapControl("Get started"),
     expectedText: "Use Time PIN",
+  },
+  {
+    name: "onboarding-gesture-started",
+    ...BEFORE_GESTURE,
+    async navigate(phone) {
+      await phone.tapControl("Get started")
+      await phone.recordSamples("Z")
+    },
+    expectedText: "Not now",
   },
   {
     name: "onboarding-gesture-saved",

@@ -41,13 +41,7 @@ export const widgetStates: ScreenState[] = [
     name: "widgets-permission",
     device: NO_ACCESS,
     navigate: enableMusic(),
-    expectedText: "Allow notification access",
-  },
-  {
-    name: "widgets-disclosure",
-    device: NO_ACCESS,
-    navigate: enableMusic("Allow notification access"),
-    expectedText: "Agree",
+    expectedText: "Agree and continue",
   },
   {
     name: "widgets-no-access",

@@ -28,7 +28,7 @@ describe("a double tap", () => {
 
     await doubleTapButtons("Not now", "Not now")
 
-    expect(screen.getByRole("button", { name: "Turn on accessibility" })).toBeOnTheScreen()
+    expect(screen.getByRole("button", { name: "Agree and continue" })).toBeOnTheScreen()
   })
 
   it("does not undo a sample after clearing a drawing", async () => {

@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from "react"
 import { observer } from "mobx-react-lite"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import { useRootStore } from "@/models/useRootStore"
@@ -18,7 +18,7 @@ import {
 } from "../base"
 import { StepButtons } from "../steps/StepButtons"
 import { StepIntroduction } from "../steps/StepIntroduction"
-import { DisclosureSheet, hasDisclosure } from "./DisclosureSheet"
+import { Disclosure, hasDisclosure } from "./Disclosure"
 import { PERMISSION_ICONS } from "./permissionIcons"
 import { PermissionList } from "./PermissionList"
 import { RestrictedSettingsHelp } from "./RestrictedSettingsHelp"
@@ -47,7 +47,7 @@ export const PermissionStep = observer(function PermissionStep({
   const { permissionStore } = useRootStore().lock
   const openSettingsPage = useOpenSettingsPage()
   const { hasNarrowPanes, isLandscape, isTall } = useContentSize()
-  const [isDisclosureOpen, setIsDisclosureOpen] = useState(false)
+  const needsConsent = hasDisclosure(permission)
   const isGranted = permissionStore.isGranted(permission)
   const promptStatus = permissionStore.promptStatuses[permission]
   const isBlocked = promptStatus === "blocked"
@@ -68,10 +68,9 @@ export const PermissionStep = observer(function PermissionStep({
     void openSettingsPage("appInfo")
   }
 
-  function handleAllow(): void {
-    if (isBlocked) openAppInfo()
-    else if (hasDisclosure(permission)) setIsDisclosureOpen(true)
-    else void requestPermission()
+  function getAllowLabel(): string {
+    if (isBlocked) return t("permissions.openAppInfo")
+    return t(needsConsent ? "permissions.agree" : `permissions.${permission}.action`)
   }
 
   function renderFooter(): ReactNode {
@@ -79,19 +78,19 @@ export const PermissionStep = observer(function PermissionStep({
       return <Banner tone="primary" icon="checkCircle" message={t("permissions.advancing")} />
     }
     if (isGranted) return <Button label={t("common.continue")} onPress={onContinue} />
-    const allowLabel = t(isBlocked ? "permissions.openAppInfo" : `permissions.${permission}.action`)
     return (
       <StepButtons>
-        <Button label={allowLabel} onPress={handleAllow} />
+        <Button label={getAllowLabel()} onPress={isBlocked ? openAppInfo : requestPermission} />
         <Button variant="plain" label={t("common.notNow")} onPress={onContinue} />
       </StepButtons>
     )
   }
 
-  const explanation = (
+  const restrictedHelp = isSpecialPermission(permission) && !isGranted && <RestrictedSettingsHelp />
+  const explanation = !needsConsent && (
     <>
       <Text color="textSecondary">{t(`permissions.${permission}.reason`)}</Text>
-      {isSpecialPermission(permission) && !isGranted && <RestrictedSettingsHelp />}
+      {restrictedHelp}
     </>
   )
 
@@ -102,9 +101,10 @@ export const PermissionStep = observer(function PermissionStep({
     <Illustration icon={PERMISSION_ICONS[permission]} size={isTall ? 144 : 96} />
   )
 
+  // No illustration precedes a disclosure, which has to be in view with its button.
   const introduction = (
     <StepIntroduction
-      illustration={switchIllustration || iconIllustration}
+      illustration={!needsConsent && (switchIllustration || iconIllustration)}
       headline={t(`permissions.${permission}.headline`)}
     >
       {!hasNarrowPanes && explanation}
@@ -128,17 +128,11 @@ export const PermissionStep = observer(function PermissionStep({
           actions={[{ label: t("permissions.openAppInfo"), onPress: openAppInfo }]}
         />
       )}
-      {isLandscape && switchIllustration}
+      {needsConsent && <Disclosure permission={permission} />}
+      {(needsConsent || isLandscape) && switchIllustration}
+      {needsConsent && restrictedHelp}
       {hasNarrowPanes && explanation}
       <PermissionList currentPermission={permission} laterPermissions={laterPermissions} />
-
-      {isDisclosureOpen && hasDisclosure(permission) && (
-        <DisclosureSheet
-          permission={permission}
-          onAgree={requestPermission}
-          onClose={() => setIsDisclosureOpen(false)}
-        />
-      )}
     </Screen>
   )
 })

@@ -32,6 +32,7 @@ export const onboarding: Catalog["onboarding"] = {
     message: "Die Sperre ist an. Entsperre zum Abschluss einmal.",
     pressPower: "Schalte das Display mit der Ein/Aus-Taste aus und wieder ein.",
     unlock: { gesture: "Zeichne deine Geste.", timePin: "Gib deine Zeit-PIN ein." },
+    unlockAndroid: "Folgt die Android-Sperre, öffne auch sie.",
     note: "Klappt nicht? Deine Ersatz-PIN geht auch.",
     skip: "Später testen",
     failedTitle: "Der Sperrbildschirm ist nicht erschienen",
@@ -78,7 +79,6 @@ export const permissions: Catalog["permissions"] = {
     missingTitle: "Die Bedienungshilfe ist aus",
     missingMessage: "Die Sperre braucht sie.",
     disclosure: {
-      title: "So nutzt Paraph die Bedienungshilfe",
       usage:
         "Über die Bedienungshilfen von Android erkennt Paraph, welche App im Vordergrund ist und ob eine Mitteilung ein Anruf oder ein Wecker ist. So kann es das Display verdecken, die Mitteilungsleiste schließen und Anrufe und Wecker durchlassen.",
       promise:
@@ -116,22 +116,16 @@ export const permissions: Catalog["permissions"] = {
     headline: "Sieh, was neu ist und was läuft",
     reason:
       "Nur wenn du Musiksteuerung oder Mitteilungen einschaltest. Paraph zeigt sie auf dem Sperrbildschirm, speichert oder sendet sie aber nie.",
-    action: "Zugriff erlauben",
     missingTitle: "Kein Zugriff auf Mitteilungen",
     missingMessage: "Musik und Mitteilungen können nicht angezeigt werden.",
     disclosure: {
-      title: "So nutzt Paraph den Zugriff auf Mitteilungen",
       usage:
         "Android lässt Paraph deine Mitteilungen samt Namen und Nachrichten lesen und die Wiedergabe steuern. Paraph nutzt das nur, um sie auf seinem Sperrbildschirm zu zeigen. Dort sieht sie jeder, der dein Handy in der Hand hat.",
       promise:
         "Nichts wird gespeichert, protokolliert oder gesendet. Mitteilungen, die eine App als geheim markiert, erscheinen nie.",
     },
   },
-  disclosure: {
-    directions: "Schalte Paraph danach in den Einstellungen ein.",
-    agree: "Zustimmen",
-    decline: "Nein danke",
-  },
+  agree: "Zustimmen und weiter",
   restricted: {
     link: "Ist die Einstellung ausgegraut?",
     title: "Eingeschränkte Einstellungen zulassen",

@@ -30,6 +30,7 @@ export const onboarding = {
     message: "The lock is on. Unlock once to finish.",
     pressPower: "Turn the screen off with the power button, then on again.",
     unlock: { gesture: "Draw your gesture.", timePin: "Type your time PIN." },
+    unlockAndroid: "If Android’s own lock follows, unlock it too.",
     note: "Stuck? Your recovery PIN works too.",
     skip: "Try it later",
     failedTitle: "The lock screen didn’t appear",
@@ -71,7 +72,6 @@ export const permissions = {
     missingTitle: "Accessibility is off",
     missingMessage: "The lock needs it.",
     disclosure: {
-      title: "How Paraph uses accessibility",
       usage:
         "Paraph uses Android’s accessibility service to see which app is in front, and whether a notification is a call or an alarm. That lets it cover the screen, close the notification shade and let calls and alarms through.",
       promise:
@@ -108,22 +108,16 @@ export const permissions = {
     headline: "See what’s new and what’s playing",
     reason:
       "Only if you turn on music controls or notifications. Paraph shows them on the lock screen and never stores or sends them.",
-    action: "Allow notification access",
     missingTitle: "Notification access is off",
     missingMessage: "Music and notifications can’t be shown.",
     disclosure: {
-      title: "How Paraph uses notification access",
       usage:
         "Android lets Paraph read your notifications, including names and messages, and control what is playing. Paraph uses this only to show them on its lock screen, where anyone holding your phone can see them.",
       promise:
         "Nothing is stored, logged or sent. Notifications that an app marks as secret never appear.",
     },
   },
-  disclosure: {
-    directions: "Next, switch Paraph on in Settings.",
-    agree: "Agree",
-    decline: "No thanks",
-  },
+  agree: "Agree and continue",
   restricted: {
     link: "Is the setting greyed out?",
     title: "Allow restricted settings",

@@ -32,6 +32,7 @@ export const onboarding: Catalog["onboarding"] = {
     message: "El bloqueo está activado. Desbloquea una vez para terminar.",
     pressPower: "Apaga la pantalla con el botón de encendido y vuelve a encenderla.",
     unlock: { gesture: "Dibuja tu gesto.", timePin: "Escribe tu PIN horario." },
+    unlockAndroid: "Si luego aparece el bloqueo de Android, desbloquéalo también.",
     note: "¿No lo logras? También sirve tu PIN de respaldo.",
     skip: "Probar después",
     failedTitle: "La pantalla de bloqueo no apareció",
@@ -73,7 +74,6 @@ export const permissions: Catalog["permissions"] = {
     missingTitle: "La accesibilidad está desactivada",
     missingMessage: "El bloqueo la necesita.",
     disclosure: {
-      title: "Cómo usa Paraph la accesibilidad",
       usage:
         "Paraph usa el servicio de accesibilidad de Android para saber qué app está en primer plano y si una notificación es una llamada o una alarma. Así puede cubrir la pantalla, cerrar el panel de notificaciones y dejar pasar llamadas y alarmas.",
       promise:
@@ -110,22 +110,16 @@ export const permissions: Catalog["permissions"] = {
     headline: "Mira qué hay de nuevo y qué suena",
     reason:
       "Solo si activas los controles de música o las notificaciones. Paraph los muestra en la pantalla de bloqueo y nunca los guarda ni los envía.",
-    action: "Dar acceso a notificaciones",
     missingTitle: "El acceso a notificaciones está desactivado",
     missingMessage: "No se pueden mostrar la música ni las notificaciones.",
     disclosure: {
-      title: "Cómo usa Paraph el acceso a notificaciones",
       usage:
         "Android permite que Paraph lea tus notificaciones, incluidos nombres y mensajes, y controle lo que se reproduce. Paraph solo lo usa para mostrar todo eso en su pantalla de bloqueo, donde puede verlo cualquiera que tenga tu teléfono.",
       promise:
         "Nada se guarda, se registra ni se envía. Las notificaciones que una app marca como secretas nunca aparecen.",
     },
   },
-  disclosure: {
-    directions: "A continuación, activa Paraph en los ajustes.",
-    agree: "Aceptar",
-    decline: "No, gracias",
-  },
+  agree: "Aceptar y continuar",
   restricted: {
     link: "¿El ajuste aparece en gris?",
     title: "Permitir ajustes restringidos",

@@ -32,6 +32,7 @@ export const onboarding: Catalog["onboarding"] = {
     message: "Le verrouillage est activé. Déverrouillez une fois pour terminer.",
     pressPower: "Éteignez l’écran avec le bouton Marche/Arrêt, puis rallumez-le.",
     unlock: { gesture: "Tracez votre geste.", timePin: "Entrez votre PIN horaire." },
+    unlockAndroid: "Si Android le demande ensuite, déverrouillez-le aussi.",
     note: "Un souci\u00A0? Votre PIN de secours fonctionne aussi.",
     skip: "Essayer plus tard",
     failedTitle: "L’écran de verrouillage n’est pas apparu",
@@ -79,7 +80,6 @@ export const permissions: Catalog["permissions"] = {
     missingTitle: "Accessibilité désactivée",
     missingMessage: "Le verrouillage en a besoin.",
     disclosure: {
-      title: "Comment Paraph utilise l’accessibilité",
       usage:
         "Paraph utilise le service d’accessibilité d’Android pour savoir quelle appli est au premier plan et si une notification est un appel ou une alarme. Il peut ainsi couvrir l’écran, fermer le volet des notifications et laisser passer les appels et les alarmes.",
       promise:
@@ -117,22 +117,16 @@ export const permissions: Catalog["permissions"] = {
     headline: "Vos messages et votre musique en un coup d’œil",
     reason:
       "Uniquement si vous activez les commandes de musique ou les notifications. Paraph les affiche sur l’écran de verrouillage, sans jamais les stocker ni les envoyer.",
-    action: "Autoriser l’accès aux notifications",
     missingTitle: "Accès aux notifications désactivé",
     missingMessage: "Impossible d’afficher la musique et les notifications.",
     disclosure: {
-      title: "Comment Paraph utilise l’accès aux notifications",
       usage:
         "Android permet à Paraph de lire vos notifications, noms et messages compris, et de contrôler la lecture en cours. Paraph s’en sert uniquement pour les afficher sur son écran de verrouillage, où quiconque a votre téléphone en main peut les voir.",
       promise:
         "Rien n’est stocké, consigné ni envoyé. Les notifications qu’une appli déclare secrètes n’apparaissent jamais.",
     },
   },
-  disclosure: {
-    directions: "Activez ensuite Paraph dans les paramètres.",
-    agree: "Accepter",
-    decline: "Non, merci",
-  },
+  agree: "Accepter et continuer",
   restricted: {
     link: "Le paramètre est grisé\u00A0?",
     title: "Autoriser les paramètres restreints",

@@ -32,6 +32,7 @@ export const onboarding: Catalog["onboarding"] = {
     message: "O bloqueio está ativado. Desbloqueie uma vez para concluir.",
     pressPower: "Desligue a tela com o botão liga/desliga e ligue de novo.",
     unlock: { gesture: "Desenhe seu gesto.", timePin: "Digite seu PIN horário." },
+    unlockAndroid: "Se o Android pedir em seguida, desbloqueie-o também.",
     note: "Não conseguiu? Seu PIN reserva também funciona.",
     skip: "Testar depois",
     failedTitle: "A tela de bloqueio não apareceu",
@@ -74,7 +75,6 @@ export const permissions: Catalog["permissions"] = {
     missingTitle: "A acessibilidade está desativada",
     missingMessage: "O bloqueio precisa dela.",
     disclosure: {
-      title: "Como o Paraph usa a acessibilidade",
       usage:
         "O Paraph usa o serviço de acessibilidade do Android para saber qual app está em primeiro plano e se uma notificação é uma chamada ou um alarme. Assim ele pode cobrir a tela, fechar o painel de notificações e deixar passar chamadas e alarmes.",
       promise:
@@ -112,22 +112,16 @@ export const permissions: Catalog["permissions"] = {
     headline: "Veja o que chegou e o que está tocando",
     reason:
       "Só se você ativar os controles de música ou as notificações. O Paraph mostra esse conteúdo na tela de bloqueio e nunca o armazena nem envia.",
-    action: "Dar acesso a notificações",
     missingTitle: "O acesso a notificações está desativado",
     missingMessage: "Não é possível mostrar música nem notificações.",
     disclosure: {
-      title: "Como o Paraph usa o acesso a notificações",
       usage:
         "O Android permite que o Paraph leia suas notificações, incluindo nomes e mensagens, e controle o que está tocando. O Paraph só usa isso para mostrar esse conteúdo na tela de bloqueio, onde qualquer pessoa com seu celular pode vê-lo.",
       promise:
         "Nada é armazenado, registrado ou enviado. As notificações que um app marca como secretas nunca aparecem.",
     },
   },
-  disclosure: {
-    directions: "Em seguida, ative o Paraph nas configurações.",
-    agree: "Aceitar",
-    decline: "Recusar",
-  },
+  agree: "Aceitar e continuar",
   restricted: {
     link: "A opção aparece em cinza?",
     title: "Permitir configurações restritas",

@@ -42,17 +42,17 @@ describe("without notification access", () => {
 
     await pressControl(role, name)
 
-    expect(screen.getByRole("button", { name: "Allow notification access" })).toBeOnTheScreen()
+    expect(screen.getByText(/^Android lets Paraph read your notifications/)).toBeOnTheScreen()
   })
 
   it.each([
-    ["Agree", true],
-    ["No thanks", false],
+    ["Agree and continue", true],
+    ["Not now", false],
   ])("after %s on the disclosure has the grant %s", async (answer, expectedGrant) => {
     const app = await openScreen({ grants })
     await pressControl("radio", "Icons")
 
-    await pressButtons("Allow notification access", answer)
+    await pressButtons(answer)
 
     expect(app.device.grants.notificationAccess).toBe(expectedGrant)
   })

@@ -60,13 +60,21 @@ it.each([
   expect(screen.getByRole("img", { name: new RegExp(switchName) })).toBeOnTheScreen()
 })
 
+it("discloses the use of accessibility before it asks for consent", async () => {
+  await renderFirstRun()
+
+  await pressButtons("Get started", "Not now")
+
+  expect(screen.getByText(/^Paraph uses Android’s accessibility service/)).toBeOnTheScreen()
+})
+
 it.each([
-  ["Agree", true],
-  ["No thanks", false],
+  ["Agree and continue", true],
+  ["Not now", false],
 ])("follows %s on the accessibility disclosure", async (answer, expectedGrant) => {
   const app = await renderFirstRun()
 
-  await pressButtons("Get started", "Not now", "Turn on accessibility", answer)
+  await pressButtons("Get started", "Not now", answer)
 
   expect(app.device.grants.accessibility).toBe(expectedGrant)
 })

@@ -65,6 +65,12 @@ it("does not claim protection while a check fails", async () => {
   expect(screen.getByRole("heading", { name: "Needs attention" })).toBeOnTheScreen()
 })
 
+it.each([true, false])("mentions Android's lock only if it is set (%s)", async (isDeviceSecure) => {
+  await openStep({ systemStatus: { ...FACTORY_SYSTEM_STATUS, isDeviceSecure } })
+
+  expect(screen.queryByText(/^If Android’s own lock follows/) !== null).toBe(isDeviceSecure)
+})
+
 it("leaves the lock on when it is skipped", async () => {
   await openStep()
 

@@ -30,6 +30,11 @@ export const OnboardingTrialScreen = observer(function OnboardingTrialScreen({
   const hasFailed = onboardingStore.trialResult === "failed"
   const isCompact = method === "timePin" || hasFailed
   const { isEnabled } = lockStore
+  const instructions = [
+    t("onboarding.trial.pressPower"),
+    t(`onboarding.trial.unlock.${method}`),
+    ...(protectionStore.status?.isDeviceSecure ? [t("onboarding.trial.unlockAndroid")] : []),
+  ]
 
   // A revoked permission disables the lock, and the previous step asks for it.
   useEffect(() => {
@@ -69,9 +74,7 @@ export const OnboardingTrialScreen = observer(function OnboardingTrialScreen({
       )}
       <Section note={t("onboarding.trial.note")}>
         <View style={styles.steps}>
-          <NumberedSteps
-            steps={[t("onboarding.trial.pressPower"), t(`onboarding.trial.unlock.${method}`)]}
-          />
+          <NumberedSteps steps={instructions} />
         </View>
       </Section>
       {method === "timePin" && config && <TimePinPreview config={config} />}
