@@ -89,6 +89,7 @@ const TRANSITIVE_PROJECTS = [
   { name: "Jakarta Inject", license: APACHE, prefixes: ["androidx.camera:"] },
   { name: "JetBrains annotations", license: APACHE, prefixes: ["org.jetbrains.kotlin"] },
   { name: "JSpecify", license: APACHE, prefixes: ["androidx."] },
+  { name: "libc++", license: `${APACHE} WITH LLVM-exception`, prefixes: ["cpp:"] },
   {
     name: "libjpeg-turbo",
     license: "IJG AND BSD-3-Clause AND Zlib",
@@ -102,7 +103,8 @@ const TRANSITIVE_PROJECTS = [
     notice: "Copyright 2011 The LibYuv Project Authors. All rights reserved.",
     prefixes: ["androidx.camera:"],
   },
-  { name: "LLVM and libc++", license: APACHE, prefixes: ["com.facebook.react:hermes-android"] },
+  // Hermes's copy is from before LLVM changed its license.
+  { name: "LLVM", license: "NCSA", prefixes: ["com.facebook.react:hermes-android"] },
   {
     name: "Protocol Buffers",
     license: BSD,

@@ -27,6 +27,12 @@ it("lists each name once", () => {
   expect(NAMES).toEqual([...new Set(NAMES)])
 })
 
+it("follows a license with its exception", () => {
+  const library = LIBRARIES.find(({ name }) => name === "libc++")
+
+  expect(getLicenseParagraphs(library).join(" ")).toMatch(/^Apache License.*LLVM Exceptions/)
+})
+
 it("has a warranty clause, and so more than a license's name, in every text", () => {
   const incompleteLibraries = LIBRARIES.filter(
     (library) => !/warrant/i.test(getLicenseParagraphs(library).join(" "))
