@@ -32,6 +32,7 @@ type KeypadProps = {
   isSizedLast?: boolean
   /** Gives Delete and Submit the fill of the digits. */
   areIconKeysFilled?: boolean
+  isSubmitPrimary?: boolean
 }
 
 /** Shrinks to fit its parent, down to the minimum touch target. */
@@ -40,6 +41,7 @@ export function Keypad({
   digits = KEYPAD_DIGITS,
   isSizedLast,
   areIconKeysFilled,
+  isSubmitPrimary,
 }: KeypadProps): ReactNode {
   const { t } = useTranslation()
   const { width, height, fontSize } = FULL_SIZES[useContentSize().isTall ? "tall" : "short"]
@@ -74,9 +76,10 @@ export function Keypad({
         <KeypadKey
           label={t("keypad.submit")}
           isFilled={areIconKeysFilled}
+          isPrimary={isSubmitPrimary}
           onPress={entry.submitPin}
         >
-          <Icon name="arrowRight" size={ICON_SIZE} />
+          <Icon name="arrowRight" size={ICON_SIZE} color={isSubmitPrimary ? "onFill" : "text"} />
         </KeypadKey>
       </View>
     </View>

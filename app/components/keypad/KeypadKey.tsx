@@ -14,6 +14,8 @@ const ACCESSIBILITY_ACTIONS = [{ name: "activate" }]
 type KeypadKeyProps = {
   label: string
   isFilled?: boolean
+  /** Gives the key the fill of a screen's main button. */
+  isPrimary?: boolean
   onPress: () => void
   children: ReactNode
 }
@@ -32,7 +34,13 @@ export function KeypadKey(props: KeypadKeyProps): ReactNode {
  * Responds on touch down. It is a gesture handler and not a Pressable, because React Native has one
  * touch responder at a time and would drop a key pressed before the previous one is released.
  */
-function InteractiveKey({ label, isFilled, onPress, children }: KeypadKeyProps): ReactNode {
+function InteractiveKey({
+  label,
+  isFilled,
+  isPrimary,
+  onPress,
+  children,
+}: KeypadKeyProps): ReactNode {
   const styles = useStyles()
   const { playHaptic } = useRootStore().widgets
   const [isPressed, setIsPressed] = useState(false)
@@ -68,7 +76,7 @@ function InteractiveKey({ label, isFilled, onPress, children }: KeypadKeyProps):
         onAccessibilityAction={onPress}
         style={styles.touchTarget}
       >
-        <View style={[styles.key, isFilled && styles.filledKey]}>
+        <View style={[styles.key, isFilled && styles.filledKey, isPrimary && styles.primaryKey]}>
           {isPressed && <View style={styles.highlight} />}
           {children}
         </View>
@@ -98,5 +106,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.controlBorder,
     backgroundColor: colors.controlBackground,
   },
+  primaryKey: { backgroundColor: colors.primaryFill },
   highlight: { position: "absolute", inset: 0, backgroundColor: colors.pressed },
 }))

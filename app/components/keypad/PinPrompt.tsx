@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from "react-native"
 import type { ReactNode } from "react"
 import Animated from "react-native-reanimated"
 
+import { MIN_PIN_LENGTH } from "@core/pin/pin"
 import { sizes, spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 import { useIsTextLarge } from "@/utils/useIsTextLarge"
@@ -54,7 +55,9 @@ export function PinPrompt({
       </View>
     </Animated.View>
   )
-  const keypad = <Keypad entry={entry} isSizedLast />
+  const keypad = (
+    <Keypad entry={entry} isSizedLast isSubmitPrimary={entry.digitCount >= MIN_PIN_LENGTH} />
+  )
 
   if (isLandscape) {
     return (
