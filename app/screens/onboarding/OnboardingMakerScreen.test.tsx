@@ -43,6 +43,14 @@ it.each([
   expect(app.protectionStore.confirmedSteps).toEqual(expectedSteps)
 })
 
+it("keeps a setting's instructions after its Settings page has opened", async () => {
+  await openStep("Xiaomi")
+
+  await pressButtons("Allow pop-up windows")
+
+  expect(screen.getByText("Allow “Show on Lock screen”.")).toBeOnTheScreen()
+})
+
 it("stays open when the confirmation cannot be stored", async () => {
   captureLoggedErrors()
   const app = await openStep("samsung")

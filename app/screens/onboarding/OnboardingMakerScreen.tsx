@@ -40,6 +40,12 @@ export const OnboardingMakerScreen = observer(function OnboardingMakerScreen() {
     setOpenedSteps([...openedSteps, step])
   }
 
+  /** On a short screen, the instructions of an opened step would hide those of the next one. */
+  function isStepExpanded(step: MakerStep): boolean {
+    if (unopenedStep === undefined || step === unopenedStep) return true
+    return isTall && openedSteps.includes(step)
+  }
+
   const introduction = (
     <StepIntroduction
       illustration={isTall && steps.length === 1 && <Illustration icon="rocketLaunch" size={144} />}
@@ -68,7 +74,7 @@ export const OnboardingMakerScreen = observer(function OnboardingMakerScreen() {
           key={step}
           step={step}
           makerName={makerName}
-          isExpanded={step === unopenedStep || unopenedStep === undefined}
+          isExpanded={isStepExpanded(step)}
           onOpen={() => openStep(step)}
         />
       ))}
