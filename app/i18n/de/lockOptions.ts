@@ -15,7 +15,7 @@ export const lockOptions: Catalog["lockOptions"] = {
     benefit:
       "Tippe auf dem Sperrbildschirm auf das Fingerabdruck-Symbol, um Paraph und die Displaysperre von Android zugleich zu öffnen.",
     warning:
-      "PIN, Muster oder Passwort von Android öffnen dann auch Paraph, ebenso alle Fingerabdrücke, Gesichter und Uhren, die dieses Handy entsperren.",
+      "Ist der Fingerabdruck an, öffnen PIN, Muster oder Passwort von Android auch Paraph, ebenso alle Fingerabdrücke, Gesichter und Uhren, die dieses Handy entsperren.",
     confirm: "Einschalten",
     enrollTitle: "Erst Fingerabdruck hinzufügen",
     enrollMessage:

@@ -17,6 +17,7 @@ export const onboarding: Catalog["onboarding"] = {
     savedMessage: "Du kannst später weitere hinzufügen.",
   },
   enableLock: {
+    missingPermissionHeadline: "Fast fertig",
     fingerprintHint: "Öffnet auch die Android-Sperre",
     gesture: {
       headline: "Bereit zum Sperren",

@@ -12,7 +12,7 @@ export const lockOptions = {
     benefit:
       "Tap the fingerprint button on the lock screen to open Paraph and Android’s own lock at once.",
     warning:
-      "Android’s PIN, pattern or password will then open Paraph too, and so will every fingerprint, face and watch that unlocks this phone.",
+      "With Fingerprint on, Android’s PIN, pattern or password opens Paraph too, and so does every fingerprint, face and watch that unlocks this phone.",
     confirm: "Turn on",
     enrollTitle: "Add a fingerprint first",
     enrollMessage: "Add one in your phone’s security settings, then come back.",

@@ -15,6 +15,7 @@ export const onboarding = {
     savedMessage: "You can add more later.",
   },
   enableLock: {
+    missingPermissionHeadline: "Almost ready",
     fingerprintHint: "Opens Android’s lock too",
     gesture: {
       headline: "Ready to lock",

@@ -15,7 +15,7 @@ export const lockOptions: Catalog["lockOptions"] = {
     benefit:
       "Toca el botón de huella en la pantalla de bloqueo para desbloquear Paraph y Android a la vez.",
     warning:
-      "El PIN, el patrón o la contraseña de Android también abrirán Paraph, al igual que cualquier huella, rostro o reloj que desbloquee este teléfono.",
+      "Con la huella activada, el PIN, el patrón o la contraseña de Android también abren Paraph, al igual que cualquier huella, rostro o reloj que desbloquee este teléfono.",
     confirm: "Activar",
     enrollTitle: "Primero añade una huella",
     enrollMessage: "Añádela en los ajustes de seguridad del teléfono y vuelve aquí.",

@@ -17,6 +17,7 @@ export const onboarding: Catalog["onboarding"] = {
     savedMessage: "Puedes añadir más después.",
   },
   enableLock: {
+    missingPermissionHeadline: "Casi listo",
     fingerprintHint: "También desbloquea Android",
     gesture: {
       headline: "Todo listo",

@@ -15,7 +15,7 @@ export const lockOptions: Catalog["lockOptions"] = {
     benefit:
       "Sur l’écran de verrouillage, appuyez sur le bouton d’empreinte pour déverrouiller à la fois Paraph et Android.",
     warning:
-      "Le PIN, le schéma ou le mot de passe d’Android ouvrira alors aussi Paraph, tout comme chaque empreinte, visage ou montre qui déverrouille ce téléphone.",
+      "Avec l’empreinte activée, le PIN, le schéma ou le mot de passe d’Android ouvre aussi Paraph, tout comme chaque empreinte, visage ou montre qui déverrouille ce téléphone.",
     confirm: "Activer",
     enrollTitle: "Ajoutez d’abord une empreinte",
     enrollMessage: "Ajoutez-en une dans les paramètres de sécurité du téléphone, puis revenez ici.",

@@ -17,6 +17,7 @@ export const onboarding: Catalog["onboarding"] = {
     savedMessage: "Vous pourrez en ajouter d’autres.",
   },
   enableLock: {
+    missingPermissionHeadline: "Presque prêt",
     fingerprintHint: "Déverrouille aussi Android",
     gesture: {
       headline: "Tout est prêt",

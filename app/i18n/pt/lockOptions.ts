@@ -15,7 +15,7 @@ export const lockOptions: Catalog["lockOptions"] = {
     benefit:
       "Toque no botão de impressão digital na tela de bloqueio para desbloquear o Paraph e o Android de uma vez.",
     warning:
-      "O PIN, o padrão ou a senha do Android também vão abrir o Paraph, assim como qualquer digital, rosto ou relógio que desbloqueie este celular.",
+      "Com a digital ativada, o PIN, o padrão ou a senha do Android também abrem o Paraph, assim como qualquer digital, rosto ou relógio que desbloqueie este celular.",
     confirm: "Ativar",
     enrollTitle: "Primeiro, cadastre uma digital",
     enrollMessage: "Cadastre uma nas configurações de segurança do celular e volte aqui.",

@@ -17,6 +17,7 @@ export const onboarding: Catalog["onboarding"] = {
     savedMessage: "Você pode adicionar outros depois.",
   },
   enableLock: {
+    missingPermissionHeadline: "Quase pronto",
     fingerprintHint: "Também desbloqueia o Android",
     gesture: {
       headline: "Tudo pronto",

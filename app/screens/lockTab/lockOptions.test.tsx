@@ -8,7 +8,7 @@ import { renderApp, renderHome } from "@test/support/renderApp"
 import { createTestApp, loadTestApp } from "@test/support/stores"
 
 describe.each([
-  ["Fingerprint", "isFingerprintEnabled", "Turn on", /^Android’s PIN, pattern or password/],
+  ["Fingerprint", "isFingerprintEnabled", "Turn on", /^With Fingerprint on/],
   ["Full Phone app", "isPhoneAppAllowed", "Allow", /could see your contacts/],
 ] as const)("the switch %s", (name, option, confirmLabel, warning) => {
   it("warns about what it opens", async () => {

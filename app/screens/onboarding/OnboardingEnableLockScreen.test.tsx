@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native"
 import { ALL_GRANTS } from "@dev/samples/sampleOwner"
 import { FACTORY_SYSTEM_STATUS } from "@dev/samples/systemStatus"
 import {
+  advanceTime,
   changeDevice,
   doubleTap,
   pressButtons,
@@ -12,6 +13,8 @@ import {
 import { captureLoggedErrors } from "@test/support/loggedErrors"
 import { openEnableLockStep, openGestureStep } from "@test/support/onboarding"
 import { blockWrite } from "@test/support/storageFaults"
+
+import { ADVANCE_DELAY_MS } from "./useAdvanceOnGrant"
 
 async function chooseTimePin(state = {}) {
   const app = await openGestureStep(state)
@@ -44,6 +47,22 @@ it("leaves the lock on when the owner goes back and continues", async () => {
   await pressButtons("Turn the lock on", "Back", "Continue")
 
   expect(app.device.isLockEnabled).toBe(true)
+})
+
+it("has no Not now once the lock is on", async () => {
+  await chooseTimePin()
+
+  await pressButtons("Turn the lock on", "Back")
+
+  expect(screen.queryByRole("button", { name: "Not now" })).toBeNull()
+})
+
+it("does not claim to be ready while a permission is missing", async () => {
+  const app = await openEnableLockStep()
+
+  await changeDevice(app, { grants: { ...ALL_GRANTS, overlay: false } })
+
+  expect(screen.getByRole("heading", { name: "Almost ready" })).toBeOnTheScreen()
 })
 
 it("leaves the lock off when the method cannot be stored", async () => {
@@ -90,7 +109,8 @@ it("asks for a missing permission before it enables the lock", async () => {
   const app = await chooseTimePin()
   await changeDevice(app, { grants: { ...ALL_GRANTS, overlay: false } })
 
-  await pressButtons("Allow display over apps", "Allow display over apps", "Continue")
+  await pressButtons("Allow display over apps", "Allow display over apps")
+  await advanceTime(ADVANCE_DELAY_MS)
   await pressButtons("Turn the lock on")
 
   expect(app.device.isLockEnabled).toBe(true)
@@ -100,11 +120,19 @@ describe("the time PIN", () => {
   it("is saved with the chosen pattern", async () => {
     const app = await chooseTimePin()
     await pressButtons("Pattern")
-    await pressControl("radio", "Reverse all")
+    await pressControl("radio", /^Reverse all/)
 
     await pressButtons("Turn the lock on")
 
     expect(app.timePinSettings.value.config?.preset).toBe("revAll")
+  })
+
+  it("shows the digits that each pattern gives", async () => {
+    await chooseTimePin()
+
+    await pressButtons("Pattern")
+
+    expect(screen.getByRole("radio", { name: /^Reverse all/ })).toHaveTextContent(/5390/)
   })
 
   it("is not saved when the owner goes back", async () => {
@@ -126,7 +154,7 @@ describe("the fingerprint", () => {
   it("is offered with the Lock tab's warning", async () => {
     await chooseTimePin()
 
-    expect(screen.getByText(/^Android’s PIN, pattern or password will then/)).toBeOnTheScreen()
+    expect(screen.getByText(/^With Fingerprint on/)).toBeOnTheScreen()
   })
 
   it("is turned on with one tap", async () => {

@@ -47,7 +47,11 @@ export const OnboardingEnableLockScreen = observer(function OnboardingEnableLock
   const introduction = (
     <StepIntroduction
       illustration={isTall && method === "gesture" && <Illustration icon="lockSimple" size={144} />}
-      headline={t(`onboarding.enableLock.${method}.headline`)}
+      headline={t(
+        missingPermission
+          ? "onboarding.enableLock.missingPermissionHeadline"
+          : `onboarding.enableLock.${method}.headline`
+      )}
     >
       <Text color="textSecondary">{t(`onboarding.enableLock.${method}.message`)}</Text>
     </StepIntroduction>
@@ -67,11 +71,14 @@ export const OnboardingEnableLockScreen = observer(function OnboardingEnableLock
           onPress={enableLock}
         />
       )}
-      <Button
-        variant="plain"
-        label={t("common.notNow")}
-        onPress={onboardingStore.completeOnboarding}
-      />
+      {/* An enabled lock may have another method than this step shows, until Continue saves it. */}
+      {!lockStore.isEnabled && (
+        <Button
+          variant="plain"
+          label={t("common.notNow")}
+          onPress={onboardingStore.completeOnboarding}
+        />
+      )}
     </StepButtons>
   )
 

@@ -13,7 +13,7 @@ export const OnboardingPermissionScreen = observer(function OnboardingPermission
 }: ScreenProps<"OnboardingPermission">) {
   const { permission } = route.params
   const openNextStep = useNextStep(permission)
-  const isAdvancing = useAdvanceOnGrant(permission, openNextStep)
+  const isAdvancing = useAdvanceOnGrant(permission, openNextStep, { canSkipIfGranted: true })
 
   return (
     <PermissionStep

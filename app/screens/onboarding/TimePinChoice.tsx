@@ -1,17 +1,24 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import { applyPreset, FIXED_PRESETS, type TimePinConfig } from "@core/timePin/timePin"
+import {
+  applyPreset,
+  computeTimePin,
+  FIXED_PRESETS,
+  type TimePinConfig,
+} from "@core/timePin/timePin"
 import { ChoiceRow, Section } from "@/components/settings"
 import { TimePinPreview } from "@/components/timePin/TimePinPreview"
+import { useCurrentTime } from "@/utils/useCurrentTime"
 
 type TimePinChoiceProps = { config: TimePinConfig; onChange: (config: TimePinConfig) => void }
 
 export function TimePinChoice({ config, onChange }: TimePinChoiceProps): ReactNode {
   const { t } = useTranslation()
+  const now = useCurrentTime("minute")
 
-  function selectPreset(preset: TimePinConfig["preset"]): void {
-    if (preset !== "custom") onChange(applyPreset(config, preset))
+  function createConfig(preset: TimePinConfig["preset"]): TimePinConfig {
+    return preset === "custom" ? config : applyPreset(config, preset)
   }
 
   return (
@@ -23,7 +30,8 @@ export function TimePinChoice({ config, onChange }: TimePinChoiceProps): ReactNo
         options={FIXED_PRESETS}
         value={config.preset}
         getOptionLabel={(preset) => t(`timePin.preset.${preset}`)}
-        onSelect={selectPreset}
+        getOptionDescription={(preset) => computeTimePin(createConfig(preset), now)}
+        onSelect={(preset) => onChange(createConfig(preset))}
       />
     </Section>
   )

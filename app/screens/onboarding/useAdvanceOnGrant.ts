@@ -9,21 +9,27 @@ export const ADVANCE_DELAY_MS = 900
 
 /**
  * Calls `onAdvance` shortly after `permission` is granted, and returns whether that call is due.
- * A step that is already granted when Back returns to it stays. Call it from an observer.
+ * An earlier grant counts only at the first visit, and only with `canSkipIfGranted`. Call it from
+ * an observer.
  */
-export function useAdvanceOnGrant(permission: Permission, onAdvance: () => void): boolean {
+export function useAdvanceOnGrant(
+  permission: Permission,
+  onAdvance: () => void,
+  { canSkipIfGranted }: { canSkipIfGranted: boolean }
+): boolean {
   const { permissionStore } = useRootStore().lock
-  const [canAdvance, setCanAdvance] = useState(true)
+  const [canAdvance, setCanAdvance] = useState(canSkipIfGranted)
   const isFirstVisit = useRef(true)
   const isAdvancing = canAdvance && permissionStore.isGranted(permission)
   const handleTimeout = useEffectEvent(onAdvance)
 
   useFocusEffect(
     useCallback(() => {
-      setCanAdvance(isFirstVisit.current || !permissionStore.isGranted(permission))
+      const canSkip = canSkipIfGranted && isFirstVisit.current
+      setCanAdvance(canSkip || !permissionStore.isGranted(permission))
       isFirstVisit.current = false
       return () => setCanAdvance(false)
-    }, [permission, permissionStore])
+    }, [canSkipIfGranted, permission, permissionStore])
   )
 
   useEffect(() => {
