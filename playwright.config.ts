@@ -33,6 +33,7 @@ export default defineConfig({
     },
     { name: "accessibility", testDir: "e2e/accessibility" },
     { name: "screenshots", testDir: "e2e/screenshots" },
+    { name: "docImages", testDir: "e2e/docImages" },
   ],
   webServer: [
     { command: `npm run dev -- --port ${DEV_PORT}`, port: DEV_PORT, reuseExistingServer },
