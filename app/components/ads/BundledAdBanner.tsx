@@ -30,13 +30,15 @@ export const BundledAdBanner = observer(function BundledAdBanner({
         <Text {...singleLine} variant="secondary" weight="medium">
           {t(`ads.${name}.headline`)}
         </Text>
-        <Text {...singleLine} variant="caption" color="textSecondary">
-          {t(`ads.${name}.action`)}
-        </Text>
+        <View style={styles.details}>
+          <Text {...singleLine} variant="caption" color="textSecondary" style={styles.label}>
+            {t("ads.label")}
+          </Text>
+          <Text {...singleLine} variant="caption" color="textSecondary" style={styles.texts}>
+            {t(`ads.${name}.action`)}
+          </Text>
+        </View>
       </View>
-      <Text {...singleLine} variant="caption" color="textSecondary" style={styles.label}>
-        {t("ads.label")}
-      </Text>
     </Touchable>
   )
 })
@@ -51,6 +53,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   icon: { padding: spacing.xs, borderRadius: radius.button, backgroundColor: colors.primaryTint },
   texts: { flex: 1 },
+  details: { flexDirection: "row", alignItems: "center", gap: spacing.xxs },
   label: {
     paddingHorizontal: spacing.xxs,
     borderWidth: 1,

@@ -64,5 +64,5 @@ export const ads: Catalog["ads"] = {
   signature: { headline: "Dein Name als Schlüssel", action: "Unterschrift hinzufügen" },
   timePin: { headline: "Jede Minute eine neue PIN", action: "Zeit-PIN ausprobieren" },
   wallpaper: { headline: "Deine Sperre im neuen Look", action: "Hintergrund wählen" },
-  gestures: { headline: "Für jede Hand eine Geste", action: "Weitere Geste hinzufügen" },
+  gestures: { headline: "Für jede Hand eine Geste", action: "Geste hinzufügen" },
 }

@@ -61,7 +61,7 @@ export const storage: Catalog["storage"] = {
 export const ads: Catalog["ads"] = {
   label: "Anúncio",
   signature: { headline: "Assine para desbloquear", action: "Adicionar assinatura" },
-  timePin: { headline: "Um PIN novo a cada minuto", action: "Experimentar PIN horário" },
-  wallpaper: { headline: "Sua tela de cara nova", action: "Escolher papel de parede" },
+  timePin: { headline: "Um PIN novo a cada minuto", action: "Testar o PIN horário" },
+  wallpaper: { headline: "Sua tela de cara nova", action: "Trocar papel de parede" },
   gestures: { headline: "Um gesto para cada mão", action: "Adicionar outro gesto" },
 }
