@@ -35,3 +35,11 @@ export const typography = {
 
 /** Caps on the system font scale, for text in a layout that can neither grow nor scroll. */
 export const maxFontScales = { small: 1.25, medium: 1.4 } as const
+
+/** A heading grows less than other text, as on Android 14, but stays above body text at 200%. */
+export const maxHeadingScales: Partial<Record<keyof typeof typography, number>> = {
+  display: 1.25,
+  title: 1.3,
+  headline: 1.4,
+  header: 1.8,
+}

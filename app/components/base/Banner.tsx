@@ -16,8 +16,9 @@ const TONE_ICONS: Record<Tone, IconName> = {
   error: "warningCircle",
 }
 
-/** A longer message needs the banner's full width, so the actions go under it. */
+/** Past either length, the message needs the banner's full width and the action goes under it. */
 const MAX_INLINE_MESSAGE_LENGTH = 24
+const MAX_INLINE_ACTION_LENGTH = 10
 
 type BannerProps = {
   tone: Tone
@@ -36,7 +37,10 @@ export function Banner({
 }: BannerProps): ReactNode {
   const colors = useColors()
   const isInline =
-    !useIsTextLarge() && message.length <= MAX_INLINE_MESSAGE_LENGTH && actions.length < 2
+    !useIsTextLarge() &&
+    message.length <= MAX_INLINE_MESSAGE_LENGTH &&
+    actions.length === 1 &&
+    actions[0].label.length <= MAX_INLINE_ACTION_LENGTH
   useAnnouncement(tone === "error" ? (title ?? message) : null)
 
   const buttons = actions.map(({ label, onPress }) => (
@@ -83,6 +87,8 @@ const styles = StyleSheet.create({
     alignItems: "flex-end",
     justifyContent: "center",
     minWidth: sizes.touchTarget,
+    maxWidth: "100%",
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
   },
 })

@@ -21,7 +21,7 @@ export function Header({ title, children }: HeaderProps): ReactNode {
     <View style={styles.header}>
       <IconButton icon="arrowLeft" label={t("common.back")} onPress={() => navigation.goBack()} />
       {title !== undefined && (
-        <Text role="heading" variant="header" numberOfLines={2} style={styles.title}>
+        <Text role="heading" variant="header" style={styles.title}>
           {title}
         </Text>
       )}
@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.row,
     paddingHorizontal: spacing.xxs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.xxs },
 })

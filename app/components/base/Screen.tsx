@@ -3,7 +3,7 @@ import type { ReactNode, Ref } from "react"
 import { KeyboardAvoidingView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { createThemedStyles, maxFontScales, sizes, spacing } from "@/theme"
+import { createThemedStyles, sizes, spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 
 import { Text } from "./Text"
@@ -49,12 +49,7 @@ export function Screen({
       contentContainerStyle={styles.content}
     >
       {tabTitle !== undefined && (
-        <Text
-          role="heading"
-          variant="title"
-          maxFontSizeMultiplier={maxFontScales.medium}
-          style={styles.tabTitle}
-        >
+        <Text role="heading" variant="title" style={styles.tabTitle}>
           {tabTitle}
         </Text>
       )}

@@ -1,7 +1,7 @@
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native"
 import type { ReactNode } from "react"
 
-import { type ColorName, fonts, typography, useColors } from "@/theme"
+import { type ColorName, fonts, maxHeadingScales, typography, useColors } from "@/theme"
 
 type TextProps = NativeTextProps & {
   variant?: keyof typeof typography
@@ -24,6 +24,7 @@ export function Text({
   const colors = useColors()
   return (
     <NativeText
+      maxFontSizeMultiplier={maxHeadingScales[variant]}
       {...textProps}
       style={[
         typography[variant],

@@ -17,13 +17,13 @@ export type RowLabelProps = {
 
 type RowProps = RowLabelProps &
   Pick<TouchableProps, "role" | "aria-checked" | "aria-busy"> & {
-    /** Follows the label, or moves under it when the text is large. */
+    /** Follows the label, or moves under it when they need more than a line or the text is large. */
     value?: string
-    /** Is placed like `value`. */
-    badge?: ReactNode
+    /** A badge or a wide control. It follows the label, or moves under it when the text is large. */
+    accessory?: ReactNode
     color?: ColorName
     leading?: ReactNode
-    /** Follows the label. */
+    /** Stays at the end of the row. */
     children?: ReactNode
     onPress?: () => void
   }
@@ -34,7 +34,7 @@ export function Row({
   descriptionLineCount,
   icon,
   value,
-  badge,
+  accessory,
   color,
   leading,
   children,
@@ -46,26 +46,23 @@ export function Row({
     <>
       {leading}
       {icon && !isTextLarge && <Icon name={icon} color={color} />}
-      <View style={styles.texts}>
-        <Text color={color}>{label}</Text>
-        {description !== undefined && (
-          <Text variant="secondary" color="textSecondary" numberOfLines={descriptionLineCount}>
-            {description}
-          </Text>
-        )}
-        {value !== undefined && isTextLarge && (
-          <Text variant="secondary" color="textSecondary">
+      <View style={[styles.body, isTextLarge ? styles.stackedBody : styles.inlineBody]}>
+        <View style={styles.texts}>
+          <Text color={color}>{label}</Text>
+          {description !== undefined && (
+            <Text variant="secondary" color="textSecondary" numberOfLines={descriptionLineCount}>
+              {description}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && (
+          <Text variant="secondary" color="textSecondary" style={styles.value}>
             {value}
           </Text>
         )}
-        {badge !== undefined && isTextLarge && <View style={styles.badge}>{badge}</View>}
+        {isTextLarge && accessory}
       </View>
-      {value !== undefined && !isTextLarge && (
-        <Text variant="secondary" color="textSecondary" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      )}
-      {!isTextLarge && badge}
+      {!isTextLarge && accessory}
       {children}
     </>
   )
@@ -84,7 +81,14 @@ export function Row({
 }
 
 const styles = StyleSheet.create({
-  value: { maxWidth: "38%", marginLeft: -spacing.xs },
-  badge: { alignSelf: "flex-start", marginTop: spacing.xxs },
-  texts: { flex: 1, paddingVertical: spacing.sm },
+  body: { flex: 1, paddingVertical: spacing.sm },
+  inlineBody: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.xs,
+  },
+  stackedBody: { alignItems: "flex-start", gap: spacing.xxs },
+  texts: { flexGrow: 1, maxWidth: "100%" },
+  value: { maxWidth: "100%" },
 })

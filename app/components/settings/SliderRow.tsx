@@ -2,10 +2,13 @@ import { StyleSheet, View } from "react-native"
 import Slider from "@react-native-community/slider"
 import type { ReactNode } from "react"
 
-import { sizes, useColors } from "@/theme"
+import { sizes, spacing, useColors } from "@/theme"
 
 import { Icon, type IconName, Text } from "../base"
 import { ROW_STYLE } from "./rowStyle"
+
+/** With less width beside the label, the slider and its value move under it. */
+const MIN_CONTROL_WIDTH = 150
 
 type SliderRowProps = {
   label: string
@@ -30,30 +33,48 @@ export function SliderRow({
 }: SliderRowProps): ReactNode {
   const colors = useColors()
   return (
-    <View style={ROW_STYLE}>
-      {icon && <Icon name={icon} />}
-      <Text>{label}</Text>
-      <Slider
-        accessibilityLabel={label}
-        aria-valuenow={value}
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
-        step={step}
-        minimumTrackTintColor={colors.primaryFill}
-        maximumTrackTintColor={colors.track}
-        thumbTintColor={colors.primaryFill}
-        onValueChange={(sliderValue) => onChange(Math.round(sliderValue))}
-        style={styles.slider}
-      />
-      <Text variant="secondary" color="textSecondary" isTabular style={styles.value}>
-        {valueLabel}
-      </Text>
+    <View style={[ROW_STYLE, styles.row]}>
+      <View style={styles.label}>
+        {icon && <Icon name={icon} />}
+        <Text>{label}</Text>
+      </View>
+      <View style={styles.control}>
+        <Slider
+          accessibilityLabel={label}
+          aria-valuenow={value}
+          value={value}
+          minimumValue={min}
+          maximumValue={max}
+          step={step}
+          minimumTrackTintColor={colors.primaryFill}
+          maximumTrackTintColor={colors.track}
+          thumbTintColor={colors.primaryFill}
+          onValueChange={(sliderValue) => onChange(Math.round(sliderValue))}
+          style={styles.slider}
+        />
+        <Text variant="secondary" color="textSecondary" isTabular style={styles.value}>
+          {valueLabel}
+        </Text>
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
+  row: { flexWrap: "wrap", rowGap: 0, paddingVertical: spacing.xxs },
+  label: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingVertical: spacing.xxs,
+  },
+  control: {
+    flexGrow: 1,
+    flexBasis: MIN_CONTROL_WIDTH,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+  },
   slider: { flex: 1, height: sizes.touchTarget },
   value: { minWidth: 36, textAlign: "right" },
 })

@@ -24,34 +24,33 @@ export function StepperRow({
   const { t } = useTranslation()
   const styles = useStyles()
   const { label } = labelProps
-  return (
-    <Row {...labelProps}>
-      <View style={styles.stepper}>
-        <View style={styles.background} />
-        <IconButton
-          icon="minus"
-          label={t("common.decrease", { label })}
-          isDisabled={value <= min}
-          onPress={() => onChange(value - 1)}
-        />
-        <Text
-          accessibilityLiveRegion="polite"
-          weight="semiBold"
-          isCentered
-          isTabular
-          style={styles.value}
-        >
-          {value}
-        </Text>
-        <IconButton
-          icon="plus"
-          label={t("common.increase", { label })}
-          isDisabled={value >= max}
-          onPress={() => onChange(value + 1)}
-        />
-      </View>
-    </Row>
+  const stepper = (
+    <View style={styles.stepper}>
+      <View style={styles.background} />
+      <IconButton
+        icon="minus"
+        label={t("common.decrease", { label })}
+        isDisabled={value <= min}
+        onPress={() => onChange(value - 1)}
+      />
+      <Text
+        accessibilityLiveRegion="polite"
+        weight="semiBold"
+        isCentered
+        isTabular
+        style={styles.value}
+      >
+        {value}
+      </Text>
+      <IconButton
+        icon="plus"
+        label={t("common.increase", { label })}
+        isDisabled={value >= max}
+        onPress={() => onChange(value + 1)}
+      />
+    </View>
   )
+  return <Row {...labelProps} accessory={stepper} />
 }
 
 // The touch targets extend past the visible background.

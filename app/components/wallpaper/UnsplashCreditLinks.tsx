@@ -23,9 +23,11 @@ export function UnsplashCreditLinks({ credit }: { credit: UnsplashCredit }): Rea
 const styles = StyleSheet.create({
   credit: {
     flexDirection: "row",
-    gap: spacing.xxs,
+    flexWrap: "wrap",
+    justifyContent: "center",
+    columnGap: spacing.xxs,
     maxWidth: "100%",
     paddingHorizontal: spacing.md,
   },
-  photographer: { flexShrink: 1 },
+  photographer: { maxWidth: "100%" },
 })

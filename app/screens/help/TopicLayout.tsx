@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next"
 
 import { Button, Header, Illustration, Screen, Text } from "@/components/base"
 import type { HelpTopic } from "@/config/helpTopics"
-import { maxFontScales, spacing } from "@/theme"
+import { spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 import { useIsTextLarge } from "@/utils/useIsTextLarge"
 
@@ -35,12 +35,7 @@ export function TopicLayout({
       {isTall && !isTextLarge && (
         <Illustration icon={TOPIC_ICONS[topic]} size={ILLUSTRATION_SIZE} />
       )}
-      <Text
-        role="heading"
-        variant="headline"
-        isCentered
-        maxFontSizeMultiplier={maxFontScales.medium}
-      >
+      <Text role="heading" variant="headline" isCentered>
         {t(`help.${topic}.title`)}
       </Text>
       <Text variant="secondary" color="textSecondary" isCentered>

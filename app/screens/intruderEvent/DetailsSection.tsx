@@ -26,11 +26,8 @@ export const DetailsSection = observer(function DetailsSection({
         icon="clock"
         label={t("intruderRecord.time")}
         description={formatDate(occurredAt, "longWithYear")}
-      >
-        <Text variant="secondary" color="textSecondary">
-          {formatTime(occurredAt, is24Hour)}
-        </Text>
-      </Row>
+        value={formatTime(occurredAt, is24Hour)}
+      />
       <Row
         icon="xCircle"
         label={t("intruderRecord.attempts")}
@@ -43,9 +40,11 @@ export const DetailsSection = observer(function DetailsSection({
         )}
       </Row>
       {location && <LocationRow location={location} />}
-      <Row icon="envelopeSimple" label={t("intruderRecord.email")}>
-        <EmailStatusBadge alerts={event.alerts} />
-      </Row>
+      <Row
+        icon="envelopeSimple"
+        label={t("intruderRecord.email")}
+        accessory={<EmailStatusBadge alerts={event.alerts} />}
+      />
     </Section>
   )
 })
@@ -61,9 +60,6 @@ function LocationRow({ location }: { location: EventLocation }): ReactNode {
     coordinates: formatCoordinates(location),
     distance: formatDistance(location.accuracyM),
   })
-  return (
-    <Row icon="mapPin" label={label} description={position}>
-      <ExternalLink label={t("intruderRecord.openMap")} url={createMapUrl(location)} />
-    </Row>
-  )
+  const mapLink = <ExternalLink label={t("intruderRecord.openMap")} url={createMapUrl(location)} />
+  return <Row icon="mapPin" label={label} description={position} accessory={mapLink} />
 }

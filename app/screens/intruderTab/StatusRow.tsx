@@ -18,7 +18,7 @@ export function StatusRow({ icon, label, badge, message, action }: StatusRowProp
   return (
     <View>
       <View accessible accessibilityLiveRegion="polite">
-        <Row icon={icon} label={label} badge={badge ? <Badge {...badge} /> : <Spinner />} />
+        <Row icon={icon} label={label} accessory={badge ? <Badge {...badge} /> : <Spinner />} />
       </View>
       {message !== undefined && (
         <View style={styles.details}>

@@ -30,7 +30,7 @@ export const ProtectionCheckRow = observer(function ProtectionCheckRow() {
       icon="heartbeat"
       label={t("protection.title")}
       onPress={() => navigation.navigate("ProtectionCheck")}
-      badge={verdict === "checking" ? <Spinner /> : <Badge {...getBadge()} />}
+      accessory={verdict === "checking" ? <Spinner /> : <Badge {...getBadge()} />}
     />
   )
 })

@@ -7,7 +7,7 @@ import { useLockToggle } from "@/components/protection/useLockToggle"
 import { DimmedWallpaper } from "@/components/wallpaper/DimmedWallpaper"
 import type { Verdict } from "@/models/lock/ProtectionStore"
 import { useRootStore } from "@/models/useRootStore"
-import { ColorsContext, maxFontScales, radius, spacing, wallpaperColors } from "@/theme"
+import { ColorsContext, radius, spacing, wallpaperColors } from "@/theme"
 
 import { ProtectedHero } from "./ProtectedHero"
 
@@ -40,12 +40,7 @@ export const StatusCard = observer(function StatusCard() {
         ) : (
           <View style={styles.row}>
             <Icon name={icon} size={28} weight="fill" />
-            <Text
-              role="heading"
-              variant="headline"
-              maxFontSizeMultiplier={maxFontScales.medium}
-              style={styles.text}
-            >
+            <Text role="heading" variant="headline" style={styles.text}>
               {t(`home.verdict.${verdict}`)}
             </Text>
           </View>

@@ -50,7 +50,7 @@ export const CheckRow = observer(function CheckRow({ check, onPress }: CheckRowP
       )}
       description={getDescription()}
       onPress={onPress}
-      badge={<Badge label={t(`protection.result.${result}`)} {...getBadgeStyle(result)} />}
+      accessory={<Badge label={t(`protection.result.${result}`)} {...getBadgeStyle(result)} />}
     />
   )
 })

@@ -25,7 +25,7 @@ export const IntruderFailureSection = observer(function IntruderFailureSection()
           icon={hasNarrowPanes ? undefined : FEATURE_ICONS[feature]}
           label={t(`intruderStatus.${feature}.label`)}
           onPress={() => navigation.popTo("Home", { screen: "IntruderTab" })}
-          badge={<Badge tone="error" label={t("intruderStatus.notWorking")} />}
+          accessory={<Badge tone="error" label={t("intruderStatus.notWorking")} />}
         />
       ))}
     </Section>

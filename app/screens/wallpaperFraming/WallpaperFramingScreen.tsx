@@ -66,7 +66,12 @@ export function WallpaperFramingScreen({
       <View style={[styles.footer, { right, bottom, left: isLandscape ? "50%" : left }]}>
         <WallpaperRegion name="hint" content="text" style={styles.hint}>
           <Icon name="arrowsOutCardinal" size={18} />
-          <Text variant="secondary" weight="medium" maxFontSizeMultiplier={maxFontScales.small}>
+          <Text
+            variant="secondary"
+            weight="medium"
+            maxFontSizeMultiplier={maxFontScales.small}
+            style={styles.hintText}
+          >
             {t("wallpaper.framingHint")}
           </Text>
         </WallpaperRegion>
@@ -95,4 +100,5 @@ const styles = StyleSheet.create({
     pointerEvents: "box-none",
   },
   hint: { flexDirection: "row", alignItems: "center", gap: spacing.xs, pointerEvents: "none" },
+  hintText: { flexShrink: 1 },
 })
