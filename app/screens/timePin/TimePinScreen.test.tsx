@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native"
 
-import { advanceTime, pressButtons, pressControl } from "@test/support/input"
+import { DEFAULT_APPEARANCE } from "@/models/appearance/appearanceSettings"
+import { advanceTime, changeDevice, pressButtons, pressControl } from "@test/support/input"
 import { captureLoggedErrors } from "@test/support/loggedErrors"
 import { renderHome } from "@test/support/renderApp"
 
@@ -41,6 +42,19 @@ it("saves nothing when the owner discards a change", async () => {
   await pressButtons("Back", "Discard")
 
   expect(screen.getByRole("button", { name: "Time PIN" })).toHaveTextContent(/Not set/)
+})
+
+it("has nothing to discard after the phone's hour format changes", async () => {
+  const app = await renderHome({
+    settings: { usesPhoneHourFormat: true },
+    appearance: { clock: DEFAULT_APPEARANCE.clock },
+  })
+  await pressButtons("Time PIN")
+  await changeDevice(app, { is24Hour: true })
+
+  await pressButtons("Back")
+
+  expect(screen.queryByText("Discard changes?")).toBeNull()
 })
 
 it("saves a custom pattern over an unsaved preset without asking", async () => {

@@ -29,8 +29,10 @@ export function useTimePinDraft(
   const { lockSettings, timePinSettings } = useRootStore().lock
   const navigation = useStackNavigation()
   const setUpUnlockMode = useUnlockModeSetup()
+  // A first pattern follows the phone's hour format, so `initialDraft` can change without an edit.
+  const [uneditedDraft] = useState(initialDraft)
   const [draft, setDraft] = useState(initialDraft)
-  const { discardSheet, allowExit } = useDiscardGuard(!compareStructural(draft, initialDraft))
+  const { discardSheet, allowExit } = useDiscardGuard(!compareStructural(draft, uneditedDraft))
 
   function updateDraft(changes: Partial<Draft>): void {
     setDraft({ ...draft, ...changes })
