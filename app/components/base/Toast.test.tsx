@@ -10,6 +10,7 @@ import {
   runAndSettle,
 } from "@test/support/input"
 import { captureLoggedErrors } from "@test/support/loggedErrors"
+import { EMAIL_SETTINGS } from "@test/support/ownerState"
 import { renderFirstRun, renderHome } from "@test/support/renderApp"
 
 it.each([
@@ -85,4 +86,14 @@ it("hides a link's error when a retry opens it", async () => {
   await pressControl("link", "Open map")
 
   expect(screen.queryByText(/^No app on this phone/)).toBeNull()
+})
+
+it("hides a test message's offline error when the phone reconnects", async () => {
+  const app = await renderHome({ intruderSettings: EMAIL_SETTINGS, isAirplaneMode: true })
+  await openTab("Intruder", "Send test")
+  expect(screen.getByText("Your phone is offline.")).toBeOnTheScreen()
+
+  await changeDevice(app, { isAirplaneMode: false })
+
+  expect(screen.queryByText("Your phone is offline.")).toBeNull()
 })

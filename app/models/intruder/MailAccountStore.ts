@@ -29,6 +29,8 @@ const MailAccountModel = types
     account: null as SmtpAccount | null,
     accountStatus: "loading" as "loading" | "loaded" | "unreadable",
     pendingTestCount: 0,
+    /** Why the latest test failed, until the network, the account or the recipient changes. */
+    testProblem: null as MailProblem | null,
   }))
   .views((self) => ({
     /** The sending address, unless the owner has entered another. It is empty without either. */
@@ -50,6 +52,9 @@ const MailAccountModel = types
     },
     changePendingTestCount(change: number): void {
       self.pendingTestCount += change
+    },
+    setTestProblem(problem: MailProblem | null): void {
+      self.testProblem = problem
     },
     markUnreadable(): void {
       self.accountStatus = "unreadable"
@@ -84,6 +89,7 @@ const MailAccountModel = types
       const isFirstAccount = account !== null && self.account === null
       const emailEnabled = isFirstAccount || intruderSettings.value.emailEnabled
       self.setAccount(account)
+      self.setTestProblem(null)
       intruderSettings.updateValue({ emailEnabled, lastSendResult: null })
       if (account) sendUnsentAlerts()
     }
@@ -93,6 +99,7 @@ const MailAccountModel = types
       const previousRecipient = self.recipient
       intruderSettings.updateValue({ email: normalizeAddress(input) })
       if (self.recipient === previousRecipient) return
+      self.setTestProblem(null)
       intruderSettings.updateValue({ lastSendResult: null })
       sendUnsentAlerts()
     }
@@ -111,9 +118,11 @@ const MailAccountModel = types
     }
 
     /** Resolves with null when the test has passed. */
-    function sendTestMessage(): Promise<MailProblem | null> {
+    async function sendTestMessage(): Promise<MailProblem | null> {
       self.changePendingTestCount(1)
-      return runTest().finally(() => self.changePendingTestCount(-1))
+      const problem = await runTest().finally(() => self.changePendingTestCount(-1))
+      self.setTestProblem(problem)
+      return problem
     }
 
     async function runTest(): Promise<MailProblem | null> {
@@ -124,7 +133,13 @@ const MailAccountModel = types
       return null
     }
 
+    function handleReconnect(): void {
+      const { testProblem } = self
+      if (testProblem === "offline" || testProblem === "noInternet") self.setTestProblem(null)
+    }
+
     return {
+      handleReconnect,
       loadAccount,
       /** The first account also turns e-mail on. */
       saveAccount: (account: SmtpAccount): Promise<void> => replaceAccount(account),

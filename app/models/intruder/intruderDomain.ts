@@ -84,6 +84,7 @@ export function createIntruderDomain(environment: Environment): IntruderDomain {
   async function loadLog(): Promise<void> {
     // It waits for the log. Nothing waits for it, because it writes.
     void logRejection("Reconciling the notice", noticeStore.reconcileSummary())
+    network.addReconnectListener(mailAccountStore.handleReconnect)
     network.addReconnectListener(mailQueueStore.processQueue)
     reaction(
       () => [intruderSettings.value.emailEnabled, intruderLogStore.isLoaded],

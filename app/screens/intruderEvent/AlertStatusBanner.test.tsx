@@ -96,6 +96,15 @@ describe("Send now", () => {
     expect(screen.queryByText("Your phone is offline.")).toBeNull()
   })
 
+  it("hides the offline error as soon as the alert is being sent", async () => {
+    const app = await openNewRecord({ isAirplaneMode: true, behaviors: { mailer: "hang" } })
+    await pressButtons("Send now")
+
+    await changeDevice(app, { isAirplaneMode: false })
+
+    expect(screen.queryByText("Your phone is offline.")).toBeNull()
+  })
+
   it("says when the phone is offline", async () => {
     await openNewRecord({ isAirplaneMode: true })
 

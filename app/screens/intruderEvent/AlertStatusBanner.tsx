@@ -34,8 +34,13 @@ export const AlertStatusBanner = observer(function AlertStatusBanner({
     hideErrorToast()
     intruderSettings.updateValue({ emailEnabled: true })
     const problem = await mailQueueStore.sendEventAlerts(event.id)
-    if (problem) showToast("error", t(`mail.failure.${problem}`), areAlertsSent)
+    const isResolved = problem === "offline" ? isOnline : areAlertsSent
+    if (problem) showToast("error", t(`mail.failure.${problem}`), isResolved)
   })
+
+  function isOnline(): boolean {
+    return mailQueueStore.networkProblem !== "offline"
+  }
 
   function areAlertsSent(): boolean {
     return !mailQueueStore.unsentItems.some(({ eventId }) => eventId === event.id)

@@ -15,7 +15,8 @@ export function useTestMessage(): TestMessage {
     hideErrorToast()
     const address = mailAccountStore.recipient
     const problem = await mailAccountStore.sendTestMessage()
-    if (problem) showToast("error", t(`mail.failure.${problem}`))
+    const isResolved = (): boolean => mailAccountStore.testProblem === null
+    if (problem) showToast("error", t(`mail.failure.${problem}`), isResolved)
     else showToast("success", t("mail.testSent", { address }))
   }
 
