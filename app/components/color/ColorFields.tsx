@@ -7,7 +7,7 @@ import { parseHexColor } from "@core/color/color"
 import { radius, spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 
-import { TextField, VERBATIM_INPUT } from "../base"
+import { DoubleTapGuard, TextField, VERBATIM_INPUT } from "../base"
 import { ColorDot } from "./ColorDot"
 
 type ColorFieldsProps = {
@@ -42,7 +42,7 @@ export function ColorFields({
 
   return (
     <View style={[styles.content, isLandscape && styles.landscapeContent]}>
-      <View style={isLandscape && styles.column}>
+      <DoubleTapGuard style={isLandscape && styles.column}>
         <ColorPicker
           ref={picker}
           value={initialPickerColor}
@@ -58,7 +58,7 @@ export function ColorFields({
           />
           <HueSlider accessibilityLabel={t("color.hue")} style={styles.hueSlider} />
         </ColorPicker>
-      </View>
+      </DoubleTapGuard>
       <View style={isLandscape && styles.column}>
         <TextField
           {...VERBATIM_INPUT}

@@ -4,7 +4,7 @@ import type { ReactNode } from "react"
 
 import { sizes, spacing, useColors } from "@/theme"
 
-import { Icon, type IconName, Text } from "../base"
+import { DoubleTapGuard, Icon, type IconName, Text } from "../base"
 import { ROW_STYLE } from "./rowStyle"
 
 /** With less width beside the label, the slider and its value move under it. */
@@ -38,7 +38,7 @@ export function SliderRow({
         {icon && <Icon name={icon} />}
         <Text>{label}</Text>
       </View>
-      <View style={styles.control}>
+      <DoubleTapGuard style={styles.control}>
         <Slider
           accessibilityLabel={label}
           aria-valuenow={value}
@@ -55,7 +55,7 @@ export function SliderRow({
         <Text variant="secondary" color="textSecondary" isTabular style={styles.value}>
           {valueLabel}
         </Text>
-      </View>
+      </DoubleTapGuard>
     </View>
   )
 }

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next"
 import { SafeAreaView, useSafeAreaFrame } from "react-native-safe-area-context"
 import { Gallery, type GalleryRefType } from "react-native-zoom-toolkit"
 
-import { Header, ThemedStatusBar } from "@/components/base"
+import { DoubleTapGuard, Header, ThemedStatusBar } from "@/components/base"
 import { MissingRecord } from "@/components/intruder/MissingRecord"
 import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
@@ -42,19 +42,21 @@ export const IntruderPhotoScreen = observer(function IntruderPhotoScreen({
     <ColorsContext value={darkColors}>
       <View style={styles.screen}>
         <ThemedStatusBar />
-        <Gallery
-          // The gallery keeps its old scroll offset when its width changes.
-          key={width}
-          ref={galleryRef}
-          data={photos}
-          keyExtractor={(photo) => photo.path}
-          renderItem={(photo) => <ZoomablePhoto path={photo.path} />}
-          initialIndex={index}
-          gap={spacing.md}
-          maxScale={MAX_SCALE}
-          onIndexChange={setIndex}
-          onTap={() => setAreBarsVisible((areVisible) => !areVisible)}
-        />
+        <DoubleTapGuard style={styles.gallery}>
+          <Gallery
+            // The gallery keeps its old scroll offset when its width changes.
+            key={width}
+            ref={galleryRef}
+            data={photos}
+            keyExtractor={(photo) => photo.path}
+            renderItem={(photo) => <ZoomablePhoto path={photo.path} />}
+            initialIndex={index}
+            gap={spacing.md}
+            maxScale={MAX_SCALE}
+            onIndexChange={setIndex}
+            onTap={() => setAreBarsVisible((areVisible) => !areVisible)}
+          />
+        </DoubleTapGuard>
         {areBarsVisible && (
           <>
             <SafeAreaView edges={["top", "left", "right"]} style={[styles.bar, styles.topBar]}>
@@ -79,6 +81,7 @@ export const IntruderPhotoScreen = observer(function IntruderPhotoScreen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: "black" },
+  gallery: { flex: 1 },
   bar: { position: "absolute", left: 0, right: 0, backgroundColor: darkColors.backdrop },
   topBar: { top: 0 },
   bottomBar: { bottom: 0 },

@@ -1,0 +1,30 @@
+import { type ReactNode, useEffect, useState } from "react"
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native"
+
+import { DOUBLE_TAP_TIMEOUT_MS } from "./doubleTap"
+
+type DoubleTapGuardProps = { children: ReactNode; style?: StyleProp<ViewStyle> }
+
+/**
+ * Ignores touches for the duration of a double tap after it mounts. It is for a library's control,
+ * such as a slider, whose touches do not pass through Touchable.
+ */
+export function DoubleTapGuard({ children, style }: DoubleTapGuardProps): ReactNode {
+  const [isBlocking, setIsBlocking] = useState(true)
+
+  useEffect(() => {
+    const timerId = setTimeout(() => setIsBlocking(false), DOUBLE_TAP_TIMEOUT_MS)
+    return () => clearTimeout(timerId)
+  }, [])
+
+  // Flattening the view when it stops blocking would move its native children to another parent.
+  return (
+    <View collapsable={false} style={[style, isBlocking && styles.blocking]}>
+      {children}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  blocking: { pointerEvents: "none" },
+})
