@@ -109,7 +109,7 @@ export const help: Catalog["help"] = {
     action: "Zeit-PIN öffnen",
     hourFormat: {
       title: "12 oder 24 Stunden",
-      text: "Deine PIN behält die gespeicherte Form, unabhängig von Sprache und Zeitformat des Handys.",
+      text: "Deine PIN behält die gespeicherte Form, unabhängig von Sprache und Zeitformat des Handys. Die Uhr kann 9:35 zeigen, während für deine PIN 21:35 gilt.",
     },
     daylightSaving: {
       title: "Bei der Zeitumstellung",

@@ -103,7 +103,7 @@ export const help = {
     action: "Open Time PIN",
     hourFormat: {
       title: "12 or 24 hours",
-      text: "Your PIN keeps the form that you saved, whatever the phone’s language or clock format.",
+      text: "Your PIN keeps the form that you saved, whatever the phone’s language or clock format. The clock can show 9:35 while your PIN uses 21:35.",
     },
     daylightSaving: {
       title: "When the clocks change",

@@ -113,7 +113,7 @@ export const help: Catalog["help"] = {
     action: "Abrir PIN horario",
     hourFormat: {
       title: "12 o 24 horas",
-      text: "Tu PIN conserva el formato que guardaste, sea cual sea el idioma o el formato de hora del teléfono.",
+      text: "Tu PIN conserva el formato que guardaste, sea cual sea el idioma o el formato de hora del teléfono. El reloj puede marcar 9:35 aunque tu PIN use 21:35.",
     },
     daylightSaving: {
       title: "Con el cambio de hora",

@@ -115,7 +115,7 @@ export const help: Catalog["help"] = {
     action: "Ouvrir PIN horaire",
     hourFormat: {
       title: "12 ou 24\u00A0heures",
-      text: "Votre PIN garde le format que vous avez enregistré, quels que soient la langue et le format d’heure du téléphone.",
+      text: "Votre PIN garde le format que vous avez enregistré, quels que soient la langue et le format d’heure du téléphone. L’horloge peut afficher 9:35 alors que votre PIN utilise 21:35.",
     },
     daylightSaving: {
       title: "Au changement d’heure",

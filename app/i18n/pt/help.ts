@@ -113,7 +113,7 @@ export const help: Catalog["help"] = {
     action: "Abrir PIN horário",
     hourFormat: {
       title: "12 ou 24 horas",
-      text: "Seu PIN mantém o formato que você salvou, seja qual for o idioma ou o formato de hora do celular.",
+      text: "Seu PIN mantém o formato que você salvou, seja qual for o idioma ou o formato de hora do celular. O relógio pode mostrar 9:35 enquanto seu PIN usa 21:35.",
     },
     daylightSaving: {
       title: "Horário de verão",

@@ -38,8 +38,8 @@ it.each([
 
 it.each([
   ["Removing Paraph", "Open app info", "appInfo"],
-  ["Removing Paraph", "Android’s screen lock", "security"],
-  ["My phone is missing", "Android’s screen lock", "security"],
+  ["Removing Paraph", "Set Android’s screen lock", "security"],
+  ["My phone is missing", "Set Android’s screen lock", "security"],
 ])("leads from %j through %j to Android's %s page", async (title, action, expectedPage) => {
   const { services } = await openTopic(title)
   const openSettingsPage = jest.spyOn(services.permissions, "openSettingsPage")

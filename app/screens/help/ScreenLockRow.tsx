@@ -11,7 +11,7 @@ export function ScreenLockRow(): ReactNode {
   return (
     <LinkRow
       icon="lockKey"
-      label={t("protection.guides.screenLock.name")}
+      label={t("protection.guides.screenLock.action")}
       onPress={() => openSettingsPage("security")}
     />
   )
