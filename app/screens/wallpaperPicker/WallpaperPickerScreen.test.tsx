@@ -53,6 +53,17 @@ it("hides an import's error while another photo is imported", async () => {
   expect(screen.queryByText(/^That photo couldn’t be used/)).toBeNull()
 })
 
+it("hides an import's error when another wallpaper is chosen", async () => {
+  captureLoggedErrors()
+  const app = await openSource("Gallery")
+  jest.spyOn(app.services.pickers, "pickImage").mockRejectedValue(new Error("decoding failed"))
+  await pressButtons("Your photos")
+
+  await pressControl("radio", "Ember")
+
+  expect(screen.queryByText(/^That photo couldn’t be used/)).toBeNull()
+})
+
 it("sets an edited gradient", async () => {
   const app = await openSource("Gradient")
 

@@ -1,3 +1,4 @@
+import { compareStructural } from "mobx"
 import { useTranslation } from "react-i18next"
 
 import { hideErrorToast, showToast } from "@/components/base"
@@ -15,11 +16,13 @@ type PhotoImport = {
 /** Each action imports a photo, then opens the framing step or reports the failure. */
 export function usePhotoImport(): PhotoImport {
   const { t } = useTranslation()
-  const { photoImportStore } = useRootStore().appearance
+  const { photoImportStore, wallpaperStore } = useRootStore().appearance
   const navigation = useStackNavigation()
 
   function handleResult(result: PhotoImportResult, failureMessage: string): void {
-    if (result === "failed") showToast("error", failureMessage)
+    const { source } = wallpaperStore
+    const hasWallpaperChanged = (): boolean => !compareStructural(wallpaperStore.source, source)
+    if (result === "failed") showToast("error", failureMessage, hasWallpaperChanged)
     else if (result !== "cancelled") navigation.navigate("WallpaperFraming", { draft: result })
   }
 
