@@ -4,7 +4,7 @@
     android:layout_height="match_parent"
     android:background="@drawable/forest_wallpaper"
     android:orientation="vertical"
-    android:paddingTop="48dp"
+    android:paddingTop="@dimen/overlay_padding_top"
     android:paddingBottom="48dp">
 
     <ScrollView

@@ -3,7 +3,7 @@
     android:layout_width="match_parent"
     android:layout_height="wrap_content"
     android:gravity="center_vertical"
-    android:paddingHorizontal="28dp"
+    android:paddingHorizontal="@dimen/overlay_footer_padding_horizontal"
     android:paddingTop="8dp">
 
     <ImageButton

@@ -26,13 +26,15 @@
         <item name="android:textSize">14sp</item>
     </style>
 
+    <!-- The text size is in dp, because the label is one word in a fixed width between the shortcuts. -->
     <style name="OverlayText.Button">
         <item name="android:background">@drawable/overlay_button</item>
         <item name="android:minHeight">48dp</item>
-        <item name="android:paddingHorizontal">28dp</item>
+        <item name="android:minWidth">104dp</item>
+        <item name="android:paddingHorizontal">16dp</item>
         <item name="android:stateListAnimator">@null</item>
         <item name="android:textAllCaps">false</item>
-        <item name="android:textSize">15sp</item>
+        <item name="android:textSize">15dp</item>
     </style>
 
     <!-- The text size is in dp, because a key does not grow with the font scale. -->
