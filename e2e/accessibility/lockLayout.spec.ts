@@ -2,7 +2,8 @@ import { expect, type Page, test } from "@playwright/test"
 
 import type { UnlockMode } from "@core/unlock/unlockMode"
 
-import { openState } from "../states/ScreenState"
+import { lockPhone } from "../states/commonSteps"
+import { openState, updateDevice } from "../states/ScreenState"
 import { BUSY_DEVICE } from "../states/widgetStates"
 import { Phone } from "../support/Phone"
 
@@ -122,6 +123,48 @@ for (const unlockMode of ["both", "timePin"] as const) {
     await openBusyLock(page, { unlockMode, message, position: "top" }, 7)
 
     await checkViewports(page, async () => expect(await findLayoutFaults(page)).toEqual([]))
+  })
+}
+
+test("a two-line hint above the keypad does not overlap the lockout warning", async ({ page }) => {
+  const phone = new Phone(page)
+  await openState(page, {
+    name: "hint",
+    device: { fingerprintResult: "lockedOut" },
+    failedCount: 7,
+    prepare: () =>
+      preview.rootStore.lock.lockOptionsStore.saveOptions({ isFingerprintEnabled: true }),
+    navigate: lockPhone("Enter PIN"),
+    expectedText: "Draw instead",
+  })
+  await updateDevice(page, { languageTag: "fr", fontScale: 2 })
+  await page.setViewportSize(VIEWPORTS[0])
+
+  await phone.tapControl("Déverrouiller par empreinte")
+  await phone.waitUntilVisible(phone.getText(/^Empreinte bloquée/))
+
+  expect(await findLayoutFaults(page)).toEqual([])
+})
+
+for (const viewport of VIEWPORTS) {
+  test(`the lockout warning moves no key at ${viewport.width}x${viewport.height}`, async ({
+    page,
+  }) => {
+    const phone = new Phone(page)
+    await page.setViewportSize(viewport)
+    await openState(page, {
+      name: "keypad",
+      failedCount: 6,
+      navigate: lockPhone("Enter PIN"),
+      expectedText: "Draw instead",
+    })
+    const expectedBounds = await phone.getControl("1").boundingBox()
+
+    await phone.submitPin("1")
+    await phone.waitUntilVisible(phone.getText(/^3 attempts left/))
+    await phone.waitUntilRendered()
+
+    expect(await phone.getControl("1").boundingBox()).toEqual(expectedBounds)
   })
 }
 

@@ -1,5 +1,5 @@
 import { type ReactNode, use } from "react"
-import { StyleSheet, type ViewStyle } from "react-native"
+import { StyleSheet, View, type ViewStyle } from "react-native"
 import type { AnimatedStyle } from "react-native-reanimated"
 
 import { Keypad, type PinEntry } from "../keypad/Keypad"
@@ -9,6 +9,8 @@ import { WallpaperRegion } from "../wallpaper/WallpaperRegion"
 import { LockPrompt } from "./LockPrompt"
 
 const REGION_NAME = "keypad"
+/** Holds a prompt of two lines, which takes its second line from the space around the dots. */
+const PROMPT_AREA_HEIGHT = 56
 
 type KeypadPanelProps = {
   prompt: string
@@ -22,11 +24,13 @@ export function KeypadPanel({ prompt, entry, digits, shakeStyle }: KeypadPanelPr
   const { isFillRequired } = use(LegibilityContext).getLegibility(REGION_NAME)
   return (
     <>
-      <LockPrompt text={prompt} shakeStyle={shakeStyle} />
-      <WallpaperRegion name={REGION_NAME} content="keys" style={styles.panel}>
+      <View style={styles.promptArea}>
+        <LockPrompt text={prompt} shakeStyle={shakeStyle} />
         <WallpaperRegion name="dots" content="text" style={styles.dots}>
           <PinDots digitCount={entry.digitCount} />
         </WallpaperRegion>
+      </View>
+      <WallpaperRegion name={REGION_NAME} content="keys" style={styles.panel}>
         <Keypad entry={entry} digits={digits} areIconKeysFilled={isFillRequired} />
       </WallpaperRegion>
     </>
@@ -35,5 +39,7 @@ export function KeypadPanel({ prompt, entry, digits, shakeStyle }: KeypadPanelPr
 
 const styles = StyleSheet.create({
   panel: { flexShrink: 1, alignSelf: "center" },
-  dots: { flexShrink: 1 },
+  promptArea: { height: PROMPT_AREA_HEIGHT },
+  // A fixed width keeps the scrim from changing with each digit.
+  dots: { flexShrink: 1, alignSelf: "center", width: 240 },
 })

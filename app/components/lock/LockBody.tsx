@@ -10,11 +10,10 @@ import { useContentSize } from "@/utils/useContentSize"
 import { useLayoutSize } from "@/utils/useLayoutSize"
 
 import { LockSummary } from "./LockSummary"
+import { useKeypadPanelHeight } from "./useKeypadPanelHeight"
 
 /** The width and height that stay free for drawing, or for a countdown or a notice. */
 export const MIN_PANEL_SIZE = 240
-
-const MIN_KEYPAD_PANEL_HEIGHTS = { short: 256, tall: 328 }
 
 export type LockContent = LockScreenMethod | "lockout" | "notice"
 
@@ -40,12 +39,14 @@ export const LockBody = observer(function LockBody({ content, warning, panel }: 
   // A keypad makes room for the message and the cards only when no canvas shows them.
   const hasDetails = !hasKeypad || !lockStore.activeMethods.includes("gesture")
   const hasCards = hasDetails && content !== "notice" && areCardsEnabled(widgetSettings)
+  const visibleMessage = hasDetails ? message : ""
+  const keypadPanelHeight = useKeypadPanelHeight({ hasCards, hasMessage: visibleMessage !== "" })
   const minPanelHeight = getMinPanelHeight()
   const warningHeight = warningSize?.height ?? 0
 
   function getMinPanelHeight(): number {
     if (isLandscape) return 0
-    return hasKeypad ? MIN_KEYPAD_PANEL_HEIGHTS[isTall ? "tall" : "short"] : MIN_PANEL_SIZE
+    return hasKeypad ? keypadPanelHeight : MIN_PANEL_SIZE
   }
 
   function getMaxHeaderSize(): HeaderSize {
@@ -68,7 +69,7 @@ export const LockBody = observer(function LockBody({ content, warning, panel }: 
         availableWidth={size?.width ?? 0}
         availableHeight={size ? size.height - minPanelHeight - warningHeight : Infinity}
         maxHeaderSize={getMaxHeaderSize()}
-        message={hasDetails ? message : ""}
+        message={visibleMessage}
         hasCards={hasCards}
         isUnlocked={content === "notice"}
       />
@@ -77,9 +78,8 @@ export const LockBody = observer(function LockBody({ content, warning, panel }: 
       </View>
       <View
         style={
-          // A card that arrives must not move the keys under a finger.
-          isAboveKeypad && hasCards
-            ? [styles.fixedSpace, { height: minPanelHeight }]
+          isAboveKeypad
+            ? [styles.fixedSpace, { height: keypadPanelHeight }]
             : [styles.flexibleSpace, { minHeight: Math.max(minPanelHeight - warningHeight, 0) }]
         }
       >

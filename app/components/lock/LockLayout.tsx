@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native"
 import type { ReactNode } from "react"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { spacing } from "@/theme"
+import { spacing, typography } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
 
 import { LockBody, type LockContent, MIN_PANEL_SIZE } from "./LockBody"
@@ -35,6 +35,12 @@ export function LockLayout({ content, prompt, warning, children }: LockLayoutPro
       {children}
     </View>
   )
+  // A second line grows upwards, so that a longer prompt moves nothing.
+  const promptLine = prompt !== undefined && (
+    <View style={[styles.promptLine, isLandscape && styles.landscapePromptLine]}>
+      <View style={styles.prompt}>{prompt}</View>
+    </View>
+  )
 
   if (isLandscape) {
     return (
@@ -50,7 +56,7 @@ export function LockLayout({ content, prompt, warning, children }: LockLayoutPro
           style={[styles.column, content === "notice" ? styles.noticeColumn : styles.panelColumn]}
         >
           {panel}
-          {prompt !== undefined && <View style={styles.landscapePrompt}>{prompt}</View>}
+          {promptLine}
         </View>
         <View style={styles.footer}>{hasShortcuts && <RightShortcuts />}</View>
       </View>
@@ -63,7 +69,7 @@ export function LockLayout({ content, prompt, warning, children }: LockLayoutPro
       <View style={styles.footer}>
         {hasShortcuts && <LeftShortcuts />}
         <View style={[styles.column, isTall ? styles.wideGap : styles.narrowGap]}>
-          {prompt}
+          {promptLine}
           {actions}
         </View>
         {hasShortcuts && <RightShortcuts />}
@@ -82,6 +88,8 @@ const styles = StyleSheet.create({
   panelColumn: { minWidth: MIN_PANEL_SIZE },
   noticeColumn: { minWidth: MIN_NOTICE_WIDTH },
   panel: { flex: 1, justifyContent: "center", paddingTop: spacing.xs, pointerEvents: "box-none" },
-  landscapePrompt: { marginBottom: spacing.sm, pointerEvents: "none" },
+  promptLine: { height: typography.body.lineHeight, pointerEvents: "none" },
+  landscapePromptLine: { marginBottom: spacing.sm },
+  prompt: { position: "absolute", right: 0, bottom: 0, left: 0 },
   footer: { flexDirection: "row", alignItems: "flex-end", pointerEvents: "box-none" },
 })

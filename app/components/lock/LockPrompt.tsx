@@ -2,7 +2,7 @@ import { StyleSheet, type ViewStyle } from "react-native"
 import type { ReactNode } from "react"
 import Animated, { type AnimatedStyle } from "react-native-reanimated"
 
-import { maxFontScales, typography } from "@/theme"
+import { maxFontScales } from "@/theme"
 
 import { Text } from "../base"
 import { WallpaperRegion } from "../wallpaper/WallpaperRegion"
@@ -10,11 +10,11 @@ import { useLockHint } from "./LockHint"
 
 type LockPromptProps = { text?: string; shakeStyle?: AnimatedStyle<ViewStyle> }
 
-/** Shows the current hint, or else `text`. It occupies one line, and a second grows upwards. */
+/** Shows the current hint, or else `text`. */
 export function LockPrompt({ text, shakeStyle }: LockPromptProps): ReactNode {
   const visibleText = useLockHint().hintText ?? text
   return (
-    <Animated.View style={[styles.line, shakeStyle]}>
+    <Animated.View style={[styles.prompt, shakeStyle]}>
       {visibleText !== undefined && (
         <WallpaperRegion name="prompt" content="text" style={styles.region}>
           <Text weight="medium" isCentered maxFontSizeMultiplier={maxFontScales.small}>
@@ -27,6 +27,6 @@ export function LockPrompt({ text, shakeStyle }: LockPromptProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { alignItems: "center", height: typography.body.lineHeight, pointerEvents: "none" },
-  region: { position: "absolute", bottom: 0, maxWidth: "100%" },
+  prompt: { alignItems: "center", pointerEvents: "none" },
+  region: { maxWidth: "100%" },
 })

@@ -6,12 +6,13 @@ import { useTranslation } from "react-i18next"
 import { computeRemainingMs, type Deadline } from "@core/time/deadline"
 import { useRootStore } from "@/models/useRootStore"
 import { useServices } from "@/services/useServices"
-import { spacing } from "@/theme"
+import { maxFontScales, spacing } from "@/theme"
 import { formatCountdown } from "@/utils/formatDate"
 
 import { ProgressRing, Text, useAnnouncement } from "../base"
 
 const REFRESH_INTERVAL_MS = 250
+const TEXT_PROPS = { isCentered: true, maxFontSizeMultiplier: maxFontScales.medium }
 
 type LockoutCountdownProps = { lockout: Deadline; message: string }
 
@@ -44,10 +45,10 @@ export const LockoutCountdown = observer(function LockoutCountdown({
           {formatCountdown(remainingMs)}
         </Text>
       </ProgressRing>
-      <Text variant="header" isCentered style={styles.title}>
+      <Text {...TEXT_PROPS} variant="header" style={styles.title}>
         {t("lock.lockoutTitle")}
       </Text>
-      <Text variant="secondary" isCentered>
+      <Text {...TEXT_PROPS} variant="secondary">
         {message}
       </Text>
     </View>
