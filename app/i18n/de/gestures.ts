@@ -41,13 +41,13 @@ export const recorder: Catalog["recorder"] = {
   step: {
     first: "Zeichne los",
     next: "Noch einmal",
-    last: "Ein letztes Mal",
+    last: "Letztes Mal",
     complete: "Alles passt",
   },
   signatureStep: {
-    first: "Unterschreibe hier",
+    first: "Unterschreibe",
     next: "Noch einmal",
-    last: "Ein letztes Mal",
+    last: "Letztes Mal",
     complete: "Alles passt",
   },
   progress: "Zeichnung {{number}} von {{total}}",
@@ -66,9 +66,9 @@ export const recorder: Catalog["recorder"] = {
   problem: {
     multipleStrokes: "Das ist mehr als ein Strich. Zu „Mehrere Striche“ wechseln?",
     longPause_one:
-      "Die Sperre wartet zwischen Strichen nur {{count, number}} Sekunde. Tippe auf „Leeren“ und setze kürzer ab.",
+      "Höchstens {{count, number}} Sekunde zwischen Strichen. Tippe auf „Leeren“ und setze kürzer ab.",
     longPause_other:
-      "Die Sperre wartet zwischen Strichen nur {{count, number}} Sekunden. Tippe auf „Leeren“ und setze kürzer ab.",
+      "Höchstens {{count, number}} Sekunden zwischen Strichen. Tippe auf „Leeren“ und setze kürzer ab.",
   },
   conflict: {
     title: "Ähnelt „{{name}}“ zu sehr",
@@ -93,7 +93,7 @@ export const recorder: Catalog["recorder"] = {
     label: "Stärke",
     about: "Infos zur Stärke",
     level: { weak: "Schwach", fair: "Mittel", strong: "Stark" },
-    weakAdvice: "Leicht zu erraten. Ergänze eine Schleife oder Kreuzung.",
+    weakAdvice: "Leicht zu erraten. Ergänze eine Schleife.",
     secret:
       "Die Form ist das Geheimnis: Wer dieselbe Form zeichnet, kommt hinein. Eine Unterschrift erschwert das Nachahmen.",
     advice:

@@ -40,7 +40,7 @@ export const recorder: Catalog["recorder"] = {
   step: { first: "Dibújalo", next: "Repítelo", last: "Una vez más", complete: "Coinciden" },
   signatureStep: {
     first: "Firma aquí",
-    next: "Firma de nuevo",
+    next: "Otra firma",
     last: "Una vez más",
     complete: "Coinciden",
   },
@@ -59,11 +59,11 @@ export const recorder: Catalog["recorder"] = {
   problem: {
     multipleStrokes: "Hay más de un trazo. ¿Cambiar a “Varios trazos”?",
     longPause_one:
-      "El bloqueo solo espera {{count, number}} segundo entre trazos. Toca “Borrar” y acorta las pausas.",
+      "Máximo {{count, number}} segundo entre trazos. Toca “Borrar” y acorta las pausas.",
     longPause_many:
-      "El bloqueo solo espera {{count, number}} de segundos entre trazos. Toca “Borrar” y acorta las pausas.",
+      "Máximo {{count, number}} de segundos entre trazos. Toca “Borrar” y acorta las pausas.",
     longPause_other:
-      "El bloqueo solo espera {{count, number}} segundos entre trazos. Toca “Borrar” y acorta las pausas.",
+      "Máximo {{count, number}} segundos entre trazos. Toca “Borrar” y acorta las pausas.",
   },
   conflict: {
     title: "Se parece demasiado a “{{name}}”",
@@ -87,7 +87,7 @@ export const recorder: Catalog["recorder"] = {
     label: "Seguridad",
     about: "Acerca de la seguridad",
     level: { weak: "Baja", fair: "Media", strong: "Alta" },
-    weakAdvice: "Fácil de adivinar. Añade un bucle o un cruce.",
+    weakAdvice: "Fácil de adivinar. Añade un bucle.",
     secret:
       "El secreto es la forma: cualquiera que la dibuje podrá entrar. Una firma es más difícil de copiar.",
     advice:

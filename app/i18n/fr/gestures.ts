@@ -41,14 +41,14 @@ export const recorder: Catalog["recorder"] = {
   step: {
     first: "Dessinez-le",
     next: "Refaites-le",
-    last: "Une dernière fois",
-    complete: "Tout concorde",
+    last: "Dernière fois",
+    complete: "C’est bon",
   },
   signatureStep: {
     first: "Signez ici",
     next: "Signez encore",
-    last: "Une dernière fois",
-    complete: "Tout concorde",
+    last: "Dernière fois",
+    complete: "C’est bon",
   },
   progress: "Dessin {{number}} sur {{total}}",
   placeholder: {
@@ -62,15 +62,15 @@ export const recorder: Catalog["recorder"] = {
   },
   done: "Terminé",
   undo: "Annuler",
-  restart: "Recommencer",
+  restart: "Refaire",
   problem: {
     multipleStrokes: "Il y a plus d’un trait. Passer à «\u00A0Plusieurs traits\u00A0»\u00A0?",
     longPause_one:
-      "Le verrouillage n’attend que {{count, number}}\u00A0seconde entre deux traits. Appuyez sur Effacer et enchaînez plus vite.",
+      "{{count, number}}\u00A0seconde au plus entre deux traits. Appuyez sur Effacer et allez plus vite.",
     longPause_many:
-      "Le verrouillage n’attend que {{count, number}} de secondes entre deux traits. Appuyez sur Effacer et enchaînez plus vite.",
+      "{{count, number}} de secondes au plus entre deux traits. Appuyez sur Effacer et allez plus vite.",
     longPause_other:
-      "Le verrouillage n’attend que {{count, number}}\u00A0secondes entre deux traits. Appuyez sur Effacer et enchaînez plus vite.",
+      "{{count, number}}\u00A0secondes au plus entre deux traits. Appuyez sur Effacer et allez plus vite.",
   },
   conflict: {
     title: "Trop semblable à «\u00A0{{name}}\u00A0»",
@@ -94,7 +94,7 @@ export const recorder: Catalog["recorder"] = {
     label: "Sécurité",
     about: "Niveau de sécurité",
     level: { weak: "Faible", fair: "Moyenne", strong: "Forte" },
-    weakAdvice: "Facile à deviner. Ajoutez une boucle ou un croisement.",
+    weakAdvice: "Facile à deviner. Ajoutez une boucle.",
     secret:
       "Le secret, c’est la forme\u00A0: quiconque dessine la même peut déverrouiller. Une signature est plus dure à imiter.",
     advice:

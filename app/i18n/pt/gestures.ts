@@ -37,11 +37,11 @@ export const recorder: Catalog["recorder"] = {
   changeKindTitle: "Mudar para “{{kind}}”?",
   changeKindMessage: "Os desenhos que não servem para este tipo serão descartados.",
   changeKind: "Mudar",
-  step: { first: "Desenhe", next: "Desenhe de novo", last: "Mais uma vez", complete: "Tudo certo" },
+  step: { first: "Desenhe", next: "Repita", last: "Última vez", complete: "Tudo certo" },
   signatureStep: {
     first: "Assine aqui",
-    next: "Assine de novo",
-    last: "Mais uma vez",
+    next: "Repita",
+    last: "Última vez",
     complete: "Tudo certo",
   },
   progress: "Desenho {{number}} de {{total}}",
@@ -59,11 +59,11 @@ export const recorder: Catalog["recorder"] = {
   problem: {
     multipleStrokes: "Há mais de um traço. Mudar para “Vários traços”?",
     longPause_one:
-      "O bloqueio só espera {{count, number}} segundo entre os traços. Toque em “Limpar” e encurte as pausas.",
+      "No máximo {{count, number}} segundo entre traços. Toque em “Limpar” e pause menos.",
     longPause_many:
-      "O bloqueio só espera {{count, number}} de segundos entre os traços. Toque em “Limpar” e encurte as pausas.",
+      "No máximo {{count, number}} de segundos entre traços. Toque em “Limpar” e pause menos.",
     longPause_other:
-      "O bloqueio só espera {{count, number}} segundos entre os traços. Toque em “Limpar” e encurte as pausas.",
+      "No máximo {{count, number}} segundos entre traços. Toque em “Limpar” e pause menos.",
   },
   conflict: {
     title: "Parecido demais com “{{name}}”",
@@ -87,7 +87,7 @@ export const recorder: Catalog["recorder"] = {
     label: "Segurança",
     about: "Sobre a segurança",
     level: { weak: "Baixa", fair: "Média", strong: "Alta" },
-    weakAdvice: "Fácil de adivinhar. Inclua um laço ou cruzamento.",
+    weakAdvice: "Fácil de adivinhar. Inclua um laço.",
     secret:
       "O segredo é a forma: qualquer pessoa que a desenhar consegue entrar. Uma assinatura é mais difícil de copiar.",
     advice:

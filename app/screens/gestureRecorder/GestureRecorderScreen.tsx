@@ -1,10 +1,12 @@
 import { observer } from "mobx-react-lite"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import { Button, Header } from "@/components/base"
+import { Button, Header, IconButton } from "@/components/base"
 import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
 import { useUnlockModeSetup } from "@/navigators/useUnlockModeSetup"
+import { useIsTextLarge } from "@/utils/useIsTextLarge"
 
 import { GestureRecorder } from "./GestureRecorder"
 
@@ -26,11 +28,7 @@ export const GestureRecorderScreen = observer(function GestureRecorderScreen({
   const header = (
     <Header title={t(isReplacing ? "recorder.reRecordTitle" : "recorder.title")}>
       {gestureStore.gestures.length > 0 && (
-        <Button
-          variant="plain"
-          label={t("gestureTest.shortTitle")}
-          onPress={() => navigation.navigate("GestureTest")}
-        />
+        <TestButton onPress={() => navigation.navigate("GestureTest")} />
       )}
     </Header>
   )
@@ -45,3 +43,11 @@ export const GestureRecorderScreen = observer(function GestureRecorderScreen({
     />
   )
 })
+
+/** At large text sizes it is an icon, which leaves the header's width to the title. */
+function TestButton({ onPress }: { onPress: () => void }): ReactNode {
+  const { t } = useTranslation()
+  const label = t("gestureTest.shortTitle")
+  if (useIsTextLarge()) return <IconButton icon="handTap" label={label} onPress={onPress} />
+  return <Button variant="plain" label={label} onPress={onPress} />
+}

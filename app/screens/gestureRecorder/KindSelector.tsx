@@ -5,6 +5,7 @@ import { GESTURE_KINDS, type GestureKind } from "@core/gesture/enrollment"
 import { changeKind } from "@core/gesture/recorder"
 import { ConfirmSheet, SegmentedControl } from "@/components/base"
 import { useContentSize } from "@/utils/useContentSize"
+import { useIsTextLarge } from "@/utils/useIsTextLarge"
 
 import type { Recorder } from "./useRecorder"
 
@@ -17,7 +18,14 @@ export function KindSelector({ recorder }: { recorder: Recorder }): ReactNode {
   const { state, updateState } = recorder
   const { width, isLandscape } = useContentSize()
   const columnWidth = isLandscape ? width / 2 : width
+  const hasTwoLineLabels = useIsTextLarge() || columnWidth < MIN_SINGLE_LINE_WIDTH
   const [pendingKind, setPendingKind] = useState<GestureKind | null>(null)
+
+  /** A segment is as wide as its longest line, so a line break makes room for the others. */
+  function formatLabel(kind: GestureKind): string {
+    const label = t(`gestures.kind.${kind}`)
+    return hasTwoLineLabels ? label.replace(" ", "\n") : label
+  }
 
   function applyKind(kind: GestureKind): void {
     updateState((current) => changeKind(current, kind))
@@ -34,9 +42,9 @@ export function KindSelector({ recorder }: { recorder: Recorder }): ReactNode {
         label={t("recorder.kind")}
         options={GESTURE_KINDS}
         value={state.kind}
-        getOptionLabel={(kind) => t(`gestures.kind.${kind}`)}
+        getOptionLabel={formatLabel}
         onSelect={handleSelect}
-        hasEqualWidths={columnWidth < MIN_SINGLE_LINE_WIDTH}
+        hasEqualWidths={false}
       />
       {pendingKind && (
         <ConfirmSheet

@@ -4,21 +4,36 @@ import { useTranslation } from "react-i18next"
 
 import { getSampleCount } from "@core/gesture/enrollment"
 import { isRecordingComplete, type RecorderState } from "@core/gesture/recorder"
+import { clampValue } from "@core/math/math"
 import { Text } from "@/components/base"
 import { GestureThumbnail } from "@/components/gesture/GestureThumbnail"
 import { createThemedStyles, maxFontScales, radius, sizes, spacing } from "@/theme"
+import { useContentSize } from "@/utils/useContentSize"
+import { useLayoutSize } from "@/utils/useLayoutSize"
 
-/** Five slots of this size fit beside the text on a 320 dp screen. */
-const SMALL_SLOT_SIZE = 32
+const MIN_SLOT_SIZE = 18
 
+/** A signature has five slots, and the other kinds have three. */
+const SLOT_STYLES = {
+  signature: { maxSize: 32, gap: spacing.xxs, thumbnailScale: 0.8, lineWidth: 1.5 },
+  shape: { maxSize: sizes.touchTarget, gap: spacing.xs, thumbnailScale: 2 / 3, lineWidth: 2 },
+}
+
+/** The instruction, and a square slot for each sample in the width that the instruction leaves. */
 export function SampleProgress({ state }: { state: RecorderState }): ReactNode {
   const { t } = useTranslation()
   const styles = useStyles()
+  const { hasNarrowPanes } = useContentSize()
+  const [slotRowSize, handleSlotRowLayout] = useLayoutSize()
   const { kind, samples, differingSample } = state
   const sampleCount = getSampleCount(kind)
   const currentIndex = differingSample?.index ?? samples.length
   const isSignature = kind === "signature"
-  const slotStyle = [styles.slot, isSignature && styles.smallSlot]
+  const { maxSize, gap, thumbnailScale, lineWidth } =
+    SLOT_STYLES[isSignature ? "signature" : "shape"]
+  const availableWidth = (slotRowSize?.width ?? Infinity) - gap * (sampleCount - 1)
+  const slotSize = clampValue(availableWidth / sampleCount, MIN_SLOT_SIZE, maxSize)
+  const slotStyle = [styles.slot, { width: slotSize, height: slotSize }]
 
   function renderSlot(index: number): ReactNode {
     if (index < samples.length) {
@@ -30,8 +45,8 @@ export function SampleProgress({ state }: { state: RecorderState }): ReactNode {
         >
           <GestureThumbnail
             drawing={samples[index]}
-            size={isSignature ? 26 : 32}
-            lineWidth={isSignature ? 1.5 : 2}
+            size={slotSize * thumbnailScale}
+            lineWidth={lineWidth}
             color={isDiffering ? "error" : "primary"}
           />
         </View>
@@ -45,6 +60,7 @@ export function SampleProgress({ state }: { state: RecorderState }): ReactNode {
         style={[slotStyle, styles.emptySlot, isCurrent && styles.currentSlot]}
       >
         <Text
+          variant={isSignature ? "caption" : "body"}
           weight="medium"
           color={isCurrent ? "primary" : "textSecondary"}
           allowFontScaling={false}
@@ -57,18 +73,26 @@ export function SampleProgress({ state }: { state: RecorderState }): ReactNode {
 
   return (
     <View style={styles.row}>
-      <View accessible aria-live="polite" style={styles.texts}>
-        <Text variant="header" maxFontSizeMultiplier={maxFontScales.small}>
+      <View accessible aria-live="polite">
+        <Text
+          variant={hasNarrowPanes ? "body" : "header"}
+          weight="semiBold"
+          maxFontSizeMultiplier={maxFontScales.small}
+        >
           {t(`recorder.${isSignature ? "signatureStep" : "step"}.${getStepName(state)}`)}
         </Text>
-        <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={maxFontScales.small}>
+        <Text
+          variant={hasNarrowPanes ? "caption" : "secondary"}
+          color="textSecondary"
+          maxFontSizeMultiplier={maxFontScales.small}
+        >
           {t("recorder.progress", {
             number: Math.min(currentIndex + 1, sampleCount),
             total: sampleCount,
           })}
         </Text>
       </View>
-      <View style={[styles.row, styles.slotRow, isSignature && styles.smallSlotRow]}>
+      <View onLayout={handleSlotRowLayout} style={[styles.slotRow, { gap }]}>
         {Array.from({ length: sampleCount }, (_, index) => renderSlot(index))}
       </View>
     </View>
@@ -82,19 +106,19 @@ function getStepName(state: RecorderState): "first" | "next" | "last" | "complet
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
-  slotRow: { flexShrink: 1 },
-  smallSlotRow: { gap: spacing.xxs, minHeight: sizes.touchTarget },
-  texts: { flexGrow: 1 },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+  },
+  slotRow: { flex: 1, flexDirection: "row", justifyContent: "flex-end" },
   slot: {
     flexShrink: 1,
     alignItems: "center",
     justifyContent: "center",
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
     borderRadius: radius.button,
   },
-  smallSlot: { width: SMALL_SLOT_SIZE, height: SMALL_SLOT_SIZE },
   differingSlot: { borderWidth: 1, borderColor: colors.error, backgroundColor: colors.errorTint },
   filledSlot: { backgroundColor: colors.primaryTint },
   emptySlot: { borderWidth: 1, borderStyle: "dashed", borderColor: colors.outline },
