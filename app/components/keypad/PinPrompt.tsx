@@ -34,7 +34,7 @@ export function PinPrompt({
   shakeStyle,
   button,
 }: PinPromptProps): ReactNode {
-  const { isLandscape, isTall } = useContentSize()
+  const { hasNarrowPanes, isLandscape, isTall } = useContentSize()
   const hasIllustration = !useIsTextLarge() && isTall && warning === null
   const visibleError = entry.digitCount === 0 ? error : null
 
@@ -42,15 +42,19 @@ export function PinPrompt({
     <Animated.View style={[styles.prompt, shakeStyle]}>
       <ScrollView persistentScrollbar contentContainerStyle={styles.texts}>
         {hasIllustration && <Illustration icon="key" size={96} />}
-        <Text role="heading" variant="headline" isCentered>
+        <Text role="heading" variant={hasNarrowPanes ? "header" : "headline"} isCentered>
           {headline}
         </Text>
         {warning !== null && <WarningPill text={warning} />}
-        <Text color={visibleError ? "error" : "textSecondary"} isCentered>
+        <Text
+          variant={isTall ? "body" : "secondary"}
+          color={visibleError ? "error" : "textSecondary"}
+          isCentered
+        >
           {visibleError ?? hint}
         </Text>
       </ScrollView>
-      <View style={styles.dots}>
+      <View style={[styles.dots, isLandscape && styles.landscapeDots]}>
         <PinDots digitCount={entry.digitCount} />
       </View>
     </Animated.View>
@@ -87,5 +91,6 @@ const styles = StyleSheet.create({
   prompt: { flexShrink: 1, marginVertical: "auto" },
   texts: { gap: spacing.xs },
   dots: { flexShrink: 0 },
+  landscapeDots: { height: spacing.lg },
   buttonRow: { minHeight: sizes.touchTarget },
 })

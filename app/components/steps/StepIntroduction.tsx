@@ -18,13 +18,17 @@ export function StepIntroduction({
   headline,
   children,
 }: StepIntroductionProps): ReactNode {
-  const { isLandscape } = useContentSize()
+  const { hasNarrowPanes, isLandscape } = useContentSize()
   return (
     <View style={styles.introduction}>
       {!isLandscape && illustration ? (
         <View style={styles.illustration}>{illustration}</View>
       ) : null}
-      <Text role="heading" variant="headline" maxFontSizeMultiplier={maxFontScales.medium}>
+      <Text
+        role="heading"
+        variant={hasNarrowPanes ? "header" : "headline"}
+        maxFontSizeMultiplier={maxFontScales.medium}
+      >
         {headline}
       </Text>
       {children}

@@ -2,19 +2,19 @@ import type { Catalog } from "../Catalog"
 
 export const intruder: Catalog["intruder"] = {
   headline: {
-    unlock_one: "Jemand wollte dein Handy entsperren ({{count}} Versuch)",
-    unlock_other: "Jemand wollte dein Handy entsperren ({{count}} Versuche)",
-    pinChange_one: "Jemand wollte deine Ersatz-PIN ändern ({{count}} Versuch)",
-    pinChange_other: "Jemand wollte deine Ersatz-PIN ändern ({{count}} Versuche)",
+    unlock_one: "Jemand wollte dein Handy entsperren ({{count}}\u00A0Versuch)",
+    unlock_other: "Jemand wollte dein Handy entsperren ({{count}}\u00A0Versuche)",
+    pinChange_one: "Jemand wollte deine Ersatz-PIN ändern ({{count}}\u00A0Versuch)",
+    pinChange_other: "Jemand wollte deine Ersatz-PIN ändern ({{count}}\u00A0Versuche)",
     both_one: "Jemand wollte dein Handy entsperren und deine Ersatz-PIN ändern ({{count}} Versuch)",
     both_other:
       "Jemand wollte dein Handy entsperren und deine Ersatz-PIN ändern ({{count}} Versuche)",
   },
   sharedHeadline: {
-    unlock_one: "Jemand wollte mein Handy entsperren ({{count}} Versuch)",
-    unlock_other: "Jemand wollte mein Handy entsperren ({{count}} Versuche)",
-    pinChange_one: "Jemand wollte die Ersatz-PIN meines Handys ändern ({{count}} Versuch)",
-    pinChange_other: "Jemand wollte die Ersatz-PIN meines Handys ändern ({{count}} Versuche)",
+    unlock_one: "Jemand wollte mein Handy entsperren ({{count}}\u00A0Versuch)",
+    unlock_other: "Jemand wollte mein Handy entsperren ({{count}}\u00A0Versuche)",
+    pinChange_one: "Jemand wollte die Ersatz-PIN meines Handys ändern ({{count}}\u00A0Versuch)",
+    pinChange_other: "Jemand wollte die Ersatz-PIN meines Handys ändern ({{count}}\u00A0Versuche)",
     both_one: "Jemand wollte mein Handy entsperren und die Ersatz-PIN ändern ({{count}} Versuch)",
     both_other:
       "Jemand wollte mein Handy entsperren und die Ersatz-PIN ändern ({{count}} Versuche)",

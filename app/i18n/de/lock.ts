@@ -9,10 +9,10 @@ export const lock: Catalog["lock"] = {
   usePin: "PIN nutzen",
   useRecoveryPin: "Ersatz-PIN nutzen",
   drawInstead: "Geste nutzen",
-  firstLockoutWarning_one: "Noch {{count}} Versuch, dann {{seconds}} Sekunden Wartezeit",
-  firstLockoutWarning_other: "Noch {{count}} Versuche, dann {{seconds}} Sekunden Wartezeit",
-  nextLockoutWarning_one: "Noch ein Fehler, dann {{count}} Minute Wartezeit",
-  nextLockoutWarning_other: "Noch ein Fehler, dann {{count}} Minuten Wartezeit",
+  firstLockoutWarning_one: "Noch {{count}} Versuch, dann {{seconds}}\u00A0Sekunden Wartezeit",
+  firstLockoutWarning_other: "Noch {{count}} Versuche, dann {{seconds}}\u00A0Sekunden Wartezeit",
+  nextLockoutWarning_one: "Noch ein Fehler, dann {{count}}\u00A0Minute Wartezeit",
+  nextLockoutWarning_other: "Noch ein Fehler, dann {{count}}\u00A0Minuten Wartezeit",
   lockoutTitle: "Zu viele Versuche",
   lockoutMessage: "Anrufe und Wecker bleiben nutzbar.",
   rerecord: {
@@ -33,7 +33,7 @@ export const keypad: Catalog["keypad"] = {
 export const recoveryPin: Catalog["recoveryPin"] = {
   title: "Ersatz-PIN",
   current: {
-    headline: "Gib deine aktuelle PIN ein",
+    headline: "Aktuelle PIN eingeben",
     hint: "Erst dann kannst du eine neue wählen.",
   },
   new: { headline: "Wähle eine Ersatz-PIN", hint: "4 bis 8 Ziffern. Sie entsperrt immer." },
@@ -47,7 +47,7 @@ export const recoveryPin: Catalog["recoveryPin"] = {
   chooseAnother: "Andere PIN wählen",
   invalidLength: "4–8 Ziffern",
   match: "Die PINs stimmen überein.",
-  mismatch: "Die PINs sind verschieden. Beginne von vorn.",
+  mismatch: "PINs verschieden. Beginne von vorn.",
   saving: "Wird gespeichert…",
   saveFailed: "PIN nicht gespeichert. Versuch es erneut.",
   saved: "Ersatz-PIN gespeichert",

@@ -12,7 +12,7 @@ export const onboarding: Catalog["onboarding"] = {
   },
   gesture: {
     headline: "Wähle deine Geste",
-    useTimePin: "Zeit-PIN nutzen",
+    useTimePin: "Zeit-PIN",
     savedTitle: "Deine Geste ist gespeichert",
     savedMessage: "Du kannst später weitere hinzufügen.",
   },

@@ -2,12 +2,12 @@ import type { Catalog } from "../Catalog"
 
 export const intruder: Catalog["intruder"] = {
   headline: {
-    unlock_one: "Alguien trató de desbloquear tu teléfono ({{count}} intento)",
-    unlock_many: "Alguien trató de desbloquear tu teléfono ({{count}} de intentos)",
-    unlock_other: "Alguien trató de desbloquear tu teléfono ({{count}} intentos)",
-    pinChange_one: "Alguien trató de cambiar tu PIN de respaldo ({{count}} intento)",
-    pinChange_many: "Alguien trató de cambiar tu PIN de respaldo ({{count}} de intentos)",
-    pinChange_other: "Alguien trató de cambiar tu PIN de respaldo ({{count}} intentos)",
+    unlock_one: "Alguien trató de desbloquear tu teléfono ({{count}}\u00A0intento)",
+    unlock_many: "Alguien trató de desbloquear tu teléfono ({{count}}\u00A0de intentos)",
+    unlock_other: "Alguien trató de desbloquear tu teléfono ({{count}}\u00A0intentos)",
+    pinChange_one: "Alguien trató de cambiar tu PIN de respaldo ({{count}}\u00A0intento)",
+    pinChange_many: "Alguien trató de cambiar tu PIN de respaldo ({{count}}\u00A0de intentos)",
+    pinChange_other: "Alguien trató de cambiar tu PIN de respaldo ({{count}}\u00A0intentos)",
     both_one:
       "Alguien trató de desbloquear tu teléfono y cambiar tu PIN de respaldo ({{count}} intento)",
     both_many:
@@ -16,10 +16,11 @@ export const intruder: Catalog["intruder"] = {
       "Alguien trató de desbloquear tu teléfono y cambiar tu PIN de respaldo ({{count}} intentos)",
   },
   sharedHeadline: {
-    unlock_one: "Alguien trató de desbloquear mi teléfono ({{count}} intento)",
-    unlock_many: "Alguien trató de desbloquear mi teléfono ({{count}} de intentos)",
-    unlock_other: "Alguien trató de desbloquear mi teléfono ({{count}} intentos)",
-    pinChange_one: "Alguien trató de cambiar el PIN de respaldo de mi teléfono ({{count}} intento)",
+    unlock_one: "Alguien trató de desbloquear mi teléfono ({{count}}\u00A0intento)",
+    unlock_many: "Alguien trató de desbloquear mi teléfono ({{count}}\u00A0de intentos)",
+    unlock_other: "Alguien trató de desbloquear mi teléfono ({{count}}\u00A0intentos)",
+    pinChange_one:
+      "Alguien trató de cambiar el PIN de respaldo de mi teléfono ({{count}}\u00A0intento)",
     pinChange_many:
       "Alguien trató de cambiar el PIN de respaldo de mi teléfono ({{count}} de intentos)",
     pinChange_other:

@@ -9,12 +9,13 @@ export const lock: Catalog["lock"] = {
   usePin: "Usar PIN",
   useRecoveryPin: "Usar PIN de respaldo",
   drawInstead: "Usar gesto",
-  firstLockoutWarning_one: "{{count}} fallo más y tendrás que esperar {{seconds}} segundos",
-  firstLockoutWarning_many: "{{count}} de fallos más y tendrás que esperar {{seconds}} segundos",
-  firstLockoutWarning_other: "{{count}} fallos más y tendrás que esperar {{seconds}} segundos",
-  nextLockoutWarning_one: "Otro fallo y tendrás que esperar {{count}} minuto",
+  firstLockoutWarning_one: "{{count}} fallo más y tendrás que esperar {{seconds}}\u00A0segundos",
+  firstLockoutWarning_many:
+    "{{count}} de fallos más y tendrás que esperar {{seconds}}\u00A0segundos",
+  firstLockoutWarning_other: "{{count}} fallos más y tendrás que esperar {{seconds}}\u00A0segundos",
+  nextLockoutWarning_one: "Otro fallo y tendrás que esperar {{count}}\u00A0minuto",
   nextLockoutWarning_many: "Otro fallo y tendrás que esperar {{count}} de minutos",
-  nextLockoutWarning_other: "Otro fallo y tendrás que esperar {{count}} minutos",
+  nextLockoutWarning_other: "Otro fallo y tendrás que esperar {{count}}\u00A0minutos",
   lockoutTitle: "Demasiados intentos",
   lockoutMessage: "Llamadas y alarmas siguen activas.",
   rerecord: {

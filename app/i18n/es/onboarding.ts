@@ -12,7 +12,7 @@ export const onboarding: Catalog["onboarding"] = {
   },
   gesture: {
     headline: "Elige tu gesto",
-    useTimePin: "Usar PIN horario",
+    useTimePin: "PIN horario",
     savedTitle: "Tu gesto está guardado",
     savedMessage: "Puedes añadir más después.",
   },

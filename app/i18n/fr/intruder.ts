@@ -3,10 +3,12 @@ import type { Catalog } from "../Catalog"
 export const intruder: Catalog["intruder"] = {
   headline: {
     unlock_one: "Quelqu’un a essayé de déverrouiller votre téléphone ({{count}}\u00A0tentative)",
-    unlock_many: "Quelqu’un a essayé de déverrouiller votre téléphone ({{count}} de tentatives)",
+    unlock_many:
+      "Quelqu’un a essayé de déverrouiller votre téléphone ({{count}}\u00A0de tentatives)",
     unlock_other: "Quelqu’un a essayé de déverrouiller votre téléphone ({{count}}\u00A0tentatives)",
     pinChange_one: "Quelqu’un a essayé de modifier votre PIN de secours ({{count}}\u00A0tentative)",
-    pinChange_many: "Quelqu’un a essayé de modifier votre PIN de secours ({{count}} de tentatives)",
+    pinChange_many:
+      "Quelqu’un a essayé de modifier votre PIN de secours ({{count}}\u00A0de tentatives)",
     pinChange_other:
       "Quelqu’un a essayé de modifier votre PIN de secours ({{count}}\u00A0tentatives)",
     both_one:
@@ -18,7 +20,7 @@ export const intruder: Catalog["intruder"] = {
   },
   sharedHeadline: {
     unlock_one: "Quelqu’un a essayé de déverrouiller mon téléphone ({{count}}\u00A0tentative)",
-    unlock_many: "Quelqu’un a essayé de déverrouiller mon téléphone ({{count}} de tentatives)",
+    unlock_many: "Quelqu’un a essayé de déverrouiller mon téléphone ({{count}}\u00A0de tentatives)",
     unlock_other: "Quelqu’un a essayé de déverrouiller mon téléphone ({{count}}\u00A0tentatives)",
     pinChange_one:
       "Quelqu’un a essayé de modifier le PIN de secours de mon téléphone ({{count}}\u00A0tentative)",

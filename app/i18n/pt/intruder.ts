@@ -2,24 +2,24 @@ import type { Catalog } from "../Catalog"
 
 export const intruder: Catalog["intruder"] = {
   headline: {
-    unlock_one: "Alguém tentou desbloquear seu celular ({{count}} vez)",
-    unlock_many: "Alguém tentou desbloquear seu celular ({{count}} de vezes)",
-    unlock_other: "Alguém tentou desbloquear seu celular ({{count}} vezes)",
-    pinChange_one: "Alguém tentou alterar seu PIN reserva ({{count}} vez)",
-    pinChange_many: "Alguém tentou alterar seu PIN reserva ({{count}} de vezes)",
-    pinChange_other: "Alguém tentou alterar seu PIN reserva ({{count}} vezes)",
+    unlock_one: "Alguém tentou desbloquear seu celular ({{count}}\u00A0vez)",
+    unlock_many: "Alguém tentou desbloquear seu celular ({{count}}\u00A0de vezes)",
+    unlock_other: "Alguém tentou desbloquear seu celular ({{count}}\u00A0vezes)",
+    pinChange_one: "Alguém tentou alterar seu PIN reserva ({{count}}\u00A0vez)",
+    pinChange_many: "Alguém tentou alterar seu PIN reserva ({{count}}\u00A0de vezes)",
+    pinChange_other: "Alguém tentou alterar seu PIN reserva ({{count}}\u00A0vezes)",
     both_one: "Alguém tentou desbloquear seu celular e alterar seu PIN reserva ({{count}} vez)",
     both_many:
       "Alguém tentou desbloquear seu celular e alterar seu PIN reserva ({{count}} de vezes)",
     both_other: "Alguém tentou desbloquear seu celular e alterar seu PIN reserva ({{count}} vezes)",
   },
   sharedHeadline: {
-    unlock_one: "Alguém tentou desbloquear meu celular ({{count}} vez)",
-    unlock_many: "Alguém tentou desbloquear meu celular ({{count}} de vezes)",
-    unlock_other: "Alguém tentou desbloquear meu celular ({{count}} vezes)",
-    pinChange_one: "Alguém tentou alterar o PIN reserva do meu celular ({{count}} vez)",
-    pinChange_many: "Alguém tentou alterar o PIN reserva do meu celular ({{count}} de vezes)",
-    pinChange_other: "Alguém tentou alterar o PIN reserva do meu celular ({{count}} vezes)",
+    unlock_one: "Alguém tentou desbloquear meu celular ({{count}}\u00A0vez)",
+    unlock_many: "Alguém tentou desbloquear meu celular ({{count}}\u00A0de vezes)",
+    unlock_other: "Alguém tentou desbloquear meu celular ({{count}}\u00A0vezes)",
+    pinChange_one: "Alguém tentou alterar o PIN reserva do meu celular ({{count}}\u00A0vez)",
+    pinChange_many: "Alguém tentou alterar o PIN reserva do meu celular ({{count}}\u00A0de vezes)",
+    pinChange_other: "Alguém tentou alterar o PIN reserva do meu celular ({{count}}\u00A0vezes)",
     both_one: "Alguém tentou desbloquear meu celular e alterar o PIN reserva dele ({{count}} vez)",
     both_many:
       "Alguém tentou desbloquear meu celular e alterar o PIN reserva dele ({{count}} de vezes)",

@@ -9,12 +9,14 @@ export const lock: Catalog["lock"] = {
   usePin: "Usar PIN",
   useRecoveryPin: "Usar PIN reserva",
   drawInstead: "Usar gesto",
-  firstLockoutWarning_one: "Mais {{count}} erro e você terá que esperar {{seconds}} segundos",
-  firstLockoutWarning_many: "Mais {{count}} de erros e você terá que esperar {{seconds}} segundos",
-  firstLockoutWarning_other: "Mais {{count}} erros e você terá que esperar {{seconds}} segundos",
-  nextLockoutWarning_one: "Mais um erro e você terá que esperar {{count}} minuto",
+  firstLockoutWarning_one: "Mais {{count}} erro e você terá que esperar {{seconds}}\u00A0segundos",
+  firstLockoutWarning_many:
+    "Mais {{count}} de erros e você terá que esperar {{seconds}}\u00A0segundos",
+  firstLockoutWarning_other:
+    "Mais {{count}} erros e você terá que esperar {{seconds}}\u00A0segundos",
+  nextLockoutWarning_one: "Mais um erro e você terá que esperar {{count}}\u00A0minuto",
   nextLockoutWarning_many: "Mais um erro e você terá que esperar {{count}} de minutos",
-  nextLockoutWarning_other: "Mais um erro e você terá que esperar {{count}} minutos",
+  nextLockoutWarning_other: "Mais um erro e você terá que esperar {{count}}\u00A0minutos",
   lockoutTitle: "Muitas tentativas",
   lockoutMessage: "Chamadas e alarmes ainda funcionam.",
   rerecord: {

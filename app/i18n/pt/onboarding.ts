@@ -12,7 +12,7 @@ export const onboarding: Catalog["onboarding"] = {
   },
   gesture: {
     headline: "Escolha seu gesto",
-    useTimePin: "Usar PIN horário",
+    useTimePin: "PIN horário",
     savedTitle: "Seu gesto está salvo",
     savedMessage: "Você pode adicionar outros depois.",
   },

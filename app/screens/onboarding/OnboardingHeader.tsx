@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native"
+import { StyleSheet, View } from "react-native"
 import { observer } from "mobx-react-lite"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next"
 import { Header, ProgressSteps, Text } from "@/components/base"
 import type { OnboardingStep } from "@/models/OnboardingStore"
 import { useRootStore } from "@/models/useRootStore"
-import { spacing } from "@/theme"
+import { maxFontScales, spacing } from "@/theme"
 
 type OnboardingHeaderProps = {
   step: OnboardingStep
@@ -24,8 +24,16 @@ export const OnboardingHeader = observer(function OnboardingHeader({
   return (
     <Header>
       <ProgressSteps stepCount={steps.length} filledCount={stepNumber} />
-      {skipButton ?? (
-        <Text variant="secondary" color="textSecondary" isTabular style={styles.progress}>
+      {skipButton ? (
+        <View style={styles.skipButton}>{skipButton}</View>
+      ) : (
+        <Text
+          variant="secondary"
+          color="textSecondary"
+          isTabular
+          maxFontSizeMultiplier={maxFontScales.medium}
+          style={styles.progress}
+        >
           {t("onboarding.progress", { step: stepNumber, stepCount: steps.length })}
         </Text>
       )}
@@ -34,5 +42,7 @@ export const OnboardingHeader = observer(function OnboardingHeader({
 })
 
 const styles = StyleSheet.create({
+  // A large label must not make the header taller, which would move a drawing under it.
+  skipButton: { marginVertical: -spacing.xs },
   progress: { marginHorizontal: spacing.sm },
 })

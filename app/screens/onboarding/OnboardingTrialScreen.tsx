@@ -13,6 +13,7 @@ import { useRootStore } from "@/models/useRootStore"
 import type { ScreenProps } from "@/navigators/routes"
 import { spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
+import { useIsTextLarge } from "@/utils/useIsTextLarge"
 
 import { OnboardingHeader } from "./OnboardingHeader"
 import { PowerKeyIllustration } from "./PowerKeyIllustration"
@@ -28,7 +29,7 @@ export const OnboardingTrialScreen = observer(function OnboardingTrialScreen({
   const [method = "gesture"] = lockStore.activeMethods
   const { config } = timePinSettings.value
   const hasFailed = onboardingStore.trialResult === "failed"
-  const isCompact = method === "timePin" || hasFailed
+  const isCompact = useIsTextLarge() || method === "timePin" || hasFailed
   const { isEnabled } = lockStore
   const instructions = [
     t("onboarding.trial.pressPower"),
