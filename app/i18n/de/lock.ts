@@ -2,7 +2,7 @@ import type { Catalog } from "../Catalog"
 
 export const lock: Catalog["lock"] = {
   drawPrompt: "Geste zeichnen",
-  wrongGesture: "Nicht erkannt. Noch einmal.",
+  wrongGesture: "Nicht erkannt. Noch\u00A0einmal.",
   enterPin: "PIN eingeben",
   enterRecoveryPin: "Ersatz-PIN eingeben",
   wrongPin: "Falsche PIN. Noch einmal.",

@@ -60,7 +60,7 @@ export const widgets: Catalog["widgets"] = {
     moreCount_other: "{{count}} weitere",
     shortCount: { new: "{{count}}", more: "+{{count}}" },
     unknownApp: "Mitteilung",
-    hiddenText: "Zum Lesen entsperren",
+    hiddenText: "Text verborgen",
     unlockToOpen: "Zum Öffnen entsperren",
   },
 }

@@ -59,7 +59,7 @@ export const widgets: Catalog["widgets"] = {
     moreCount_other: "{{count}} más",
     shortCount: { new: "{{count}}", more: "+{{count}}" },
     unknownApp: "Notificación",
-    hiddenText: "Desbloquea para leerla",
+    hiddenText: "Texto oculto",
     unlockToOpen: "Desbloquea para abrirla",
   },
 }

@@ -63,7 +63,7 @@ export const widgets: Catalog["widgets"] = {
     moreCount_other: "{{count}} autres",
     shortCount: { new: "{{count}}", more: "+{{count}}" },
     unknownApp: "Notification",
-    hiddenText: "Déverrouillez pour lire",
+    hiddenText: "Texte masqué",
     unlockToOpen: "Déverrouillez pour ouvrir",
   },
 }

@@ -2,7 +2,7 @@ import type { Catalog } from "../Catalog"
 
 export const lock: Catalog["lock"] = {
   drawPrompt: "Desenhe seu gesto",
-  wrongGesture: "Não reconhecido. Tente de novo.",
+  wrongGesture: "Não reconhecido. Tente\u00A0de\u00A0novo.",
   enterPin: "Digite o PIN",
   enterRecoveryPin: "Digite o PIN reserva",
   wrongPin: "PIN errado. Tente de novo.",

@@ -58,7 +58,7 @@ export const widgets: Catalog["widgets"] = {
     moreCount_other: "Mais {{count}}",
     shortCount: { new: "{{count}}", more: "+{{count}}" },
     unknownApp: "Notificação",
-    hiddenText: "Desbloqueie para ler",
+    hiddenText: "Texto oculto",
     unlockToOpen: "Desbloqueie para abrir",
   },
 }

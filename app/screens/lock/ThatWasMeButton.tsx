@@ -6,6 +6,7 @@ import { computeRemainingMs, type Deadline } from "@core/time/deadline"
 import { Button, Text } from "@/components/base"
 import { useRootStore } from "@/models/useRootStore"
 import { useServices } from "@/services/useServices"
+import { maxFontScales } from "@/theme"
 import { logError } from "@/utils/logger"
 import { useAsyncAction } from "@/utils/useAsyncAction"
 
@@ -38,7 +39,13 @@ export function ThatWasMeButton({ event, deadline, onDeleted }: ThatWasMeButtonP
   return (
     <>
       {hasFailed && (
-        <Text role="alert" variant="secondary" color="error" isCentered>
+        <Text
+          role="alert"
+          variant="secondary"
+          color="error"
+          isCentered
+          maxFontSizeMultiplier={maxFontScales.medium}
+        >
           {t("intruderRecord.deleteFailed")}
         </Text>
       )}
