@@ -57,6 +57,8 @@ export const GestureRecorder = observer(function GestureRecorder({
   const recorder = useRecorder(existingGesture ? getGestureKind(existingGesture) : initialKind)
   const { state } = recorder
   const isEmpty = state.drawing === null && state.samples.length === 0
+  // An error follows Done, and a second tap must not reach a skip button in its position.
+  const isUntouched = isEmpty && state.error === null
   const { discardSheet, allowExit } = useDiscardGuard(!isEmpty)
   const [isNameSheetOpen, setIsNameSheetOpen] = useState(false)
   const [submittedName, setSubmittedName] = useState<string | null>(null)
@@ -101,7 +103,7 @@ export const GestureRecorder = observer(function GestureRecorder({
   }
 
   function renderFooter(): ReactNode {
-    if (skipButtons && isEmpty && !hasSpareHeight) return skipButtons
+    if (skipButtons && isUntouched && !hasSpareHeight) return skipButtons
     return (
       <View style={styles.footer}>
         <ButtonRow>
@@ -114,7 +116,7 @@ export const GestureRecorder = observer(function GestureRecorder({
   }
 
   return (
-    <Screen header={isEmpty || hasSpareHeight ? header : headerWithSkip} isScrollable={false}>
+    <Screen header={isUntouched || hasSpareHeight ? header : headerWithSkip} isScrollable={false}>
       <DrawingLayout
         top={
           <>

@@ -1,3 +1,4 @@
+import { Dimensions } from "react-native"
 import { screen } from "@testing-library/react-native"
 
 import { pressButtons, recordSamples } from "@test/support/input"
@@ -22,4 +23,24 @@ it("replaces the saved gesture when it is recorded again after Back", async () =
   expect(app.gestureStore.gestures).toMatchObject([
     { id, samples: expect.not.arrayContaining(samples) },
   ])
+})
+
+describe("when large text leaves no spare height", () => {
+  beforeEach(() => Dimensions.set({ window: { ...Dimensions.get("window"), fontScale: 2 } }))
+
+  it("can be skipped half-way", async () => {
+    await openGestureStep()
+
+    await recordSamples("Z")
+
+    expect(screen.getByRole("button", { name: "Not now" })).toBeOnTheScreen()
+  })
+
+  it("does not replace Done with the skip buttons when the drawings differ", async () => {
+    await openGestureStep()
+
+    await recordSamples("Z", "Z", "O")
+
+    expect(screen.queryByRole("button", { name: "Use Time PIN" })).toBeNull()
+  })
 })
