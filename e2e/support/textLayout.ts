@@ -83,11 +83,16 @@ function inspectTexts() {
     })
   }
 
-  /** Texts of different layers may overlap: content scrolls under a footer or a floating toast. */
+  /** The navigator keeps the screen under a modal one mounted, and sets aria-hidden on it. */
+  function isHiddenScreen({ ariaHidden, clientHeight }: Element) {
+    return ariaHidden === "true" && clientHeight === window.innerHeight
+  }
+
+  /** Texts of different layers may overlap: a footer, a toast or a modal screen covers content. */
   function findLayer(element: Element) {
     return listAncestors(element).find((ancestor) => {
       const { overflow, boxShadow } = getComputedStyle(ancestor)
-      return SCROLLING_OVERFLOW.test(overflow) || boxShadow !== "none"
+      return SCROLLING_OVERFLOW.test(overflow) || boxShadow !== "none" || isHiddenScreen(ancestor)
     })
   }
 
@@ -98,11 +103,24 @@ function inspectTexts() {
     return width > TOLERANCE && height > Math.max(first.height, second.height) / 3
   }
 
+  /** The words after an ellipsis are not drawn, but still have rectangles outside `element`. */
+  function measureVisibleWords(element: Element) {
+    const rects = measureWords(element).flat()
+    if (!isTruncated(element)) return rects
+    const { right, bottom } = element.getBoundingClientRect()
+    return rects
+      .filter(({ x, y }) => x < right && y < bottom)
+      .map(
+        ({ x, y, width, height }) =>
+          new DOMRect(x, y, Math.min(width, right - x), Math.min(height, bottom - y))
+      )
+  }
+
   function findOverlapping(elements: Element[]) {
     const texts = elements.map((element) => ({
       element,
       layer: findLayer(element),
-      rects: measureWords(element).flat(),
+      rects: measureVisibleWords(element),
     }))
     return texts
       .filter((text) =>
