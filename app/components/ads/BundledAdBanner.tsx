@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next"
 import { useRootStore } from "@/models/useRootStore"
 import type { AdBannerProps } from "@/services/ads/AdBanner"
 import { createThemedStyles, maxFontScales, radius, sizes, spacing } from "@/theme"
+import { useContentSize } from "@/utils/useContentSize"
 
 import { Icon, Text, Touchable } from "../base"
 import { CREATIVES } from "./creatives"
@@ -17,15 +18,18 @@ export const BundledAdBanner = observer(function BundledAdBanner({
   const { t } = useTranslation()
   const styles = useStyles()
   const rootStore = useRootStore()
+  const { hasNarrowPanes } = useContentSize()
   const creatives = CREATIVES.filter((creative) => creative.isRelevant(rootStore))
   if (creatives.length === 0) return null
   const { name, icon, route } = creatives[slotIndex % creatives.length]
   const singleLine = { numberOfLines: 1, maxFontSizeMultiplier: maxFontScales.small }
   return (
     <Touchable feedback="highlight" onPress={() => onOpenScreen(route)} style={styles.banner}>
-      <View style={styles.icon}>
-        <Icon name={icon} size={20} color="primary" />
-      </View>
+      {!hasNarrowPanes && (
+        <View style={styles.icon}>
+          <Icon name={icon} size={20} color="primary" />
+        </View>
+      )}
       <View style={styles.texts}>
         <Text {...singleLine} variant="secondary" weight="medium">
           {t(`ads.${name}.headline`)}

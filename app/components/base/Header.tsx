@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.row,
     paddingHorizontal: spacing.xxs,
   },
-  title: { flex: 1, paddingVertical: spacing.xxs },
+  title: { flex: 1, marginRight: spacing.sm, paddingVertical: spacing.xxs },
 })

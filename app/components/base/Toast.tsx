@@ -48,7 +48,7 @@ export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets()
   const tabBarHeight = sizes.row * (useContentSize().isLandscape ? 1 : 2)
   return (
-    <View style={styles.host}>
+    <View style={[styles.host, { marginLeft: insets.left, marginRight: insets.right }]}>
       <ToastMessage
         config={TOAST_CONFIG}
         position="bottom"
@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     boxShadow: "0 4px 16px rgba(0, 0, 0, 0.3)",
   },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 })

@@ -8,6 +8,7 @@ import { Row, type RowLabelProps } from "./Row"
 type RadioRowProps = RowLabelProps & {
   isSelected: boolean
   onPress: () => void
+  accessory?: ReactNode
   children?: ReactNode
 }
 

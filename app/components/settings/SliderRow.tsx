@@ -8,7 +8,7 @@ import { DoubleTapGuard, Icon, type IconName, Text } from "../base"
 import { ROW_STYLE } from "./rowStyle"
 
 /** With less width beside the label, the slider and its value move under it. */
-const MIN_CONTROL_WIDTH = 150
+const MIN_CONTROL_WIDTH = 128
 
 type SliderRowProps = {
   label: string

@@ -36,7 +36,9 @@ export const TimePinPreview = observer(function TimePinPreview({
     return (
       <View style={[styles.card, styles.emptyCard]}>
         <Icon name="clockCountdown" size={40} color="primary" weight="duotone" />
-        <Text color="textSecondary">{t("builder.noParts")}</Text>
+        <Text color="textSecondary" isCentered>
+          {t("builder.noParts")}
+        </Text>
       </View>
     )
   }

@@ -30,7 +30,7 @@ export const builder: Catalog["builder"] = {
   title: "Patrón personalizado",
   parts: "Partes, en orden",
   part: { H: "Hora", M: "Minuto", F: "Relleno" },
-  shortPart: { H: "Hora", M: "Min", F: "Rell" },
+  shortPart: { H: "H", M: "Min", F: "Rell" },
   partLabel: "{{name}}, parte {{number}}",
   noParts: "Añade una parte para empezar.",
   add: "Añadir: {{name}}",

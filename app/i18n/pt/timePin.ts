@@ -30,7 +30,7 @@ export const builder: Catalog["builder"] = {
   title: "Padrão personalizado",
   parts: "Partes, em ordem",
   part: { H: "Hora", M: "Minuto", F: "Fixo" },
-  shortPart: { H: "Hora", M: "Min", F: "Fixo" },
+  shortPart: { H: "H", M: "Min", F: "Fixo" },
   partLabel: "{{name}}, parte {{number}}",
   noParts: "Adicione uma parte para começar.",
   add: "Adicionar: {{name}}",

@@ -10,6 +10,7 @@ import { CLOCK_COLOR_NAMES } from "@/config/appearance"
 import { useRootStore } from "@/models/useRootStore"
 import { spacing, useColors } from "@/theme"
 import { findReadableClockColor } from "@/theme/clockColors"
+import { useContentSize } from "@/utils/useContentSize"
 
 /** Offers the colours that are readable in `clockRegion`. */
 export const ClockColorPicker = observer(function ClockColorPicker({
@@ -20,6 +21,7 @@ export const ClockColorPicker = observer(function ClockColorPicker({
   const { t } = useTranslation()
   const { appearanceSettings } = useRootStore().appearance
   const colors = useColors()
+  const { hasNarrowPanes } = useContentSize()
   const { clockColor } = appearanceSettings.value
   const hasFallenBack = clockColor !== null && !findReadableClockColor(clockColor, clockRegion)
 
@@ -28,7 +30,11 @@ export const ClockColorPicker = observer(function ClockColorPicker({
       title={t("color.label")}
       note={hasFallenBack ? t("clock.colorFallbackNote") : undefined}
     >
-      <View role="radiogroup" aria-label={t("color.label")} style={styles.swatches}>
+      <View
+        role="radiogroup"
+        aria-label={t("color.label")}
+        style={[styles.swatches, hasNarrowPanes && styles.narrowSwatches]}
+      >
         <Swatch
           label={t("color.auto")}
           color={colors.controlBackground}
@@ -65,4 +71,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-evenly",
     paddingVertical: spacing.xs,
   },
+  // The swatches need two rows. The gap keeps the last one from wrapping alone.
+  narrowSwatches: { columnGap: spacing.xl },
 })

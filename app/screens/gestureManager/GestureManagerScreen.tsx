@@ -23,8 +23,9 @@ export const GestureManagerScreen = observer(function GestureManagerScreen({
   const { gestureStore } = useRootStore().lock
   const { gestures } = gestureStore
   const colors = useColors()
-  const { isLandscape } = useContentSize()
+  const { isLandscape, hasNarrowPanes } = useContentSize()
   const portraitColumnCount = useIsTextLarge() ? 1 : 2
+  const landscapeColumnCount = portraitColumnCount + (hasNarrowPanes ? 1 : 2)
   const [selectedGesture, setSelectedGesture] = useState<Gesture | null>(null)
   const [wasLockDisabled, setWasLockDisabled] = useState(false)
 
@@ -47,7 +48,7 @@ export const GestureManagerScreen = observer(function GestureManagerScreen({
         />
       ) : (
         <>
-          <Grid columnCount={portraitColumnCount * (isLandscape ? 2 : 1)}>
+          <Grid columnCount={isLandscape ? landscapeColumnCount : portraitColumnCount}>
             {gestures.map((gesture) => (
               <GestureCard
                 key={gesture.id}

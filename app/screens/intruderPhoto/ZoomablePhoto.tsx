@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react"
-import { Image } from "react-native"
+import { Image, StyleSheet } from "react-native"
 import { useTranslation } from "react-i18next"
 import { useSafeAreaFrame } from "react-native-safe-area-context"
 import { fitContainer, useImageResolution } from "react-native-zoom-toolkit"
@@ -7,6 +7,7 @@ import { fitContainer, useImageResolution } from "react-native-zoom-toolkit"
 import { Text } from "@/components/base"
 import { PHOTO_ASPECT_RATIO } from "@/components/intruder/IntruderPhoto"
 import { useServices } from "@/services/useServices"
+import { spacing } from "@/theme"
 
 /** The gallery limits panning to this view, so it has the photo's own aspect ratio. */
 export function ZoomablePhoto({ path }: { path: string }): ReactNode {
@@ -15,7 +16,13 @@ export function ZoomablePhoto({ path }: { path: string }): ReactNode {
   const frame = useSafeAreaFrame()
   const { resolution } = useImageResolution({ uri })
   const [isUnreadable, setIsUnreadable] = useState(false)
-  if (isUnreadable) return <Text color="textSecondary">{t("intruderRecord.photoUnreadable")}</Text>
+  if (isUnreadable) {
+    return (
+      <Text color="textSecondary" isCentered style={styles.message}>
+        {t("intruderRecord.photoUnreadable")}
+      </Text>
+    )
+  }
 
   const aspectRatio = resolution ? resolution.width / resolution.height : PHOTO_ASPECT_RATIO
   return (
@@ -30,3 +37,7 @@ export function ZoomablePhoto({ path }: { path: string }): ReactNode {
     />
   )
 }
+
+const styles = StyleSheet.create({
+  message: { paddingHorizontal: spacing.lg },
+})

@@ -41,11 +41,12 @@ export const TimePinScreen = observer(function TimePinScreen({
             label={t(`timePin.preset.${preset}`)}
             isSelected={draft.preset === preset}
             onPress={() => updateDraft(applyPreset(draft, preset))}
-          >
-            <Text color="textSecondary" isTabular>
-              {computeTimePin(applyPreset(draft, preset), now)}
-            </Text>
-          </RadioRow>
+            accessory={
+              <Text color="textSecondary" isTabular>
+                {computeTimePin(applyPreset(draft, preset), now)}
+              </Text>
+            }
+          />
         ))}
         <RadioRow
           label={t("timePin.preset.custom")}

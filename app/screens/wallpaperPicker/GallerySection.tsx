@@ -7,6 +7,7 @@ import { BUNDLED_WALLPAPER_NAMES } from "@/config/appearance"
 import { useRootStore } from "@/models/useRootStore"
 import { useColors } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
+import { useIsTextLarge } from "@/utils/useIsTextLarge"
 
 import { LastPhotoTile } from "./LastPhotoTile"
 import { TileCaption } from "./TileCaption"
@@ -18,12 +19,14 @@ export const GallerySection = observer(function GallerySection() {
   const { photoImportStore, wallpaperStore } = useRootStore().appearance
   const { chooseGalleryPhoto } = usePhotoImport()
   const colors = useColors()
-  const { isLandscape } = useContentSize()
+  const { isLandscape, hasNarrowPanes } = useContentSize()
+  const portraitColumnCount = useIsTextLarge() ? 2 : 3
+  const landscapeColumnCount = portraitColumnCount + (hasNarrowPanes ? 2 : 3)
   const { lastPhoto, source } = wallpaperStore
   const isImporting = photoImportStore.activeImport?.photoId === null
 
   return (
-    <Grid columnCount={isLandscape ? 6 : 3}>
+    <Grid columnCount={isLandscape ? landscapeColumnCount : portraitColumnCount}>
       <Touchable aria-busy={isImporting} onPress={chooseGalleryPhoto}>
         <WallpaperTile color={colors.primaryTint}>
           {isImporting ? (
