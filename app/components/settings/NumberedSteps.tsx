@@ -7,12 +7,14 @@ import { useIsTextLarge } from "@/utils/useIsTextLarge"
 import { Badge, Text } from "../base"
 
 export function NumberedSteps({ steps }: { steps: string[] }): ReactNode {
-  // Large text needs the full width, so its number goes above it.
-  const stepStyle = useIsTextLarge() ? styles.largeTextStep : styles.step
+  // At 200%, the longest words fit only in the smaller variant, with the number above them.
+  const isTextLarge = useIsTextLarge()
   return steps.map((step, index) => (
-    <View key={step} accessible style={stepStyle}>
+    <View key={step} accessible style={isTextLarge ? styles.largeTextStep : styles.step}>
       <Badge tone="primary" label={String(index + 1)} />
-      <Text style={styles.text}>{step}</Text>
+      <Text variant={isTextLarge ? "secondary" : "body"} style={styles.text}>
+        {step}
+      </Text>
     </View>
   ))
 }

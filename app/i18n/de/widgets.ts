@@ -37,7 +37,7 @@ export const widgets: Catalog["widgets"] = {
     placeholder: "Gefunden? Bitte anrufen…",
   },
   music: {
-    label: "Musiksteuerung",
+    label: "Musik steuern",
     command: {
       play: "Abspielen",
       pause: "Pausieren",
