@@ -5,6 +5,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context"
 
 import { LockApp } from "@/LockApp"
 import { SettingsApp } from "@/SettingsApp"
+import { FontScaleContext } from "@/utils/useIsTextLarge"
 import type { PersistentState } from "@dev/device"
 
 import { advanceTime } from "./input"
@@ -20,10 +21,12 @@ const Activities = observer(function Activities({ app }: { app: TestApp }) {
   const { device, rootStore, services } = app
   return (
     <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
-      <View aria-hidden={device.isLockVisible}>
-        <SettingsApp rootStore={rootStore} services={services} />
-      </View>
-      {device.isLockVisible && <LockApp rootStore={rootStore} services={services} />}
+      <FontScaleContext value={device.fontScale}>
+        <View aria-hidden={device.isLockVisible}>
+          <SettingsApp rootStore={rootStore} services={services} />
+        </View>
+        {device.isLockVisible && <LockApp rootStore={rootStore} services={services} />}
+      </FontScaleContext>
     </SafeAreaProvider>
   )
 })

@@ -1,4 +1,3 @@
-import { Dimensions } from "react-native"
 import { screen } from "@testing-library/react-native"
 
 import { pressButtons, recordSamples } from "@test/support/input"
@@ -26,10 +25,8 @@ it("replaces the saved gesture when it is recorded again after Back", async () =
 })
 
 describe("when large text leaves no spare height", () => {
-  beforeEach(() => Dimensions.set({ window: { ...Dimensions.get("window"), fontScale: 2 } }))
-
   it("can be skipped half-way", async () => {
-    await openGestureStep()
+    await openGestureStep({ fontScale: 2 })
 
     await recordSamples("Z")
 
@@ -37,7 +34,7 @@ describe("when large text leaves no spare height", () => {
   })
 
   it("does not replace Done with the skip buttons when the drawings differ", async () => {
-    await openGestureStep()
+    await openGestureStep({ fontScale: 2 })
 
     await recordSamples("Z", "Z", "O")
 
