@@ -110,7 +110,7 @@ const OnboardingModel = types
         () => self.trialResult,
         (result) => result === "passed" && self.completeOnboarding()
       )
-      // The screens that the lock's notice opens exist only after onboarding.
+      // The navigator has the requested route only after onboarding.
       reaction(
         () => self.trial !== null && unlockStore.requestedRoute !== null,
         (isRouteRequested) => isRouteRequested && self.completeOnboarding()

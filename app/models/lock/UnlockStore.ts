@@ -44,9 +44,9 @@ export type UnlockCallbacks = {
   openSelectedNotification(): Promise<void>
 }
 
-/** A settings screen that the notice can open. */
-export type NoticeRoute =
-  | { name: "IntruderLog" | "GestureManager"; params?: undefined }
+/** A settings screen that the notice or onboarding can open. */
+export type RequestedRoute =
+  | { name: "IntruderLog" | "GestureManager" | "ProtectionCheck"; params?: undefined }
   | { name: "IntruderEvent"; params: { eventId: string } }
   | { name: "GestureRecorder"; params: { gestureId: string } }
 
@@ -64,8 +64,8 @@ const UnlockModel = types
   .model("UnlockStore")
   .volatile(() => ({
     state: INITIAL_UNLOCK_STATE,
-    /** The screen that the notice has asked for, until the settings open it. */
-    requestedRoute: null as NoticeRoute | null,
+    /** It is set until the settings have opened that screen. */
+    requestedRoute: null as RequestedRoute | null,
   }))
   // Screens read these views, so that a change re-renders only the components that it affects.
   .views((self) => ({
@@ -105,7 +105,7 @@ const UnlockModel = types
     setState(state: UnlockState): void {
       self.state = state
     },
-    setRequestedRoute(route: NoticeRoute | null): void {
+    setRequestedRoute(route: RequestedRoute | null): void {
       self.requestedRoute = route
     },
   }))
@@ -132,7 +132,7 @@ const UnlockModel = types
       for (const effect of effects) void logRejection(`Effect "${effect.type}"`, runEffect(effect))
     }
 
-    function openNoticeRoute(route: NoticeRoute): void {
+    function openNoticeRoute(route: RequestedRoute): void {
       self.setRequestedRoute(route)
       sendEvent({ type: "noticeOpened" })
     }

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next"
 
 import type { Notice } from "@core/intruder/notice"
 import { Button, ButtonRow } from "@/components/base"
-import type { NoticeRoute } from "@/models/lock/UnlockStore"
+import type { RequestedRoute } from "@/models/lock/UnlockStore"
 import { useRootStore } from "@/models/useRootStore"
 import { createThemedStyles, radius, spacing } from "@/theme"
 import { useContentSize } from "@/utils/useContentSize"
@@ -72,12 +72,12 @@ function Card({ buttons, children }: { buttons: ReactNode; children: ReactNode }
   )
 }
 
-function getIntruderRoute({ eventCount, latestEventId }: Notice): NoticeRoute {
+function getIntruderRoute({ eventCount, latestEventId }: Notice): RequestedRoute {
   if (eventCount > 1) return { name: "IntruderLog" }
   return { name: "IntruderEvent", params: { eventId: latestEventId } }
 }
 
-function getRerecordRoute(gestures: { id: string }[]): NoticeRoute {
+function getRerecordRoute(gestures: { id: string }[]): RequestedRoute {
   if (gestures.length !== 1) return { name: "GestureManager" }
   return { name: "GestureRecorder", params: { gestureId: gestures[0].id } }
 }

@@ -97,6 +97,17 @@ it("says so when the lock screen did not appear", async () => {
   expect(screen.getByText("The lock screen didn’t appear")).toBeOnTheScreen()
 })
 
+it("leads from a failed lock test to the Protection check", async () => {
+  const app = await openStep()
+  await turnScreenOffAndOn(app)
+  await failLockTest(app)
+  await unlockPhone()
+
+  await pressButtons("See what to fix")
+
+  expect(screen.getByRole("heading", { name: "Protection check" })).toBeOnTheScreen()
+})
+
 it("opens Home with the gesture after a process restart", async () => {
   const app = await openStep()
   screen.unmount()

@@ -24,7 +24,7 @@ export const OnboardingTrialScreen = observer(function OnboardingTrialScreen({
 }: ScreenProps<"OnboardingTrial">) {
   const { t } = useTranslation()
   const { onboardingStore } = useRootStore()
-  const { lockStore, protectionStore, timePinSettings } = useRootStore().lock
+  const { lockStore, protectionStore, timePinSettings, unlockStore } = useRootStore().lock
   const { isTall } = useContentSize()
   const [method = "gesture"] = lockStore.activeMethods
   const { config } = timePinSettings.value
@@ -41,6 +41,10 @@ export const OnboardingTrialScreen = observer(function OnboardingTrialScreen({
   useEffect(() => {
     if (!isEnabled) navigation.goBack()
   }, [isEnabled, navigation])
+
+  function openProtectionCheck(): void {
+    unlockStore.setRequestedRoute({ name: "ProtectionCheck" })
+  }
 
   const introduction = (
     <StepIntroduction
@@ -61,7 +65,7 @@ export const OnboardingTrialScreen = observer(function OnboardingTrialScreen({
         <Button
           variant={hasFailed ? "filled" : "plain"}
           label={t(hasFailed ? "onboarding.trial.review" : "onboarding.trial.skip")}
-          onPress={onboardingStore.completeOnboarding}
+          onPress={hasFailed ? openProtectionCheck : onboardingStore.completeOnboarding}
         />
       }
     >
@@ -73,12 +77,12 @@ export const OnboardingTrialScreen = observer(function OnboardingTrialScreen({
           message={t("onboarding.trial.failedMessage")}
         />
       )}
+      {method === "timePin" && config && <TimePinPreview config={config} />}
       <Section note={t("onboarding.trial.note")}>
         <View style={styles.steps}>
           <NumberedSteps steps={instructions} />
         </View>
       </Section>
-      {method === "timePin" && config && <TimePinPreview config={config} />}
     </Screen>
   )
 })
