@@ -65,20 +65,13 @@ export const OnboardingEnableLockScreen = observer(function OnboardingEnableLock
           onPress={() => navigation.navigate("Permission", { permission: missingPermission })}
         />
       ) : (
-        <Button
-          label={t(lockStore.isEnabled ? "common.continue" : "home.setup.enable")}
-          isBusy={isEnabling}
-          onPress={enableLock}
-        />
+        <Button label={t("home.setup.enable")} isBusy={isEnabling} onPress={enableLock} />
       )}
-      {/* An enabled lock may have another method than this step shows, until Continue saves it. */}
-      {!lockStore.isEnabled && (
-        <Button
-          variant="plain"
-          label={t("common.notNow")}
-          onPress={onboardingStore.completeOnboarding}
-        />
-      )}
+      <Button
+        variant="plain"
+        label={t("common.notNow")}
+        onPress={onboardingStore.completeOnboarding}
+      />
     </StepButtons>
   )
 

@@ -71,10 +71,10 @@ it.each([true, false])("mentions Android's lock only if it is set (%s)", async (
   expect(screen.queryByText(/^If Android’s own lock follows/) !== null).toBe(isDeviceSecure)
 })
 
-it("leaves the lock on when it is skipped", async () => {
+it.each(["Try it later", "Back"])("opens Home with the lock on after %j", async (buttonName) => {
   await openStep()
 
-  await pressButtons("Try it later")
+  await pressButtons(buttonName)
 
   expect(screen.getByRole("switch", { name: "Lock enabled" })).toBeChecked()
 })

@@ -1,5 +1,6 @@
 import { useEffect } from "react"
 import { StyleSheet, View } from "react-native"
+import { usePreventRemove } from "@react-navigation/native"
 import { observer } from "mobx-react-lite"
 import { useTranslation } from "react-i18next"
 
@@ -36,6 +37,9 @@ export const OnboardingTrialScreen = observer(function OnboardingTrialScreen({
     t(`onboarding.trial.unlock.${method}`),
     ...(protectionStore.status?.isDeviceSecure ? [t("onboarding.trial.unlockAndroid")] : []),
   ]
+
+  // The earlier steps would offer another method than the one that the enabled lock asks for.
+  usePreventRemove(isEnabled, () => onboardingStore.completeOnboarding())
 
   // A revoked permission disables the lock, and the previous step asks for it.
   useEffect(() => {
