@@ -8,10 +8,11 @@ import { SectionTitle } from "@/components/settings"
 import { CLOCK_STYLES } from "@/config/appearance"
 import { useRootStore } from "@/models/useRootStore"
 import { createThemedStyles, radius, spacing, useColors } from "@/theme"
+import { useContentSize } from "@/utils/useContentSize"
 import { useCurrentTime } from "@/utils/useCurrentTime"
 
-/** "21:35" fits a tile on a 320 dp screen. */
-const FONT_SIZE = 20
+/** "21:35" fits a tile on a 320 dp screen, and in a narrow landscape pane. */
+const FONT_SIZES = { regular: 20, narrowPane: 16 }
 const STACKED_FONT_SIZE = 26
 
 export const ClockStylePicker = observer(function ClockStylePicker() {
@@ -20,6 +21,7 @@ export const ClockStylePicker = observer(function ClockStylePicker() {
   const { is24Hour } = useRootStore().localeStore
   const styles = useStyles()
   const colors = useColors()
+  const fontSize = useContentSize().hasNarrowPanes ? FONT_SIZES.narrowPane : FONT_SIZES.regular
   const now = useCurrentTime("minute")
 
   return (
@@ -41,7 +43,7 @@ export const ClockStylePicker = observer(function ClockStylePicker() {
               <ClockFace
                 time={now}
                 clockStyle={clockStyle}
-                fontSize={isStacked ? STACKED_FONT_SIZE : FONT_SIZE}
+                fontSize={isStacked ? STACKED_FONT_SIZE : fontSize}
                 color={colors.text}
                 is24Hour={is24Hour}
                 isStacked={isStacked}
