@@ -38,9 +38,8 @@ export const PermissionList = observer(function PermissionList({
           key={permission}
           icon={hasNarrowPanes ? undefined : PERMISSION_ICONS[permission]}
           label={t(`permissions.${permission}.name`)}
-        >
-          <Badge {...getBadge(permission)} />
-        </Row>
+          accessory={<Badge {...getBadge(permission)} />}
+        />
       ))}
     </Section>
   )

@@ -15,7 +15,7 @@ import { NotificationPill } from "./NotificationPill"
 const CARD_GAP = 8
 const CARD_HEIGHT = 64
 const MAX_CARD_WIDTH = 440
-/** In a narrower row, a notification beside a count would show only a few letters. */
+/** In a narrower row, a notification beside a count, or a word beside the icons, is truncated. */
 const MIN_TEXT_ROW_WIDTH = 300
 /** What the music card leaves for an icon and a count in a collapsed row. */
 const COLLAPSED_PILL_WIDTH = 88
@@ -34,12 +34,12 @@ export const WidgetCards = observer(function WidgetCards({
   const { musicStore, notificationStore, widgetSettings } = useRootStore().widgets
   const { session } = musicStore
   const { notifications, totalCount } = notificationStore.summary
+  const hasTextWidth = availableWidth >= MIN_TEXT_ROW_WIDTH
   const arrangement = arrangeCards(
     {
       hasMusic: session !== null,
       notificationCount: totalCount,
-      hasNotificationText:
-        widgetSettings.value.notificationMode === "text" && availableWidth >= MIN_TEXT_ROW_WIDTH,
+      hasNotificationText: widgetSettings.value.notificationMode === "text" && hasTextWidth,
     },
     Math.floor(availableHeight / MIN_CARD_ROW_HEIGHT)
   )
@@ -49,11 +49,10 @@ export const WidgetCards = observer(function WidgetCards({
   const otherCount = totalCount - cardCount
   const icons = selectIconNotifications(notifications.slice(cardCount), MAX_NOTIFICATION_ICON_COUNT)
   const countKind = cardCount > 0 ? "more" : "new"
+  const countText = t(`widgets.notifications.${countKind}Count`, { count: otherCount })
+  const shortCountText = t(`widgets.notifications.shortCount.${countKind}`, { count: otherCount })
   const collapsedPill = arrangement.kind === "collapsed" && (
-    <NotificationPill
-      notifications={icons.slice(0, 1)}
-      countText={t(`widgets.notifications.shortCount.${countKind}`, { count: otherCount })}
-    />
+    <NotificationPill notifications={icons.slice(0, 1)} countText={shortCountText} />
   )
   const isPillBesideMusic = arrangement.kind === "collapsed" && cardCount === 0
   const size = { width: Math.min(availableWidth, MAX_CARD_WIDTH), maxHeight: availableHeight }
@@ -79,7 +78,7 @@ export const WidgetCards = observer(function WidgetCards({
         <View style={[styles.row, styles.pillRow]}>
           <NotificationPill
             notifications={icons}
-            countText={t(`widgets.notifications.${countKind}Count`, { count: otherCount })}
+            countText={hasTextWidth ? countText : shortCountText}
           />
         </View>
       )}
