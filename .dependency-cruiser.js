@@ -14,7 +14,7 @@ module.exports = {
     {
       name: "no-react-or-native-code-in-core",
       from: { path: "^core/", pathNot: TEST_FILE },
-      to: { pathNot: "^core/|node_modules/(crypto-es|punycode\\.js|zod)/" },
+      to: { pathNot: "^core/|node_modules/(crypto-es|date-fns|punycode\\.js|zod)/" },
     },
     {
       name: "no-stores-or-interface-in-services",
