@@ -27,6 +27,16 @@ export function SwitchIllustration({
       aria-label={t("permissions.illustration", { listName, switchName })}
       style={styles.backdrop}
     >
+      <Text
+        {...TEXT_PROPS}
+        aria-hidden
+        variant="caption"
+        weight="semiBold"
+        color="primary"
+        isCentered
+      >
+        {t("permissions.illustrationCaption")}
+      </Text>
       <View aria-hidden style={styles.phone}>
         <Text {...TEXT_PROPS} variant="caption" color="textSecondary" style={styles.listName}>
           {listName}
@@ -54,7 +64,8 @@ export function SwitchIllustration({
 const useStyles = createThemedStyles((colors) => ({
   backdrop: {
     alignItems: "center",
-    paddingTop: spacing.sm,
+    gap: spacing.xs,
+    paddingTop: spacing.xs,
     paddingHorizontal: spacing.xl,
     borderRadius: radius.hero,
     backgroundColor: colors.primaryTint,

@@ -49,6 +49,7 @@ export const permissions: Catalog["permissions"] = {
   turnOn: "Einschalten",
   advancing: "Erlaubt. Weiter zum nächsten Schritt.",
   illustration: "Wähle Paraph unter „{{listName}}“ und schalte „{{switchName}}“ ein.",
+  illustrationCaption: "Suche das in den Einstellungen",
   openFailed:
     "Die Einstellungen ließen sich nicht öffnen. Öffne sie selbst und suche Paraph unter „Apps“.",
   requestFailed: "Android konnte nicht nach dieser Berechtigung fragen. Versuch es erneut.",

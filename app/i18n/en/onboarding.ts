@@ -46,6 +46,7 @@ export const permissions = {
   turnOn: "Turn on",
   advancing: "Allowed. On to the next step.",
   illustration: "Under “{{listName}}”, choose Paraph and switch on “{{switchName}}”.",
+  illustrationCaption: "Look for this in Settings",
   openFailed: "Settings couldn’t be opened. Open it yourself and look for Paraph under Apps.",
   requestFailed: "Android couldn’t ask for this permission. Try again.",
   unansweredTitle: "Not allowed yet",

@@ -49,6 +49,7 @@ export const permissions: Catalog["permissions"] = {
   turnOn: "Activar",
   advancing: "Permitido. Vamos al siguiente paso.",
   illustration: "En “{{listName}}”, elige Paraph y activa “{{switchName}}”.",
+  illustrationCaption: "Busca esto en los ajustes",
   openFailed: "No se pudieron abrir los ajustes. Ábrelos tú y busca Paraph en Aplicaciones.",
   requestFailed: "Android no pudo pedir este permiso. Inténtalo de nuevo.",
   unansweredTitle: "Aún falta el permiso",

@@ -50,6 +50,7 @@ export const permissions: Catalog["permissions"] = {
   advancing: "Autorisé. Passons à la suite.",
   illustration:
     "Sous «\u00A0{{listName}}\u00A0», choisissez Paraph et activez «\u00A0{{switchName}}\u00A0».",
+  illustrationCaption: "À chercher dans les paramètres",
   openFailed:
     "Impossible d’ouvrir les paramètres. Ouvrez-les vous-même et cherchez Paraph sous Applications.",
   requestFailed: "Android n’a pas pu demander cette autorisation. Réessayez.",

@@ -49,6 +49,7 @@ export const permissions: Catalog["permissions"] = {
   turnOn: "Ativar",
   advancing: "Permitido. Vamos à próxima etapa.",
   illustration: "Em “{{listName}}”, escolha Paraph e ative “{{switchName}}”.",
+  illustrationCaption: "Procure isto nas configurações",
   openFailed:
     "Não foi possível abrir as configurações. Abra manualmente e procure o Paraph em Apps.",
   requestFailed: "O Android não conseguiu pedir esta permissão. Tente de novo.",
