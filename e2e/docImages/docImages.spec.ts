@@ -5,7 +5,7 @@ import { openState } from "../states/ScreenState"
 
 /** The states that each file in docs/images shows, from left to right. */
 const STATE_NAMES_BY_IMAGE = {
-  screens: ["lock-drawing", "lock-widgets-text", "home-enabled", "record-location", "appearance"],
+  screens: ["lock-drawing", "lock-widgets-icons", "home-enabled", "record-location", "appearance"],
   setup: [
     "onboarding-overlay",
     "onboarding-gesture-started",
