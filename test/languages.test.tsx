@@ -8,7 +8,7 @@ import { fr } from "@/i18n/fr"
 import { pt } from "@/i18n/pt"
 import { describeLocation } from "@/utils/describeEvent"
 
-import { changeDevice, openTab, pressKeys } from "./support/input"
+import { changeDevice, openTab, pressControl, pressKeys } from "./support/input"
 import { captureWithEmail } from "./support/mail"
 import { START_TIME } from "./support/ownerState"
 import { renderHome, renderLockScreen } from "./support/renderApp"
@@ -39,6 +39,15 @@ describe("a change to German", () => {
     await changeDevice(app, GERMAN)
 
     expect(screen.getByText(text)).toBeOnTheScreen()
+  })
+
+  it("applies to the lock's hint", async () => {
+    const app = await renderLockScreen()
+    await pressControl("switch", "Torch")
+
+    await changeDevice(app, GERMAN)
+
+    expect(screen.getByText(de.widgets.torch.holdToTurnOn)).toBeOnTheScreen()
   })
 
   it("applies to the rows of the open log", async () => {

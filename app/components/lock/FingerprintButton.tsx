@@ -11,7 +11,7 @@ import { ShortcutButton } from "./ShortcutButton"
 export const FingerprintButton = observer(function FingerprintButton() {
   const { t } = useTranslation()
   const { lockOptionsStore, unlockStore } = useRootStore().lock
-  const { setHintText } = useLockHint()
+  const { setHintKey } = useLockHint()
   // "unavailable" can end at any moment, so it keeps the button.
   const isEnrolled = lockOptionsStore.fingerprintAvailability !== "notEnrolled"
   const { isFingerprintEnabled, refreshFingerprintAvailability } = lockOptionsStore
@@ -24,9 +24,9 @@ export const FingerprintButton = observer(function FingerprintButton() {
     () =>
       reaction(
         () => unlockStore.fingerprintFailure,
-        (failure) => setHintText(failure && t(`lockOptions.fingerprint.failure.${failure}`))
+        (failure) => setHintKey(failure && `lockOptions.fingerprint.failure.${failure}`)
       ),
-    [setHintText, t, unlockStore]
+    [setHintKey, unlockStore]
   )
 
   if (!isFingerprintEnabled || !isEnrolled || unlockStore.lockout) return null

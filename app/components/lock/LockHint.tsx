@@ -1,5 +1,7 @@
 import { createContext, type ReactNode, use, useEffect, useState } from "react"
+import type { ParseKeys } from "i18next"
 import { compareShallow, reaction } from "mobx"
+import { useTranslation } from "react-i18next"
 
 import { useRootStore } from "@/models/useRootStore"
 
@@ -8,19 +10,21 @@ import { useAnnouncement } from "../base"
 type LockHint = {
   /** Replaces the lock screen's prompt while it is not null. */
   hintText: string | null
-  /** Shows `text` until the next attempt, and has TalkBack speak it. null restores the prompt. */
-  setHintText: (text: string | null) => void
+  /** Shows a string until the next attempt, and has TalkBack speak it. null restores the prompt. */
+  setHintKey: (key: ParseKeys | null) => void
 }
 
-const LockHintContext = createContext<LockHint>({ hintText: null, setHintText: () => undefined })
+const LockHintContext = createContext<LockHint>({ hintText: null, setHintKey: () => undefined })
 
 export function useLockHint(): LockHint {
   return use(LockHintContext)
 }
 
 export function LockHintProvider({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation()
   const { lockStore, unlockStore } = useRootStore().lock
-  const [hintText, setHintText] = useState<string | null>(null)
+  const [hintKey, setHintKey] = useState<ParseKeys | null>(null)
+  const hintText = hintKey && t(hintKey)
   useAnnouncement(hintText)
 
   useEffect(() => {
@@ -34,16 +38,16 @@ export function LockHintProvider({ children }: { children: ReactNode }): ReactNo
           unlockStore.failedCount,
           unlockStore.lockout,
         ],
-        () => setHintText(null),
+        () => setHintKey(null),
         { equals: compareShallow }
       ),
       reaction(
         () => unlockStore.hasAttempt,
-        (hasAttempt) => hasAttempt && setHintText(null)
+        (hasAttempt) => hasAttempt && setHintKey(null)
       ),
     ]
     return () => disposers.forEach((dispose) => dispose())
   }, [lockStore, unlockStore])
 
-  return <LockHintContext value={{ hintText, setHintText }}>{children}</LockHintContext>
+  return <LockHintContext value={{ hintText, setHintKey }}>{children}</LockHintContext>
 }

@@ -33,11 +33,11 @@ export function MusicCard({ session, availableWidth }: MusicCardProps): ReactNod
   const cardStyles = useCardStyles()
   const styles = useStyles()
   const { musicStore } = useRootStore().widgets
-  const { setHintText } = useLockHint()
+  const { setHintKey } = useLockHint()
 
   async function sendCommand(command: MusicCommand): Promise<void> {
     const isSuccess = await musicStore.sendCommand(session.id, command)
-    setHintText(isSuccess ? null : t("widgets.music.failed"))
+    setHintKey(isSuccess ? null : "widgets.music.failed")
   }
 
   function renderButton(command: MusicCommand, isEnabled: boolean): ReactNode {

@@ -28,14 +28,14 @@ export const NotificationButton = observer(function NotificationButton({
 }: NotificationButtonProps) {
   const { t } = useTranslation()
   const { notificationStore } = useRootStore().widgets
-  const { setHintText } = useLockHint()
+  const { setHintKey } = useLockHint()
   const isSelected = notificationStore.selectedKey === key
   const appName = sender?.appName || t("widgets.notifications.unknownApp")
   const selectedHint = t("widgets.notifications.unlockToOpen")
 
   function toggleSelection(): void {
     notificationStore.selectNotification(isSelected ? null : key)
-    setHintText(isSelected ? null : selectedHint)
+    setHintKey(isSelected ? null : "widgets.notifications.unlockToOpen")
   }
 
   return (

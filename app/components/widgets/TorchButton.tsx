@@ -12,7 +12,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: "activate" }]
 export const TorchButton = observer(function TorchButton() {
   const { t } = useTranslation()
   const { playHaptic, torchStore, widgetSettings } = useRootStore().widgets
-  const { setHintText } = useLockHint()
+  const { setHintKey } = useLockHint()
   if (!widgetSettings.value.isTorchEnabled) return null
   // Reading isOn observes the torch, so one that Android lists later still gets its button.
   const { isOn, isPresent } = torchStore
@@ -21,7 +21,7 @@ export const TorchButton = observer(function TorchButton() {
   async function toggleTorch(): Promise<void> {
     playHaptic("longPress")
     const isSuccess = await torchStore.toggleTorch()
-    setHintText(isSuccess ? null : t("widgets.torch.failed"))
+    setHintKey(isSuccess ? null : "widgets.torch.failed")
   }
 
   return (
@@ -35,7 +35,7 @@ export const TorchButton = observer(function TorchButton() {
       onAccessibilityAction={toggleTorch}
       onLongPress={toggleTorch}
       onPress={() =>
-        setHintText(t(isOn ? "widgets.torch.holdToTurnOff" : "widgets.torch.holdToTurnOn"))
+        setHintKey(isOn ? "widgets.torch.holdToTurnOff" : "widgets.torch.holdToTurnOn")
       }
     />
   )
