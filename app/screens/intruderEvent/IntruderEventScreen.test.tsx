@@ -1,5 +1,5 @@
 import { Linking } from "react-native"
-import { screen } from "@testing-library/react-native"
+import { fireEvent, screen } from "@testing-library/react-native"
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils"
 
 import { SAMPLE_POSITION } from "@dev/samples/position"
@@ -100,6 +100,16 @@ describe("photos", () => {
     await pressControl("radio", "Photo 2 of 2")
 
     expect(screen.getByText("9:35:23 pm")).toBeOnTheScreen()
+  })
+
+  it("hides the zoom hint when the only one cannot be decoded", async () => {
+    await openRecord({ photos: [PHOTOS[0]] })
+    await pressButtons("Front-camera photo")
+    const hint = screen.getByText("Pinch or double-tap to zoom")
+
+    fireEvent(screen.getByLabelText("Front-camera photo"), "error")
+
+    expect(hint).not.toBeOnTheScreen()
   })
 
   it("opens the selected one full screen", async () => {

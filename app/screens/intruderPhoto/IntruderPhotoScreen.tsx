@@ -28,12 +28,14 @@ export const IntruderPhotoScreen = observer(function IntruderPhotoScreen({
   const { eventId, initialIndex } = route.params
   const [index, setIndex] = useState(initialIndex)
   const [areBarsVisible, setAreBarsVisible] = useState(true)
+  const [unreadablePaths, setUnreadablePaths] = useState<string[]>([])
   const { width } = useSafeAreaFrame()
   const galleryRef = useRef<GalleryRefType>(null)
   const event = intruder.intruderLogStore.findEvent(eventId)
   if (!event) return <MissingRecord onOpenLog={() => navigation.popTo("IntruderLog")} />
 
   const { photos } = event
+  const hasPager = photos.length > 1 || unreadablePaths.length === 0
   const { takenAt } = photos[index]
   const day = formatDate(takenAt ?? event.occurredAt, "shortWithYear")
   const time = takenAt === null ? null : formatTimeWithSeconds(takenAt, localeStore.is24Hour)
@@ -49,7 +51,13 @@ export const IntruderPhotoScreen = observer(function IntruderPhotoScreen({
             ref={galleryRef}
             data={photos}
             keyExtractor={(photo) => photo.path}
-            renderItem={(photo) => <ZoomablePhoto path={photo.path} />}
+            renderItem={({ path }) => (
+              <ZoomablePhoto
+                path={path}
+                isUnreadable={unreadablePaths.includes(path)}
+                onError={() => setUnreadablePaths((paths) => [...paths, path])}
+              />
+            )}
             initialIndex={index}
             gap={spacing.md}
             maxScale={MAX_SCALE}
@@ -66,11 +74,13 @@ export const IntruderPhotoScreen = observer(function IntruderPhotoScreen({
               edges={["bottom", "left", "right"]}
               style={[styles.bar, styles.bottomBar]}
             >
-              <PhotoPager
-                index={index}
-                photoCount={photos.length}
-                onSelect={(nextIndex) => galleryRef.current?.setIndex(nextIndex)}
-              />
+              {hasPager && (
+                <PhotoPager
+                  index={index}
+                  photoCount={photos.length}
+                  onSelect={(nextIndex) => galleryRef.current?.setIndex(nextIndex)}
+                />
+              )}
             </SafeAreaView>
           </>
         )}

@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from "react"
 import { Image, StyleSheet } from "react-native"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { useSafeAreaFrame } from "react-native-safe-area-context"
 import { fitContainer, useImageResolution } from "react-native-zoom-toolkit"
@@ -9,13 +9,14 @@ import { PHOTO_ASPECT_RATIO } from "@/components/intruder/IntruderPhoto"
 import { useServices } from "@/services/useServices"
 import { spacing } from "@/theme"
 
+type ZoomablePhotoProps = { path: string; isUnreadable: boolean; onError: () => void }
+
 /** The gallery limits panning to this view, so it has the photo's own aspect ratio. */
-export function ZoomablePhoto({ path }: { path: string }): ReactNode {
+export function ZoomablePhoto({ path, isUnreadable, onError }: ZoomablePhotoProps): ReactNode {
   const { t } = useTranslation()
   const uri = useServices().fileStore.getUri(path)
   const frame = useSafeAreaFrame()
   const { resolution } = useImageResolution({ uri })
-  const [isUnreadable, setIsUnreadable] = useState(false)
   if (isUnreadable) {
     return (
       <Text color="textSecondary" isCentered style={styles.message}>
@@ -32,7 +33,7 @@ export function ZoomablePhoto({ path }: { path: string }): ReactNode {
       source={{ uri }}
       // The default decodes a local file at the view's size, which leaves no detail to zoom into.
       resizeMethod="none"
-      onError={() => setIsUnreadable(true)}
+      onError={onError}
       style={fitContainer(aspectRatio, frame)}
     />
   )
