@@ -64,11 +64,16 @@ it.each(readFixtureEntries("wrongDrawings"))("restores the drawings of $id", asy
 })
 
 it("restores the sending account", async () => {
-  const { password, ...account } = JSON.parse(formatV2.secrets.smtpAccount).value
-
   const app = await openFixture()
 
-  expect(app.mailAccountStore.account).toMatchObject(account)
+  expect(app.mailAccountStore.account).toMatchObject({
+    provider: "gmail",
+    host: "smtp.gmail.com",
+    port: 465,
+    security: "tls",
+    address: "sender@example.com",
+    username: "sender@example.com",
+  })
 })
 
 it("quarantines no key", async () => {
