@@ -11,14 +11,14 @@ const extensions = [".web.js", ".mjs", ".js", ".ts", ".tsx", ".json"]
 // react-native-toast-message ships JSX in .js files.
 const moduleTypes = { ".js": "jsx" } as const
 
-/** Reanimated needs its worklets compiled in a browser too. */
+/** Reanimated needs our worklets, and the zoom toolkit's, compiled in a browser too. */
 const workletsPlugin: Plugin = {
   name: "worklets",
   enforce: "pre",
   transform: {
     filter: {
-      id: { include: /\.tsx?$/, exclude: /node_modules/ },
-      code: /react-native-(reanimated|worklets)/,
+      id: [/\.tsx?$/, /node_modules\/react-native-zoom-toolkit\//],
+      code: /react-native-reanimated|worklet/,
     },
     async handler(code, filename) {
       const result = await transformAsync(code, {
@@ -58,7 +58,11 @@ export default defineConfig(({ mode }) => ({
     tsconfigPaths: true,
   },
   optimizeDeps: {
-    rolldownOptions: { moduleTypes, plugins: [requiredImagesPlugin], resolve: { extensions } },
+    rolldownOptions: {
+      moduleTypes,
+      plugins: [requiredImagesPlugin, workletsPlugin],
+      resolve: { extensions },
+    },
   },
   build: {
     outDir: "../build/preview",
