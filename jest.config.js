@@ -24,6 +24,8 @@ module.exports = {
   setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
   clearMocks: true,
   testTimeout: 60_000,
+  // A worker's heap grows past 1 GB, and Jest warns if the worker takes over 500 ms to exit.
+  workerIdleMemoryLimit: "600MB",
   transform: { "\\.mjs$": "babel-jest" },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join("|")})`],
 }
