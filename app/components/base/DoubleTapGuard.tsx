@@ -1,5 +1,7 @@
-import { type ReactNode, useEffect, useState } from "react"
+import { type ReactNode, useState } from "react"
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native"
+
+import { useTimeout } from "@/utils/useTimeout"
 
 import { DOUBLE_TAP_TIMEOUT_MS } from "./doubleTap"
 
@@ -11,11 +13,7 @@ type DoubleTapGuardProps = { children: ReactNode; style?: StyleProp<ViewStyle> }
  */
 export function DoubleTapGuard({ children, style }: DoubleTapGuardProps): ReactNode {
   const [isBlocking, setIsBlocking] = useState(true)
-
-  useEffect(() => {
-    const timerId = setTimeout(() => setIsBlocking(false), DOUBLE_TAP_TIMEOUT_MS)
-    return () => clearTimeout(timerId)
-  }, [])
+  useTimeout(() => setIsBlocking(false), DOUBLE_TAP_TIMEOUT_MS, isBlocking)
 
   // Flattening the view when it stops blocking would move its native children to another parent.
   return (

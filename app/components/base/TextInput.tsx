@@ -3,6 +3,7 @@ import { TextInput as NativeTextInput, type TextInputProps as NativeProps } from
 import { useKeyboardController } from "react-native-keyboard-controller"
 
 import { createThemedStyles, fonts, sizes, spacing, typography, useColors } from "@/theme"
+import { useTimeout } from "@/utils/useTimeout"
 
 /** Android opens no keyboard for an input that is focused before its sheet's window is. */
 const AUTO_FOCUS_DELAY_MS = 250
@@ -11,7 +12,7 @@ export type TextInputHandle = NativeTextInput
 export type TextInputProps = Omit<NativeProps, "style"> & { ref?: Ref<TextInputHandle> }
 
 /** The borderless input inside TextField and SearchField. */
-export function TextInput({ autoFocus, ref, ...props }: TextInputProps): ReactNode {
+export function TextInput({ autoFocus = false, ref, ...props }: TextInputProps): ReactNode {
   const styles = useStyles()
   const colors = useColors()
   const input = useRef<NativeTextInput>(null)
@@ -24,11 +25,7 @@ export function TextInput({ autoFocus, ref, ...props }: TextInputProps): ReactNo
     setEnabled(true)
   }, [setEnabled])
 
-  useEffect(() => {
-    if (!autoFocus) return undefined
-    const timer = setTimeout(() => input.current?.focus(), AUTO_FOCUS_DELAY_MS)
-    return () => clearTimeout(timer)
-  }, [autoFocus])
+  useTimeout(() => input.current?.focus(), AUTO_FOCUS_DELAY_MS, autoFocus)
 
   return (
     <NativeTextInput

@@ -1,9 +1,10 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from "react"
+import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { isPinValid } from "@core/pin/pin"
 import { findPinWeakness } from "@core/pin/pinWeakness"
 import { useRootStore } from "@/models/useRootStore"
+import { useTimeout } from "@/utils/useTimeout"
 
 import { Button, useAnnouncement } from "../base"
 import { useFailureFeedback } from "../lock/useFailureFeedback"
@@ -34,14 +35,8 @@ export function NewPinSteps({ onSaved, skipButton }: NewPinStepsProps): ReactNod
     onFailed: () => restartWithError("saveFailed"),
   })
   const isMatching = entry.pin === firstPin
-  const handleTimeout = useEffectEvent(entry.submitPin)
   useAnnouncement(isMatching ? t("recoveryPin.match") : null)
-
-  useEffect(() => {
-    if (!isMatching) return
-    const timer = setTimeout(() => handleTimeout(), MATCH_SUBMIT_DELAY_MS)
-    return () => clearTimeout(timer)
-  }, [isMatching])
+  useTimeout(entry.submitPin, MATCH_SUBMIT_DELAY_MS, isMatching)
 
   function getHint(): string {
     if (isSaving) return t("recoveryPin.saving")

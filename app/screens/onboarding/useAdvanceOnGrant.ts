@@ -1,8 +1,9 @@
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react"
+import { useCallback, useRef, useState } from "react"
 import { useFocusEffect } from "@react-navigation/native"
 
 import { useRootStore } from "@/models/useRootStore"
 import type { Permission } from "@/services/permissions/PermissionService"
+import { useTimeout } from "@/utils/useTimeout"
 
 /** Long enough to read the grant status. */
 export const ADVANCE_DELAY_MS = 900
@@ -21,7 +22,6 @@ export function useAdvanceOnGrant(
   const [canAdvance, setCanAdvance] = useState(canSkipIfGranted)
   const isFirstVisit = useRef(true)
   const isAdvancing = canAdvance && permissionStore.isGranted(permission)
-  const handleTimeout = useEffectEvent(onAdvance)
 
   useFocusEffect(
     useCallback(() => {
@@ -32,11 +32,7 @@ export function useAdvanceOnGrant(
     }, [canSkipIfGranted, permission, permissionStore])
   )
 
-  useEffect(() => {
-    if (!isAdvancing) return
-    const timer = setTimeout(() => handleTimeout(), ADVANCE_DELAY_MS)
-    return () => clearTimeout(timer)
-  }, [isAdvancing])
+  useTimeout(onAdvance, ADVANCE_DELAY_MS, isAdvancing)
 
   return isAdvancing
 }
